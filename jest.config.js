@@ -1,0 +1,31 @@
+// Workers inherit the zone. It has daylight saving time, which the date tests depend on.
+process.env.TZ = 'Europe/Bucharest';
+
+const NODE_TEST_DIRECTORIES = ['dev', 'plugins', 'tests/browser', 'tests/build'];
+
+function createPhoneProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    testMatch: ['**/*.test.{js,jsx}'],
+    testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeModules.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      transform: {},
+      roots: ['<rootDir>/dev', '<rootDir>/plugins', '<rootDir>/tests'],
+      testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
+    },
+  ],
+};
