@@ -1,0 +1,1 @@
+"""Slotline booking server."""

@@ -1,0 +1,106 @@
+"""The connection pool and its transactions."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any, cast
+
+import asyncpg
+from sqlalchemy import Result, event, exc
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
+
+from slotline.errors import RETRY_AFTER_PARAM, ApiError, ErrorCode
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+RETRY_AFTER_SECONDS = 5
+
+# SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+_OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+_DRIVER_ERRORS = (exc.DBAPIError, asyncpg.PostgresError, asyncpg.InterfaceError, ConnectionError)
+
+
+class DatabaseUnavailableError(ApiError):
+    """The database is unreachable. `__cause__` has the detail, which responses omit."""
+
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.UNAVAILABLE, params={RETRY_AFTER_PARAM: RETRY_AFTER_SECONDS})
+
+
+class Database:
+    def __init__(self, url: str, *, pool_size: int = 5) -> None:
+        self.engine = create_async_engine(
+            "postgresql+asyncpg://",
+            connect_args={
+                # Only asyncpg's own URL parser understands libpq options such as sslmode.
+                "dsn": url,
+                "timeout": CONNECT_TIMEOUT_SECONDS,
+                # Interval arithmetic must not depend on the database server's time zone.
+                "server_settings": {"application_name": "slotline", "timezone": "UTC"},
+            },
+            isolation_level="AUTOCOMMIT",
+            pool_size=pool_size,
+            max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SECONDS,
+            hide_parameters=True,
+        )
+        event.listen(self.engine.sync_engine, "checkout", _discard_closed_connection)
+
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        """Yield an autocommit connection, so that a read costs one round trip."""
+        try:
+            connection = await self.engine.connect()
+        except (*_DRIVER_ERRORS, OSError, exc.TimeoutError) as error:
+            raise DatabaseUnavailableError from error
+        try:
+            yield connection
+        except _DRIVER_ERRORS as error:
+            if _is_outage(error):
+                raise DatabaseUnavailableError from error
+            raise
+        finally:
+            await connection.close()
+
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[AsyncConnection]:
+        """Yield a connection in a transaction that commits unless the block raises."""
+        async with self.connect() as connection:
+            await connection.execution_options(isolation_level="READ COMMITTED")
+            async with connection.begin():
+                yield connection
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+
+
+@asynccontextmanager
+async def begin_transaction(connection: AsyncConnection) -> AsyncIterator[None]:
+    """Run a block in a transaction on a request's autocommit connection.
+
+    `connection.begin()` sends nothing in autocommit mode, so this uses the driver's transaction.
+    """
+    pooled_connection = await connection.get_raw_connection()
+    driver_connection = cast("asyncpg.Connection[Any]", pooled_connection.driver_connection)
+    async with driver_connection.transaction(isolation="read_committed"):
+        yield
+
+
+def fetch_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Return rows as dicts, which Pydantic validates much faster than Row or RowMapping."""
+    keys = tuple(result.keys())
+    return [dict(zip(keys, row, strict=True)) for row in result.all()]
+
+
+def _discard_closed_connection(dbapi_connection: Any, _record: Any, _proxy: Any) -> None:
+    """Replace connections that a database restart closed, without the round trip of a ping."""
+    if dbapi_connection.driver_connection.is_closed():
+        raise exc.DisconnectionError
+
+
+def _is_outage(error: BaseException | None) -> bool:
+    if isinstance(error, exc.DBAPIError):
+        return error.connection_invalidated or _is_outage(error.orig)
+    if isinstance(error, ConnectionError | asyncpg.InterfaceError):
+        return True
+    sqlstate = getattr(error, "sqlstate", None) or ""
+    return sqlstate.startswith(_OUTAGE_SQLSTATE_CLASSES)

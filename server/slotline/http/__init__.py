@@ -1,0 +1,1 @@
+"""FastAPI code shared by all routers."""

@@ -1,0 +1,57 @@
+"""The dependencies of routes: the application's services and the authenticated caller."""
+
+from collections.abc import AsyncIterator, Callable
+from typing import Annotated
+
+from fastapi import Depends, Header
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from slotline.accounts.sessions import decode_session_id, load_session_user
+from slotline.context import AppContext, RequestContext
+from slotline.errors import ApiError, ErrorCode
+
+_Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_app_context(request: HTTPConnection) -> AppContext:
+    app_context: AppContext = request.app.state.context
+    return app_context
+
+
+def _build_context_dependency(
+    *, allow_temporary_password: bool
+) -> Callable[..., AsyncIterator[RequestContext]]:
+    async def open_request_context(
+        request: HTTPConnection, credentials: _Credentials
+    ) -> AsyncIterator[RequestContext]:
+        if credentials is None:
+            raise ApiError(ErrorCode.INVALID_TOKEN)
+        app = await get_app_context(request)
+        session_id = decode_session_id(credentials.credentials, app.settings)
+        async with app.database.connect() as connection:
+            now = app.clock()
+            user = await load_session_user(connection, session_id, now)
+            if user.must_change_password and not allow_temporary_password:
+                raise ApiError(ErrorCode.PASSWORD_CHANGE_REQUIRED)
+            yield RequestContext(connection, user, now, app.settings)
+
+    return open_request_context
+
+
+App = Annotated[AppContext, Depends(get_app_context)]
+
+# scope="function" returns the connection to the pool before the response is sent.
+Context = Annotated[
+    RequestContext,
+    Depends(_build_context_dependency(allow_temporary_password=False), scope="function"),
+]
+# For the routes that a user can reach before replacing a temporary password.
+AccountContext = Annotated[
+    RequestContext,
+    Depends(_build_context_dependency(allow_temporary_password=True), scope="function"),
+]
+
+IdempotencyKey = Annotated[
+    str | None, Header(alias="Idempotency-Key", max_length=200, pattern=r"^[ -~]+$")
+]

@@ -1,0 +1,1 @@
+"""Safe repetition of requests that create rows."""

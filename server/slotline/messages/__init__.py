@@ -1,0 +1,1 @@
+"""Message threads of resources."""

@@ -1,0 +1,1 @@
+"""Organisation-wide settings, stored in the database."""

@@ -1,0 +1,1 @@
+"""Reservations, their review and their history."""

@@ -1,0 +1,1 @@
+"""Bookable resources, their administrators and their blackouts."""
