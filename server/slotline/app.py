@@ -13,9 +13,13 @@ from slotline.database import Database
 from slotline.errors import Error
 from slotline.http.error_handlers import add_error_handlers
 from slotline.http.headers import ResponseHeadersMiddleware
+from slotline.messages.router import router as messages_router
+from slotline.notifications.router import router as notifications_router
 
 # Routes are matched in order, so the most frequently used come first.
 ROUTERS = [
+    notifications_router,
+    messages_router,
     health.router,
 ]
 

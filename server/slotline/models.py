@@ -2,6 +2,7 @@
 
 import slotline.accounts.models
 import slotline.idempotency.models
+import slotline.mail.models
 import slotline.messages.models
 import slotline.notifications.models
 import slotline.organisation.models
