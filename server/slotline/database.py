@@ -25,6 +25,12 @@ class DatabaseUnavailableError(ApiError):
     def __init__(self) -> None:
         super().__init__(ErrorCode.UNAVAILABLE, params={RETRY_AFTER_PARAM: RETRY_AFTER_SECONDS})
 
+    @property
+    def cause_text(self) -> str:
+        """The driver's own message, for the operator. A timeout has none but its type."""
+        cause = getattr(self.__cause__, "orig", self.__cause__)
+        return str(cause) or type(cause).__name__
+
 
 class Database:
     def __init__(self, url: str, *, pool_size: int = 5) -> None:

@@ -1,0 +1,31 @@
+import click
+
+from slotline.cli.formatting import format_table
+from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.organisation.service import (
+    OrganisationSettings,
+    load_organisation_settings,
+    save_setting,
+)
+
+
+@click.group()
+def setting() -> None:
+    """Manage the organisation's settings."""
+
+
+@setting.command("set")
+@click.argument("key", type=click.Choice(list(OrganisationSettings.model_fields)))
+@click.argument("value")
+@run_in_transaction
+async def set_setting(context: CommandContext, key: str, value: str) -> str:
+    """Change a setting. It applies without a restart."""
+    await save_setting(context.connection, key, value)
+    return f"Set {key} to {value}."
+
+
+@setting.command("list")
+@run_in_transaction
+async def list_settings(context: CommandContext) -> str:
+    """Show every setting, defaults included."""
+    return format_table(["key", "value"], await load_organisation_settings(context.connection))

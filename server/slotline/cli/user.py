@@ -1,0 +1,103 @@
+import sys
+from typing import Any, get_args
+
+import click
+
+from slotline.accounts import operator
+from slotline.accounts.models import Role
+from slotline.accounts.sessions import revoke_user_sessions
+from slotline.cli.formatting import format_table
+from slotline.cli.transaction import CommandContext, run_in_transaction, select_given_options
+
+_ROLE = click.Choice(get_args(Role))
+
+_password_stdin_option = click.option(
+    "--password-stdin",
+    is_flag=True,
+    help="Read the password from standard input instead of generating a one-time password.",
+)
+
+
+@click.group()
+def user() -> None:
+    """Manage accounts."""
+
+
+@user.command("create")
+@click.argument("username")
+@click.option("--display-name", required=True)
+@click.option("--role", type=_ROLE, default="member", show_default=True)
+@click.option("--email")
+@_password_stdin_option
+@run_in_transaction
+async def create_user(context: CommandContext, password_stdin: bool, **values: Any) -> str:
+    """Create an account."""
+    fields = operator.UserFields(**values)
+    credential = await _read_credential(password_stdin)
+    await operator.create_user(context.connection, fields, credential)
+    return f"Created the user {fields.username}.{_format_one_time_password(credential)}"
+
+
+@user.command("list")
+@run_in_transaction
+async def list_users(context: CommandContext) -> str:
+    """Show every account."""
+    users = await operator.list_users(context.connection)
+    columns = ["id", "username", "displayName", "role", "email", "active"]
+    return format_table(columns, (row.values() for row in users))
+
+
+@user.command("update")
+@click.argument("current_username", metavar="USERNAME")
+@click.option("--username", help="A new username.")
+@click.option("--display-name")
+@click.option("--role", type=_ROLE)
+@click.option("--email", help='An address, or "" to remove it.')
+@run_in_transaction
+async def update_user(context: CommandContext, current_username: str, **options: Any) -> str:
+    """Change an account's details."""
+    await operator.update_user(context.connection, current_username, select_given_options(options))
+    return f"Updated the user {current_username}."
+
+
+@user.command("set-password")
+@click.argument("username")
+@_password_stdin_option
+@run_in_transaction
+async def set_password(context: CommandContext, username: str, password_stdin: bool) -> str:
+    """Replace a password and end the user's sessions."""
+    credential = await _read_credential(password_stdin)
+    await operator.set_password(context.connection, username, credential)
+    return f"Changed the password of {username}.{_format_one_time_password(credential)}"
+
+
+@user.command("activate")
+@click.argument("username")
+@run_in_transaction
+async def activate_user(context: CommandContext, username: str) -> str:
+    """Let a deactivated user sign in again."""
+    account = await operator.get_user(context.connection, username)
+    await operator.save_user_columns(context.connection, account["id"], {"active": True})
+    return f"Activated the user {username}."
+
+
+@user.command("revoke-sessions")
+@click.argument("username")
+@run_in_transaction
+async def revoke_sessions(context: CommandContext, username: str) -> str:
+    """Sign a user out on every device."""
+    account = await operator.get_user(context.connection, username)
+    session_count = await revoke_user_sessions(context.connection, account["id"])
+    return f"Sessions ended: {session_count}"
+
+
+async def _read_credential(password_stdin: bool) -> operator.Credential:
+    # Only the line ending is removed: spaces are part of a password.
+    password = sys.stdin.readline().rstrip("\r\n") if password_stdin else None
+    return await operator.create_credential(password)
+
+
+def _format_one_time_password(credential: operator.Credential) -> str:
+    if credential.one_time_password is None:
+        return ""
+    return f"\nOne-time password, shown only now: {credential.one_time_password}"

@@ -1,0 +1,20 @@
+"""Reversible escaping of text that a spreadsheet would evaluate as a formula."""
+
+import re
+
+# A spreadsheet whose list separator is not the comma splits our cells at semicolons, tabs and
+# line breaks, so a formula can start after any of them.
+_CELL_START = r"(^|[;\t\r\n])"
+# Apostrophes that are already there are matched too, which makes the escaping reversible.
+_FORMULA_AHEAD = r"(?=[' \"]*[=+\-@])"
+
+_UNESCAPED_FORMULA = re.compile(_CELL_START + _FORMULA_AHEAD)
+_ESCAPED_FORMULA = re.compile(_CELL_START + "'" + _FORMULA_AHEAD)
+
+
+def escape_formulas(text: str) -> str:
+    return _UNESCAPED_FORMULA.sub(r"\1'", text)
+
+
+def unescape_formulas(text: str) -> str:
+    return _ESCAPED_FORMULA.sub(r"\1", text)

@@ -1,0 +1,32 @@
+"""Writes CSV that is safe to open in a spreadsheet."""
+
+import csv
+from collections.abc import Iterable
+from datetime import UTC, datetime
+from typing import TextIO
+
+from slotline.spreadsheets.formulas import escape_formulas
+
+
+class CsvWriter:
+    def __init__(self, output: TextIO, columns: Iterable[str]) -> None:
+        self._writer = csv.writer(output)
+        self._writer.writerow(columns)
+
+    def write_row(self, values: Iterable[object]) -> None:
+        self._writer.writerow([escape_formulas(format_value(value)) for value in values])
+
+
+def format_value(value: object) -> str:
+    """Return `value` as the text of a cell; null is the empty string."""
+    match value:
+        case None:
+            return ""
+        case bool():
+            return "true" if value else "false"
+        case datetime():
+            return value.astimezone(UTC).isoformat(timespec="seconds").replace("+00:00", "Z")
+        case list():
+            return "; ".join(value)
+        case _:
+            return str(value)
