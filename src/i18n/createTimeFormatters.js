@@ -1,0 +1,97 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/ro';
+
+import { capitalizeText } from '../utils/text';
+import { countDaysBetween } from '../utils/wallClock';
+
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const RELATIVE_DAY_KEYS = { [-1]: 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
+// A Monday without a DST change in any zone.
+const REFERENCE_MONDAY = '2001-01-01';
+
+/** Formats instants in the device's time zone. An `instant` is any value that dayjs accepts. */
+export function createTimeFormatters({ t, language, is24Hour }) {
+  function formatPattern(instant, pattern) {
+    const text = dayjs(instant).locale(language).format(pattern);
+    // Romanian writes the names of days and months in lower case.
+    return language === 'ro' ? text.toLowerCase() : text;
+  }
+
+  function formatDatePattern(instant, pattern) {
+    const isThisYear = dayjs(instant).isSame(dayjs(), 'year');
+    return formatPattern(instant, isThisYear ? pattern : `${pattern} YYYY`);
+  }
+
+  const formatTime = (instant) => dayjs(instant).format(is24Hour ? 'HH:mm' : 'h:mm[\u00a0]A');
+  const formatLongDate = (instant) => capitalizeText(formatDatePattern(instant, 'dddd, D MMMM'));
+  const formatShortDate = (instant) => capitalizeText(formatDatePattern(instant, 'ddd D MMM'));
+  const formatDateTime = (instant) => `${formatShortDate(instant)}, ${formatTime(instant)}`;
+  const formatTimeRange = (start, end) => `${formatTime(start)}\u00a0–\u00a0${formatTime(end)}`;
+
+  return {
+    is24Hour,
+    /** "09:30" or "9:30 AM" */
+    formatTime,
+    /** "Monday, 11 January" */
+    formatLongDate,
+    /** "Mon 11 Jan" */
+    formatShortDate,
+    /** "Mon 11 Jan, 09:30" */
+    formatDateTime,
+    /** "09:30 – 11:00" */
+    formatTimeRange,
+
+    /** "11 January" */
+    formatDayOfMonth: (instant) => formatDatePattern(instant, 'D MMMM'),
+
+    /** A wall-clock string such as "18:00" or "24:00", in the device's clock format. */
+    formatWallClockTime: (time) => (is24Hour ? time : formatTime(`${REFERENCE_MONDAY}T${time}`)),
+
+    /** A whole hour from 0 to 24, as "08" or "8a". */
+    formatHour: (hour) =>
+      is24Hour ? String(hour).padStart(2, '0') : `${hour % 12 || 12}${hour % 24 < 12 ? 'a' : 'p'}`,
+
+    /** "Mon" for ISO weekday 1; "Monday" with the pattern "dddd". */
+    formatWeekday: (weekday, pattern = 'ddd') =>
+      capitalizeText(formatPattern(dayjs(REFERENCE_MONDAY).add(weekday - 1, 'day'), pattern)),
+
+    /** "Today", "Tomorrow", "Yesterday" or the long date. */
+    formatDay(instant) {
+      const key = RELATIVE_DAY_KEYS[countDaysBetween(dayjs(), instant)];
+      return key ? t(key) : formatLongDate(instant);
+    },
+
+    /** "Mon 11 Jan, 09:30 – 11:00", with the end's date when it differs. */
+    formatInterval(start, end) {
+      return countDaysBetween(start, end) === 0
+        ? `${formatShortDate(start)}, ${formatTimeRange(start, end)}`
+        : `${formatDateTime(start)} – ${formatDateTime(end)}`;
+    },
+
+    /** "1 h 30 min" or "3 days" */
+    formatDuration(totalMinutes) {
+      const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
+      const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
+      const minutes = totalMinutes % MINUTES_PER_HOUR;
+      const parts = [];
+      if (days) parts.push(t('time.days', { count: days }));
+      if (hours) parts.push(`${hours}\u00a0h`);
+      if (minutes || totalMinutes === 0) parts.push(`${minutes}\u00a0min`);
+      return parts.join(' ');
+    },
+
+    /** "just now", "40 minutes ago", "2 hours ago" or "3 days ago" */
+    formatAge(instant, now) {
+      const minutes = dayjs(now).diff(instant, 'minute');
+      if (minutes < 1) return t('time.justNow');
+      const [key, count] =
+        minutes >= MINUTES_PER_DAY
+          ? ['time.days', Math.floor(minutes / MINUTES_PER_DAY)]
+          : minutes >= MINUTES_PER_HOUR
+            ? ['time.hours', Math.floor(minutes / MINUTES_PER_HOUR)]
+            : ['time.minutes', minutes];
+      return t('time.ago', { duration: t(key, { count }) });
+    },
+  };
+}

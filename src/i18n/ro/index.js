@@ -1,0 +1,33 @@
+import approvals from './approvals.json';
+import auth from './auth.json';
+import blackouts from './blackouts.json';
+import common from './common.json';
+import errors from './errors.json';
+import fieldErrors from './fieldErrors.json';
+import form from './form.json';
+import inbox from './inbox.json';
+import messages from './messages.json';
+import reservations from './reservations.json';
+import resources from './resources.json';
+import search from './search.json';
+import series from './series.json';
+import settings from './settings.json';
+import time from './time.json';
+
+export const ro = {
+  approvals,
+  auth,
+  blackouts,
+  common,
+  errors,
+  fieldErrors,
+  form,
+  inbox,
+  messages,
+  reservations,
+  resources,
+  search,
+  series,
+  settings,
+  time,
+};
