@@ -1,0 +1,44 @@
+import { create as createAxios } from 'axios';
+
+import { ApiError, convertApiError } from './convertApiError';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/**
+ * An axios client whose requests resolve with the response body and reject with an ApiError.
+ * `signal` aborts all of its requests; `onSuccess` and `onFailure` observe each outcome.
+ */
+export function createHttpClient({ transport, baseUrl, token, signal, onSuccess, onFailure }) {
+  const http = createAxios({
+    ...transport.httpOptions,
+    baseURL: baseUrl,
+    allowAbsoluteUrls: false,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    paramsSerializer: { indexes: null },
+    signal,
+  });
+
+  function rejectWith(error) {
+    onFailure?.(error);
+    return Promise.reject(error);
+  }
+
+  http.interceptors.response.use(
+    ({ status, data }) => {
+      // A body that stayed a string is an HTML page, or the empty body of an unfollowed redirect.
+      if (status !== 204 && typeof data === 'string') {
+        return rejectWith(new ApiError('incompatible_server', { status }));
+      }
+      onSuccess?.();
+      return data;
+    },
+    (error) => rejectWith(convertApiError(error)),
+  );
+  return http;
+}
+
+/** The request options that make a repeated write return its first result. */
+export function createIdempotentOptions(idempotencyKey) {
+  return { headers: { 'Idempotency-Key': idempotencyKey } };
+}

@@ -1,0 +1,56 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { selectIsOffline } from '../stores/createConnectionStore';
+import { EMPTY_ENTRY, getQueryId } from '../stores/createQueryCache';
+import { useAccount } from './useAccount';
+
+/**
+ * Returns the cached result for `key` at once, and reloads it when it is stale or invalidated.
+ * @param {object} options
+ * @param {unknown[]} options.key Starts with a group of `queryGroups`. It must not contain the
+ *   current time: `load` reads the clock.
+ * @param {(http: import('axios').AxiosInstance) => Promise<object>} options.load
+ * @param {boolean} [options.isEnabled]
+ * @param {boolean} [options.isPersistent] False keeps the result out of the device's storage.
+ */
+export function useActiveQuery({ key, load, isEnabled = true, isPersistent = true }) {
+  const { http, cache, connectionStore } = useAccount();
+  const id = getQueryId(key);
+  const entry = useStore(cache.store, (entries) => entries[id] ?? EMPTY_ENTRY);
+  const connection = useStore(connectionStore);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const fetchIfStale = useEffectEvent(() =>
+    cache.fetchQueryIfStale(id, () => load(http), { isPersistent }),
+  );
+  useEffect(() => {
+    if (isEnabled) fetchIfStale();
+  }, [id, entry.revision, isEnabled]);
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await cache.fetchQuery(id, () => load(http), { isPersistent });
+    setIsRefreshing(false);
+  }
+
+  return {
+    data: entry.data,
+    error: entry.error,
+    updatedAt: entry.updatedAt,
+    isFetching: entry.isFetching,
+    isStale: entry.isStale,
+    isOffline: selectIsOffline(connection),
+    offlineCause: connection.isConnected ? connection.failureCode : null,
+    /** True only during `refresh`, which the user starts by pulling or pressing Retry. */
+    isRefreshing,
+    refresh,
+  };
+}
+
+/** `useActiveQuery` for a screen: it loads only while that screen is focused. */
+export function useCachedQuery({ isEnabled = true, ...options }) {
+  const isFocused = useIsFocused();
+  return useActiveQuery({ ...options, isEnabled: isEnabled && isFocused });
+}

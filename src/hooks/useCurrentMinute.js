@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+
+import { useAppResume } from './useAppResume';
+
+const MINUTE_MS = 60_000;
+
+function getCurrentMinute() {
+  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+}
+
+/** The current time in epoch milliseconds, floored to the minute and updated each minute. */
+export function useCurrentMinute() {
+  const [minute, setMinute] = useState(getCurrentMinute);
+  useAppResume(() => setMinute(getCurrentMinute()));
+
+  useEffect(() => {
+    let timer;
+    function scheduleUpdate() {
+      timer = setTimeout(
+        () => {
+          setMinute(getCurrentMinute());
+          scheduleUpdate();
+        },
+        MINUTE_MS - (Date.now() % MINUTE_MS),
+      );
+    }
+    scheduleUpdate();
+    return () => clearTimeout(timer);
+  }, []);
+
+  return minute;
+}

@@ -1,0 +1,31 @@
+/** The first element of every query key. Groups marked "paged" hold `{pages}`. */
+export const queryGroups = {
+  profile: 'profile',
+  resources: 'resources',
+  availability: 'availability',
+  freeResources: 'freeResources',
+  suggestions: 'suggestions',
+  blackouts: 'blackouts',
+  reservation: 'reservation',
+  series: 'series',
+  seriesPreview: 'seriesPreview',
+  reminders: 'reminders',
+  unreadCount: 'unreadCount',
+  reservations: 'reservations', // paged
+  approvals: 'approvals', // paged
+  messages: 'messages', // paged
+  notifications: 'notifications', // paged
+};
+
+/** The groups whose results change when a reservation or a blackout changes. */
+export const scheduleGroups = [
+  queryGroups.availability,
+  queryGroups.freeResources,
+  queryGroups.suggestions,
+  queryGroups.reservation,
+  queryGroups.series,
+  queryGroups.seriesPreview,
+  queryGroups.reminders,
+  queryGroups.reservations,
+  queryGroups.approvals,
+];

@@ -1,0 +1,52 @@
+import { fetchMe } from '../api/account';
+import { selectIsOffline } from '../stores/createConnectionStore';
+
+const FIRST_PROBE_DELAY_MS = 1000;
+const MAX_PROBE_DELAY_MS = 15_000;
+
+/**
+ * Tracks the device's network state, probes a failing server with backoff, and invalidates the
+ * cache when the account is online again. Returns a function that stops it.
+ */
+export function monitorConnection({ http, cache, connectionStore }, connectivity) {
+  let probeTimer = null;
+  let probeDelayMs = FIRST_PROBE_DELAY_MS;
+  let lastFailureTime = 0;
+  let isStopped = false;
+
+  function scheduleProbe() {
+    const { isConnected, failureCode } = connectionStore.getState();
+    if (isStopped || probeTimer || !isConnected || !failureCode) return;
+
+    // The delay resets only after a quiet period. Otherwise one route that keeps failing while
+    // the probe succeeds would be requested again every second.
+    if (Date.now() - lastFailureTime > 4 * MAX_PROBE_DELAY_MS) probeDelayMs = FIRST_PROBE_DELAY_MS;
+    lastFailureTime = Date.now();
+
+    probeTimer = setTimeout(async () => {
+      // The HTTP client records the outcome in connectionStore.
+      await fetchMe(http).catch(() => {});
+      probeTimer = null;
+      scheduleProbe();
+    }, probeDelayMs);
+    probeDelayMs = Math.min(probeDelayMs * 2, MAX_PROBE_DELAY_MS);
+  }
+
+  const unsubscribeFromStore = connectionStore.subscribe((state, previousState) => {
+    const hasNetworkReturned = state.isConnected && !previousState.isConnected;
+    const hasRecovered = selectIsOffline(previousState) && !selectIsOffline(state);
+    if (hasNetworkReturned || hasRecovered) cache.invalidateAll();
+    scheduleProbe();
+  });
+  const unsubscribeFromNetwork = connectivity.subscribe((isConnected) =>
+    connectionStore.setState({ isConnected }),
+  );
+  scheduleProbe();
+
+  return function stopMonitoring() {
+    isStopped = true;
+    clearTimeout(probeTimer);
+    unsubscribeFromStore();
+    unsubscribeFromNetwork();
+  };
+}
