@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radii } from '../theme';
+import { getInitials } from '../utils/text';
+import { Text } from './Text';
+
+export function Avatar({ name, isLarge = false }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.avatar, isLarge && styles.large]}>
+      <Text variant={isLarge ? 'heading' : 'captionStrong'} color="link" allowFontScaling={false}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  avatar: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: palette.brandTint,
+  },
+  large: { width: 52, height: 52 },
+}));

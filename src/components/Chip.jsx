@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `role` is "radio" for one choice of several, "checkbox" for a toggle, or "button". */
+export function Chip({ label, icon, role = 'radio', isSelected = false, ...props }) {
+  const styles = useStyles();
+  const color = isSelected ? 'onBrand' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      style={styles.touchTarget}
+      {...props}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Lays chips out in rows that wrap. */
+export function ChipGroup({ style, ...props }) {
+  return <View style={[useStyles().group, style]} {...props} />;
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
+  chip: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    borderRadius: radii.pill,
+    backgroundColor: palette.card,
+  },
+  selected: { borderColor: palette.barApproved, backgroundColor: palette.brand },
+  label: { flexShrink: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+}));

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+/** Asks before an action that cannot be undone. `error` is the text of a failed attempt. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  dismissLabel,
+  error,
+  isBusy,
+  isDisabled,
+  onConfirm,
+  onClose,
+}) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text color="secondaryText">{message}</Text>
+      {error ? <Notice message={error} /> : null}
+      <Button
+        variant="danger"
+        label={confirmLabel}
+        isBusy={isBusy}
+        isDisabled={isDisabled}
+        onPress={onConfirm}
+      />
+      <Button variant="secondary" label={dismissLabel} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+/** `guard` is the result of `useDiscardGuard`. */
+export function DiscardSheet({ guard }) {
+  const { t } = useTranslation();
+  if (!guard.isConfirming) return null;
+  return (
+    <ConfirmSheet
+      title={t('common.discardTitle')}
+      message={t('common.discardMessage')}
+      confirmLabel={t('common.discard')}
+      dismissLabel={t('common.keepEditing')}
+      onConfirm={guard.discardChanges}
+      onClose={guard.keepEditing}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { createContext, useContext, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../i18n/useFormatters';
+import { spacing } from '../theme';
+import { FieldLabel } from './FieldLabel';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useFieldStyles } from './useFieldStyles';
+
+/** Holds the app's services, of which the kit uses only the `DateTimePicker` component. */
+export const PickerServicesContext = createContext(null);
+
+/** A field that opens the system picker. `value` is "2027-03-28" or "09:30", according to `mode`. */
+export function PickerField({ label, mode, value, minimumDate, isInvalid, onChange, style }) {
+  const services = useContext(PickerServicesContext);
+  const fieldStyles = useFieldStyles();
+  const { formatLongDate, formatWallClockTime, is24Hour } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const isDate = mode === 'date';
+  const text = isDate ? formatLongDate(value) : formatWallClockTime(value);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function handleSelect(selectedValue) {
+    setIsOpen(false);
+    onChange(selectedValue);
+  }
+
+  return (
+    <View style={[fieldStyles.field, style]}>
+      <FieldLabel label={label} />
+      <Touchable
+        aria-label={label}
+        aria-valuetext={text}
+        onPress={openPicker}
+        style={[fieldStyles.frame, isInvalid && fieldStyles.invalid]}
+      >
+        <Icon name={isDate ? 'calendar-outline' : 'clock-outline'} size={20} />
+        <Text variant={isDate ? 'input' : 'heading'} style={styles.value}>
+          {text}
+        </Text>
+      </Touchable>
+      {isOpen && (
+        <services.DateTimePicker
+          mode={mode}
+          value={value}
+          minimumDate={minimumDate}
+          title={label}
+          is24Hour={is24Hour}
+          onSelect={handleSelect}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexShrink: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `options` are `{value, label}`. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text
+              variant="strong"
+              color={isSelected ? 'link' : 'secondaryText'}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  track: { flexDirection: 'row', borderRadius: radii.md, backgroundColor: palette.brandTint },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderWidth: 3,
+    borderColor: palette.brandTint,
+    borderRadius: radii.md,
+  },
+  selected: { backgroundColor: palette.card },
+  label: { textAlign: 'center' },
+}));

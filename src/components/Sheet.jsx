@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, radii, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { useBottomMargin } from './Screen';
+import { Text } from './Text';
+
+/** A bottom sheet, open while it is mounted. */
+export function Sheet({ title, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const marginTop = useSafeAreaInsets().top + spacing.xxl;
+  const paddingBottom = useBottomMargin() + spacing.sm;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />
+        <View aria-modal onAccessibilityEscape={onClose} style={[styles.sheet, { marginTop }]}>
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  backdrop: StyleSheet.absoluteFill,
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: palette.card,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+}));

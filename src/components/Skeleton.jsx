@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { Card } from './Card';
+
+export function SkeletonBlock({ width = '100%', height = 12, borderRadius = radii.sm, style }) {
+  return <View style={[useStyles().block, { width, height, borderRadius }, style]} />;
+}
+
+/** A tile beside two lines: the shape of most rows. */
+export function SkeletonRow() {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock width={sizes.tile} height={sizes.tile} borderRadius={radii.md} />
+      <View style={styles.lines}>
+        <SkeletonBlock width="65%" height={16} />
+        <SkeletonBlock width="40%" />
+      </View>
+    </View>
+  );
+}
+
+/** The container of a screen's skeleton, announced as "Loading". */
+export function Skeleton({ children }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={useStyles().group}>
+      {children}
+    </View>
+  );
+}
+
+/** The skeleton of a list of rows under day headers. */
+export function GroupedListSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width={96} height={18} />
+      <Card>
+        <SkeletonRow />
+        <SkeletonRow />
+        <SkeletonRow />
+      </Card>
+      <SkeletonBlock width={128} height={18} />
+      <Card>
+        <SkeletonRow />
+        <SkeletonRow />
+      </Card>
+    </Skeleton>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  group: { gap: spacing.md },
+  block: { backgroundColor: palette.divider, opacity: 0.7 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+}));

@@ -1,0 +1,17 @@
+import { Text as NativeText } from 'react-native';
+
+import { textStyles, usePalette } from '../theme';
+
+const MAX_FONT_SCALE = 2;
+
+/** `variant` is a key of `textStyles`, and `color` a key of the palette. */
+export function Text({ variant = 'body', color = 'text', style, ...props }) {
+  const palette = usePalette();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyles[variant], { color: palette[color] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { createThemedStyles, sizes, spacing, textStyles, usePalette } from '../theme';
+import { countCodePoints } from '../utils/text';
+import { FieldLabel } from './FieldLabel';
+import { Icon } from './Icon';
+import { Notice } from './Notice';
+import { useFieldStyles } from './useFieldStyles';
+
+/**
+ * A labelled input; other props, `ref` included, go to TextInput. `maxLength` shows a counter and
+ * does not truncate, so pasted text is never lost. `accessory` stands at the trailing edge.
+ */
+export function TextField({
+  label,
+  isLabelHidden = false,
+  icon,
+  error,
+  maxLength,
+  accessory,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <View style={[fieldStyles.field, style]}>
+      {!isLabelHidden && (
+        <FieldLabel
+          label={label}
+          length={countCodePoints(inputProps.value)}
+          maxLength={maxLength}
+        />
+      )}
+      <View
+        style={[
+          fieldStyles.frame,
+          accessory && styles.frameWithAccessory,
+          isFocused && fieldStyles.focused,
+          error && fieldStyles.invalid,
+        ]}
+      >
+        {icon && <Icon name={icon} />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.secondaryText}
+          maxFontSizeMultiplier={2}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
+      {error ? <Notice message={error} /> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  frameWithAccessory: { paddingRight: spacing.xs },
+  input: {
+    ...textStyles.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2,
+    paddingHorizontal: 0,
+    color: palette.text,
+    // The frame shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: {
+    minHeight: 84,
+    maxHeight: 180,
+    paddingTop: 15,
+    paddingBottom: 15,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,12 @@
+import { useFormatters } from '../i18n/useFormatters';
+import { Notice } from './Notice';
+
+/** Stands beside a write's control: why the last attempt failed, or why it is disabled. */
+export function WriteNotice({ error, isOffline }) {
+  const { t, formatError } = useFormatters();
+  if (error) return <Notice message={formatError(error)} />;
+  if (isOffline) {
+    return <Notice tone="warning" icon="cloud-off-outline" message={t('common.offlineWrite')} />;
+  }
+  return null;
+}

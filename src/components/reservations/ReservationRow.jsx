@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme';
+import { countDaysBetween } from '../../utils/wallClock';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { StatusLabel } from './StatusLabel';
+
+// Below this width, in points at the current font scale, the status moves under the text.
+const MIN_INLINE_STATUS_WIDTH = 360;
+
+/** A time, with "+1" or "−2" raised after it when it lies on another day than `date`. */
+function RowTime({ instant, date, ...textProps }) {
+  const { formatTime } = useFormatters();
+  const dayOffset = countDaysBetween(date, instant);
+  return (
+    <View style={styles.time}>
+      <Text {...textProps}>{formatTime(instant)}</Text>
+      {dayOffset !== 0 && (
+        <Text variant="microStrong" color="accent">
+          {dayOffset > 0 ? `+${dayOffset}` : `−${-dayOffset}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A reservation in a list of the day `date`. `onPress` receives the reservation. */
+export const ReservationRow = memo(function ReservationRow({
+  reservation,
+  date = reservation.start,
+  title,
+  subtitle,
+  onPress,
+}) {
+  const { t, formatInterval, is24Hour } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const isStatusInline = width / fontScale >= MIN_INLINE_STATUS_WIDTH;
+  const { start, end, status } = reservation;
+  const label = [title, subtitle, formatInterval(start, end), t(`common.status.${status}`)];
+
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => onPress(reservation)}
+      style={styles.row}
+    >
+      <View style={{ minWidth: is24Hour ? 52 : 72 }}>
+        <RowTime instant={start} date={date} variant="strong" />
+        <RowTime instant={end} date={date} variant="caption" color="secondaryText" />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {!isStatusInline && <StatusLabel status={status} style={styles.stackedStatus} />}
+      </View>
+      {isStatusInline && <StatusLabel status={status} style={styles.inlineStatus} />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
+  time: { flexDirection: 'row', alignItems: 'flex-start' },
+  texts: { flex: 1 },
+  inlineStatus: { alignSelf: 'center' },
+  stackedStatus: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

@@ -1,0 +1,42 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+
+import { AccountContext } from '../hooks/useAccount';
+import { useConnectionRecovery } from '../hooks/useConnectionRecovery';
+import { ProfileContext, useProfileQuery } from '../hooks/useProfile';
+import { useSession } from '../hooks/useSession';
+import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { useSchemeName } from '../theme';
+import { palettes } from '../theme/palette';
+import { StackNavigator } from './StackNavigator';
+
+const NAVIGATION_THEMES = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palettes.light.screen } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: palettes.dark.screen } },
+};
+
+function AccountNavigator() {
+  const schemeName = useSchemeName();
+  const profileQuery = useProfileQuery();
+  useConnectionRecovery();
+
+  if (!profileQuery.data) return <ProfileLoadingScreen query={profileQuery} />;
+  return (
+    <ProfileContext value={profileQuery.data}>
+      <NavigationContainer theme={NAVIGATION_THEMES[schemeName]}>
+        <StackNavigator />
+      </NavigationContainer>
+    </ProfileContext>
+  );
+}
+
+/** Every screen of an account unmounts with its session, so none can show another user's data. */
+export function RootNavigator() {
+  const { account } = useSession();
+  if (!account) return <SignInScreen />;
+  return (
+    <AccountContext value={account}>
+      <AccountNavigator />
+    </AccountContext>
+  );
+}

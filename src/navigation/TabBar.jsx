@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../components/Icon';
+import { useBottomMargin } from '../components/Screen';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
+
+const MAX_BADGE_COUNT = 99;
+const TAB_ICONS = {
+  Resources: 'view-grid-outline',
+  Reservations: 'calendar-month-outline',
+  Approvals: 'check-decagram-outline',
+  Inbox: 'bell-outline',
+  Settings: 'cog-outline',
+};
+
+function Tab({ name, isSelected, badgeCount, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = t(`common.tabs.${name}`);
+  const color = isSelected ? 'accentOnBrand' : 'secondaryOnBrand';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={
+        badgeCount ? t('common.tabWithUnread', { name: title, count: badgeCount }) : title
+      }
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Icon name={TAB_ICONS[name]} size={24} color={color} />
+        {badgeCount > 0 && (
+          <View style={[styles.badge, badgeCount > MAX_BADGE_COUNT && styles.wideBadge]}>
+            <Text variant="microStrong" color="onAction" allowFontScaling={false}>
+              {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text variant="microStrong" color={color} numberOfLines={1} allowFontScaling={false}>
+        {title}
+      </Text>
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+    </Touchable>
+  );
+}
+
+/** The floating tab bar. Its labels keep their size, as those of the system's tab bars do. */
+export function TabBar({ state, descriptors, navigation }) {
+  const styles = useStyles();
+  const bottom = useBottomMargin();
+
+  function selectTab(route) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { bottom }]}>
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          name={route.name}
+          isSelected={index === state.index}
+          badgeCount={descriptors[route.key].options.tabBarBadge}
+          onPress={() => selectTab(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  bar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.xl,
+    backgroundColor: palette.brand,
+    boxShadow: palette.floatingShadow,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingTop: spacing.xs,
+  },
+  indicator: { width: spacing.lg, height: 3, borderRadius: radii.pill },
+  selectedIndicator: { backgroundColor: palette.accentOnBrand },
+  badge: {
+    position: 'absolute',
+    top: -5,
+    left: 14,
+    width: 19,
+    height: 19,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: palette.action,
+  },
+  wideBadge: { width: 28 },
+}));

@@ -1,0 +1,47 @@
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useIsOffline } from '../../hooks/useAccount';
+import { useEmailPreferenceChange } from '../../hooks/useAccountSettings';
+import { useProfile } from '../../hooks/useProfile';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing, usePalette } from '../../theme';
+
+export function EmailSetting() {
+  const { t, formatError } = useFormatters();
+  const palette = usePalette();
+  const { user } = useProfile();
+  const isOffline = useIsOffline();
+  const change = useEmailPreferenceChange();
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Icon name="email-outline" color="link" />
+        <View style={styles.texts}>
+          <Text variant="input">{t('settings.email')}</Text>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            {user.email}
+          </Text>
+        </View>
+        <Switch
+          aria-label={t('settings.email')}
+          hitSlop={spacing.md}
+          value={change.isPending ? !user.emailNotifications : user.emailNotifications}
+          disabled={isOffline}
+          trackColor={{ false: palette.outline, true: palette.action }}
+          thumbColor={palette.onBrand}
+          onValueChange={change.run}
+        />
+      </View>
+      {change.error && <Notice message={formatError(change.error)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

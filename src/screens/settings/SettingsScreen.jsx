@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Card, Divider } from '../../components/Card';
+import { FieldLabel } from '../../components/FieldLabel';
+import { LinkRow } from '../../components/LinkRow';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TitleBar } from '../../components/TitleBar';
+import { useAccount, useIsOffline } from '../../hooks/useAccount';
+import { useProfile } from '../../hooks/useProfile';
+import { usePreference } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { ServerCard, UserCard } from './AccountCards';
+import { EmailSetting } from './EmailSetting';
+import { ReminderSetting } from './ReminderSetting';
+
+const LANGUAGE_OPTIONS = [
+  { value: 'en', label: 'English' },
+  { value: 'ro', label: 'Română' },
+];
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { user, config, serverVersion } = useProfile();
+  const { session } = useAccount();
+  const { signOut } = useSession();
+  const isOffline = useIsOffline();
+  const [language, setLanguage] = usePreference('language');
+
+  return (
+    <Screen>
+      <TitleBar overline={t('settings.overline')} title={t('common.tabs.Settings')} />
+      <ScrollContent>
+        <UserCard user={user} />
+        <Card>
+          <FieldLabel label={t('common.language')} />
+          <SegmentedControl
+            label={t('common.language')}
+            options={LANGUAGE_OPTIONS}
+            value={language}
+            onChange={setLanguage}
+          />
+        </Card>
+        <Card>
+          <ReminderSetting />
+          <Divider />
+          {config.mailEnabled && user.email ? (
+            <>
+              <EmailSetting />
+              <Divider />
+            </>
+          ) : null}
+          <LinkRow
+            icon="calendar-sync-outline"
+            label={t('settings.calendar')}
+            value={user.calendarFeedActive ? t('settings.calendarOn') : undefined}
+            onPress={() => navigation.navigate('CalendarFeed')}
+          />
+          <Divider />
+          <LinkRow
+            icon="key-outline"
+            label={t('settings.changePassword')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        </Card>
+        <ServerCard baseUrl={session.baseUrl} serverVersion={serverVersion} isOffline={isOffline} />
+        <Button variant="danger" icon="logout" label={t('auth.signOut')} onPress={signOut} />
+      </ScrollContent>
+    </Screen>
+  );
+}
