@@ -2,6 +2,7 @@
 export const queryGroups = {
   profile: 'profile',
   resources: 'resources',
+  photos: 'photos',
   availability: 'availability',
   freeResources: 'freeResources',
   suggestions: 'suggestions',
