@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `role` is "radio" for one choice of several, "checkbox" for a toggle, or "button". */
-export function Chip({ label, icon, role = 'radio', isSelected = false, ...props }) {
+export function Chip({ label, icon, trailingIcon, role = 'radio', isSelected = false, ...props }) {
   const styles = useStyles();
   const color = isSelected ? 'onBrand' : 'text';
   return (
@@ -22,6 +22,7 @@ export function Chip({ label, icon, role = 'radio', isSelected = false, ...props
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
       </View>
     </Touchable>
   );

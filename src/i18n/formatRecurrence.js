@@ -1,0 +1,12 @@
+/** "Every 2 weeks on Monday and Thursday", from the `recurrence` of a series. */
+export function formatRecurrence(t, { frequency, interval, weekdays }) {
+  const period = t(`series.frequency.${frequency}`, { count: interval ?? 1 });
+  if (frequency !== 'weekly' || !weekdays?.length) return period;
+
+  const names = [...weekdays].sort().map((weekday) => t(`series.weekdays.${weekday}`));
+  const days =
+    names.length === 1
+      ? names[0]
+      : t('series.weekdayList', { first: names.slice(0, -1).join(', '), last: names.at(-1) });
+  return t('series.periodWithWeekdays', { period, days });
+}
