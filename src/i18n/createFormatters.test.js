@@ -1,0 +1,71 @@
+import { createFormatters } from './createFormatters';
+import { createI18n } from './createI18n';
+
+const english = createFormatters(createI18n('en'), true);
+const romanian = createFormatters(createI18n('ro'), true);
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T09:41:00+02:00') }));
+afterEach(() => jest.useRealTimers());
+
+const replaceFixedSpaces = (text) => text.replaceAll('\u00a0', ' ');
+
+test.each([
+  [1, '1 minut'],
+  [15, '15 minute'],
+  [20, '20 de minute'],
+])('without Intl.PluralRules, %i minutes is "%s" in Romanian', (count, expectedText) => {
+  const { PluralRules } = Intl;
+  delete Intl.PluralRules;
+  try {
+    jest.isolateModules(() => {
+      const i18n = require('./createI18n').createI18n('ro');
+      expect(i18n.t('time.minutes', { count })).toBe(expectedText);
+    });
+  } finally {
+    Intl.PluralRules = PluralRules;
+  }
+});
+
+test.each([
+  [45, '45 min'],
+  [90, '1 h 30 min'],
+  [4320, '3 days'],
+])('%i minutes is "%s"', (minutes, expectedText) => {
+  expect(replaceFixedSpaces(english.formatDuration(minutes))).toBe(expectedText);
+});
+
+test('times follow a 12-hour device', () => {
+  const { formatTime } = createFormatters(createI18n('en'), false);
+
+  expect(replaceFixedSpaces(formatTime('2027-01-11T11:05:00Z'))).toBe('1:05 PM');
+});
+
+test('an overnight interval names both dates', () => {
+  expect(english.formatInterval('2027-02-05T20:00:00Z', '2027-02-06T04:00:00Z')).toBe(
+    'Fri 5 Feb, 22:00 – Sat 6 Feb, 06:00',
+  );
+});
+
+test('a date in another year names the year', () => {
+  expect(english.formatDay('2028-01-03')).toBe('Monday, 3 January 2028');
+});
+
+test('a Romanian date has its month in lower case', () => {
+  expect(romanian.formatDay('2027-01-14')).toBe('Joi, 14 ianuarie');
+});
+
+test("a user's text in an error is not interpolated", () => {
+  const params = {
+    reason: '{{interval}} $t(common.save)',
+    start: '2027-02-05T08:00:00Z',
+    end: '2027-02-05T09:00:00Z',
+  };
+
+  expect(english.formatFieldError({ code: 'in_blackout', params })).toContain(params.reason);
+});
+
+test('an unknown error code gets the general message', () => {
+  expect(english.formatError({ code: 'from_a_newer_server' })).toBe(
+    'Something went wrong. Please try again.',
+  );
+});
