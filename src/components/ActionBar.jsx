@@ -4,11 +4,14 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { createThemedStyles, spacing } from '../theme';
 import { useBottomMargin } from './Screen';
 
-/** The bar at the bottom of a screen that holds its main actions. It rises with the keyboard. */
-export function ActionBar({ children }) {
+/**
+ * The bar at the bottom of a screen that holds its main actions. It rises with the keyboard; set
+ * `isSticky` to false when a parent already avoids the keyboard.
+ */
+export function ActionBar({ isSticky = true, children }) {
   const paddingBottom = useBottomMargin();
   return (
-    <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
+    <KeyboardStickyView enabled={isSticky} offset={{ opened: paddingBottom - spacing.md }}>
       <View style={[useStyles().bar, { paddingBottom }]}>{children}</View>
     </KeyboardStickyView>
   );

@@ -8,6 +8,7 @@ import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useSchemeName } from '../theme';
 import { palettes } from '../theme/palette';
+import { NotificationHost } from './NotificationHost';
 import { StackNavigator } from './StackNavigator';
 
 const NAVIGATION_THEMES = {
@@ -25,6 +26,7 @@ function AccountNavigator() {
     <ProfileContext value={profileQuery.data}>
       <NavigationContainer theme={NAVIGATION_THEMES[schemeName]}>
         <StackNavigator />
+        {!profileQuery.data.user.mustChangePassword && <NotificationHost />}
       </NavigationContainer>
     </ProfileContext>
   );

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useProfile } from '../hooks/useProfile';
+import { ThreadScreen } from '../screens/messages/ThreadScreen';
 import { CalendarFeedScreen } from '../screens/settings/CalendarFeedScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { TabNavigator } from './TabNavigator';
@@ -16,6 +17,7 @@ export function StackNavigator() {
       ) : (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
         </>

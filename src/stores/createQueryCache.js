@@ -107,6 +107,11 @@ export function createQueryCache(persistence) {
       listIds(groups).forEach(invalidateEntry);
     },
 
+    invalidateQuery(key) {
+      const id = getQueryId(key);
+      if (id in store.getState()) invalidateEntry(id);
+    },
+
     invalidateAll() {
       Object.keys(store.getState()).forEach(invalidateEntry);
     },

@@ -2,6 +2,8 @@ import { createHttpClient } from '../api/createHttpClient';
 import { createAccountStorage } from '../stores/accountStorage';
 import { createCachePersistence } from '../stores/createCachePersistence';
 import { createConnectionStore } from '../stores/createConnectionStore';
+import { createDeliveryStore } from '../stores/createDeliveryStore';
+import { createDraftStore } from '../stores/createDraftStore';
 import { createQueryCache } from '../stores/createQueryCache';
 import { queryGroups } from '../stores/queryGroups';
 
@@ -45,6 +47,8 @@ export function createAccount({ services, session, onUnauthorized }) {
     storage,
     cache,
     connectionStore,
+    deliveryStore: createDeliveryStore(),
+    draftStore: createDraftStore(storage),
     signal,
     close: () => abortController.abort(),
   };

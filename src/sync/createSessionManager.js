@@ -31,12 +31,13 @@ export function createSessionManager(services, preferencesStore) {
     ]);
   }
 
+  const readSession = async () => JSON.parse(await secureStore.getItem(SESSION_KEY));
   const expireSession = () => endSession({ hasExpired: true });
 
   async function openAccount(session) {
     const account = createAccount({ services, session, onUnauthorized: expireSession });
     await removeAccountData(storage, session);
-    await account.cache.restore();
+    await Promise.all([account.cache.restore(), account.draftStore.persist.rehydrate()]);
     return account;
   }
 
@@ -52,8 +53,10 @@ export function createSessionManager(services, preferencesStore) {
     expireSession,
     testConnection,
 
+    isSessionStored: async ({ token }) => (await readSession())?.token === token,
+
     async restoreSession() {
-      const session = JSON.parse(await secureStore.getItem(SESSION_KEY));
+      const session = await readSession();
       if (!session) return;
       // The iOS keychain survives an uninstall, and the preferences do not.
       if (session.baseUrl !== preferencesStore.getState().lastServerUrl) {

@@ -1,0 +1,21 @@
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+/**
+ * The unsent message of each thread, by resource id: `{text, attempt}`. `attempt` holds the body
+ * and idempotency key of a send whose outcome is unknown, so it must last as long as the text.
+ */
+export function createDraftStore(accountStorage) {
+  return createStore(
+    persist(() => ({}), {
+      name: 'drafts',
+      version: 1,
+      storage: createJSONStorage(() => accountStorage),
+      skipHydration: true,
+    }),
+  );
+}
+
+export function updateDraft(draftStore, resourceId, changes) {
+  draftStore.setState((drafts) => ({ [resourceId]: { ...drafts[resourceId], ...changes } }));
+}

@@ -1,0 +1,64 @@
+import { fetchReservations } from '../api/reservations';
+import { queryGroups } from '../stores/queryGroups';
+import { createTaskQueue } from '../utils/createTaskQueue';
+
+const MINUTE_MS = 60_000;
+const ID_PREFIX = 'reminder-';
+// iOS keeps at most 64 scheduled notifications for an app.
+export const MAX_REMINDER_COUNT = 60;
+
+// At module level, because the app and the background poll can run in one process.
+const enqueueTask = createTaskQueue();
+
+/** The user's next approved reservations, by start. The limit allows for those in progress. */
+export const remindersQuery = {
+  key: [queryGroups.reminders],
+  load: (http) =>
+    fetchReservations(http, {
+      mine: true,
+      status: 'approved',
+      from: new Date().toISOString(),
+      limit: 2 * MAX_REMINDER_COUNT,
+    }),
+};
+
+function buildReminders(reservations, reminderMinutes, { t, formatInterval }) {
+  if (reminderMinutes === null) return [];
+  const duration = t('time.minutes', { count: reminderMinutes });
+  return reservations
+    .filter(({ start }) => Date.parse(start) > Date.now())
+    .slice(0, MAX_REMINDER_COUNT)
+    .map(({ id, resourceName, start, end }) => ({
+      id: ID_PREFIX + id,
+      title: t('inbox.reminderTitle', { resourceName, duration }),
+      body: formatInterval(start, end),
+      data: { reservationId: id },
+      date: new Date(Date.parse(start) - reminderMinutes * MINUTE_MS),
+    }));
+}
+
+/** The text states the start and the lead time, so equal text implies an equal date. */
+function includesReminder(reminders, { id, title, body }) {
+  return reminders.some((other) => other.id === id && other.title === title && other.body === body);
+}
+
+/** Makes the scheduled reminders match `reservations`, the preference and the language. */
+export function reconcileReminders({ runtime, account, reservations }) {
+  const { notifications } = runtime.services;
+  return enqueueTask(async () => {
+    const { reminderMinutes } = runtime.preferencesStore.getState();
+    const expected = buildReminders(reservations, reminderMinutes, runtime.getFormatters());
+    const scheduled = await notifications.listScheduled();
+
+    // An overdue reminder stays until its reservation starts: Android can deliver it late.
+    for (const reminder of scheduled.filter(({ id }) => id.startsWith(ID_PREFIX))) {
+      if (!includesReminder(expected, reminder)) await notifications.cancelScheduled(reminder.id);
+    }
+    if ((await notifications.getPermission()) !== 'granted') return;
+
+    for (const reminder of expected) {
+      const isMissing = reminder.date > Date.now() && !includesReminder(scheduled, reminder);
+      if (isMissing && !account.signal.aborted) await notifications.schedule(reminder);
+    }
+  });
+}

@@ -1,0 +1,71 @@
+import { AppState } from 'react-native';
+
+import { createSocketClient } from '../api/createSocketClient';
+import { selectIsOffline } from '../stores/createConnectionStore';
+import { requestPoll } from '../stores/createDeliveryStore';
+import { queryGroups } from '../stores/queryGroups';
+import { createNotificationDelivery } from './createNotificationDelivery';
+
+function createAccountSocket(transport, { session, cache, deliveryStore }) {
+  function refetchMissedEvents() {
+    cache.invalidateGroups(queryGroups.messages);
+    requestPoll(deliveryStore);
+  }
+
+  function handleEvent({ type, resourceId }) {
+    if (type === 'message_new') cache.invalidateQuery([queryGroups.messages, resourceId]);
+    if (type === 'notification_new') requestPoll(deliveryStore);
+    if (type === 'resync') refetchMissedEvents();
+  }
+
+  return createSocketClient({
+    transport,
+    session,
+    onOpen: refetchMissedEvents,
+    onEvent: handleEvent,
+    // The profile request then gets the 401 that ends the session, or the password flag.
+    onSessionRefused: () => cache.invalidateGroups(queryGroups.profile),
+  });
+}
+
+/**
+ * Keeps the socket and the notification source running while the app is in the foreground.
+ * Returns a function that stops both.
+ */
+export function startLiveSync({ runtime, account }) {
+  const socket = createAccountSocket(runtime.services.transport, account);
+  const delivery = createNotificationDelivery({ runtime, account });
+  let isRunning = false;
+
+  function setRunning(shouldRun) {
+    if (shouldRun === isRunning) return;
+    isRunning = shouldRun;
+    if (shouldRun) {
+      delivery.start();
+      socket.connect();
+    } else {
+      delivery.stop();
+      socket.disconnect();
+    }
+  }
+
+  // "inactive" counts as the foreground: iOS reports it under a system prompt or Control Centre.
+  const applyAppState = (appState) => setRunning(appState !== 'background');
+  const appStateSubscription = AppState.addEventListener('change', applyAppState);
+
+  const unsubscribeFromConnection = account.connectionStore.subscribe((state, previousState) => {
+    const hasRecovered = selectIsOffline(previousState) && !selectIsOffline(state);
+    if (!isRunning || !hasRecovered) return;
+    // A socket from before the outage can be dead without having closed.
+    socket.connect();
+    requestPoll(account.deliveryStore);
+  });
+
+  applyAppState(AppState.currentState);
+
+  return function stopLiveSync() {
+    appStateSubscription.remove();
+    unsubscribeFromConnection();
+    setRunning(false);
+  };
+}
