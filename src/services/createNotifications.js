@@ -1,0 +1,105 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const UPDATES_CHANNEL_ID = 'updates';
+const REMINDERS_CHANNEL_ID = 'reminders';
+
+/** Android 13 reports "denied" before the first prompt, so canAskAgain decides. */
+function convertPermission({ status, granted, canAskAgain }) {
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
+
+function submitNotification({ id, title, body, data }, trigger) {
+  return Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data, sound: true },
+    trigger,
+  });
+}
+
+async function configureChannels({ updatesName, remindersName }) {
+  if (Platform.OS !== 'android') return;
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(UPDATES_CHANNEL_ID, {
+    name: updatesName,
+    importance,
+  });
+  await Notifications.setNotificationChannelAsync(REMINDERS_CHANNEL_ID, {
+    name: remindersName,
+    importance,
+    showBadge: false,
+  });
+}
+
+async function listScheduled() {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier, content: { title, body, data } }) => ({
+    id: identifier,
+    title,
+    body,
+    data,
+  }));
+}
+
+async function setBadgeCount(count) {
+  // On Android, setting 0 also dismisses every presented notification, reminders included.
+  if (count !== (await Notifications.getBadgeCountAsync())) {
+    await Notifications.setBadgeCountAsync(count);
+  }
+}
+
+async function clearAll() {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+  await Notifications.setBadgeCountAsync(0);
+}
+
+function subscribeToResponses(listener) {
+  function deliverResponse(response) {
+    // The library keeps the last response, which the next subscriber would receive again.
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request.content.data);
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(deliverResponse);
+  const coldStartResponse = Notifications.getLastNotificationResponse();
+  if (coldStartResponse) deliverResponse(coldStartResponse);
+  return () => subscription.remove();
+}
+
+/** Local notifications only: no push token is ever requested. */
+export function createNotifications() {
+  // Without a handler, a notification raised in the foreground is not shown.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+    requestPermission: async () => {
+      const { status } = await Notifications.requestPermissionsAsync();
+      return status === 'granted' ? 'granted' : 'denied';
+    },
+    configureChannels,
+    present: (notification) => submitNotification(notification, { channelId: UPDATES_CHANNEL_ID }),
+    schedule: (notification) =>
+      submitNotification(notification, {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: notification.date,
+        channelId: REMINDERS_CHANNEL_ID,
+      }),
+    listScheduled,
+    cancelScheduled: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
+    clearAll,
+    setBadgeCount,
+    subscribeToResponses,
+  };
+}

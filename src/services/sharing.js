@@ -1,0 +1,9 @@
+import * as Clipboard from 'expo-clipboard';
+import { Linking, Share } from 'react-native';
+
+export const sharing = {
+  shareText: (text) => Share.share({ message: text }),
+  copyText: (text) => Clipboard.setStringAsync(text),
+  openUrl: (url) => Linking.openURL(url),
+  openSystemSettings: () => Linking.openSettings(),
+};
