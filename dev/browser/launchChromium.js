@@ -1,0 +1,20 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { chromium } = require('playwright-core');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findExecutable() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(fs.existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+function launchChromium() {
+  return chromium.launch({ executablePath: findExecutable(), args: ['--disable-quic'] });
+}
+
+module.exports = { launchChromium };

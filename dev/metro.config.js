@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Metro ignores files outside its project root unless they are watched.
+config.watchFolders = ['../src', '../assets', '../node_modules'].map((directory) =>
+  path.resolve(__dirname, directory),
+);
+
+module.exports = config;
