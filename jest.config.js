@@ -1,5 +1,7 @@
 // Workers inherit the zone. It has daylight saving time, which the date tests depend on.
 process.env.TZ = 'Europe/Bucharest';
+// Names this run's temporary databases and files.
+process.env.SLOTLINE_TEST_RUN_ID = process.pid;
 
 const NODE_TEST_DIRECTORIES = ['dev', 'plugins', 'tests/browser', 'tests/build'];
 
@@ -10,13 +12,14 @@ function createPhoneProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: ['**/*.test.{js,jsx}'],
     testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
-    resolver: 'react-native-worklets/jest/resolver.js',
+    testEnvironment: '<rootDir>/tests/support/host/environment.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeModules.js'],
   };
 }
 
 module.exports = {
   testTimeout: 60_000,
+  globalTeardown: '<rootDir>/tests/support/host/globalTeardown.js',
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),

@@ -9,3 +9,8 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 require('react-native-reanimated').setUpTests();
+
+// The dropdown opens only after its trigger has been measured.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow.mockImplementation(
+  (onMeasure) => onMeasure(0, 0, 320, 44),
+);

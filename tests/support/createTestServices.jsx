@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
+
+import { createFakeBackgroundTask } from '../../dev/fakes/createFakeBackgroundTask';
+import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications';
+import { createMemoryPhotoCache } from '../../dev/fakes/createMemoryPhotoCache';
+import { createPollingSource } from '../../src/sync/createPollingSource';
+import { createMemoryStorage } from './createMemoryStorage';
+
+export const PICKER_TEST_ID = 'date-time-picker';
+
+function FakeDateTimePicker(props) {
+  return <View testID={PICKER_TEST_ID} {...props} />;
+}
+
+const createAsyncMock = (result) => jest.fn(async () => result);
+
+/** In-memory stand-ins for every service that does not use the network. */
+export function createTestServices({ deviceLanguage = 'en', is24Hour = true, permission } = {}) {
+  return {
+    backgroundTask: createFakeBackgroundTask(),
+    createNotificationSource: createPollingSource,
+    createUuid: randomUUID,
+    DateTimePicker: FakeDateTimePicker,
+    haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
+    locale: {
+      getLanguageCode: () => deviceLanguage,
+      uses24HourClock: () => is24Hour,
+      getTimeZone: () => process.env.TZ,
+    },
+    notifications: createFakeNotifications({ permission }),
+    photoCache: createMemoryPhotoCache((name) => `file:///photos/${name}`),
+    photoPicker: { pickPhoto: createAsyncMock(null) },
+    secureStore: createMemoryStorage(),
+    sharing: {
+      shareText: createAsyncMock(),
+      copyText: createAsyncMock(),
+      openUrl: createAsyncMock(),
+      openSystemSettings: createAsyncMock(),
+    },
+    splashScreen: { hide: jest.fn() },
+    storage: createMemoryStorage(),
+  };
+}

@@ -1,0 +1,115 @@
+import { act, render, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { App } from '../../src/App';
+import { createNetwork } from './createNetwork';
+import { createTestServices } from './createTestServices';
+
+const CLOCK_STEP_MS = 1000;
+
+let closeCurrentApp = null;
+
+/** Unmounts the running app, if any, and closes its connections. */
+export async function closeApp() {
+  await closeCurrentApp?.();
+  closeCurrentApp = null;
+}
+
+/** Replaces the preset's inert AppState, and returns a function that changes the state. */
+function mockAppState() {
+  const listeners = new Set();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((type, listener) => {
+    if (type === 'change') listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return (state) => {
+    AppState.currentState = state;
+    [...listeners].forEach((listener) => listener(state));
+  };
+}
+
+/** Stores what a completed sign-in leaves on the phone. */
+function storeSession({ storage, secureStore }, baseUrl, user) {
+  const preferences = { state: { lastServerUrl: baseUrl }, version: 1 };
+  storage.items.set('slotline.preferences', JSON.stringify(preferences));
+  secureStore.items.set('slotline.session', JSON.stringify({ baseUrl, ...user.session }));
+}
+
+/**
+ * Renders the whole app, signed in as `user` when given, and waits for its first requests.
+ * `services` replaces single services; the other options go to createTestServices.
+ */
+export async function launchApp({
+  server,
+  user,
+  trustsTestCa = true,
+  services: serviceOverrides,
+  ...deviceOptions
+}) {
+  await closeApp();
+  const network = createNetwork(await global.loadTestHost().createNetworkClients({ trustsTestCa }));
+  const { connectivity, transport, waitForRequests } = network;
+  const services = {
+    ...createTestServices(deviceOptions),
+    connectivity,
+    transport,
+    ...serviceOverrides,
+  };
+  const setAppState = mockAppState();
+  let rendering = null;
+
+  async function start({ waitsForRequests = true } = {}) {
+    services.splashScreen.hide.mockClear();
+    rendering = render(<App services={services} />);
+    await waitFor(() => expect(services.splashScreen.hide).toHaveBeenCalled(), { interval: 10 });
+    if (waitsForRequests) await waitForRequests();
+  }
+
+  function quit() {
+    rendering?.unmount();
+    rendering = null;
+    network.dropSockets();
+  }
+
+  closeCurrentApp = () => {
+    quit();
+    return network.close();
+  };
+  if (user) storeSession(services, server.url, user);
+  await start();
+
+  return {
+    services,
+    notifications: services.notifications,
+    requests: network.requests,
+    waitForRequests,
+    dropSockets: network.dropSockets,
+    setConnected: (isConnected) => act(async () => network.setConnected(isConnected)),
+    setAppState: (state) => act(async () => setAppState(state)),
+    quit,
+
+    waitForSocket: () =>
+      waitFor(() => expect([...network.sockets].map((socket) => socket.readyState)).toContain(1)),
+
+    /** Force-quits the app and starts it again on the same storage. */
+    async relaunch(options) {
+      quit();
+      await start(options);
+    },
+
+    /**
+     * Moves the clocks of the app and the server forward, running the app's timers. Requests
+     * complete between steps; with `waitsForRequests: false` they can time out instead.
+     */
+    async advanceTime(durationMs, { waitsForRequests = true } = {}) {
+      for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= CLOCK_STEP_MS) {
+        if (waitsForRequests) await waitForRequests();
+        const stepMs = Math.min(CLOCK_STEP_MS, remainingMs);
+        await server.setTime(Date.now());
+        await act(async () => jest.advanceTimersByTime(stepMs));
+      }
+      if (waitsForRequests) await waitForRequests();
+    },
+  };
+}

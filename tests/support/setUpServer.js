@@ -1,0 +1,28 @@
+import { closeApp } from './launchApp';
+import { setUpClock } from './clock';
+
+function setUpBackend(getBackend) {
+  const server = {};
+  setUpClock();
+
+  beforeEach(async () => {
+    const backend = await getBackend();
+    await backend.reset();
+    await backend.setTime(Date.now());
+    Object.assign(server, backend, {
+      /** Sets the clocks of the server and the app without running timers. */
+      setTime(time) {
+        jest.setSystemTime(new Date(time));
+        return backend.setTime(time);
+      },
+    });
+  });
+  afterEach(closeApp);
+
+  return server;
+}
+
+/** Gives each test of the file the real server, over TLS, with an empty database. */
+export function setUpServer() {
+  return setUpBackend(() => global.loadTestHost().getServer());
+}
