@@ -6,6 +6,18 @@ import { Divider } from './Card';
 import { Text } from './Text';
 import { useListProps } from './useListProps';
 
+/** One row's part of a card, so that a virtualised list can mount the card's rows separately. */
+export function GroupedCell({ index, rowCount, children }) {
+  const styles = useStyles();
+  const isLast = index === rowCount - 1;
+  return (
+    <View style={[styles.cell, index === 0 && styles.firstCell, isLast && styles.lastCell]}>
+      {index > 0 && <Divider />}
+      {children}
+    </View>
+  );
+}
+
 /**
  * A virtualised list with a sticky header and one card per day. `sections` come from
  * `groupByDate`; `renderRow(item, section)` returns a row, which brings its vertical padding.
@@ -21,16 +33,9 @@ export function GroupedList({ query, sections, renderRow, ...props }) {
   );
 
   const renderItem = ({ item, index, section }) => (
-    <View
-      style={[
-        styles.cell,
-        index === 0 && styles.firstCell,
-        index === section.data.length - 1 && styles.lastCell,
-      ]}
-    >
-      {index > 0 && <Divider />}
+    <GroupedCell index={index} rowCount={section.data.length}>
       {renderRow(item, section)}
-    </View>
+    </GroupedCell>
   );
 
   return (

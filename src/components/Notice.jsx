@@ -13,14 +13,26 @@ const DEFAULT_ICONS = {
 };
 
 /** An inline message. Errors and successes are announced. `children` stand at its trailing edge. */
-export function Notice({ message, detail, tone = 'danger', icon, children, style }) {
+export function Notice({
+  message,
+  detail,
+  tone = 'danger',
+  icon,
+  isAnnounced = true,
+  children,
+  style,
+}) {
   const { foreground, background } = tones[tone];
   const palette = usePalette();
-  useAnnouncement(['danger', 'success'].includes(tone) ? message : null);
+  useAnnouncement(isAnnounced && ['danger', 'success'].includes(tone) ? message : null);
   return (
     <View style={[styles.notice, { backgroundColor: palette[background] }, style]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
-      <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.text}>
+      <View
+        accessible
+        role={isAnnounced && tone === 'danger' ? 'alert' : undefined}
+        style={styles.text}
+      >
         <Text variant="label" color={foreground}>
           {message}
         </Text>

@@ -10,3 +10,11 @@ export function formatRecurrence(t, { frequency, interval, weekdays }) {
       : t('series.weekdayList', { first: names.slice(0, -1).join(', '), last: names.at(-1) });
   return t('series.periodWithWeekdays', { period, days });
 }
+
+/** "8 dates · Mon 11 Jan – Mon 1 Mar", from occurrences that are sorted by start. */
+export function formatDateSpan({ t, formatShortDate }, occurrences) {
+  const dates = new Set(
+    [occurrences[0], occurrences.at(-1)].map(({ start }) => formatShortDate(start)),
+  );
+  return `${t('series.dateCount', { count: occurrences.length })} · ${[...dates].join(' – ')}`;
+}

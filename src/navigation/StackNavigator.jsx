@@ -2,6 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useProfile } from '../hooks/useProfile';
 import { ThreadScreen } from '../screens/messages/ThreadScreen';
+import { MyReservationsScreen } from '../screens/reservations/list/MyReservationsScreen';
+import { SeriesScreen } from '../screens/reservations/series/SeriesScreen';
+import { AffectedReservationsScreen } from '../screens/resources/AffectedReservationsScreen';
+import { BlackoutFormScreen } from '../screens/resources/BlackoutFormScreen';
+import { BlackoutsScreen } from '../screens/resources/BlackoutsScreen';
+import { FindResourceScreen } from '../screens/resources/FindResourceScreen';
+import { ResourceDetailScreen } from '../screens/resources/ResourceDetailScreen';
 import { CalendarFeedScreen } from '../screens/settings/CalendarFeedScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { TabNavigator } from './TabNavigator';
@@ -17,6 +24,13 @@ export function StackNavigator() {
       ) : (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ResourceDetail" component={ResourceDetailScreen} />
+          <Stack.Screen name="FindResource" component={FindResourceScreen} />
+          <Stack.Screen name="Blackouts" component={BlackoutsScreen} />
+          <Stack.Screen name="BlackoutForm" component={BlackoutFormScreen} />
+          <Stack.Screen name="AffectedReservations" component={AffectedReservationsScreen} />
+          <Stack.Screen name="MyReservations" component={MyReservationsScreen} />
+          <Stack.Screen name="Series" component={SeriesScreen} />
           <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />

@@ -22,10 +22,18 @@ export function findCachedReservation(entries, reservationId) {
   return latest;
 }
 
-/** Every loaded list of reservations, oldest response first. */
-export function listCachedLists(entries) {
-  return Object.entries(entries)
-    .filter(([id, { data }]) => data && isInGroup(id, queryGroups.reservations))
+/** The entries of the cache's state that hold a loaded list of reservations. */
+export function selectListEntries(entries) {
+  return Object.fromEntries(
+    Object.entries(entries).filter(
+      ([id, { data }]) => data && isInGroup(id, queryGroups.reservations),
+    ),
+  );
+}
+
+/** The lists in the result of `selectListEntries`, oldest response first. */
+export function readCachedLists(listEntries) {
+  return Object.entries(listEntries)
     .map(([id, { data, updatedAt }]) => ({
       key: JSON.parse(id),
       rows: listPagedRows(data),

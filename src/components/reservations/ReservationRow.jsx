@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { countDaysBetween } from '../../utils/wallClock';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -14,6 +14,7 @@ const MIN_INLINE_STATUS_WIDTH = 360;
 /** A time, with "+1" or "−2" raised after it when it lies on another day than `date`. */
 function RowTime({ instant, date, ...textProps }) {
   const { formatTime } = useFormatters();
+  const styles = useStyles();
   const dayOffset = countDaysBetween(date, instant);
   return (
     <View style={styles.time}>
@@ -33,9 +34,11 @@ export const ReservationRow = memo(function ReservationRow({
   date = reservation.start,
   title,
   subtitle,
+  isHighlighted = false,
   onPress,
 }) {
   const { t, formatInterval, is24Hour } = useFormatters();
+  const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isStatusInline = width / fontScale >= MIN_INLINE_STATUS_WIDTH;
   const { start, end, status } = reservation;
@@ -45,7 +48,7 @@ export const ReservationRow = memo(function ReservationRow({
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onPress(reservation)}
-      style={styles.row}
+      style={[styles.row, isHighlighted && styles.highlighted]}
     >
       <View style={{ minWidth: is24Hour ? 52 : 72 }}>
         <RowTime instant={start} date={date} variant="strong" />
@@ -67,10 +70,16 @@ export const ReservationRow = memo(function ReservationRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
+  highlighted: {
+    marginHorizontal: -spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: palette.accentTint,
+  },
   time: { flexDirection: 'row', alignItems: 'flex-start' },
   texts: { flex: 1 },
   inlineStatus: { alignSelf: 'center' },
   stackedStatus: { alignSelf: 'flex-start', marginTop: spacing.xs },
-});
+}));

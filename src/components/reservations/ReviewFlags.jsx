@@ -1,0 +1,33 @@
+import { useFormatters } from '../../i18n/useFormatters';
+import { listReviewFlags } from '../../utils/approvalRequests';
+import { Notice } from '../Notice';
+
+const BLOCKING = { tone: 'danger', isAnnounced: false };
+const COMPETING = { tone: 'warning' };
+const LATE = { tone: 'neutral', icon: 'clock-alert-outline' };
+const FLAG_APPEARANCES = {
+  conflict: BLOCKING,
+  conflictDates: BLOCKING,
+  overlapsPending: COMPETING,
+  overlapDates: COMPETING,
+  started: LATE,
+  ended: LATE,
+  endedDates: LATE,
+};
+
+/** The warnings for one row of the approval queue, or for the rows of one series. */
+export function ReviewFlags({ reservations, now }) {
+  const { t, formatError, formatFieldError } = useFormatters();
+
+  function formatFlag({ type, count, conflict }) {
+    if (!conflict) return t(`approvals.flags.${type}`, { count });
+    // The form's wording for an overlap or a buffer addresses the member, not the reviewer.
+    if (conflict.code === 'overlaps_approved') return formatError({ code: 'approved_conflict' });
+    if (conflict.code === 'buffer_conflict') return formatError(conflict);
+    return formatFieldError(conflict);
+  }
+
+  return listReviewFlags(reservations, now).map((flag) => (
+    <Notice key={flag.type} message={formatFlag(flag)} {...FLAG_APPEARANCES[flag.type]} />
+  ));
+}

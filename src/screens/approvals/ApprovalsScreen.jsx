@@ -1,0 +1,105 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryBanner } from '../../components/QueryBanner';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '../../components/Skeleton';
+import { TitleBar } from '../../components/TitleBar';
+import { useListProps } from '../../components/useListProps';
+import { useApprovals } from '../../hooks/useApprovals';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useProfile } from '../../hooks/useProfile';
+import { radii, sizes, spacing } from '../../theme';
+import { ApprovalCard } from './ApprovalCard';
+import { ReviewProvider } from './ReviewProvider';
+
+function QueueSkeleton() {
+  const card = (
+    <Card>
+      <SkeletonRow />
+      <SkeletonBlock width="75%" height={18} />
+      <SkeletonBlock />
+      <SkeletonBlock height={sizes.touchTarget} borderRadius={radii.md} />
+    </Card>
+  );
+  return (
+    <Skeleton>
+      {card}
+      {card}
+    </Skeleton>
+  );
+}
+
+function EmptyQueue({ query }) {
+  const { t } = useTranslation();
+  const { user } = useProfile();
+
+  if (user.assignedResourceIds.length === 0) {
+    return (
+      <EmptyState
+        icon="shield-account-outline"
+        title={t('approvals.unassigned')}
+        message={t('approvals.unassignedHint')}
+      />
+    );
+  }
+  if (!query.data || query.hasMore) {
+    return <QueryPlaceholder query={query} skeleton={<QueueSkeleton />} />;
+  }
+  return (
+    <EmptyState
+      icon="check-all"
+      tone="success"
+      title={t('approvals.empty')}
+      message={t('approvals.emptyHint')}
+    />
+  );
+}
+
+export function ApprovalsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const now = useCurrentMinute();
+  const query = useApprovals();
+  const listProps = useListProps(query);
+  const { requests, waitingCount } = query;
+
+  const openRequest = useCallback(
+    ({ id, seriesId }) =>
+      seriesId
+        ? navigation.navigate('Series', { seriesId })
+        : navigation.navigate('ReservationDetail', { reservationId: id }),
+    [navigation],
+  );
+
+  return (
+    <ReviewProvider>
+      <Screen>
+        <TitleBar
+          overline={t(waitingCount ? 'approvals.waiting' : 'approvals.overline', {
+            count: waitingCount,
+          })}
+          title={t('common.tabs.Approvals')}
+        />
+        <QueryBanner query={query} />
+        <FlatList
+          {...listProps}
+          contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
+          initialNumToRender={4}
+          data={requests}
+          renderItem={({ item }) => (
+            <ApprovalCard reservations={item.reservations} now={now} onOpen={openRequest} />
+          )}
+          ListEmptyComponent={<EmptyQueue query={query} />}
+        />
+      </Screen>
+    </ReviewProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { useIsOffline } from '../../hooks/useAccount';
+import { useStatusChange } from '../../hooks/useStatusChange';
+import { useToast } from '../../hooks/useToast';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme';
+import { useReviewContext } from './ReviewProvider';
+
+/**
+ * Reject and Approve for one pending reservation, or for several occurrences of one series.
+ * It needs a ReviewProvider above it. `subject` is added to the names that screen readers speak.
+ */
+export function ReviewControls({ reservations, subject, isCompact = false }) {
+  const { t, formatError } = useFormatters();
+  const toast = useToast();
+  const isOffline = useIsOffline();
+  const review = useReviewContext();
+  const approval = useStatusChange('approve');
+
+  async function approve() {
+    if (!review.acceptApprovalPress()) return;
+    const { data: results, error } = await approval.run(reservations);
+    // A toast, because a refusal can remove this control when the list reloads.
+    if (error) toast.showError(formatError(error));
+    if (results) review.reportResults('approve', results);
+  }
+
+  function getButtonProps(action) {
+    const label = t(`approvals.${action}`, { count: reservations.length });
+    const name = subject ? `${label}, ${subject}` : label;
+    return { label, 'aria-label': name, isCompact, style: styles.button };
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        {...getButtonProps('reject')}
+        variant="danger"
+        isDisabled={isOffline || approval.isPending}
+        onPress={() => review.openRejectForm(reservations)}
+      />
+      <Button
+        {...getButtonProps('approve')}
+        variant={reservations.every(({ conflict }) => conflict) ? 'secondary' : 'primary'}
+        icon="check"
+        isBusy={approval.isPending}
+        isDisabled={isOffline}
+        onPress={approve}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // The buttons share a row equally, and stack when a label needs more than its half.
+  button: { flexGrow: 1, minWidth: '45%' },
+});

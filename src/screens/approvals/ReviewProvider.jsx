@@ -1,0 +1,103 @@
+import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { OccurrenceResults } from '../../components/reservations/OccurrenceResults';
+import { Sheet } from '../../components/Sheet';
+import { useStatusChange } from '../../hooks/useStatusChange';
+import { useToast } from '../../hooks/useToast';
+import { RejectForm } from './RejectForm';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+const SUCCESS_KEYS = { approve: 'approvals.approved', reject: 'approvals.rejected' };
+
+const ReviewContext = createContext(null);
+
+export function useReviewContext() {
+  return useContext(ReviewContext);
+}
+
+/**
+ * Wraps a screen that has review controls. It hosts the reject form and the results of a series,
+ * which outlive the control that opened them, in one Sheet: iOS cannot swap two modals.
+ */
+export function ReviewProvider({ children }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const rejection = useStatusChange('reject');
+  const [rejectedRows, setRejectedRows] = useState(null);
+  const [report, setReport] = useState(null);
+  const [reasonDrafts] = useState(() => new Map());
+  const lastApprovalTimeRef = useRef(-Infinity);
+
+  const review = useMemo(
+    () => ({
+      openRejectForm: setRejectedRows,
+
+      reportResults(action, results) {
+        if (results.some(({ error }) => error)) setReport({ action, results });
+        else toast.showSuccess(t(SUCCESS_KEYS[action], { count: results.length }));
+      },
+
+      /** False for the second tap of a double tap, which may land on the card that moved up. */
+      acceptApprovalPress() {
+        const elapsedMs = performance.now() - lastApprovalTimeRef.current;
+        lastApprovalTimeRef.current = performance.now();
+        return elapsedMs > DOUBLE_TAP_INTERVAL_MS;
+      },
+    }),
+    [t, toast],
+  );
+
+  async function reject(reservations, reason) {
+    const { data: results } = await rejection.run(reservations, reason || undefined);
+    if (!results) return;
+    setRejectedRows(null);
+    review.reportResults('reject', results);
+  }
+
+  function closeRejectForm() {
+    if (rejection.isPending) return;
+    setRejectedRows(null);
+    rejection.clearError();
+  }
+
+  function renderSheet() {
+    if (report) {
+      const closeReport = () => setReport(null);
+      const title = t(`series.results.${report.action}`, {
+        changedCount: report.results.filter(({ error }) => !error).length,
+        totalCount: report.results.length,
+      });
+      return (
+        <Sheet title={title} onClose={closeReport}>
+          <OccurrenceResults results={report.results} />
+          <Button variant="secondary" label={t('common.done')} onPress={closeReport} />
+        </Sheet>
+      );
+    }
+    if (!rejectedRows) return null;
+
+    const [{ id }] = rejectedRows;
+    const title = t('approvals.rejectSheet.title', { count: rejectedRows.length });
+    return (
+      <Sheet title={title} onClose={closeRejectForm}>
+        <RejectForm
+          reservations={rejectedRows}
+          defaultReason={reasonDrafts.get(id) ?? ''}
+          error={rejection.error}
+          isBusy={rejection.isPending}
+          onChangeReason={(reason) => reasonDrafts.set(id, reason)}
+          onSubmit={reject}
+        />
+      </Sheet>
+    );
+  }
+
+  return (
+    <ReviewContext value={review}>
+      {children}
+      {renderSheet()}
+    </ReviewContext>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { ResourcePicker } from '../../../components/resources/ResourcePicker';
+import { spacing } from '../../../theme';
+import { MONTH_COUNTS } from '../../../utils/reservationFilters';
+
+/** `onChange` receives the filters that changed. */
+export function FilterBar({ filters, resources, onChange, onOpenAllMine }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <ChipGroup>
+        <ResourcePicker
+          variant="chip"
+          label={t('reservations.picker.label')}
+          resources={resources}
+          value={filters.resourceId}
+          onChange={(resourceId) => onChange({ resourceId })}
+        />
+        <Chip
+          role="checkbox"
+          icon="account-outline"
+          label={t('reservations.mine')}
+          isSelected={filters.isMine}
+          onPress={() => onChange({ isMine: !filters.isMine })}
+        />
+        <Chip
+          role="button"
+          trailingIcon="chevron-right"
+          label={t('reservations.allMine.link')}
+          onPress={onOpenAllMine}
+        />
+      </ChipGroup>
+      <ChipGroup role="radiogroup" aria-label={t('reservations.window')}>
+        {MONTH_COUNTS.map((monthCount) => (
+          <Chip
+            key={monthCount}
+            label={t('reservations.months', { count: monthCount })}
+            isSelected={monthCount === filters.monthCount}
+            onPress={() => onChange({ monthCount })}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginBottom: spacing.xs },
+});

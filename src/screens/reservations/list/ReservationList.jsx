@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+
+import { GroupedList } from '../../../components/GroupedList';
+import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { ReservationRow } from '../../../components/reservations/ReservationRow';
+import { GroupedListSkeleton } from '../../../components/Skeleton';
+import { useOpenReservation } from '../../../hooks/useOpenReservation';
+import { groupByDate } from '../../../utils/groupByDate';
+import { useRevealedRow } from './useRevealedRow';
+
+/**
+ * The rows of `query` by day. A row that starts before `earliestTime` is listed under that day.
+ * `savedReservation` is scrolled to and highlighted.
+ */
+export function ReservationList({
+  query,
+  earliestTime = -Infinity,
+  savedReservation,
+  getSubtitle,
+  header,
+  emptyState,
+}) {
+  const openReservation = useOpenReservation();
+  const { items } = query;
+  const sections = useMemo(
+    () => groupByDate(items, ({ start }) => Math.max(Date.parse(start), earliestTime)),
+    [items, earliestTime],
+  );
+  const { revealedId, listProps } = useRevealedRow(sections, savedReservation);
+
+  const renderRow = (reservation, { date }) => (
+    <ReservationRow
+      reservation={reservation}
+      date={date}
+      title={reservation.resourceName}
+      subtitle={getSubtitle(reservation)}
+      isHighlighted={reservation.id === revealedId}
+      onPress={openReservation}
+    />
+  );
+
+  return (
+    <GroupedList
+      {...listProps}
+      query={query}
+      sections={sections}
+      renderRow={renderRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        query.data ? (
+          emptyState
+        ) : (
+          <QueryPlaceholder query={query} skeleton={<GroupedListSkeleton />} />
+        )
+      }
+    />
+  );
+}
