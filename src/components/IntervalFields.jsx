@@ -10,9 +10,9 @@ import { PickerField } from './PickerField';
 
 /**
  * The date, start, end and end date of an IntervalInput. `errors` is `{start?, end?}` in the shape
- * of the API's field errors.
+ * of the API's field errors, and `children` are rendered below them.
  */
-export function IntervalFields({ value, errors, minimumDate, onChange }) {
+export function IntervalFields({ value, errors, minimumDate, onChange, children }) {
   const { t, formatFieldError } = useFormatters();
   const canEndNextDay = errors.end?.code === 'not_after_start' && value.endDate === value.startDate;
 
@@ -55,7 +55,9 @@ export function IntervalFields({ value, errors, minimumDate, onChange }) {
           />
         </ChipGroup>
       )}
+      {children}
       <PickerField
+        isInline
         label={t('time.endDate')}
         mode="date"
         value={value.endDate}

@@ -2,8 +2,7 @@ import { createContext, useContext, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../i18n/useFormatters';
-import { spacing } from '../theme';
-import { FieldLabel } from './FieldLabel';
+import { radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,14 +11,27 @@ import { useFieldStyles } from './useFieldStyles';
 /** Holds the app's services, of which the kit uses only the `DateTimePicker` component. */
 export const PickerServicesContext = createContext(null);
 
-/** A field that opens the system picker. `value` is "2027-03-28" or "09:30", according to `mode`. */
-export function PickerField({ label, mode, value, minimumDate, isInvalid, onChange, style }) {
+/**
+ * A field that opens the system picker. `value` is "2027-03-28" or "09:30", according to `mode`.
+ * `isInline` puts a smaller control beside the label, for a value that is seldom changed.
+ */
+export function PickerField({
+  label,
+  mode,
+  value,
+  minimumDate,
+  isInline,
+  isInvalid,
+  onChange,
+  style,
+}) {
   const services = useContext(PickerServicesContext);
   const fieldStyles = useFieldStyles();
-  const { formatLongDate, formatWallClockTime, is24Hour } = useFormatters();
+  const { formatLongDate, formatShortDate, formatWallClockTime, is24Hour } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   const isDate = mode === 'date';
-  const text = isDate ? formatLongDate(value) : formatWallClockTime(value);
+  const formatDate = isInline ? formatShortDate : formatLongDate;
+  const text = isDate ? formatDate(value) : formatWallClockTime(value);
 
   function openPicker() {
     Keyboard.dismiss();
@@ -32,13 +44,17 @@ export function PickerField({ label, mode, value, minimumDate, isInvalid, onChan
   }
 
   return (
-    <View style={[fieldStyles.field, style]}>
-      <FieldLabel label={label} />
+    <View style={[fieldStyles.field, isInline && styles.inlineField, style]}>
+      <Text variant="label">{label}</Text>
       <Touchable
         aria-label={label}
         aria-valuetext={text}
         onPress={openPicker}
-        style={[fieldStyles.frame, isInvalid && fieldStyles.invalid]}
+        style={[
+          fieldStyles.frame,
+          isInline && styles.inlineFrame,
+          isInvalid && fieldStyles.invalid,
+        ]}
       >
         <Icon name={isDate ? 'calendar-outline' : 'clock-outline'} size={20} />
         <Text variant={isDate ? 'input' : 'heading'} style={styles.value}>
@@ -61,5 +77,12 @@ export function PickerField({ label, mode, value, minimumDate, isInvalid, onChan
 }
 
 const styles = StyleSheet.create({
+  inlineField: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  inlineFrame: { minHeight: sizes.touchTarget, maxWidth: '100%', borderRadius: radii.md },
   value: { flexShrink: 1, paddingVertical: spacing.sm },
 });

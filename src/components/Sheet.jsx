@@ -8,8 +8,8 @@ import { IconButton } from './IconButton';
 import { useBottomMargin } from './Screen';
 import { Text } from './Text';
 
-/** A bottom sheet, open while it is mounted. */
-export function Sheet({ title, onClose, children }) {
+/** A bottom sheet, open while it is mounted. `footer` stays in view while `children` scroll. */
+export function Sheet({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const marginTop = useSafeAreaInsets().top + spacing.xxl;
@@ -35,10 +35,13 @@ export function Sheet({ title, onClose, children }) {
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom }]}
+            contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
           >
             {children}
           </ScrollView>
+          {footer && (
+            <View style={[styles.content, styles.footer, { paddingBottom }]}>{footer}</View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -63,5 +66,6 @@ const useStyles = createThemedStyles((palette) => ({
     paddingRight: spacing.sm,
   },
   title: { flex: 1 },
+  footer: { paddingTop: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
 }));

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useProfile } from '../hooks/useProfile';
 import { ThreadScreen } from '../screens/messages/ThreadScreen';
+import { ReservationDetailScreen } from '../screens/reservations/detail/ReservationDetailScreen';
+import { ReservationFormScreen } from '../screens/reservations/form/ReservationFormScreen';
 import { MyReservationsScreen } from '../screens/reservations/list/MyReservationsScreen';
 import { SeriesScreen } from '../screens/reservations/series/SeriesScreen';
 import { AffectedReservationsScreen } from '../screens/resources/AffectedReservationsScreen';
@@ -31,6 +33,8 @@ export function StackNavigator() {
           <Stack.Screen name="AffectedReservations" component={AffectedReservationsScreen} />
           <Stack.Screen name="MyReservations" component={MyReservationsScreen} />
           <Stack.Screen name="Series" component={SeriesScreen} />
+          <Stack.Screen name="ReservationForm" component={ReservationFormScreen} />
+          <Stack.Screen name="ReservationDetail" component={ReservationDetailScreen} />
           <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />

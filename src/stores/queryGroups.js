@@ -9,7 +9,6 @@ export const queryGroups = {
   blackouts: 'blackouts',
   reservation: 'reservation',
   series: 'series',
-  seriesPreview: 'seriesPreview',
   reminders: 'reminders',
   unreadCount: 'unreadCount',
   reservations: 'reservations', // paged
@@ -25,7 +24,6 @@ export const scheduleGroups = [
   queryGroups.suggestions,
   queryGroups.reservation,
   queryGroups.series,
-  queryGroups.seriesPreview,
   queryGroups.reminders,
   queryGroups.reservations,
   queryGroups.approvals,

@@ -1,14 +1,16 @@
 import dayjs from 'dayjs';
 
-import { parseWallClock, toDateString, toTimeString } from './wallClock';
+import { getFold, parseWallClock, toDateString, toTimeString } from './wallClock';
 
-const STEP_MINUTES = 15;
+const STEP_MS = 15 * 60_000;
 // A default start lies at least this far ahead, so that it is still valid when the user saves.
-const LEAD_MINUTES = 5;
+const LEAD_MS = 5 * 60_000;
 
 /**
  * An interval as the user enters it, in device-local wall-clock strings.
- * @typedef {{startDate: string, startTime: string, endDate: string, endTime: string}} IntervalInput
+ * `startFold` and `endFold` are the `fold` of `parseWallClock`.
+ * @typedef {{startDate: string, startTime: string, startFold?: number,
+ *   endDate: string, endTime: string, endFold?: number}} IntervalInput
  */
 
 /** @returns {IntervalInput} */
@@ -16,21 +18,22 @@ export function toIntervalInput(start, end) {
   return {
     startDate: toDateString(start),
     startTime: toTimeString(start),
+    startFold: getFold(start),
     endDate: toDateString(end),
     endTime: toTimeString(end),
+    endFold: getFold(end),
   };
 }
 
 /** The first quarter hour that leaves time to fill in a form. */
 export function getNextStart(now) {
-  const earliest = dayjs(now).startOf('minute').add(LEAD_MINUTES, 'minute');
-  return earliest.add((STEP_MINUTES - (earliest.minute() % STEP_MINUTES)) % STEP_MINUTES, 'minute');
+  return dayjs(Math.ceil((dayjs(now).valueOf() + LEAD_MS) / STEP_MS) * STEP_MS);
 }
 
 /** The instants and elapsed minutes of `input`. Each is null when DST skips a time it needs. */
 export function resolveIntervalInput(input) {
-  const start = parseWallClock(input.startDate, input.startTime);
-  const end = parseWallClock(input.endDate, input.endTime);
+  const start = parseWallClock(input.startDate, input.startTime, input.startFold);
+  const end = parseWallClock(input.endDate, input.endTime, input.endFold);
   return { start, end, minutes: start && end ? end.diff(start, 'minute') : null };
 }
 

@@ -2,6 +2,7 @@ import approvals from './approvals.json';
 import auth from './auth.json';
 import blackouts from './blackouts.json';
 import common from './common.json';
+import detail from './detail.json';
 import errors from './errors.json';
 import fieldErrors from './fieldErrors.json';
 import form from './form.json';
@@ -19,6 +20,7 @@ export const en = {
   auth,
   blackouts,
   common,
+  detail,
   errors,
   fieldErrors,
   form,

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/Notice';
+
+/** The reason of a rejection, or of a cancellation by the operator, when one was given. */
+export function OutcomeNotice({ reservation: { status, rejectReason, history } }) {
+  const { t } = useTranslation();
+  const cancelReason = history?.find(({ type }) => type === 'cancelled')?.reason;
+
+  if (status === 'rejected' && rejectReason) {
+    return (
+      <Notice
+        icon="comment-text-outline"
+        message={t('detail.rejectReason')}
+        detail={rejectReason}
+      />
+    );
+  }
+  return cancelReason ? (
+    <Notice
+      tone="warning"
+      icon="comment-text-outline"
+      message={t('detail.cancelReason')}
+      detail={cancelReason}
+    />
+  ) : null;
+}

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { StatusLabel } from '../../../components/reservations/StatusLabel';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
+import { countDaysBetween } from '../../../utils/wallClock';
+
+const MAX_NAME_SCALE = 1.4;
+const MAX_DISPLAY_NAME_LENGTH = 24;
+
+function SummaryLine({ icon, text }) {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={20} color="accentOnBrand" />
+      <Text variant="label" color="onBrand" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The status, resource, times and duration of a reservation. */
+export function SummaryCard({ reservation: { status, resourceName, start, end } }) {
+  const { t, formatLongDate, formatTimeRange, formatDateTime, formatDuration } = useFormatters();
+  const minutes = (Date.parse(end) - Date.parse(start)) / 60_000;
+
+  return (
+    <Card variant="hero">
+      <StatusLabel status={status} style={styles.status} />
+      <Text
+        role="heading"
+        variant={resourceName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        color="onBrand"
+        maxFontSizeMultiplier={MAX_NAME_SCALE}
+      >
+        {resourceName}
+      </Text>
+      {countDaysBetween(start, end) === 0 ? (
+        <>
+          <SummaryLine icon="calendar-outline" text={formatLongDate(start)} />
+          <SummaryLine icon="clock-outline" text={formatTimeRange(start, end)} />
+        </>
+      ) : (
+        <>
+          <SummaryLine
+            icon="calendar-start-outline"
+            text={t('detail.from', { time: formatDateTime(start) })}
+          />
+          <SummaryLine
+            icon="calendar-end-outline"
+            text={t('detail.until', { time: formatDateTime(end) })}
+          />
+        </>
+      )}
+      <SummaryLine icon="timer-sand" text={formatDuration(minutes)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignSelf: 'flex-start' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

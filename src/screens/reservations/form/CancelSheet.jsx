@@ -1,0 +1,87 @@
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { WriteNotice } from '../../../components/WriteNotice';
+import { useIsOffline } from '../../../hooks/useAccount';
+import { useSeries } from '../../../hooks/useSeries';
+import { useStatusChange } from '../../../hooks/useStatusChange';
+import { useToast } from '../../../hooks/useToast';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { isFinalStatusError } from '../../../utils/reservationAccess';
+
+/** The button for every pending occurrence of a series. It is absent when only one is left. */
+function CancelSeriesButton({ seriesId, onPress, ...props }) {
+  const { t, formatError } = useFormatters();
+  const { data: series, error } = useSeries(seriesId);
+  const occurrences = series?.items.filter(({ status }) => status === 'pending');
+
+  if (!series && error) return <Text color="danger">{formatError(error)}</Text>;
+  if (!series) return <Button isBusy variant="danger" label={t('common.loading')} />;
+  return (
+    occurrences.length > 1 && (
+      <Button
+        variant="danger"
+        label={t('form.cancelAllPending', { count: occurrences.length })}
+        onPress={() => onPress(occurrences)}
+        {...props}
+      />
+    )
+  );
+}
+
+/** Confirms a cancellation. `onAlreadyFinal` receives the error code when a review came first. */
+export function CancelSheet({ reservation, onCancelled, onAlreadyFinal, onClose }) {
+  const { t, formatInterval } = useFormatters();
+  const toast = useToast();
+  const isOffline = useIsOffline();
+  const cancellation = useStatusChange('cancel');
+  const [isWholeSeries, setIsWholeSeries] = useState(false);
+  const { seriesId } = reservation;
+
+  async function cancelReservations(reservations) {
+    setIsWholeSeries(reservations.length > 1);
+    const { data: results, error } = await cancellation.run(reservations);
+    if (isFinalStatusError(error)) onAlreadyFinal(error.code);
+    if (!results) return;
+
+    const totalCount = results.length;
+    const changedCount = results.filter((result) => !result.error).length;
+    if (changedCount === totalCount)
+      toast.showSuccess(t('series.cancelled', { count: totalCount }));
+    else toast.showError(t('series.results.cancel', { changedCount, totalCount }));
+    onCancelled();
+  }
+
+  const getButtonState = (isPressed) => ({
+    isBusy: cancellation.isPending && isPressed,
+    isDisabled: isOffline || cancellation.isPending,
+  });
+
+  return (
+    <Sheet title={t('form.cancelTitle')} onClose={onClose}>
+      <Text variant="strong">
+        {reservation.resourceName} · {formatInterval(reservation.start, reservation.end)}
+      </Text>
+      <Text color="secondaryText">
+        {t(seriesId ? 'series.cancelSheet.message' : 'form.cancelMessage')}
+      </Text>
+      <WriteNotice error={cancellation.error} isOffline={isOffline} />
+      <Button
+        variant="danger"
+        label={t(seriesId ? 'form.cancelThisDate' : 'form.confirmCancel')}
+        onPress={() => cancelReservations([reservation])}
+        {...getButtonState(!isWholeSeries)}
+      />
+      {seriesId && (
+        <CancelSeriesButton
+          seriesId={seriesId}
+          onPress={cancelReservations}
+          {...getButtonState(isWholeSeries)}
+        />
+      )}
+      <Button variant="secondary" label={t('series.cancelSheet.dismiss')} onPress={onClose} />
+    </Sheet>
+  );
+}

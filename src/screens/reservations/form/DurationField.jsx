@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
+import { clampDuration, listDurationOptions } from '../../../utils/reservationInput';
+
+/** The current duration beside the maximum, and chips that set it. `minutes` may be null. */
+export function DurationField({ minutes, limits, onChange }) {
+  const { t, formatDuration } = useFormatters();
+  const { maxMinutes } = limits;
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.summary}>
+        <Text variant="input">
+          {t('form.duration')}{' '}
+          <Text
+            variant="heading"
+            color={clampDuration(minutes, limits) === minutes ? 'text' : 'danger'}
+          >
+            {minutes > 0 ? formatDuration(minutes) : '–'}
+          </Text>
+        </Text>
+        {maxMinutes && (
+          <Text variant="caption" color="secondaryText">
+            {t(maxMinutes < 60 ? 'form.maximum' : 'form.maximumWithMinutes', {
+              duration: formatDuration(maxMinutes),
+              minutes: maxMinutes,
+            })}
+          </Text>
+        )}
+      </View>
+      <ChipGroup role="radiogroup" aria-label={t('form.duration')}>
+        {listDurationOptions(limits).map((option) => (
+          <Chip
+            key={option}
+            label={formatDuration(option)}
+            isSelected={option === minutes}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,134 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Card';
+import { LinkRow } from '../../../components/LinkRow';
+import { Notice } from '../../../components/Notice';
+import { useIsOffline } from '../../../hooks/useAccount';
+import { useProfile } from '../../../hooks/useProfile';
+import { useResource } from '../../../hooks/useResources';
+import { useUpdateReservation } from '../../../hooks/useSaveReservation';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { toIntervalInput } from '../../../utils/intervalInput';
+import {
+  canEditReservation,
+  getFinalStatusErrorCode,
+  isFinalStatusError,
+} from '../../../utils/reservationAccess';
+import { toReservationBody } from '../../../utils/reservationInput';
+import { CancelSheet } from './CancelSheet';
+import { FormLayout } from './FormLayout';
+import { useDurationLimits, useReservationForm } from './useReservationForm';
+
+function toFormValues({ resourceId, version, start, end, description }) {
+  return {
+    resourceId,
+    version,
+    interval: toIntervalInput(start, end),
+    description: description ?? '',
+  };
+}
+
+export function EditForm({ reservation }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { t, formatError, formatInterval } = useFormatters();
+  const { user } = useProfile();
+  const isOffline = useIsOffline();
+  const { id, resourceId, seriesId } = reservation;
+  // A deactivated resource is absent; its pending reservations can still be cancelled.
+  const resource = useResource(resourceId).data;
+  const getLimits = useDurationLimits(resource ? [resource] : []);
+  const { form, guard, showSavedReservation } = useReservationForm({
+    getLimits,
+    defaultValues: toFormValues(reservation),
+  });
+  const { isDirty } = form.formState;
+  const update = useUpdateReservation();
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  // An untouched form follows the server. The first change fixes the `version` that Save sends.
+  const resetForm = useEffectEvent(() => form.reset(toFormValues(reservation)));
+  useEffect(() => {
+    if (!isDirty) resetForm();
+  }, [isDirty, reservation.version]);
+
+  function showReadOnlyView(errorCode) {
+    guard.allowLeaving();
+    navigation.replace('ReservationDetail', { reservationId: id, errorCode });
+  }
+
+  const finalErrorCode = getFinalStatusErrorCode(reservation);
+  const mustLeave =
+    !canEditReservation(reservation, user) && !isDirty && !isCancelling && isFocused;
+  const leaveForm = useEffectEvent(() => showReadOnlyView(finalErrorCode));
+  useEffect(() => {
+    if (mustLeave) leaveForm();
+  }, [mustLeave]);
+
+  async function handleSubmit(values) {
+    const result = await update.run({ id, version: values.version }, toReservationBody(values));
+    if (result.data) showSavedReservation(result.data, t('form.updated'));
+    if (isFinalStatusError(result.error)) showReadOnlyView(result.error.code);
+    // The error states the current times, so a second Save may overwrite that version.
+    if (result.error?.code === 'version_mismatch')
+      form.setValue('version', result.error.params.currentVersion);
+    return result;
+  }
+
+  function handleCancelled() {
+    guard.allowLeaving();
+    navigation.goBack();
+  }
+
+  if (mustLeave) return null;
+  return (
+    <FormLayout
+      title={t('form.editTitle')}
+      subtitle={reservation.resourceName}
+      form={form}
+      guard={guard}
+      limits={getLimits(resourceId)}
+      reservationId={id}
+      mutation={update}
+      errorDetail={
+        update.error?.code === 'version_mismatch' &&
+        t('form.savedElsewhere', { interval: formatInterval(reservation.start, reservation.end) })
+      }
+      header={
+        finalErrorCode &&
+        !isCancelling && <Notice tone="warning" message={formatError({ code: finalErrorCode })} />
+      }
+      options={
+        seriesId && (
+          <>
+            <Divider />
+            <LinkRow
+              icon="repeat"
+              label={t('series.title')}
+              value={t('form.onlyThisDateChanges')}
+              onPress={() => navigation.navigate('Series', { seriesId })}
+            />
+          </>
+        )
+      }
+      onSubmit={handleSubmit}
+    >
+      <Button
+        variant="danger"
+        label={t('form.cancelReservation')}
+        isDisabled={isOffline}
+        onPress={() => setIsCancelling(true)}
+      />
+      {isCancelling && (
+        <CancelSheet
+          reservation={reservation}
+          onCancelled={handleCancelled}
+          onAlreadyFinal={showReadOnlyView}
+          onClose={() => setIsCancelling(false)}
+        />
+      )}
+    </FormLayout>
+  );
+}

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { DiscardSheet } from '../../../components/ConfirmSheet';
+import { FormTextField } from '../../../components/FormTextField';
+import { NavigationBar } from '../../../components/NavigationBar';
+import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { Text } from '../../../components/Text';
+import { WriteNotice } from '../../../components/WriteNotice';
+import { useIsOffline } from '../../../hooks/useAccount';
+import { useServices } from '../../../hooks/useRuntime';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { MAX_DESCRIPTION_LENGTH } from '../../../utils/reservationInput';
+import { IntervalCard } from './IntervalCard';
+
+const INLINE_FIELDS = ['start', 'end', 'description'];
+
+/**
+ * The screen that creating and editing share. `mutation` is the write behind the main button, and
+ * `onSubmit(values)` runs it and resolves with its result. `header` is rendered above the times,
+ * `options` below the description, and `children` at the end.
+ */
+export function FormLayout({
+  title,
+  subtitle,
+  form,
+  guard,
+  limits,
+  reservationId,
+  mutation,
+  errorDetail,
+  submitLabel,
+  header,
+  options,
+  onIntervalChange,
+  onSubmit,
+  children,
+}) {
+  const navigation = useNavigation();
+  const { t, formatFieldError } = useFormatters();
+  const { haptics } = useServices();
+  const isOffline = useIsOffline();
+  const scrollViewRef = useRef(null);
+  const intervalOffsetRef = useRef(0);
+  const fieldErrors = mutation.error?.fieldErrors ?? {};
+  const isErrorInline = INLINE_FIELDS.some((name) => name in fieldErrors);
+
+  function scrollToError(offset) {
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollTo({ y: offset });
+  }
+
+  async function handleValid(values) {
+    Keyboard.dismiss();
+    const { error } = await onSubmit(values);
+    if (error?.fieldErrors?.start || error?.fieldErrors?.end)
+      scrollToError(intervalOffsetRef.current);
+    else if (error?.fieldErrors?.description) form.setFocus('description');
+  }
+
+  // react-hook-form itself focuses an invalid description.
+  function handleInvalid(errors) {
+    haptics.notifyError();
+    if (errors.resourceId) scrollToError(0);
+    else if (errors.interval) scrollToError(intervalOffsetRef.current);
+  }
+
+  function handleIntervalChange() {
+    mutation.clearError();
+    onIntervalChange?.();
+  }
+
+  return (
+    <Screen>
+      <NavigationBar title={title} subtitle={subtitle} onBack={navigation.goBack} />
+      <ScrollContent ref={scrollViewRef}>
+        {header}
+        <View onLayout={({ nativeEvent }) => (intervalOffsetRef.current = nativeEvent.layout.y)}>
+          <IntervalCard
+            control={form.control}
+            limits={limits}
+            reservationId={reservationId}
+            saveError={mutation.error}
+            onChange={handleIntervalChange}
+          />
+        </View>
+        <Card>
+          <FormTextField
+            multiline
+            control={form.control}
+            name="description"
+            label={t('form.description')}
+            placeholder={t('form.descriptionPlaceholder')}
+            maxLength={MAX_DESCRIPTION_LENGTH}
+            error={fieldErrors.description && formatFieldError(fieldErrors.description)}
+            onChangeText={fieldErrors.description && mutation.clearError}
+          />
+          {options}
+        </Card>
+        <Text variant="caption" color="secondaryText" style={styles.hint}>
+          {t('form.reviewHint')}
+        </Text>
+        {children}
+      </ScrollContent>
+      <ActionBar>
+        <WriteNotice
+          error={isErrorInline ? null : mutation.error}
+          errorDetail={errorDetail}
+          isOffline={isOffline}
+        />
+        <Button
+          label={submitLabel ?? t('common.save')}
+          isBusy={mutation.isPending}
+          isDisabled={isOffline}
+          onPress={() => form.handleSubmit(handleValid, handleInvalid)()}
+        />
+      </ActionBar>
+      <DiscardSheet guard={guard} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { textAlign: 'center' },
+});

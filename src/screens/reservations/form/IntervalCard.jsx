@@ -1,0 +1,87 @@
+import { useController, useWatch } from 'react-hook-form';
+
+import { Card, Divider } from '../../../components/Card';
+import { IntervalFields } from '../../../components/IntervalFields';
+import { Notice } from '../../../components/Notice';
+import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
+import { useProfile } from '../../../hooks/useProfile';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { resolveIntervalInput, setDuration, toIntervalInput } from '../../../utils/intervalInput';
+import { validateReservationInterval } from '../../../utils/reservationInput';
+import { toDateString } from '../../../utils/wallClock';
+import { DurationField } from './DurationField';
+import { SelectionBars } from './SelectionBars';
+import { SlotSuggestions } from './SlotSuggestions';
+import { useNearbyAvailability } from './useNearbyAvailability';
+
+/** The times of the form, with their errors, the day bar and the duration. */
+export function IntervalCard({ control, limits, reservationId, saveError, onChange }) {
+  const { t } = useFormatters();
+  const { allowOverlapPending } = useProfile().config;
+  const now = useCurrentMinute();
+  const resourceId = useWatch({ control, name: 'resourceId' });
+  const { field } = useController({ control, name: 'interval' });
+  const interval = field.value;
+  const { start, end, minutes } = resolveIntervalInput(interval);
+  const selection = minutes > 0 ? { start, end } : null;
+
+  const { availability } = useNearbyAvailability(resourceId, interval.startDate);
+  const otherRequests =
+    availability?.pending.filter((request) => request.reservationId !== reservationId) ?? [];
+  const overlapCount = otherRequests.filter(
+    (request) => selection && start.isBefore(request.end) && end.isAfter(request.start),
+  ).length;
+
+  const serverErrors = saveError?.fieldErrors ?? {};
+  const errors = { ...serverErrors, ...validateReservationInterval(interval, limits) };
+  // After a lost response, the overlapping request may be the one that this form saved.
+  const showsOverlap = overlapCount > 0 && !saveError && !errors.start && !errors.end;
+
+  function changeInterval(newInterval) {
+    field.onChange(newInterval);
+    onChange();
+  }
+
+  return (
+    <Card>
+      <IntervalFields
+        value={interval}
+        errors={errors}
+        minimumDate={toDateString(now)}
+        onChange={changeInterval}
+      >
+        {serverErrors.start && selection && (
+          <SlotSuggestions
+            resourceId={resourceId}
+            selection={selection}
+            reservationId={reservationId}
+            onSelect={(slot) => changeInterval(toIntervalInput(slot.start, slot.end))}
+          />
+        )}
+        {showsOverlap && (
+          <Notice
+            tone="warning"
+            message={t('form.pendingOverlap', { count: overlapCount })}
+            detail={t(
+              allowOverlapPending ? 'form.pendingOverlapAllowed' : 'form.pendingOverlapRefused',
+            )}
+          />
+        )}
+      </IntervalFields>
+      {resourceId && (
+        <SelectionBars
+          date={interval.startDate}
+          availability={availability && { ...availability, pending: otherRequests }}
+          selection={selection}
+          now={now}
+        />
+      )}
+      <Divider />
+      <DurationField
+        minutes={minutes}
+        limits={limits}
+        onChange={(newMinutes) => changeInterval(setDuration(interval, newMinutes))}
+      />
+    </Card>
+  );
+}

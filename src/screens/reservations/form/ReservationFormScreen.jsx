@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { NavigationBar } from '../../../components/NavigationBar';
+import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { useReservation } from '../../../hooks/useReservation';
+import { useResource, useResources } from '../../../hooks/useResources';
+import { radii, sizes } from '../../../theme';
+import { CreateForm } from './CreateForm';
+import { EditForm } from './EditForm';
+
+const fieldSkeleton = (
+  <>
+    <SkeletonBlock width={72} />
+    <SkeletonBlock height={sizes.control} borderRadius={radii.lg} />
+  </>
+);
+
+const formSkeleton = (
+  <Skeleton>
+    <Card>
+      {fieldSkeleton}
+      {fieldSkeleton}
+      <SkeletonBlock />
+    </Card>
+    <Card>{fieldSkeleton}</Card>
+  </Skeleton>
+);
+
+function PlaceholderScreen({ title, onBack, children }) {
+  return (
+    <Screen>
+      <NavigationBar title={title} onBack={onBack} />
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}
+
+function CreateScreen({ params, onBack }) {
+  const { t } = useTranslation();
+  const resourceQuery = useResource(params.resourceId);
+  const listQuery = useResources({ isEnabled: !params.resourceId });
+  const query = params.resourceId ? resourceQuery : listQuery;
+  const resources = listQuery.data?.items;
+
+  if (query.data && resources.length > 0)
+    return <CreateForm params={params} resources={resources} />;
+  return (
+    <PlaceholderScreen title={t('form.createTitle')} onBack={onBack}>
+      {query.data ? (
+        <EmptyState icon="view-grid-outline" title={t('form.noResources')} />
+      ) : (
+        <QueryPlaceholder query={query} skeleton={formSkeleton} />
+      )}
+    </PlaceholderScreen>
+  );
+}
+
+function EditScreen({ reservationId, onBack }) {
+  const { t } = useTranslation();
+  const query = useReservation(reservationId);
+
+  if (query.data) return <EditForm reservation={query.data} />;
+  return (
+    <PlaceholderScreen title={t('form.editTitle')} onBack={onBack}>
+      <QueryPlaceholder query={query} skeleton={formSkeleton} />
+    </PlaceholderScreen>
+  );
+}
+
+/**
+ * Edits `{reservationId}`, or creates a reservation from `{resourceId?, start?, end?, description?}`.
+ * With `isTimeFlexible`, or without `start`, the form opens on the first free time.
+ */
+export function ReservationFormScreen({ navigation, route: { params = {} } }) {
+  const { reservationId } = params;
+  // A notification can change the params of an open form; the key then resets its values.
+  return reservationId ? (
+    <EditScreen key={reservationId} reservationId={reservationId} onBack={navigation.goBack} />
+  ) : (
+    <CreateScreen params={params} onBack={navigation.goBack} />
+  );
+}

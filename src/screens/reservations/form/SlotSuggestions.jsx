@@ -1,0 +1,44 @@
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { SkeletonBlock } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { useSuggestions } from '../../../hooks/useSuggestions';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { radii } from '../../../theme';
+import { countDaysBetween } from '../../../utils/wallClock';
+
+/** The free slots nearest to a refused `selection`. `onSelect` receives `{start, end}`. */
+export function SlotSuggestions({ resourceId, selection, reservationId, onSelect }) {
+  const { t, formatTimeRange, formatDateTime } = useFormatters();
+  const query = useSuggestions({
+    resourceId,
+    start: selection.start.toISOString(),
+    end: selection.end.toISOString(),
+    excludeReservationId: reservationId,
+  });
+  const slots = query.data?.items;
+
+  const formatSlot = ({ start, end }) =>
+    countDaysBetween(selection.start, start) === 0
+      ? formatTimeRange(start, end)
+      : formatDateTime(start);
+
+  // The refusal above is complete without suggestions, so a failure to load them is not shown.
+  if (!slots)
+    return !query.error && <SkeletonBlock width="70%" height={38} borderRadius={radii.pill} />;
+  return (
+    <ChipGroup>
+      <Text variant="caption" color="secondaryText">
+        {t(slots.length > 0 ? 'form.freeSlots' : 'form.noFreeSlots')}
+      </Text>
+      {slots.map((slot) => (
+        <Chip
+          key={slot.start}
+          role="button"
+          icon={slot.pendingOverlapCount > 0 ? 'clock-alert-outline' : undefined}
+          label={formatSlot(slot)}
+          onPress={() => onSelect(slot)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,19 @@
+import { useAvailability } from '../../../hooks/useResources';
+import { addDays, getIsoWeekday } from '../../../utils/wallClock';
+
+const DAY_COUNT = 21;
+
+/**
+ * The availability of one resource for three weeks from the Monday of the week of `date`, so that
+ * most changes of the date need no request. `endDate` is the first date that it does not cover.
+ */
+export function useNearbyAvailability(resourceId, date) {
+  const monday = addDays(date, 1 - getIsoWeekday(date));
+  const query = useAvailability({
+    date: monday,
+    dayCount: DAY_COUNT,
+    resourceId,
+    isEnabled: Boolean(resourceId),
+  });
+  return { availability: query.data?.items[0], endDate: addDays(monday, DAY_COUNT) };
+}

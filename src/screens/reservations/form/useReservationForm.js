@@ -1,0 +1,39 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
+import { useProfile } from '../../../hooks/useProfile';
+import { useToast } from '../../../hooks/useToast';
+import { createReservationSchema } from '../../../utils/reservationInput';
+
+/** Returns `getLimits(resourceId)`, the DurationLimits of one of `resources`. */
+export function useDurationLimits(resources) {
+  const { minMinutes } = useProfile().config;
+  return (resourceId) => ({
+    minMinutes,
+    maxMinutes: resources.find(({ id }) => id === resourceId)?.maxBookingMinutes,
+  });
+}
+
+/** What creating and editing share: the validated form, its discard guard and the exit on success. */
+export function useReservationForm({ defaultValues, getLimits }) {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { requestPermission } = useNotificationPermission();
+  const form = useForm({
+    defaultValues,
+    resolver: zodResolver(createReservationSchema(getLimits)),
+  });
+  const guard = useDiscardGuard(form.formState.isDirty);
+
+  function showSavedReservation(savedReservation, message) {
+    guard.allowLeaving();
+    toast.showSuccess(message);
+    navigation.popTo('Tabs', { screen: 'Reservations', params: { savedReservation } });
+    requestPermission();
+  }
+
+  return { form, guard, showSavedReservation };
+}
