@@ -1,4 +1,8 @@
+import { ApiError } from './convertApiError';
+
 /** @typedef {import('./schema').components['schemas']['Resource']} Resource */
+
+const JPEG_SIGNATURE = [0xff, 0xd8];
 
 /**
  * @param {'card' | 'detail'} size
@@ -6,7 +10,11 @@
  */
 export async function fetchPhoto(http, resourceId, size) {
   const options = { params: { size }, responseType: 'arraybuffer' };
-  return new Uint8Array(await http.get(`/resources/${resourceId}/photo`, options));
+  const bytes = new Uint8Array(await http.get(`/resources/${resourceId}/photo`, options));
+  // A proxy's HTML page would otherwise stay in the photo cache under this photo's name.
+  const isJpeg = JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte);
+  if (!isJpeg) throw new ApiError('incompatible_server');
+  return bytes;
 }
 
 /** @returns {Promise<Resource>} */

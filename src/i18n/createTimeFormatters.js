@@ -42,6 +42,9 @@ export function createTimeFormatters({ t, language, is24Hour }) {
     /** "09:30 – 11:00" */
     formatTimeRange,
 
+    /** "January" */
+    formatMonth: (instant) => capitalizeText(formatDatePattern(instant, 'MMMM')),
+
     /** "11 January" */
     formatDayOfMonth: (instant) => formatDatePattern(instant, 'D MMMM'),
 

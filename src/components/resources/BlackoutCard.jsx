@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme';
+import { Card } from '../Card';
+import { IconTile } from '../IconTile';
+import { Text } from '../Text';
+
+/** `children` stand at the trailing edge. */
+export function BlackoutCard({ blackout, children }) {
+  const { formatInterval } = useFormatters();
+  return (
+    <Card style={styles.card}>
+      <IconTile icon="calendar-remove-outline" size={40} />
+      <View accessible style={styles.texts}>
+        <Text variant="strong">{blackout.reason}</Text>
+        <Text variant="caption" color="secondaryText">
+          {formatInterval(blackout.start, blackout.end)}
+        </Text>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.md },
+  texts: { flex: 1, gap: 2 },
+});

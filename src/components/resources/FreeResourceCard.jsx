@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import { ResourceHeading } from './ResourceHeading';
+
+/** A search result. Pressing it starts a reservation. */
+export function FreeResourceCard({ resource, photoUri, isDisabled, onPress }) {
+  const { t } = useTranslation();
+  const count = resource.pendingOverlapCount;
+  const tag =
+    count > 0
+      ? { tone: 'warning', icon: 'clock-outline', label: t('search.competingRequests', { count }) }
+      : { tone: 'success', icon: 'check', label: t('search.free') };
+
+  return (
+    <Card
+      aria-label={t('search.reserveResource', { name: resource.name })}
+      aria-valuetext={tag.label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.content}>
+        <ResourceHeading resource={resource} photoUri={photoUri}>
+          <Tag {...tag} />
+        </ResourceHeading>
+        {resource.description ? (
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+            {resource.description}
+          </Text>
+        ) : null}
+      </View>
+      {!isDisabled && <Icon name="chevron-right" size={20} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginBottom: spacing.md,
+    paddingRight: spacing.md,
+  },
+  content: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,68 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+// Below this width, in points at the current font scale, only the icon shows the action.
+const MIN_ACTION_TEXT_WIDTH = 360;
+
+function formatGap({ start, end, isFromDayStart, isUntilDayEnd }, isToday, formatters) {
+  const { t, formatTime, formatTimeRange } = formatters;
+  if (isFromDayStart && isUntilDayEnd) {
+    return t(isToday ? 'resources.gap.restOfDay' : 'resources.gap.allDay');
+  }
+  if (isFromDayStart) return t('resources.gap.until', { time: formatTime(end) });
+  if (isUntilDayEnd) return t('resources.gap.from', { time: formatTime(start) });
+  return t('resources.gap.between', { range: formatTimeRange(start, end) });
+}
+
+/** A gap from `findFreeGaps`. Pressing it starts a reservation. */
+export function GapRow({ gap, isToday, isDisabled, onPress }) {
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const { t, formatDay } = formatters;
+  const text = formatGap(gap, isToday, formatters);
+  const { width, fontScale } = useWindowDimensions();
+  const hasActionText = !isDisabled && width / fontScale >= MIN_ACTION_TEXT_WIDTH;
+  const color = isDisabled ? 'secondaryText' : 'accent';
+
+  return (
+    <Touchable
+      aria-label={`${formatDay(gap.start)}, ${text}`}
+      accessibilityHint={t('resources.gap.hint')}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon name="plus-circle-outline" size={20} color={color} />
+      <Text variant="label" color={color} style={styles.text}>
+        {text}
+      </Text>
+      {hasActionText && (
+        <Text variant="strong" color={color}>
+          {t('common.reserve')}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.barClosed,
+    borderRadius: radii.md,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme';
+import { getCurrentStatus } from '../../utils/currentStatus';
+import { toDateString } from '../../utils/wallClock';
+import { Card } from '../Card';
+import { DayBar } from '../DayBar';
+import { SkeletonBlock } from '../Skeleton';
+import { Text } from '../Text';
+import { CurrentStatusTag, formatCurrentStatus } from './CurrentStatusTag';
+import { formatResourceSummary } from './formatResourceSummary';
+import { ResourceHeading } from './ResourceHeading';
+
+/** Without today's `availability`, the card has no bar and no status: it never guesses "free". */
+export function ResourceCard({ resource, photoUri, availability, isLoadingBar, now, onPress }) {
+  const formatters = useFormatters();
+  const status = availability && getCurrentStatus(availability, now);
+  const details = [
+    status && formatCurrentStatus(status, now, formatters),
+    formatResourceSummary(resource, formatters),
+    resource.description,
+  ];
+
+  return (
+    <Card
+      aria-label={resource.name}
+      aria-valuetext={details.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <ResourceHeading resource={resource} photoUri={photoUri}>
+        {status && <CurrentStatusTag status={status} now={now} />}
+      </ResourceHeading>
+      {resource.description ? (
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {resource.description}
+        </Text>
+      ) : null}
+      {availability && <DayBar date={toDateString(now)} availability={availability} now={now} />}
+      {isLoadingBar && <DayBarSkeleton />}
+    </Card>
+  );
+}
+
+/** Takes the height of a DayBar, so that the list does not move when the bars arrive. */
+export function DayBarSkeleton() {
+  return <SkeletonBlock height={10} style={styles.barSkeleton} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, marginBottom: spacing.md },
+  barSkeleton: { marginTop: spacing.xs, marginBottom: spacing.xl },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/useFormatters';
+import { radii, spacing } from '../../theme';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { formatResourceSummary } from './formatResourceSummary';
+import { listResourceFacts } from './listResourceFacts';
+import { ResourcePhoto } from './ResourcePhoto';
+
+// A longer name takes the smaller title size.
+const MAX_DISPLAY_NAME_LENGTH = 24;
+
+/** The text stands below the photo, never on it, so its contrast holds with any photo. */
+export function ResourceHero({ resource, photoUri, foreignTimeZone }) {
+  const formatters = useFormatters();
+  const { name, description, photoId } = resource;
+  return (
+    <Card variant="hero">
+      {photoId ? (
+        <ResourcePhoto resource={resource} photoUri={photoUri} style={styles.photo} />
+      ) : null}
+      <Text variant="overline" color="accentOnBrand">
+        {formatResourceSummary(resource, formatters)}
+      </Text>
+      <Text
+        role="heading"
+        variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        color="onBrand"
+        maxFontSizeMultiplier={1.4}
+      >
+        {name}
+      </Text>
+      {description ? <Text color="secondaryOnBrand">{description}</Text> : null}
+      <View style={styles.facts}>
+        {listResourceFacts(resource, foreignTimeZone, formatters).map(({ icon, text }) => (
+          <View key={icon} style={styles.fact}>
+            <Icon name={icon} size={16} color="accentOnBrand" />
+            <Text variant="caption" color="secondaryOnBrand" style={styles.factText}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {
+    marginTop: -spacing.xl,
+    marginHorizontal: -spacing.xl,
+    marginBottom: spacing.sm,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+  },
+  facts: { gap: spacing.xs },
+  fact: { flexDirection: 'row', gap: spacing.sm },
+  factText: { flex: 1 },
+});

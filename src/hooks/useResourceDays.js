@@ -1,0 +1,70 @@
+import dayjs from 'dayjs';
+import { useMemo } from 'react';
+
+import { ApiError } from '../api/convertApiError';
+import { fetchReservations } from '../api/reservations';
+import { fetchAvailability } from '../api/resources';
+import { queryGroups } from '../stores/queryGroups';
+import { combineQueries } from '../utils/combineQueries';
+import { listLoadedDays, splitAvailabilityByDay } from '../utils/resourceDays';
+import { addDays, toDateString } from '../utils/wallClock';
+import { usePagedQuery } from './usePagedQuery';
+
+const DAYS_PER_PAGE = 28;
+const RESERVATIONS_PER_PAGE = 200;
+
+/** One item per day. The cursor is the first date of a page, and there is always a next page. */
+function useDailyAvailability(resourceId) {
+  return usePagedQuery({
+    key: [queryGroups.availability, 'resourceDays', resourceId],
+    async loadPage(http, firstDate = toDateString(Date.now())) {
+      const nextCursor = addDays(firstDate, DAYS_PER_PAGE);
+      const { items } = await fetchAvailability(http, {
+        resourceId,
+        from: dayjs(firstDate).toISOString(),
+        to: dayjs(nextCursor).toISOString(),
+      });
+      if (items.length === 0) throw new ApiError('not_found', { status: 404 });
+      return { items: splitAvailabilityByDay(items[0], firstDate, DAYS_PER_PAGE), nextCursor };
+    },
+  });
+}
+
+function useUpcomingReservations(resourceId) {
+  return usePagedQuery({
+    key: [queryGroups.reservations, 'resourceDays', resourceId],
+    loadPage: (http, cursor) =>
+      fetchReservations(http, {
+        resourceId,
+        from: dayjs().startOf('day').toISOString(),
+        status: ['pending', 'approved'],
+        limit: RESERVATIONS_PER_PAGE,
+        cursor,
+      }),
+  });
+}
+
+/** A query whose `days` are the loaded days of one resource from `today`; `loadMore` adds days. */
+export function useResourceDays(resourceId, today) {
+  const availabilityQuery = useDailyAvailability(resourceId);
+  const reservationsQuery = useUpcomingReservations(resourceId);
+  const { items: dailyAvailability } = availabilityQuery;
+  const { items: reservations, hasMore: hasMoreReservations } = reservationsQuery;
+
+  const days = useMemo(
+    () =>
+      dailyAvailability && reservations
+        ? listLoadedDays({ dailyAvailability, reservations, hasMoreReservations, today })
+        : [],
+    [dailyAvailability, reservations, hasMoreReservations, today],
+  );
+  const isLimitedByReservations =
+    hasMoreReservations && days.at(-1)?.date !== dailyAvailability?.at(-1).id;
+
+  return {
+    ...combineQueries(availabilityQuery, reservationsQuery),
+    data: days.length > 0 ? days : undefined,
+    days,
+    loadMore: (isLimitedByReservations ? reservationsQuery : availabilityQuery).loadMore,
+  };
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { IntervalFields } from '../../components/IntervalFields';
+import { NavigationBar } from '../../components/NavigationBar';
+import { QueryBanner } from '../../components/QueryBanner';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { FreeResourceCard } from '../../components/resources/FreeResourceCard';
+import { ResourceListSkeleton } from '../../components/resources/ResourceSkeletons';
+import { TypeChips } from '../../components/resources/TypeChips';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useListProps } from '../../components/useListProps';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useFreeResources } from '../../hooks/useFreeResources';
+import { useProfile } from '../../hooks/useProfile';
+import { useResourcePhoto } from '../../hooks/useResourcePhoto';
+import { useResources } from '../../hooks/useResources';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme';
+import { createDaytimeInput } from '../../utils/freeGaps';
+import { resolveIntervalInput } from '../../utils/intervalInput';
+import { filterResources, listResourceTypes } from '../../utils/resourceFilters';
+import { validateSearchInput } from '../../utils/searchInput';
+import { toInterval } from '../../utils/timeRanges';
+import { toDateString } from '../../utils/wallClock';
+
+const ResultItem = memo(function ResultItem({ resource, start, end, isDisabled }) {
+  const navigation = useNavigation();
+  return (
+    <FreeResourceCard
+      resource={resource}
+      photoUri={useResourcePhoto(resource)}
+      isDisabled={isDisabled}
+      onPress={() =>
+        navigation.navigate('ReservationForm', { resourceId: resource.id, start, end })
+      }
+    />
+  );
+});
+
+export function FindResourceScreen({ navigation }) {
+  const { t } = useFormatters();
+  const { minMinutes } = useProfile().config;
+  const now = useCurrentMinute();
+  const [typeKey, setTypeKey] = useState(null);
+  const [input, setInput] = useState(() => createDaytimeInput(now, { minMinutes }));
+
+  const errors = validateSearchInput(input, { minMinutes, now });
+  const interval = errors.start || errors.end ? null : toInterval(resolveIntervalInput(input));
+  const query = useFreeResources(interval);
+  const resourceList = useResources({ isEnabled: false }).data;
+  const types = useMemo(() => listResourceTypes(resourceList?.items ?? []), [resourceList]);
+  const freeResources = query.data?.items ?? [];
+  const results = filterResources(freeResources, { typeKey }).sort(
+    (a, b) => a.pendingOverlapCount - b.pendingOverlapCount,
+  );
+
+  function renderEmptyState() {
+    if (!interval)
+      return <EmptyState icon="clock-edit-outline" title={t('search.invalidInterval')} />;
+    if (!query.data) return <QueryPlaceholder query={query} skeleton={<ResourceListSkeleton />} />;
+    const hasOtherTypes = freeResources.length > 0;
+    return (
+      <EmptyState
+        icon="calendar-search"
+        title={t(hasOtherTypes ? 'search.noneOfType' : 'search.none')}
+        message={t('search.noneHint')}
+      >
+        {hasOtherTypes && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('search.showAllTypes')}
+            onPress={() => setTypeKey(null)}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Card>
+        <IntervalFields
+          value={input}
+          errors={errors}
+          minimumDate={toDateString(now)}
+          onChange={setInput}
+        />
+      </Card>
+      <TypeChips types={types} value={typeKey} onChange={setTypeKey} />
+      {results.length > 0 && (
+        <Text role="heading" variant="heading">
+          {t('search.resultCount', { count: results.length })}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <NavigationBar title={t('search.title')} onBack={navigation.goBack} />
+      <QueryBanner query={query} />
+      <FlatList
+        {...useListProps(query)}
+        data={results}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => (
+          <ResultItem resource={item} {...interval} isDisabled={query.isOffline} />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderEmptyState()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, marginBottom: spacing.md },
+});

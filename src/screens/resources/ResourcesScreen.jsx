@@ -1,0 +1,153 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { QueryBanner } from '../../components/QueryBanner';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { FindResourceCard } from '../../components/resources/FindResourceCard';
+import { ResourceCard } from '../../components/resources/ResourceCard';
+import { ResourceListSkeleton } from '../../components/resources/ResourceSkeletons';
+import { TypeChips } from '../../components/resources/TypeChips';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { TitleBar } from '../../components/TitleBar';
+import { useListProps } from '../../components/useListProps';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useResourcePhoto } from '../../hooks/useResourcePhoto';
+import { useAvailability, useResources } from '../../hooks/useResources';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme';
+import { combineQueries } from '../../utils/combineQueries';
+import { filterResources, listResourceTypes } from '../../utils/resourceFilters';
+import { toDateString } from '../../utils/wallClock';
+
+const ResourceItem = memo(function ResourceItem({ resource, ...props }) {
+  const navigation = useNavigation();
+  return (
+    <ResourceCard
+      resource={resource}
+      photoUri={useResourcePhoto(resource)}
+      onPress={() => navigation.navigate('ResourceDetail', { resourceId: resource.id })}
+      {...props}
+    />
+  );
+});
+
+export function ResourcesScreen({ navigation }) {
+  const { t, formatLongDate } = useFormatters();
+  const now = useCurrentMinute();
+  const resourcesQuery = useResources();
+  const availabilityQuery = useAvailability({ date: toDateString(now) });
+  const query = combineQueries(resourcesQuery, availabilityQuery);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const [searchText, setSearchText] = useState('');
+  const [typeKey, setTypeKey] = useState(null);
+  const deferredSearchText = useDeferredValue(searchText);
+  const resources = resourcesQuery.data?.items;
+  const types = useMemo(() => listResourceTypes(resources ?? []), [resources]);
+  const matches = useMemo(
+    () => filterResources(resources ?? [], { searchText: deferredSearchText, typeKey }),
+    [resources, deferredSearchText, typeKey],
+  );
+  const availabilityById = useMemo(
+    () => new Map(availabilityQuery.data?.items.map((item) => [item.resourceId, item])),
+    [availabilityQuery.data],
+  );
+  const isLoadingBars = !availabilityQuery.data && !availabilityQuery.error && !query.isOffline;
+
+  function clearFilters() {
+    setSearchText('');
+    setTypeKey(null);
+  }
+
+  function renderEmptyState() {
+    if (!resources) {
+      return (
+        <QueryPlaceholder
+          query={{ ...query, error: resourcesQuery.error }}
+          skeleton={<ResourceListSkeleton hasDayBars />}
+        />
+      );
+    }
+    if (resources.length === 0) {
+      return <EmptyState icon="view-grid-outline" title={t('resources.empty')} />;
+    }
+    return (
+      <EmptyState
+        icon="magnify"
+        title={t('resources.noMatch')}
+        message={t('resources.noMatchHint')}
+      >
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('resources.clearFilters')}
+          onPress={clearFilters}
+        />
+      </EmptyState>
+    );
+  }
+
+  const header = resources?.length > 0 && (
+    <View style={styles.header}>
+      <TextField
+        isLabelHidden
+        label={t('resources.search')}
+        placeholder={t('resources.search')}
+        icon="magnify"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={searchText}
+        onChangeText={setSearchText}
+        accessory={
+          searchText === '' ? null : (
+            <IconButton
+              variant="plain"
+              icon="close-circle"
+              label={t('resources.clearSearch')}
+              onPress={() => setSearchText('')}
+            />
+          )
+        }
+      />
+      {searchText === '' && (
+        <FindResourceCard onPress={() => navigation.navigate('FindResource')} />
+      )}
+      <TypeChips types={types} value={typeKey} onChange={setTypeKey} />
+    </View>
+  );
+
+  return (
+    <Screen>
+      <TitleBar overline={formatLongDate(now)} title={t('common.tabs.Resources')} />
+      <QueryBanner query={query} />
+      <FlatList
+        {...useListProps(query)}
+        ref={listRef}
+        data={matches}
+        initialNumToRender={6}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => (
+          <ResourceItem
+            resource={item}
+            availability={availabilityById.get(item.id)}
+            isLoadingBar={isLoadingBars}
+            now={now}
+          />
+        )}
+        ListHeaderComponent={header || null}
+        ListEmptyComponent={renderEmptyState()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, marginBottom: spacing.md },
+});

@@ -1,0 +1,63 @@
+import dayjs from 'dayjs';
+
+import { addDays } from './wallClock';
+
+export const MINUTE_MS = 60_000;
+
+/**
+ * A half-open interval in epoch milliseconds.
+ * @typedef {{start: number, end: number}} TimeRange
+ */
+
+/** @returns {TimeRange} The range of an API object that has `start` and `end`. */
+export function toTimeRange({ start, end }) {
+  return { start: Date.parse(start), end: Date.parse(end) };
+}
+
+/** @returns {TimeRange} The device-local day `date`, which lasts 23 to 25 hours. */
+export function getDayRange(date) {
+  return { start: dayjs(date).valueOf(), end: dayjs(addDays(date, 1)).valueOf() };
+}
+
+/** The common part of two ranges. Without one, its `end` is not after its `start`. */
+export function intersectRanges(first, second) {
+  return { start: Math.max(first.start, second.start), end: Math.min(first.end, second.end) };
+}
+
+export function countMinutes({ start, end }) {
+  return (end - start) / MINUTE_MS;
+}
+
+/** The API objects among `intervals` that overlap `range`. */
+export function filterOverlapping(intervals, range) {
+  return intervals.filter(
+    (interval) => countMinutes(intersectRanges(toTimeRange(interval), range)) > 0,
+  );
+}
+
+/** Sorts `ranges` and joins those that overlap or touch. */
+export function mergeRanges(ranges) {
+  const mergedRanges = [];
+  for (const { start, end } of [...ranges].sort((a, b) => a.start - b.start)) {
+    const previous = mergedRanges.at(-1);
+    if (previous && start <= previous.end) previous.end = Math.max(previous.end, end);
+    else mergedRanges.push({ start, end });
+  }
+  return mergedRanges;
+}
+
+/** The parts of `range` that none of `excludedRanges` covers, in order. */
+export function subtractRanges(range, excludedRanges) {
+  const parts = [];
+  let { start } = range;
+  for (const excluded of mergeRanges(excludedRanges)) {
+    parts.push({ start, end: Math.min(excluded.start, range.end) });
+    start = Math.max(start, excluded.end);
+  }
+  return [...parts, { start, end: range.end }].filter((part) => part.end > part.start);
+}
+
+/** The API's form of a range whose bounds are epoch milliseconds or dayjs instants. */
+export function toInterval({ start, end }) {
+  return { start: dayjs(start).toISOString(), end: dayjs(end).toISOString() };
+}
