@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { canEditReservation } from '../utils/reservationAccess';
 import { useProfile } from './useProfile';
 
 /** Returns a stable function that opens the user's own pending row in the form, any other read-only. */
 export function useOpenReservation() {
   const navigation = useNavigation();
-  const currentUserId = useProfile().user.id;
+  const { user } = useProfile();
   return useCallback(
-    ({ id, userId, status }) => {
-      const isEditable = userId === currentUserId && status === 'pending';
+    (reservation) => {
+      const isEditable = canEditReservation(reservation, user);
       navigation.navigate(isEditable ? 'ReservationForm' : 'ReservationDetail', {
-        reservationId: id,
+        reservationId: reservation.id,
       });
     },
-    [navigation, currentUserId],
+    [navigation, user],
   );
 }
