@@ -13,11 +13,19 @@ from slotline.operator_fields import describe_field_error
 
 # A command's module is imported when it runs, so that none pays for another's libraries.
 COMMAND_PATHS = {
+    "blackout": "slotline.cli.blackout:blackout",
+    "check": "slotline.cli.check:check",
     "db": "slotline.cli.db:db",
+    "export": "slotline.cli.export_csv:export_csv",
+    "import": "slotline.cli.import_csv:import_csv",
+    "report": "slotline.cli.report:report",
+    "reservation": "slotline.cli.reservation:reservation",
     "resource": "slotline.cli.resource:resource",
+    "rule": "slotline.cli.rule:rule",
     "serve": "slotline.cli.serve:serve",
     "setting": "slotline.cli.setting:setting",
     "user": "slotline.cli.user:user",
+    "worker": "slotline.cli.worker:worker",
 }
 
 

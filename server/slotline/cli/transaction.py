@@ -32,7 +32,7 @@ def report_database_errors() -> Iterator[None]:
     except DatabaseUnavailableError as error:
         raise click.ClickException(f"The database is unavailable: {error.cause_text}") from error
     except DBAPIError as error:
-        raise click.ClickException(f"The database refused the change: {error.orig}") from error
+        raise click.ClickException(f"Database error: {error.orig}") from error
 
 
 def run_in_transaction(command: Callable[..., Awaitable[str | None]]) -> Callable[..., None]:

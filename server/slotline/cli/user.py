@@ -3,11 +3,13 @@ from typing import Any, get_args
 
 import click
 
-from slotline.accounts import operator
+from slotline.accounts import deactivation, operator
 from slotline.accounts.models import Role
 from slotline.accounts.sessions import revoke_user_sessions
 from slotline.cli.formatting import format_table
+from slotline.cli.reservation_table import format_remaining_reservations
 from slotline.cli.transaction import CommandContext, run_in_transaction, select_given_options
+from slotline.reports.listings import list_approved_ahead
 
 _ROLE = click.Choice(get_args(Role))
 
@@ -69,6 +71,23 @@ async def set_password(context: CommandContext, username: str, password_stdin: b
     credential = await _read_credential(password_stdin)
     await operator.set_password(context.connection, username, credential)
     return f"Changed the password of {username}.{_format_one_time_password(credential)}"
+
+
+@user.command("deactivate")
+@click.argument("username")
+@run_in_transaction
+async def deactivate_user(context: CommandContext, username: str) -> str:
+    """End a user's sessions, cancel their pending requests and list the approved ones ahead."""
+    user_id = (await operator.get_user(context.connection, username))["id"]
+    result = await deactivation.deactivate_user(context.connection, user_id, context.now)
+    approved = await list_approved_ahead(context.connection, user_id, context.now)
+    lines = [
+        f"Deactivated the user {username}.",
+        f"Sessions ended: {result.ended_session_count}",
+        f"Pending requests cancelled: {result.cancelled_request_count}",
+        await format_remaining_reservations(context.connection, "Approved ahead", approved),
+    ]
+    return "\n".join(lines)
 
 
 @user.command("activate")

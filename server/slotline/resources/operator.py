@@ -86,18 +86,14 @@ async def save_resource_columns(
     await connection.execute(statement)
 
 
-def require_admin_role(user: dict[str, Any]) -> None:
-    if user["role"] != "admin":
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED,
-            f"The user {user['username']!r} has the role member; give them the role admin first",
-        )
-
-
 async def assign_administrator(connection: AsyncConnection, name: str, username: str) -> None:
     resource = await get_resource(connection, name)
     user = await get_user(connection, username)
-    require_admin_role(user)
+    if user["role"] != "admin":
+        raise ApiError(
+            ErrorCode.VALIDATION_FAILED,
+            f"The user {username!r} has the role member; give them the role admin first",
+        )
     await _insert_assignments(connection, resource["id"], [user["id"]])
 
 

@@ -28,5 +28,7 @@ def format_value(value: object) -> str:
             return value.astimezone(UTC).isoformat(timespec="seconds").replace("+00:00", "Z")
         case list():
             return "; ".join(value)
+        case frozenset():
+            return format_value(sorted(value))
         case _:
             return str(value)

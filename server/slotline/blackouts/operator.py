@@ -1,0 +1,67 @@
+"""How the operator adds, lists and removes blackouts."""
+
+from collections.abc import Collection
+from datetime import datetime
+from typing import NamedTuple
+
+from sqlalchemy import delete, insert, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from slotline.blackouts.schemas import BlackoutCreate
+from slotline.errors import ApiError, ErrorCode
+from slotline.resources.models import BlackoutRow, ResourceRow
+
+
+class ListedBlackout(NamedTuple):
+    id: int
+    resource_name: str
+    start: datetime
+    end: datetime
+    reason: str
+
+
+async def add_blackouts(
+    connection: AsyncConnection,
+    resource_ids: Collection[int],
+    fields: BlackoutCreate,
+    now: datetime,
+) -> None:
+    if fields.end <= max(fields.start, now):
+        raise ApiError(
+            ErrorCode.VALIDATION_FAILED, "The end must be after the start and in the future"
+        )
+    # The lock keeps a concurrent request from slipping into the blackout unlisted.
+    await connection.execute(
+        select(ResourceRow.id)
+        .where(ResourceRow.id.in_(resource_ids))
+        .order_by(ResourceRow.id)
+        .with_for_update(key_share=True)
+    )
+    columns = {"start_at": fields.start, "end_at": fields.end, "reason": fields.reason}
+    rows = [columns | {"resource_id": resource_id} for resource_id in sorted(resource_ids)]
+    if rows:
+        await connection.execute(insert(BlackoutRow).values(created_at=now), rows)
+
+
+async def list_blackouts(connection: AsyncConnection, now: datetime) -> list[ListedBlackout]:
+    """Return the current and future blackouts of every resource."""
+    statement = (
+        select(
+            BlackoutRow.id,
+            ResourceRow.name,
+            BlackoutRow.start_at,
+            BlackoutRow.end_at,
+            BlackoutRow.reason,
+        )
+        .join_from(BlackoutRow, ResourceRow)
+        .where(BlackoutRow.end_at > now)
+        .order_by(BlackoutRow.start_at, BlackoutRow.id)
+    )
+    return [ListedBlackout(*row) for row in await connection.execute(statement)]
+
+
+async def remove_blackouts(connection: AsyncConnection, blackout_ids: Collection[int]) -> None:
+    statement = delete(BlackoutRow).where(BlackoutRow.id.in_(blackout_ids))
+    removed_ids = await connection.scalars(statement.returning(BlackoutRow.id))
+    if unknown_ids := set(blackout_ids).difference(removed_ids):
+        raise ApiError(ErrorCode.NOT_FOUND, f"No blackout has the id {min(unknown_ids)}")

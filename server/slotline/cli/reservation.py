@@ -1,0 +1,28 @@
+import click
+
+from slotline.cli.environment import load_settings
+from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.config import Settings
+from slotline.reservations.operator import cancel_reservation_as_operator
+from slotline.schema_types import MAX_ID
+
+
+@click.group()
+def reservation() -> None:
+    """Manage reservations."""
+
+
+@reservation.command("cancel")
+@click.argument("reservation_id", metavar="ID", type=click.IntRange(1, MAX_ID))
+@click.option("--reason", required=True, help="Shown to the reservation's owner.")
+@run_in_transaction
+async def cancel_reservation(context: CommandContext, reservation_id: int, reason: str) -> str:
+    """Release an approved or pending reservation and notify its owner."""
+    cancelled = await cancel_reservation_as_operator(
+        context.connection,
+        reservation_id,
+        reason=reason,
+        now=context.now,
+        mail_enabled=load_settings(Settings).mail_enabled,
+    )
+    return f"Cancelled reservation {cancelled.id} of {cancelled.resource_name}."

@@ -1,0 +1,19 @@
+"""Shows the reservations that a command left in place."""
+
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from slotline.cli.formatting import format_table
+from slotline.organisation.service import load_organisation_settings
+from slotline.reports.listings import ListedReservation
+
+
+async def format_remaining_reservations(
+    connection: AsyncConnection, heading: str, reservations: list[ListedReservation]
+) -> str:
+    if not reservations:
+        return f"{heading}: none"
+    time_zone = (await load_organisation_settings(connection)).time_zone
+    table = format_table(
+        ["id", "resource", "username", "status", "start", "end"], reservations, time_zone
+    )
+    return f"{heading} (release one with `slotline reservation cancel`):\n{table}"

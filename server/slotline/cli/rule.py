@@ -1,0 +1,68 @@
+import click
+
+from slotline.cli.formatting import format_table
+from slotline.cli.transaction import CommandContext, run_in_transaction, select_given_options
+from slotline.organisation.service import load_organisation_settings
+from slotline.resources import operator_rules
+from slotline.resources.operator import list_resources
+
+
+@click.group()
+def rule() -> None:
+    """Manage each resource's booking rules. Existing reservations stay as they are."""
+
+
+@rule.command("set")
+@click.argument("name")
+@click.option("--buffer-minutes", type=int, help="Free time between reservations.")
+@click.option("--max-advance-days", type=int, help="How far ahead a member may book.")
+@click.option("--weekly-quota-minutes", type=int, help="Minutes a member may book each week.")
+@run_in_transaction
+async def set_limits(context: CommandContext, name: str, **options: int | None) -> str:
+    """Set a resource's limits. 0 turns one off."""
+    changes = operator_rules.LimitChanges(**select_given_options(options))
+    await operator_rules.set_limits(context.connection, name, changes)
+    return f"Updated the rules of {name}."
+
+
+@rule.command("set-hours")
+@click.argument("name")
+@click.argument("hours", nargs=-1)
+@click.option("--always-open", is_flag=True, help="Remove the opening hours.")
+@run_in_transaction
+async def set_opening_hours(
+    context: CommandContext, name: str, hours: tuple[str, ...], always_open: bool
+) -> str:
+    """Replace a resource's weekly opening hours. A day that is not named is closed.
+
+    \b
+    slotline rule set-hours Boardroom "mon-fri 08:00-12:00,13:00-18:00" "sat 09:00-12:00"
+    """
+    if bool(hours) == always_open:
+        raise click.UsageError("Give either HOURS or --always-open.")
+    periods = operator_rules.parse_opening_hours(hours)
+    await operator_rules.set_opening_hours(context.connection, name, periods)
+    if always_open:
+        return f"{name} is always open."
+    time_zone = (await load_organisation_settings(context.connection)).time_zone
+    return f"Set the opening hours of {name}, in the time zone {time_zone}."
+
+
+@rule.command("list")
+@run_in_transaction
+async def list_rules(context: CommandContext) -> str:
+    """Show every resource's rules."""
+    opening_hours = await operator_rules.load_opening_hours(context.connection)
+    return format_table(
+        ["name", "bufferMinutes", "maxAdvanceDays", "weeklyQuotaMinutes", "openingHours"],
+        (
+            [
+                resource["name"],
+                resource["buffer_minutes"] or None,
+                resource["max_advance_days"],
+                resource["weekly_quota_minutes"],
+                operator_rules.format_opening_hours(opening_hours.get(resource["id"], [])),
+            ]
+            for resource in await list_resources(context.connection)
+        ),
+    )

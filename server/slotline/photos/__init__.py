@@ -1,0 +1,1 @@
+"""Resource photos: image processing, file storage and routes."""

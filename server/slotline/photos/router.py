@@ -1,0 +1,36 @@
+from fastapi import APIRouter, Response, UploadFile
+
+from slotline.http.dependencies import Context
+from slotline.photos import service
+from slotline.photos.images import PhotoSize
+from slotline.resources.schemas import Resource
+from slotline.schema_types import Id
+
+MAX_FILE_BYTES = 10 * 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 4096
+
+router = APIRouter(tags=["photos"])
+
+
+class JpegResponse(Response):
+    media_type = "image/jpeg"
+
+
+@router.get("/resources/{resource_id}/photo", response_class=JpegResponse)
+async def get_photo(
+    context: Context, resource_id: Id, size: PhotoSize = PhotoSize.DETAIL
+) -> JpegResponse:
+    return JpegResponse(await service.get_photo(context, resource_id, size))
+
+
+@router.put(
+    "/resources/{resource_id}/photo", max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+)
+async def set_photo(context: Context, resource_id: Id, file: UploadFile) -> Resource:
+    """Replace the photo with a JPEG, PNG or WebP image of at most 10 MB."""
+    return await service.set_photo(context, resource_id, file.file)
+
+
+@router.delete("/resources/{resource_id}/photo", status_code=204)
+async def remove_photo(context: Context, resource_id: Id) -> None:
+    await service.remove_photo(context, resource_id)

@@ -1,0 +1,50 @@
+"""Approved hours by resource and by member."""
+
+from decimal import Decimal
+from typing import NamedTuple
+
+from sqlalchemy import Numeric, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.orm import InstrumentedAttribute
+
+from slotline.accounts.models import UserRow
+from slotline.reports.period import Period
+from slotline.reservations.models import IS_APPROVED, ReservationRow
+from slotline.resources.models import ResourceRow
+
+SECONDS_PER_HOUR = 3600
+
+
+class Usage(NamedTuple):
+    name: str
+    reservation_count: int
+    approved_hours: Decimal
+
+
+async def load_usage(connection: AsyncConnection, period: Period) -> dict[str, list[Usage]]:
+    """Return the usage of each resource and each member that has any, highest first."""
+    return {
+        "resource": await _sum_usage(connection, period, ResourceRow.name),
+        "member": await _sum_usage(connection, period, UserRow.username),
+    }
+
+
+async def _sum_usage(
+    connection: AsyncConnection, period: Period, name: InstrumentedAttribute[str]
+) -> list[Usage]:
+    # Only the part inside the period counts, so that consecutive periods add up.
+    duration = func.least(ReservationRow.end_at, period.end) - func.greatest(
+        ReservationRow.start_at, period.start
+    )
+    seconds = func.extract("epoch", func.sum(duration)).cast(Numeric)
+    hours = func.round(seconds / SECONDS_PER_HOUR, 2).label("hours")
+    statement = (
+        select(name, func.count(), hours)
+        .select_from(ReservationRow)
+        .join(ResourceRow)
+        .join(UserRow, UserRow.id == ReservationRow.user_id)
+        .where(IS_APPROVED, period.build_overlap_condition())
+        .group_by(name)
+        .order_by(hours.desc(), name)
+    )
+    return [Usage(*row) for row in await connection.execute(statement)]

@@ -1,0 +1,58 @@
+"""Imports and exports users."""
+
+from datetime import datetime
+from typing import TextIO
+
+from pydantic.alias_generators import to_snake
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from slotline.accounts import operator
+from slotline.accounts.deactivation import deactivate_user
+from slotline.accounts.operator import Credential, UserFields
+from slotline.spreadsheets.plan import ImportPlan, ProgressCallback, plan_import, track_progress
+from slotline.spreadsheets.reader import Table
+from slotline.spreadsheets.writer import CsvWriter
+
+COLUMNS = ("username", "displayName", "role", "email", "active")
+REQUIRED_COLUMNS = ("username", "displayName")
+
+CreatedUsers = list[tuple[UserFields, Credential]]
+
+
+async def export_users(connection: AsyncConnection, output: TextIO) -> None:
+    writer = CsvWriter(output, COLUMNS)
+    for user in await operator.list_users(connection):
+        writer.write_row(user[to_snake(column)] for column in COLUMNS)
+
+
+async def plan_user_import(connection: AsyncConnection, table: Table) -> ImportPlan[UserFields]:
+    return plan_import(table, UserFields, "username", await operator.list_users(connection))
+
+
+async def apply_user_import(
+    connection: AsyncConnection,
+    plan: ImportPlan[UserFields],
+    now: datetime,
+    report_progress: ProgressCallback,
+) -> CreatedUsers:
+    # Hashing takes longest, so it is done before any row is locked.
+    created_users = [
+        (fields, await operator.create_credential(None))
+        for fields in track_progress(list(plan.creations.values()), report_progress)
+    ]
+    await operator.insert_users(connection, created_users)
+    # Deactivation locks resources, which come before users in the lock order.
+    for update in plan.updates:
+        if update.changes.get("active") is False:
+            await deactivate_user(connection, update.row_id, now)
+    for update in track_progress(plan.updates, report_progress):
+        await operator.save_user_columns(connection, update.row_id, update.changes)
+    return created_users
+
+
+def write_one_time_passwords(created_users: CreatedUsers, output: TextIO) -> None:
+    writer = CsvWriter(output, ["username", "displayName", "email", "oneTimePassword"])
+    for fields, credential in created_users:
+        writer.write_row(
+            [fields.username, fields.display_name, fields.email, credential.one_time_password]
+        )

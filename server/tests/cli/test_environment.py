@@ -1,0 +1,65 @@
+import pytest
+
+from tests.support.databases import create_temporary_database, replace_database_name
+
+
+@pytest.fixture
+def empty_database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+async def test_missing_database_url_is_named(run_command):
+    result = await run_command("user list", DATABASE_URL=None)
+
+    assert (result.exit_code, result.stderr) == (1, "Error: DATABASE_URL is not set\n")
+
+
+async def test_unavailable_database_is_reported_with_its_cause(run_command, database_url):
+    url = replace_database_name(database_url, "slotline_absent")
+
+    result = await run_command("user list", DATABASE_URL=url)
+
+    assert 'database "slotline_absent" does not exist' in result.stderr
+
+
+async def test_unmigrated_database_names_the_upgrade_command(run_command, empty_database_url):
+    result = await run_command("user list", DATABASE_URL=empty_database_url)
+
+    assert "slotline db upgrade" in result.stderr
+
+
+async def test_db_upgrade_prepares_an_empty_database(run_command, empty_database_url):
+    await run_command("db upgrade", DATABASE_URL=empty_database_url)
+
+    result = await run_command("user list", DATABASE_URL=empty_database_url)
+
+    assert result.exit_code == 0
+
+
+async def test_check_fails_on_an_unmigrated_database(run_command, empty_database_url):
+    result = await run_command("check", DATABASE_URL=empty_database_url)
+
+    assert result.exit_code == 1
+    assert "run: slotline db upgrade" in result.stdout
+
+
+@pytest.mark.parametrize("options", ["", f"--tls-cert {__file__}"])
+async def test_serve_refuses_to_start_without_tls_or_a_proxy(run_command, options):
+    result = await run_command(f"serve {options}")
+
+    assert result.exit_code == 2
+    assert "either --tls-cert and --tls-key, or --behind-proxy" in result.stderr
+
+
+async def test_serve_refuses_a_file_that_is_no_certificate(run_command):
+    result = await run_command(f"serve --tls-cert {__file__} --tls-key {__file__}")
+
+    assert "are not a PEM certificate" in result.stderr
+
+
+async def test_serve_refuses_a_short_secret_key_without_printing_it(run_command):
+    result = await run_command("serve --behind-proxy", SLOTLINE_SECRET_KEY="hunter2")
+
+    assert "SLOTLINE_SECRET_KEY" in result.stderr
+    assert "hunter2" not in result.output

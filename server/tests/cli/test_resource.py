@@ -1,0 +1,60 @@
+import pytest
+
+from slotline.resources.models import ResourceAdminRow, ResourceRow
+
+
+async def test_created_resource_is_served(run_command, client, member):
+    await run_command("resource create ' Van ' --type vehicle --max-booking-minutes 600")
+
+    [van] = (await client.get("/resources", headers=member.headers)).json()["items"]
+
+    assert (van["name"], van["type"], van["maxBookingMinutes"]) == ("Van", "vehicle", 600)
+
+
+@pytest.mark.parametrize(
+    ("arguments", "expected_message"),
+    [
+        ("BOARDROOM --type room --max-booking-minutes 60", "'Boardroom' already exists"),
+        ("Van --type vehicle --max-booking-minutes 0", "max_booking_minutes: '0' is invalid"),
+    ],
+)
+async def test_invalid_resource_is_refused(run_command, resource, arguments, expected_message):
+    result = await run_command(f"resource create {arguments}")
+
+    assert expected_message in result.stderr
+
+
+async def test_update_renames_a_resource(run_command, factory, resource):
+    await run_command("resource update boardroom --name 'Board Room'")
+
+    assert (await factory.load_row(ResourceRow, resource.id)).name == "Board Room"
+
+
+async def test_assigned_administrator_is_listed(run_command, factory, resource):
+    await factory.create_admin(username="ana")
+
+    await run_command("resource assign Boardroom ana")
+
+    assert "ana" in (await run_command("resource list")).stdout.splitlines()[1].split()
+
+
+async def test_member_cannot_be_assigned(run_command, factory, resource, member):
+    result = await run_command("resource assign Boardroom member1")
+
+    assert "give them the role admin" in result.stderr
+    assert await factory.count_rows(ResourceAdminRow) == 0
+
+
+async def test_unassign_removes_the_assignment(run_command, factory, admin):
+    await run_command("resource unassign Boardroom admin1")
+
+    assert await factory.count_rows(ResourceAdminRow) == 0
+
+
+@pytest.mark.parametrize(("action", "expected"), [("deactivate", False), ("activate", True)])
+async def test_action_sets_the_active_flag(run_command, factory, action, expected):
+    van = await factory.create_resource(name="Van", active=not expected)
+
+    await run_command(f"resource {action} Van")
+
+    assert (await factory.load_row(ResourceRow, van.id)).active is expected
