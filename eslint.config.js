@@ -49,13 +49,18 @@ module.exports = defineConfig([
   expoConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
-    rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }], 'prefer-const': 'error' },
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      // axios, i18next and others document their default export's members.
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
-    files: ['*.config.js', 'plugins/**', 'dev/**', 'tests/**'],
+    files: ['*.config.js', 'plugins/**', 'dev/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ['index.js', 'src/**'],
     ignores: TEST_FILES,

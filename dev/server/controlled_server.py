@@ -7,12 +7,15 @@ answers one JSON command per line of standard input, and exits when that input c
 import argparse
 import asyncio
 import json
+import logging
 import socket
 import sys
 from datetime import datetime, timedelta
 
 import uvicorn
 from passlib.hash import bcrypt_sha256
+from sqlalchemy import delete
+
 from slotline.accounts.sessions import create_session
 from slotline.app import create_app
 from slotline.clock import get_utc_now
@@ -20,7 +23,6 @@ from slotline.config import Settings
 from slotline.context import AppContext
 from slotline.migrations.upgrade import upgrade_database
 from slotline.models import metadata
-from sqlalchemy import delete
 
 MINIMUM_BCRYPT_ROUNDS = 4
 
@@ -70,6 +72,8 @@ async def serve(settings: Settings, certificate_file: str | None, key_file: str 
         ssl_keyfile=key_file,
         log_level="warning",
         timeout_graceful_shutdown=1,
+        # A client could otherwise reuse an idle connection just as the server closes it.
+        timeout_keep_alive=3600,
     )
     server = uvicorn.Server(config)
     listener = socket.create_server(("127.0.0.1", 0))
@@ -91,6 +95,7 @@ def main() -> None:
     parser.add_argument("--tls-cert")
     parser.add_argument("--tls-key")
     options = parser.parse_args()
+    logging.basicConfig(level=logging.ERROR)
     settings = Settings()
     upgrade_database(settings.database_url)
     asyncio.run(serve(settings, options.tls_cert, options.tls_key))

@@ -3,14 +3,19 @@ const path = require('node:path');
 const { promisify } = require('node:util');
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
+// No network access, and none of the variables that tell Babel it runs under Jest.
+const EXPO_VARIABLES = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  NODE_ENV: undefined,
+  JEST_WORKER_ID: undefined,
+};
 
-/** Runs the Expo CLI with no network access and without Jest's environment variables. */
 function runExpo(args, cwd = PROJECT_ROOT) {
-  const { NODE_ENV, JEST_WORKER_ID, ...environment } = process.env;
   return promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd,
-    env: { ...environment, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...EXPO_VARIABLES, CI: '1' },
   });
 }
 
-module.exports = { PROJECT_ROOT, runExpo };
+module.exports = { EXPO_VARIABLES, PROJECT_ROOT, runExpo };

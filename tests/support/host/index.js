@@ -45,7 +45,7 @@ const getServer = memoize(async () => {
   const query = async (text, values) => (await pool.query(text, values)).rows;
 
   return {
-    ...createFactories({ server, query, httpsAgent: new https.Agent({ ca }) }),
+    ...createFactories({ server, query, httpsAgent: new https.Agent({ ca, keepAlive: true }) }),
     url: server.url,
     setTime: server.setTime,
     reset: server.deleteAllRows,
