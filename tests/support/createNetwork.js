@@ -10,6 +10,7 @@ export function createNetwork(clients) {
   const sockets = new Set();
   const pendingResponses = new Set();
   let isConnected = true;
+  let lostResponseMethod = null;
 
   function isReachable(url) {
     return isConnected && new URL(url).hostname === '127.0.0.1';
@@ -20,6 +21,10 @@ export function createNetwork(clients) {
     const response = await clients.fetch(url, options);
     // A request stays pending until its body has arrived.
     await response.clone().arrayBuffer();
+    if (options.method === lostResponseMethod) {
+      lostResponseMethod = null;
+      throw new Error('fetch failed: Connection reset');
+    }
     return response;
   }
 
@@ -66,6 +71,10 @@ export function createNetwork(clients) {
         listener(isConnected);
         return () => listeners.delete(listener);
       },
+    },
+    /** The next request with this HTTP method reaches the server, but its response is lost. */
+    loseNextResponse(method) {
+      lostResponseMethod = method;
     },
     setConnected(value) {
       isConnected = value;

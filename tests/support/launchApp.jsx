@@ -7,6 +7,8 @@ import { createTestServices } from './createTestServices';
 
 const CLOCK_STEP_MS = 1000;
 
+const formatRoute = ({ method, url }) => `${method} ${new URL(url).pathname}`;
+
 let closeCurrentApp = null;
 
 /** Unmounts the running app, if any, and closes its connections. */
@@ -85,9 +87,14 @@ export async function launchApp({
     requests: network.requests,
     waitForRequests,
     dropSockets: network.dropSockets,
+    loseNextResponse: network.loseNextResponse,
     setConnected: (isConnected) => act(async () => network.setConnected(isConnected)),
     setAppState: (state) => act(async () => setAppState(state)),
     quit,
+
+    /** Waits until the app has sent a request such as "POST /reservations". */
+    waitForRequest: (route) =>
+      waitFor(() => expect(network.requests.map(formatRoute)).toContain(route)),
 
     waitForSocket: () =>
       waitFor(() => expect([...network.sockets].map((socket) => socket.readyState)).toContain(1)),
