@@ -6,6 +6,10 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from slotline import health
+from slotline.accounts.router import router as accounts_router
+from slotline.availability.router import router as availability_router
+from slotline.blackouts.router import router as blackouts_router
+from slotline.calendar_feed.router import router as calendar_feed_router
 from slotline.clock import Clock, get_utc_now
 from slotline.config import Settings
 from slotline.context import AppContext
@@ -13,13 +17,32 @@ from slotline.database import Database
 from slotline.errors import Error
 from slotline.http.error_handlers import add_error_handlers
 from slotline.http.headers import ResponseHeadersMiddleware
+from slotline.live.hub import SocketHub
+from slotline.live.lifespan import run_socket_tasks
+from slotline.live.router import router as live_router
+from slotline.log_redaction import install_log_redaction
 from slotline.messages.router import router as messages_router
 from slotline.notifications.router import router as notifications_router
+from slotline.organisation.router import router as organisation_router
+from slotline.photos.router import router as photos_router
+from slotline.reservations.router import router as reservations_router
+from slotline.resources.router import router as resources_router
+from slotline.series.router import router as series_router
 
 # Routes are matched in order, so the most frequently used come first.
 ROUTERS = [
     notifications_router,
+    reservations_router,
+    resources_router,
+    availability_router,
+    accounts_router,
+    organisation_router,
+    series_router,
+    blackouts_router,
     messages_router,
+    live_router,
+    photos_router,
+    calendar_feed_router,
     health.router,
 ]
 
@@ -27,10 +50,13 @@ ROUTERS = [
 def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
     database = Database(settings.database_url, pool_size=settings.database_pool_size)
     context = AppContext(settings, clock, database)
+    socket_hub = SocketHub()
+    install_log_redaction()
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with run_socket_tasks(context, socket_hub):
+            yield
         await database.close()
 
     app = FastAPI(
@@ -48,6 +74,7 @@ def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.context = context
+    app.state.socket_hub = socket_hub
     app.add_middleware(ResponseHeadersMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

@@ -1,7 +1,9 @@
 """The base model and field types shared by all request and response schemas."""
 
 from datetime import UTC, datetime
+from functools import cache
 from typing import Annotated
+from zoneinfo import available_timezones
 
 from pydantic import (
     AfterValidator,
@@ -66,6 +68,15 @@ def _require_whole_minute(moment: datetime) -> datetime:
     return moment
 
 
+_get_time_zone_names = cache(available_timezones)
+
+
+def _require_time_zone_name(name: str) -> str:
+    if name not in _get_time_zone_names():
+        raise ValueError("expected an IANA time zone name, such as Europe/Bucharest")
+    return name
+
+
 Id = Annotated[int, Field(ge=1, le=MAX_ID)]
 # In JSON, unlike in a path or query, `true` and "1" are not ids.
 BodyId = Annotated[Id, Strict()]
@@ -73,3 +84,4 @@ Timestamp = Annotated[
     AwareDatetime, BeforeValidator(_parse_timestamp), AfterValidator(_convert_to_utc)
 ]
 MinuteTimestamp = Annotated[Timestamp, AfterValidator(_require_whole_minute)]
+TimeZoneName = Annotated[str, AfterValidator(_require_time_zone_name)]

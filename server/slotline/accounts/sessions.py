@@ -50,7 +50,7 @@ async def create_session(
         {"id": session_id, "user_id": user_id, "created_at": now, "expires_at": expires_at},
     )
     claims = {"sub": str(user_id), "jti": str(session_id), "exp": expires_at}
-    token = jwt.encode(claims, settings.secret_key.get_secret_value(), _ALGORITHM)
+    token = jwt.encode(claims, _load_key(settings.secret_key.get_secret_value()), _ALGORITHM)
     return IssuedToken(token, expires_at)
 
 
@@ -82,12 +82,19 @@ async def revoke_user_sessions(
     return (await connection.execute(statement)).rowcount
 
 
+def _load_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key, _ALGORITHM)
+
+
 @lru_cache(maxsize=4096)
 def _verify_token(token: str, secret_key: str) -> UUID:
     # The session row decides expiry and revocation, so this result never changes.
     try:
         claims = jwt.decode(
-            token, secret_key, [_ALGORITHM], options={"verify_exp": False, "require": ["jti"]}
+            token,
+            _load_key(secret_key),
+            [_ALGORITHM],
+            options={"verify_exp": False, "require": ["jti"]},
         )
         return UUID(claims["jti"])
     except (jwt.InvalidTokenError, ValueError) as error:

@@ -2,12 +2,13 @@
 
 from collections.abc import AsyncIterator, Callable
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Header
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from slotline.accounts.sessions import decode_session_id, load_session_user
+from slotline.accounts.sessions import SessionUser, decode_session_id, load_session_user
 from slotline.context import AppContext, RequestContext
 from slotline.errors import ApiError, ErrorCode
 
@@ -19,16 +20,27 @@ async def get_app_context(request: HTTPConnection) -> AppContext:
     return app_context
 
 
+def _read_session_id(app: AppContext, credentials: HTTPAuthorizationCredentials | None) -> UUID:
+    if credentials is None:
+        raise ApiError(ErrorCode.INVALID_TOKEN)
+    return decode_session_id(credentials.credentials, app.settings)
+
+
+async def _load_account_user(request: HTTPConnection, credentials: _Credentials) -> SessionUser:
+    app = await get_app_context(request)
+    session_id = _read_session_id(app, credentials)
+    async with app.database.connect() as connection:
+        return await load_session_user(connection, session_id, app.clock())
+
+
 def _build_context_dependency(
     *, allow_temporary_password: bool
 ) -> Callable[..., AsyncIterator[RequestContext]]:
     async def open_request_context(
         request: HTTPConnection, credentials: _Credentials
     ) -> AsyncIterator[RequestContext]:
-        if credentials is None:
-            raise ApiError(ErrorCode.INVALID_TOKEN)
         app = await get_app_context(request)
-        session_id = decode_session_id(credentials.credentials, app.settings)
+        session_id = _read_session_id(app, credentials)
         async with app.database.connect() as connection:
             now = app.clock()
             user = await load_session_user(connection, session_id, now)
@@ -51,6 +63,8 @@ AccountContext = Annotated[
     RequestContext,
     Depends(_build_context_dependency(allow_temporary_password=True), scope="function"),
 ]
+# Like AccountContext, but holds no connection while the route does slow work.
+AccountUser = Annotated[SessionUser, Depends(_load_account_user)]
 
 IdempotencyKey = Annotated[
     str | None, Header(alias="Idempotency-Key", max_length=200, pattern=r"^[ -~]+$")

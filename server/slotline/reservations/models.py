@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from slotline.orm import Base, DefaultNow, PrimaryKey, check_choice, check_interval, check_text
 
 ReservationStatus = Literal["pending", "approved", "rejected", "cancelled"]
+FinalStatus = Literal["approved", "rejected", "cancelled"]
 EventType = Literal["requested", "edited", "approved", "rejected", "cancelled"]
 
 MAX_DESCRIPTION_LENGTH = 500

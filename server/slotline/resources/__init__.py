@@ -1,1 +1,1 @@
-"""Bookable resources, their administrators and their blackouts."""
+"""Bookable resources and their administrators."""

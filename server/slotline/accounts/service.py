@@ -1,0 +1,102 @@
+"""Signing in and the caller's own account.
+
+Hashing takes far longer than a query, so no connection is held while it runs.
+"""
+
+from sqlalchemy import bindparam, func, select, update
+
+from slotline.accounts.models import UserRow
+from slotline.accounts.passwords import hash_password, verify_password
+from slotline.accounts.schemas import LoginRequest, Me, PasswordChange, PreferencesUpdate, Session
+from slotline.accounts.sessions import SessionUser, create_session, revoke_user_sessions
+from slotline.context import AppContext, RequestContext
+from slotline.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
+from slotline.resources.models import ResourceAdminRow
+
+_SELECT_CREDENTIALS = select(UserRow.id, UserRow.password_hash).where(
+    func.lower(UserRow.username) == func.lower(bindparam("username")), UserRow.active
+)
+_ASSIGNED_RESOURCE_IDS = (
+    select(ResourceAdminRow.resource_id)
+    .where(ResourceAdminRow.user_id == UserRow.id, UserRow.role == "admin")
+    .order_by(ResourceAdminRow.resource_id)
+    .scalar_subquery()
+)
+_SELECT_ME = select(
+    UserRow.id,
+    UserRow.username,
+    UserRow.display_name,
+    UserRow.role,
+    UserRow.active,
+    func.array(_ASSIGNED_RESOURCE_IDS).label("assigned_resource_ids"),
+    UserRow.email,
+    UserRow.language,
+    UserRow.email_notifications,
+    UserRow.must_change_password,
+    UserRow.calendar_feed_hash.is_not(None).label("calendar_feed_active"),
+).where(UserRow.id == bindparam("user_id"))
+
+
+async def log_in(app: AppContext, request: LoginRequest) -> Session:
+    async with app.database.connect() as connection:
+        parameters = {"username": request.username}
+        user = (await connection.execute(_SELECT_CREDENTIALS, parameters)).first()
+    is_correct = await verify_password(request.password, user.password_hash if user else None)
+    if user is None or not is_correct:
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS)
+
+    async with app.database.begin() as connection:
+        # A password change or deactivation during the hashing must not miss this session.
+        locked = await connection.execute(
+            _SELECT_CREDENTIALS.with_for_update(read=True), parameters
+        )
+        if locked.first() != user:
+            raise ApiError(ErrorCode.INVALID_CREDENTIALS)
+        issued = await create_session(connection, user.id, now=app.clock(), settings=app.settings)
+    return Session(token=issued.token, user_id=user.id, expires_at=issued.expires_at)
+
+
+async def get_me(context: RequestContext) -> Me:
+    result = await context.connection.execute(_SELECT_ME, {"user_id": context.user.id})
+    return Me.model_validate(result.mappings().one())
+
+
+async def update_preferences(context: RequestContext, preferences: PreferencesUpdate) -> Me:
+    if values := preferences.model_dump(by_alias=False, exclude_none=True):
+        await context.connection.execute(
+            update(UserRow).where(UserRow.id == context.user.id).values(values)
+        )
+    return await get_me(context)
+
+
+async def change_password(app: AppContext, user: SessionUser, change: PasswordChange) -> None:
+    """Replace the password and revoke the user's other sessions."""
+    async with app.database.connect() as connection:
+        old_hash = await connection.scalar(
+            select(UserRow.password_hash).where(UserRow.id == user.id)
+        )
+    if not await verify_password(change.current_password, old_hash):
+        raise _build_incorrect_password_error()
+    if change.new_password == change.current_password:
+        raise InvalidFieldError(
+            "newPassword",
+            FieldErrorCode.PASSWORD_UNCHANGED,
+            "The new password must differ from the current one",
+        )
+
+    new_hash = await hash_password(change.new_password)
+    async with app.database.begin() as connection:
+        result = await connection.execute(
+            update(UserRow)
+            .where(UserRow.id == user.id, UserRow.password_hash == old_hash)
+            .values(password_hash=new_hash, must_change_password=False)
+        )
+        if result.rowcount == 0:
+            raise _build_incorrect_password_error()
+        await revoke_user_sessions(connection, user.id, except_session_id=user.session_id)
+
+
+def _build_incorrect_password_error() -> InvalidFieldError:
+    return InvalidFieldError(
+        "currentPassword", FieldErrorCode.INCORRECT_PASSWORD, "The current password is incorrect"
+    )

@@ -1,0 +1,1 @@
+"""When resources are free: day bars, search and suggestions."""

@@ -1,0 +1,55 @@
+from datetime import datetime
+from typing import Literal
+
+from pydantic import Field
+
+from slotline.pagination import Page
+from slotline.schema_types import ApiModel, Id, MinuteTimestamp, Timestamp
+
+ClosedKind = Literal["hours", "blackout", "buffer", "advance_limit"]
+
+
+class ReservedInterval(ApiModel):
+    reservation_id: int
+    start: datetime
+    end: datetime
+
+
+class ClosedInterval(ApiModel):
+    start: datetime
+    end: datetime
+    kind: ClosedKind
+    reason: str | None
+
+
+class Availability(ApiModel):
+    resource_id: int
+    approved: list[ReservedInterval]
+    pending: list[ReservedInterval]
+    closed: list[ClosedInterval]
+
+
+class AvailabilityPage(Page[Availability]):
+    pass
+
+
+class AvailabilityQuery(ApiModel):
+    window_start: Timestamp = Field(alias="from")
+    window_end: Timestamp = Field(alias="to")
+    resource_id: Id | None = None
+
+
+class Suggestion(ApiModel):
+    start: datetime
+    end: datetime
+    pending_overlap_count: int
+
+
+class SuggestionPage(Page[Suggestion]):
+    pass
+
+
+class SuggestionQuery(ApiModel):
+    start: MinuteTimestamp
+    end: MinuteTimestamp
+    exclude_reservation_id: Id | None = None

@@ -1,0 +1,1 @@
+"""Periods in which an administrator closes a resource."""

@@ -1,0 +1,1 @@
+"""Booking rules as pure functions, and the queries that load their input."""

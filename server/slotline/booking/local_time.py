@@ -1,0 +1,76 @@
+"""Opening hours and calendar weeks, which follow the organisation's wall clock."""
+
+from collections.abc import Sequence
+from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
+from dateutil.tz import datetime_exists
+
+from slotline.booking.intervals import MINUTE, Interval, list_gaps
+from slotline.schema_types import ApiModel
+
+WEEK = timedelta(weeks=1)
+
+
+class DayHours(ApiModel):
+    opens_at: str
+    closes_at: str
+
+
+class OpeningPeriod(NamedTuple):
+    weekday: int
+    opens_minute: int
+    closes_minute: int
+
+    def format_hours(self) -> DayHours:
+        return DayHours(
+            opens_at=format_minute(self.opens_minute), closes_at=format_minute(self.closes_minute)
+        )
+
+
+def format_minute(minute: int) -> str:
+    """Format minutes from midnight as "08:30" or "24:00"."""
+    return f"{minute // 60:02}:{minute % 60:02}"
+
+
+@lru_cache(maxsize=4096)
+def convert_local_minute(day: date, minute: int, zone: ZoneInfo) -> datetime:
+    """Return the first instant at which the wall clock has reached `minute` of `day`."""
+    local_time = datetime.combine(day, time(), zone) + minute * MINUTE
+    while not datetime_exists(local_time):
+        local_time += MINUTE
+    return local_time.astimezone(UTC)
+
+
+def list_closed_hours(
+    periods: Sequence[OpeningPeriod], zone: ZoneInfo, window: Interval
+) -> list[Interval]:
+    """Return the parts of `window` outside `periods`. No periods means always open."""
+    if not periods:
+        return []
+    first_day = window.start.astimezone(zone).date()
+    day_count = (window.end.astimezone(zone).date() - first_day).days + 1
+    days = (first_day + timedelta(days=offset) for offset in range(day_count))
+    open_intervals = (
+        Interval(
+            convert_local_minute(day, period.opens_minute, zone),
+            convert_local_minute(day, period.closes_minute, zone),
+        )
+        for day in days
+        for period in periods
+        if period.weekday == day.isoweekday()
+    )
+    return list_gaps(window, open_intervals)
+
+
+def list_weeks(zone: ZoneInfo, interval: Interval) -> list[Interval]:
+    """Return the weeks, from Monday 00:00, that `interval` overlaps."""
+    first_day = interval.start.astimezone(zone).date()
+    monday = first_day - timedelta(days=first_day.weekday())
+    weeks = []
+    while (week_start := convert_local_minute(monday, 0, zone)) < interval.end:
+        monday += WEEK
+        weeks.append(Interval(week_start, convert_local_minute(monday, 0, zone)))
+    return weeks

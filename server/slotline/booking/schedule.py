@@ -1,0 +1,81 @@
+"""The input of the booking rules: a resource's policy, and what occupies the resource."""
+
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+
+from slotline.booking.intervals import MINUTE, Interval
+from slotline.booking.local_time import OpeningPeriod, list_weeks
+from slotline.clock import floor_to_minute
+from slotline.organisation.service import OrganisationSettings
+
+
+@dataclass(frozen=True, slots=True)
+class BookingPolicy:
+    resource_id: int
+    resource_name: str
+    active: bool
+    max_booking_minutes: int
+    buffer_minutes: int
+    max_advance_days: int | None
+    weekly_quota_minutes: int | None
+    opening_periods: list[OpeningPeriod]
+    organisation: OrganisationSettings
+
+    @property
+    def buffer(self) -> timedelta:
+        return self.buffer_minutes * MINUTE
+
+    def get_latest_start(self, now: datetime) -> datetime | None:
+        if self.max_advance_days is None:
+            return None
+        return floor_to_minute(now) + timedelta(days=self.max_advance_days)
+
+    def get_rule_window(self, interval: Interval) -> Interval:
+        """Return the period whose schedule the rules read to judge a request in `interval`."""
+        window = interval.pad(self.buffer)
+        if self.weekly_quota_minutes is not None:
+            for week in list_weeks(self.organisation.time_zone, interval):
+                window = window.extend_over(week)
+        return window
+
+
+@dataclass(frozen=True, slots=True)
+class Booking(Interval):
+    """A pending or approved reservation."""
+
+    reservation_id: int
+    user_id: int
+
+
+@dataclass(frozen=True, slots=True)
+class Closure(Interval):
+    """A blackout."""
+
+    reason: str
+
+
+@dataclass(slots=True)
+class Schedule:
+    """What occupies one resource during one window."""
+
+    approved: list[Booking] = field(default_factory=list)
+    pending: list[Booking] = field(default_factory=list)
+    blackouts: list[Closure] = field(default_factory=list)
+
+    def list_blocking(self, policy: BookingPolicy) -> list[Booking]:
+        """Return the bookings that a new request may not overlap."""
+        if policy.organisation.allow_overlap_pending:
+            return self.approved
+        return self.approved + self.pending
+
+    def count_pending_overlaps(self, interval: Interval) -> int:
+        return sum(map(interval.overlaps, self.pending))
+
+    def exclude_pending(self, reservation_id: int | None, owner_id: int) -> "Schedule":
+        """Return the schedule without one pending request, which cannot conflict with itself."""
+        pending = [
+            booking
+            for booking in self.pending
+            if (booking.reservation_id, booking.user_id) != (reservation_id, owner_id)
+        ]
+        return Schedule(self.approved, pending, self.blackouts)

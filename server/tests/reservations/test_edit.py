@@ -1,0 +1,89 @@
+import pytest
+
+from slotline.reservations.models import ReservationRow
+from tests.support.api import get_error, get_field_codes, post_action, put_reservation
+
+
+async def test_edit_changes_the_time_and_stays_pending(client, member, reservation):
+    edited = (await put_reservation(client, member, reservation, end="11:30", version=1)).json()
+
+    assert edited["end"] == "2027-02-02T11:30:00Z"
+    assert (edited["status"], edited["version"]) == ("pending", 2)
+
+
+async def test_edit_does_not_conflict_with_itself(client, factory, member, reservation):
+    await factory.set_setting("allow_overlap_pending", "false")
+
+    assert (await put_reservation(client, member, reservation, end="11:30")).status_code == 200
+
+
+async def test_edit_does_not_count_itself_toward_the_quota(client, factory, member):
+    resource = await factory.create_resource(weekly_quota_minutes=90)
+    reservation = await factory.create_reservation(resource, member)
+
+    assert (await put_reservation(client, member, reservation, end="11:30")).status_code == 200
+
+
+async def test_edit_applies_the_booking_rules(client, factory, member, resource, reservation):
+    await factory.create_reservation(resource, member, "11:00", "12:00", status="approved")
+
+    response = await put_reservation(client, member, reservation, end="11:30")
+
+    assert get_field_codes(response) == {"start": "overlaps_approved"}
+
+
+async def test_edit_after_review_returns_409(client, member, admin, reservation):
+    await post_action(client, admin, reservation, "approve")
+
+    response = await put_reservation(client, member, reservation, version=1)
+
+    assert get_error(response) == (409, "already_reviewed")
+    assert response.json()["message"] == "This reservation was already reviewed"
+
+
+async def test_edit_after_review_leaves_the_row(client, factory, member, admin, reservation):
+    await post_action(client, admin, reservation, "approve")
+
+    await put_reservation(client, member, reservation, end="11:30")
+
+    assert (await factory.load_row(ReservationRow, reservation.id)).end_at == reservation.end_at
+
+
+async def test_edit_with_a_stale_version_returns_409(client, member, reservation):
+    await put_reservation(client, member, reservation, version=1)
+
+    response = await put_reservation(client, member, reservation, version=1)
+
+    assert get_error(response) == (409, "version_mismatch")
+
+
+async def test_administrator_cannot_edit_anothers_request(client, admin, reservation):
+    assert get_error(await put_reservation(client, admin, reservation)) == (403, "forbidden")
+
+
+async def test_cancel_needs_no_body(client, member, reservation):
+    response = await client.post(f"/reservations/{reservation.id}/cancel", headers=member.headers)
+
+    assert response.json()["status"] == "cancelled"
+
+
+async def test_only_the_owner_can_cancel(client, admin, reservation):
+    assert get_error(await post_action(client, admin, reservation, "cancel")) == (403, "forbidden")
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_code"),
+    [
+        ("approved", "already_reviewed"),
+        ("rejected", "already_reviewed"),
+        ("cancelled", "already_cancelled"),
+    ],
+)
+async def test_final_status_cannot_be_cancelled(
+    client, factory, member, resource, status, expected_code
+):
+    reservation = await factory.create_reservation(resource, member, status=status)
+
+    response = await post_action(client, member, reservation, "cancel")
+
+    assert get_error(response) == (409, expected_code)
