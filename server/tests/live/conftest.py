@@ -1,0 +1,56 @@
+import asyncio
+import socket
+from contextlib import AsyncExitStack, asynccontextmanager
+from types import SimpleNamespace
+
+import pytest
+import uvicorn
+from websockets.asyncio.client import connect
+
+from slotline.app import create_app
+from slotline.live.server_options import UVICORN_SOCKET_OPTIONS
+from tests.support.waiting import wait_until
+
+COUNT_LISTENERS = """
+    SELECT count(*) FROM pg_stat_activity
+    WHERE datname = current_database() AND application_name = 'slotline-listener'
+        AND state = 'idle' AND query <> ''
+"""
+
+
+@asynccontextmanager
+async def run_server(app):
+    config = uvicorn.Config(app, log_config=None, log_level="info", **UVICORN_SOCKET_OPTIONS)
+    server = uvicorn.Server(config)
+    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+        serving = asyncio.create_task(server.serve([listening_socket]))
+        await wait_until(lambda: server.started)
+        yield SimpleNamespace(app=app, address=f"127.0.0.1:{listening_socket.getsockname()[1]}")
+        server.should_exit = True
+        await serving
+
+
+@pytest.fixture
+async def servers(settings, clock, factory):
+    """Two uvicorn servers that share only the database, with each other and with `client`."""
+
+    async def are_listening():
+        return (await factory.execute(COUNT_LISTENERS)).scalar_one() == 2
+
+    async with (
+        run_server(create_app(settings, clock)) as first,
+        run_server(create_app(settings, clock)) as second,
+    ):
+        await wait_until(are_listening)
+        yield first, second
+
+
+@pytest.fixture
+async def open_socket(servers):
+    async with AsyncExitStack() as stack:
+
+        async def open_socket(token, server=servers[0]):
+            url = f"ws://{server.address}/ws?token={token}"
+            return await stack.enter_async_context(connect(url, proxy=None))
+
+        yield open_socket
