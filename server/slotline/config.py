@@ -1,7 +1,12 @@
 """Process configuration, read from environment variables."""
 
+from pathlib import Path
+from typing import Literal
+
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MAX_MAIL_DELAY_MINUTES = 15
 
 
 class DatabaseSettings(BaseSettings):
@@ -28,7 +33,19 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     session_days: int = Field(default=30, ge=1, le=3650)
     database_pool_size: int = Field(default=10, ge=1)
+    # Independent of the working directory and outside the installation, which an upgrade replaces.
+    media_directory: Path = Field(
+        default_factory=lambda: Path.home() / ".local/share/slotline/media"
+    )
     smtp_host: str | None = None
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str | None = Field(default=None, pattern=r"^[^@\s<>,]+@[^@\s<>,]+$")
+    mail_delay_minutes: int = Field(default=5, ge=0, le=MAX_MAIL_DELAY_MINUTES)
+    # Without it, Celery uses the database as its broker.
+    broker_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
 
     @property
     def mail_enabled(self) -> bool:

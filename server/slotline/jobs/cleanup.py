@@ -1,0 +1,30 @@
+from datetime import timedelta
+
+from sqlalchemy import delete, text
+
+from slotline.accounts.models import SessionRow
+from slotline.context import AppContext
+from slotline.idempotency.models import IdempotencyKeyRow
+
+IDEMPOTENCY_KEY_LIFETIME = timedelta(days=7)
+# Celery creates its broker's tables here, apart from the tables that migrations manage.
+BROKER_SCHEMA = "celery"
+
+# The broker hides a message that a worker has taken, and never deletes it.
+_DELETE_CONSUMED_TASKS = text(f"DELETE FROM {BROKER_SCHEMA}.kombu_message WHERE NOT visible")
+
+
+async def delete_expired_rows(app: AppContext) -> None:
+    now = app.clock()
+    async with app.database.connect() as connection:
+        await connection.execute(delete(SessionRow).where(SessionRow.expires_at <= now))
+        await connection.execute(
+            delete(IdempotencyKeyRow).where(
+                IdempotencyKeyRow.created_at <= now - IDEMPOTENCY_KEY_LIFETIME
+            )
+        )
+
+
+async def delete_consumed_tasks(app: AppContext) -> None:
+    async with app.database.connect() as connection:
+        await connection.execute(_DELETE_CONSUMED_TASKS)

@@ -1,0 +1,108 @@
+"""The Celery worker and its schedule. Web processes do not import this module.
+
+A task carries no data: it only starts an idempotent job, whose state is in the database.
+A lost or repeated task is therefore harmless, and any number of workers can run.
+"""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
+from threading import Thread
+from typing import Any
+
+import psycopg
+from celery import Celery, signals
+from celery.beat import Scheduler, Service
+
+from slotline.clock import Clock
+from slotline.config import Settings
+from slotline.context import AppContext
+from slotline.database import CONNECT_TIMEOUT_SECONDS, Database
+from slotline.jobs.cleanup import BROKER_SCHEMA, delete_consumed_tasks, delete_expired_rows
+from slotline.mail.delivery import drain_outbox
+
+Job = Callable[[AppContext], Awaitable[None]]
+
+MAIL_INTERVAL = timedelta(minutes=1)
+CLEANUP_INTERVAL = timedelta(hours=1)
+QUEUE_NAME = "slotline"
+
+
+def run_worker(settings: Settings, clock: Clock) -> int:
+    """Run jobs until the process is told to stop, and return the exit status."""
+    celery = create_celery(settings, clock)
+
+    def start_schedule(**_signal_arguments: Any) -> None:
+        # The schedule's first run of a job is a whole interval away.
+        for task_name in celery.conf.beat_schedule:
+            celery.send_task(task_name)
+        # A thread: the `beat` option forks a process, which would outlive a killed worker.
+        service = Service(celery, scheduler_cls=Scheduler)
+        Thread(target=service.start, daemon=True).start()
+
+    signals.worker_ready.connect(start_schedule, weak=False)
+    worker = celery.Worker(
+        pool_cls="solo",
+        concurrency=1,
+        loglevel="INFO",
+        quiet=True,
+        # Workers exchange nothing with each other.
+        without_gossip=True,
+        without_mingle=True,
+    )
+    worker.start()
+    return worker.exitcode or 0
+
+
+def create_celery(settings: Settings, clock: Clock) -> Celery:
+    celery = Celery("slotline")
+    celery.conf.update(
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_default_queue=QUEUE_NAME,
+        task_ignore_result=True,
+        worker_enable_remote_control=False,
+    )
+    _schedule_job(celery, drain_outbox, MAIL_INTERVAL, settings, clock)
+    _schedule_job(celery, delete_expired_rows, CLEANUP_INTERVAL, settings, clock)
+    if settings.broker_url is not None:
+        celery.conf.update(broker_url=settings.broker_url)
+    else:
+        _use_database_broker(celery, settings.database_url)
+        _schedule_job(celery, delete_consumed_tasks, CLEANUP_INTERVAL, settings, clock)
+    return celery
+
+
+def _use_database_broker(celery: Celery, database_url: str) -> None:
+    engine_options = {
+        # psycopg parses the URL itself, as libpq would, and Celery cannot log its password.
+        "creator": lambda: psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS),
+        "pool_pre_ping": True,
+        "execution_options": {"schema_translate_map": {None: BROKER_SCHEMA}},
+    }
+    celery.conf.update(
+        broker_url="sqla+postgresql+psycopg://", broker_transport_options=engine_options
+    )
+
+
+def _schedule_job(
+    celery: Celery, job: Job, interval: timedelta, settings: Settings, clock: Clock
+) -> None:
+    async def run_job() -> None:
+        # A pool belongs to one event loop, and each run has its own loop.
+        database = Database(settings.database_url, pool_size=1)
+        try:
+            await job(AppContext(settings, clock, database))
+        finally:
+            await database.close()
+
+    @celery.task(name=job.__name__, shared=False)
+    def run_task() -> None:
+        asyncio.run(run_job())
+
+    # A task that is still queued when the next one is due would only repeat its work.
+    celery.conf.beat_schedule[job.__name__] = {
+        "task": job.__name__,
+        "schedule": interval,
+        "options": {"expires": interval.total_seconds()},
+    }
