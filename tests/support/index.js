@@ -2,4 +2,4 @@ export { fillField, openTab, press, setPickerValue, signIn } from './actions';
 export { START_TIME } from './clock';
 export { createTestServices } from './createTestServices';
 export { launchApp } from './launchApp';
-export { setUpServer } from './setUpServer';
+export { setUpServer, setUpStubServer } from './setUpServer';

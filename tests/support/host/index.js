@@ -11,6 +11,7 @@ const { createFactories } = require('../../../dev/server/createFactories');
 const { createDatabaseIfMissing } = require('../../../dev/server/database');
 const { createServerEnvironment, SLOTLINE_PATH } = require('../../../dev/server/environment');
 const { startControlledServer } = require('../../../dev/server/startControlledServer');
+const { startStubServer } = require('../../../dev/stub/startStubServer');
 const { createCertificates } = require('./certificates');
 const { allocateTemporaryResources } = require('./temporaryResources');
 
@@ -54,6 +55,8 @@ const getServer = memoize(async () => {
   };
 });
 
+const getStubServer = memoize(async () => startStubServer(await getCertificates()));
+
 /** Node's HTTP and WebSocket clients. Both verify certificates, against the test CA if trusted. */
 async function createNetworkClients({ trustsTestCa }) {
   const ca = trustsTestCa ? (await getCertificates()).ca : undefined;
@@ -65,4 +68,4 @@ async function createNetworkClients({ trustsTestCa }) {
   };
 }
 
-module.exports = { createNetworkClients, getServer };
+module.exports = { createNetworkClients, getServer, getStubServer };
