@@ -14,7 +14,7 @@ export function OccurrenceResults({ results }) {
   return [...refusals, ...successes].map(({ reservation, error }) => (
     <Fragment key={reservation.id}>
       <Divider />
-      <View accessible>
+      <View accessible role="listitem">
         <OccurrenceRow
           reservation={reservation}
           detail={error && formatError(error)}
