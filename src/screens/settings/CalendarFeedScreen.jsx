@@ -101,7 +101,7 @@ export function CalendarFeedScreen({ navigation }) {
         <ConfirmSheet
           title={t(`settings.${actionKey}Title`)}
           message={t('settings.calendarRevokeMessage')}
-          confirmLabel={t(`settings.${actionKey}`)}
+          confirmLabel={t(`settings.${actionKey}Confirm`)}
           dismissLabel={t('settings.calendarKeep')}
           error={mutation.error && formatError(mutation.error)}
           isBusy={mutation.isPending}

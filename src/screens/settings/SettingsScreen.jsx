@@ -14,6 +14,7 @@ import { usePreference } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { ServerCard, UserCard } from './AccountCards';
 import { EmailSetting } from './EmailSetting';
+import { PermissionNotice } from './PermissionNotice';
 import { ReminderSetting } from './ReminderSetting';
 
 const LANGUAGE_OPTIONS = [
@@ -34,6 +35,7 @@ export function SettingsScreen({ navigation }) {
       <TitleBar overline={t('settings.overline')} title={t('common.tabs.Settings')} />
       <ScrollContent>
         <UserCard user={user} />
+        <PermissionNotice />
         <Card>
           <FieldLabel label={t('common.language')} />
           <SegmentedControl
