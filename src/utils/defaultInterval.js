@@ -1,41 +1,30 @@
 import dayjs from 'dayjs';
 
+import { createSlot, getDaytimeStart } from './freeGaps';
 import { getNextStart, toIntervalInput } from './intervalInput';
 import { clampDuration } from './reservationInput';
+import { countMinutes, MINUTE_MS, subtractRanges, toInterval, toTimeRange } from './timeRanges';
 
-const DEFAULT_MINUTES = 60;
-
-/** The given `start` and `end`, or an hour from the next quarter hour, as `{start, minutes}`. */
+/** The TimeRange of the given `start` and `end`, or the next daytime slot when either is absent. */
 export function getPreferredSlot({ start, end }, now) {
-  return {
-    start: start && !dayjs(start).isBefore(now, 'minute') ? dayjs(start) : getNextStart(now),
-    minutes: start && end ? dayjs(end).diff(start, 'minute') : DEFAULT_MINUTES,
-  };
-}
-
-/** The first start from `earliestStart` on at which `minutes` overlap nothing in `availability`. */
-function findFreeStart({ approved, pending, closed }, earliestStart, minutes) {
-  const busyIntervals = [...approved, ...pending, ...closed].sort((first, second) =>
-    dayjs(first.start).diff(second.start),
-  );
-  let start = earliestStart;
-  for (const busy of busyIntervals) {
-    if (start.isBefore(busy.end) && start.add(minutes, 'minute').isAfter(busy.start)) {
-      start = dayjs(busy.end);
-    }
-  }
-  return start;
+  if (start && end) return toTimeRange({ start, end });
+  return createSlot(start ? Date.parse(start) : getDaytimeStart(now), { minMinutes: 0 });
 }
 
 /**
  * The IntervalInput that a new reservation starts with: `preferredSlot` within `limits`. With
- * `availability`, it moves to the first free time, if there is one that starts before `searchEnd`.
+ * `availability`, it moves to the first free time that ends by `searchEnd`, if there is one.
  */
 export function getDefaultInterval({ preferredSlot, limits, availability, searchEnd }) {
-  const minutes = clampDuration(preferredSlot.minutes, limits);
-  const freeStart = availability && findFreeStart(availability, preferredSlot.start, minutes);
-  const start = freeStart?.isBefore(searchEnd) ? freeStart : preferredSlot.start;
-  return toIntervalInput(start, start.add(minutes, 'minute'));
+  const minutes = clampDuration(countMinutes(preferredSlot), limits);
+  const freeRange =
+    availability &&
+    subtractRanges(
+      { start: preferredSlot.start, end: dayjs(searchEnd).valueOf() },
+      [...availability.approved, ...availability.pending, ...availability.closed].map(toTimeRange),
+    ).find((range) => countMinutes(range) >= minutes);
+  const { start } = freeRange ?? preferredSlot;
+  return toIntervalInput(start, start + minutes * MINUTE_MS);
 }
 
 /** The times of `reservation` while they lie ahead, else its time of day on the next possible day. */
@@ -48,5 +37,5 @@ export function getRebookingTimes(reservation, now) {
     if (start.isBefore(earliestStart)) start = start.add(1, 'day');
   }
   const minutes = dayjs(reservation.end).diff(previousStart, 'minute');
-  return { start: start.toISOString(), end: start.add(minutes, 'minute').toISOString() };
+  return toInterval({ start, end: start.add(minutes, 'minute') });
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { resolveIntervalInput, validateIntervalInput } from './intervalInput';
 import { createTextSchema } from './textSchema';
+import { toInterval } from './timeRanges';
 
 export const MAX_DESCRIPTION_LENGTH = 500;
 
@@ -42,8 +43,7 @@ export function createReservationSchema(getLimits) {
 
 /** The `start`, `end` and `description` of a request, from valid form values. */
 export function toReservationBody({ interval, description }) {
-  const { start, end } = resolveIntervalInput(interval);
-  return { start: start.toISOString(), end: end.toISOString(), description: description || null };
+  return { ...toInterval(resolveIntervalInput(interval)), description: description || null };
 }
 
 /** Whether `reservation` already has the values of `body`. */

@@ -6,6 +6,7 @@ import { StatusLabel } from '../../../components/reservations/StatusLabel';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
+import { countMinutes, toTimeRange } from '../../../utils/timeRanges';
 import { countDaysBetween } from '../../../utils/wallClock';
 
 const MAX_NAME_SCALE = 1.4;
@@ -25,7 +26,7 @@ function SummaryLine({ icon, text }) {
 /** The status, resource, times and duration of a reservation. */
 export function SummaryCard({ reservation: { status, resourceName, start, end } }) {
   const { t, formatLongDate, formatTimeRange, formatDateTime, formatDuration } = useFormatters();
-  const minutes = (Date.parse(end) - Date.parse(start)) / 60_000;
+  const minutes = countMinutes(toTimeRange({ start, end }));
 
   return (
     <Card variant="hero">

@@ -8,6 +8,7 @@ import { useProfile } from '../../../hooks/useProfile';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { resolveIntervalInput, setDuration, toIntervalInput } from '../../../utils/intervalInput';
 import { validateReservationInterval } from '../../../utils/reservationInput';
+import { filterOverlapping } from '../../../utils/timeRanges';
 import { toDateString } from '../../../utils/wallClock';
 import { DurationField } from './DurationField';
 import { SelectionBars } from './SelectionBars';
@@ -23,14 +24,12 @@ export function IntervalCard({ control, limits, reservationId, saveError, onChan
   const { field } = useController({ control, name: 'interval' });
   const interval = field.value;
   const { start, end, minutes } = resolveIntervalInput(interval);
-  const selection = minutes > 0 ? { start, end } : null;
+  const selection = minutes > 0 ? { start: start.valueOf(), end: end.valueOf() } : null;
 
   const { availability } = useNearbyAvailability(resourceId, interval.startDate);
   const otherRequests =
     availability?.pending.filter((request) => request.reservationId !== reservationId) ?? [];
-  const overlapCount = otherRequests.filter(
-    (request) => selection && start.isBefore(request.end) && end.isAfter(request.start),
-  ).length;
+  const overlapCount = selection ? filterOverlapping(otherRequests, selection).length : 0;
 
   const serverErrors = saveError?.fieldErrors ?? {};
   const errors = { ...serverErrors, ...validateReservationInterval(interval, limits) };

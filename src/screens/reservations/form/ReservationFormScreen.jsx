@@ -78,9 +78,8 @@ function EditScreen({ reservationId, onBack }) {
  */
 export function ReservationFormScreen({ navigation, route: { params = {} } }) {
   const { reservationId } = params;
-  // A notification can change the params of an open form; the key then resets its values.
   return reservationId ? (
-    <EditScreen key={reservationId} reservationId={reservationId} onBack={navigation.goBack} />
+    <EditScreen reservationId={reservationId} onBack={navigation.goBack} />
   ) : (
     <CreateScreen params={params} onBack={navigation.goBack} />
   );

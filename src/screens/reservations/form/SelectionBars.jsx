@@ -9,7 +9,7 @@ import { toDateString } from '../../../utils/wallClock';
 export function SelectionBars({ date, availability, selection, now }) {
   const { formatDay } = useFormatters();
   // An end at midnight takes no time of the day that it starts.
-  const lastDate = selection ? toDateString(selection.end.subtract(1, 'minute')) : date;
+  const lastDate = selection ? toDateString(selection.end - 1) : date;
   const dates = lastDate === date ? [date] : [date, lastDate];
 
   return dates.map((barDate) => (

@@ -21,7 +21,7 @@ function describeOccurrence({ error, pendingOverlapCount }, { t, formatFieldErro
   return { icon: 'check-circle-outline', color: 'success' };
 }
 
-function OccurrenceRow({ occurrence }) {
+function PreviewRow({ occurrence }) {
   const formatters = useFormatters();
   const { icon, color, note } = describeOccurrence(occurrence, formatters);
   const { start, end, error } = occurrence;
@@ -93,7 +93,7 @@ export function SeriesPreviewSheet({ occurrences, error, isBusy, onConfirm, onCl
       {occurrences.map((occurrence, index) => (
         <Fragment key={occurrence.start}>
           {index > 0 && <Divider />}
-          <OccurrenceRow occurrence={occurrence} />
+          <PreviewRow occurrence={occurrence} />
         </Fragment>
       ))}
     </Sheet>

@@ -4,6 +4,7 @@ import { Text } from '../../../components/Text';
 import { useSuggestions } from '../../../hooks/useSuggestions';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { radii } from '../../../theme';
+import { toInterval } from '../../../utils/timeRanges';
 import { countDaysBetween } from '../../../utils/wallClock';
 
 /** The free slots nearest to a refused `selection`. `onSelect` receives `{start, end}`. */
@@ -11,8 +12,7 @@ export function SlotSuggestions({ resourceId, selection, reservationId, onSelect
   const { t, formatTimeRange, formatDateTime } = useFormatters();
   const query = useSuggestions({
     resourceId,
-    start: selection.start.toISOString(),
-    end: selection.end.toISOString(),
+    ...toInterval(selection),
     excludeReservationId: reservationId,
   });
   const slots = query.data?.items;

@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, openTab, press, setUpServer } from '../support';
+import { createBoardroom, fetchOwnReservations, openReservation } from '../support/reservationForm';
+
+const server = setUpServer();
+
+async function launchDetail(reservationValues) {
+  const boardroom = await createBoardroom(server);
+  await boardroom.reserve(reservationValues);
+  const app = await launchApp({ server, user: boardroom.ana });
+  await openReservation();
+  return { app, ...boardroom };
+}
+
+async function openNotification(user) {
+  await launchApp({ server, user });
+  await openTab('Inbox');
+  await press(/Boardroom/);
+}
+
+test('a rejected reservation shows the reason', async () => {
+  await launchDetail({ status: 'rejected', reason: 'The board meets then' });
+
+  expect(await screen.findByText('The board meets then')).toBeOnTheScreen();
+});
+
+test('a cancellation by the operator shows the reason', async () => {
+  const { ana, reserve } = await createBoardroom(server);
+  const { id } = await reserve({ status: 'approved' });
+  await server.runCommand('reservation', 'cancel', String(id), '--reason', 'Water leak');
+  await launchApp({ server, user: ana });
+
+  await openReservation();
+
+  expect(await screen.findByText('Water leak')).toBeOnTheScreen();
+});
+
+test('the history names the reviewer', async () => {
+  await launchDetail({ status: 'approved' });
+
+  expect(await screen.findByText(/^Mihai Ionescu · Mon 11 Jan/)).toBeOnTheScreen();
+});
+
+test('"Messages" opens the thread of the resource', async () => {
+  const { radu, resource } = await launchDetail({ status: 'approved' });
+  await server.createMessage({ user: radu, resource, body: 'Key is at reception' });
+
+  await press('Messages');
+
+  expect(await screen.findByText('Key is at reception')).toBeOnTheScreen();
+});
+
+test('"Book again" requests the first free time from the previous start, with the description', async () => {
+  const { app, ana, radu, reserve } = await launchDetail({
+    status: 'rejected',
+    description: 'Interview',
+  });
+  await reserve({ user: radu, status: 'approved' });
+
+  await press('Book again');
+  await screen.findByRole('button', { name: 'Start', value: { text: '11:00' } });
+  await app.waitForRequests();
+  await press('Save');
+  await screen.findByText('Request sent');
+
+  expect((await fetchOwnReservations(ana))[1]).toMatchObject({
+    start: '2027-01-12T09:00:00Z',
+    description: 'Interview',
+  });
+});
+
+test("another member's pending request has no actions", async () => {
+  const { radu, reserve } = await createBoardroom(server);
+  await reserve();
+  await launchApp({ server, user: radu });
+
+  await openReservation();
+
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Save|Cancel|Approve|Book again)/ })).toBeNull();
+});
+
+test('a reservation that was only listed opens offline', async () => {
+  const { ana, reserve } = await createBoardroom(server);
+  await reserve({ status: 'approved', description: 'Interview' });
+  const app = await launchApp({ server, user: ana });
+  await openTab('Reservations');
+  await screen.findByRole('button', { name: /^Boardroom, / });
+  await app.setConnected(false);
+
+  await press(/^Boardroom, /);
+
+  expect(await screen.findByText('Interview')).toBeOnTheScreen();
+  expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
+});
+
+test('a reservation that the user may no longer see is shown as gone', async () => {
+  const { radu, resource, reserve } = await createBoardroom(server);
+  const reservation = await reserve();
+  await launchApp({ server, user: radu });
+  await openTab('Reservations');
+  await screen.findByRole('button', { name: /^Boardroom, / });
+  await server.changeStatus(reservation, { resource, status: 'rejected' });
+
+  await press(/^Boardroom, /);
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+describe('from a notification', () => {
+  test('the administrator can approve the request', async () => {
+    const { mihai, ana, reserve } = await createBoardroom(server);
+    await reserve();
+    await openNotification(mihai);
+
+    await press('Approve');
+    await screen.findByText(/^You · /);
+
+    expect(await fetchOwnReservations(ana)).toMatchObject([{ status: 'approved' }]);
+  });
+
+  test("the user's own pending request opens in the form", async () => {
+    const { mihai, reserve } = await createBoardroom(server);
+    await reserve({ user: mihai });
+
+    await openNotification(mihai);
+
+    expect(await screen.findByRole('heading', { name: 'Edit reservation' })).toBeOnTheScreen();
+  });
+});
