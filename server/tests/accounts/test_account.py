@@ -1,0 +1,106 @@
+import pytest
+
+from tests.support.api import get_error, get_field_codes, get_json
+from tests.support.factory import PASSWORD
+
+NEW_PASSWORD = "a new passphrase"
+
+
+async def change_password(client, user, current=PASSWORD, new=NEW_PASSWORD):
+    body = {"currentPassword": current, "newPassword": new}
+    return await client.post("/me/password", json=body, headers=user.headers)
+
+
+async def test_me_describes_the_caller(client, admin, resource):
+    assert await get_json(client, admin, "/me") == {
+        "id": admin.id,
+        "username": "admin1",
+        "displayName": "Andrei Admin",
+        "role": "admin",
+        "active": True,
+        "assignedResourceIds": [resource.id],
+        "email": None,
+        "language": "en",
+        "emailNotifications": True,
+        "mustChangePassword": False,
+        "calendarFeedActive": False,
+    }
+
+
+async def test_preferences_change_only_the_given_field(client, member):
+    await client.patch("/me/preferences", json={"language": "ro"}, headers=member.headers)
+
+    response = await client.patch(
+        "/me/preferences", json={"emailNotifications": False}, headers=member.headers
+    )
+
+    assert (response.json()["language"], response.json()["emailNotifications"]) == ("ro", False)
+
+
+async def test_config_has_defaults(client, member):
+    assert await get_json(client, member, "/config") == {
+        "minMinutes": 15,
+        "allowOverlapPending": True,
+        "timeZone": "UTC",
+        "mailEnabled": False,
+    }
+
+
+async def test_config_follows_the_settings_table(client, factory, member):
+    await get_json(client, member, "/config")
+    await factory.execute("INSERT INTO settings VALUES ('time_zone', 'Europe/Bucharest')")
+
+    assert (await get_json(client, member, "/config"))["timeZone"] == "Europe/Bucharest"
+
+
+async def test_changed_password_signs_in(client, member):
+    await change_password(client, member)
+
+    response = await client.post("/login", json={"username": "member1", "password": NEW_PASSWORD})
+
+    assert response.status_code == 200
+
+
+async def test_password_change_revokes_only_other_tokens(client, factory, member):
+    other_headers = {"Authorization": f"Bearer {await factory.create_token(member)}"}
+
+    await change_password(client, member)
+
+    assert (await client.get("/me", headers=other_headers)).status_code == 401
+    assert (await client.get("/me", headers=member.headers)).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("current", "new", "expected"),
+    [
+        ("wrong password", NEW_PASSWORD, {"currentPassword": "incorrect_password"}),
+        (PASSWORD, PASSWORD, {"newPassword": "password_unchanged"}),
+        (PASSWORD, "x" * 7, {"newPassword": "too_short"}),
+        (PASSWORD, "x" * 129, {"newPassword": "too_long"}),
+    ],
+)
+async def test_invalid_password_change_returns_422(client, member, current, new, expected):
+    assert get_field_codes(await change_password(client, member, current, new)) == expected
+
+
+async def test_temporary_password_blocks_other_routes(client, factory):
+    user = await factory.create_user(must_change_password=True)
+
+    response = await client.get("/resources", headers=user.headers)
+
+    assert get_error(response) == (403, "password_change_required")
+
+
+@pytest.mark.parametrize("path", ["/me", "/config"])
+async def test_temporary_password_allows_account_routes(client, factory, path):
+    user = await factory.create_user(must_change_password=True)
+
+    assert (await client.get(path, headers=user.headers)).status_code == 200
+
+
+async def test_password_change_lifts_the_block(client, factory):
+    user = await factory.create_user(must_change_password=True)
+
+    await change_password(client, user)
+
+    assert (await client.get("/resources", headers=user.headers)).status_code == 200

@@ -1,0 +1,95 @@
+import jwt
+import pytest
+
+from slotline.accounts.models import UserRow
+from slotline.accounts.passwords import hash_password
+from tests.support.api import get_error, get_json
+from tests.support.factory import PASSWORD
+
+INVALID_TOKEN = (401, "invalid_token")
+INVALID_CREDENTIALS = (401, "invalid_credentials")
+
+
+async def log_in(client, username="member1", password=PASSWORD):
+    return await client.post("/login", json={"username": username, "password": password})
+
+
+async def request_me(client, token):
+    return await client.get("/me", headers={"Authorization": f"Bearer {token}"})
+
+
+async def test_login_returns_a_working_token(client, member):
+    session = (await log_in(client)).json()
+
+    assert (await request_me(client, session["token"])).json()["id"] == member.id
+
+
+async def test_session_lasts_30_days(client, member):
+    assert (await log_in(client)).json()["expiresAt"] == "2027-03-03T08:00:00Z"
+
+
+async def test_username_ignores_case_and_spaces(client, member):
+    assert (await log_in(client, "Member1 ")).json()["userId"] == member.id
+
+
+@pytest.mark.parametrize(
+    ("username", "password"),
+    [("member1", "wrong password"), ("member1", f"{PASSWORD} "), ("nobody", PASSWORD)],
+)
+async def test_wrong_credentials_return_401(client, member, username, password):
+    assert get_error(await log_in(client, username, password)) == INVALID_CREDENTIALS
+
+
+async def test_inactive_user_cannot_log_in(client, factory, member):
+    await factory.update_row(UserRow, member.id, active=False)
+
+    assert get_error(await log_in(client)) == INVALID_CREDENTIALS
+
+
+async def test_malformed_stored_hash_returns_401(client, factory, member):
+    await factory.update_row(UserRow, member.id, password_hash=PASSWORD)
+
+    assert get_error(await log_in(client)) == INVALID_CREDENTIALS
+
+
+@pytest.mark.parametrize(("last_letter", "expected_status"), [("ș", 200), ("ț", 401)])
+async def test_password_counts_past_72_bytes(client, factory, last_letter, expected_status):
+    await factory.create_user(username="member1", password_hash=await hash_password("ș" * 37))
+
+    response = await log_in(client, password="ș" * 36 + last_letter)
+
+    assert response.status_code == expected_status
+
+
+async def test_missing_token_returns_401(client):
+    assert get_error(await client.get("/me")) == INVALID_TOKEN
+
+
+async def test_token_signed_with_another_key_returns_401(client, member):
+    claims = jwt.decode(member.token, options={"verify_signature": False})
+    token = jwt.encode(claims, jwt.Key.from_secret("another-key-" * 4, "HS256"), "HS256")
+
+    assert get_error(await request_me(client, token)) == INVALID_TOKEN
+
+
+async def test_expired_token_returns_401(client, clock, member):
+    await get_json(client, member, "/me")
+    clock.advance(days=30)
+
+    assert get_error(await request_me(client, member.token)) == INVALID_TOKEN
+
+
+async def test_deactivation_ends_the_session(client, factory, member):
+    await get_json(client, member, "/me")
+    await factory.update_row(UserRow, member.id, active=False)
+
+    assert get_error(await request_me(client, member.token)) == INVALID_TOKEN
+
+
+async def test_logout_revokes_only_its_token(client, factory, member):
+    other_token = await factory.create_token(member)
+
+    await client.post("/logout", headers=member.headers)
+
+    assert get_error(await request_me(client, member.token)) == INVALID_TOKEN
+    assert (await request_me(client, other_token)).status_code == 200

@@ -1,0 +1,100 @@
+import pytest
+
+from tests.support.api import get_error, get_field_codes, get_field_params, list_items
+from tests.support.clock import format_time
+
+DAY = {"from": "2027-02-02T00:00:00Z", "to": "2027-02-03T00:00:00Z"}
+
+
+async def get_day(client, user, resource):
+    [item] = await list_items(client, user, "/availability", resourceId=resource.id, **DAY)
+    return item
+
+
+async def list_closed(client, user, resource):
+    """Return each closed interval as ("HH:MM", "HH:MM", kind)."""
+    closed = (await get_day(client, user, resource))["closed"]
+    return [(item["start"][11:16], item["end"][11:16], item["kind"]) for item in closed]
+
+
+async def test_each_active_resource_has_one_item(client, factory, member, resource):
+    van = await factory.create_resource()
+    await factory.create_resource(active=False)
+
+    items = await list_items(client, member, "/availability", **DAY)
+
+    assert [item["resourceId"] for item in items] == [resource.id, van.id]
+
+
+async def test_reservations_are_listed_by_status_and_unclipped(client, factory, member, resource):
+    evening = "2027-02-01T22:00:00Z"
+    approved = await factory.create_reservation(
+        resource, member, evening, "06:00", status="approved"
+    )
+    pending = await factory.create_reservation(resource, member)
+    await factory.create_reservation(resource, member, status="rejected")
+
+    assert await get_day(client, member, resource) == {
+        "resourceId": resource.id,
+        "approved": [{"reservationId": approved.id, "start": evening, "end": format_time("06:00")}],
+        "pending": [
+            {
+                "reservationId": pending.id,
+                "start": format_time("10:00"),
+                "end": format_time("11:00"),
+            }
+        ],
+        "closed": [],
+    }
+
+
+async def test_hours_outside_opening_are_closed(client, factory, member, resource):
+    await factory.create_opening_hours(resource, 8, 18)
+
+    assert await list_closed(client, member, resource) == [
+        ("00:00", "08:00", "hours"),
+        ("18:00", "00:00", "hours"),
+    ]
+
+
+async def test_buffer_of_a_booking_before_the_range_is_closed(client, factory, member):
+    resource = await factory.create_resource(buffer_minutes=30)
+    await factory.create_reservation(
+        resource, member, "2027-02-01T23:00:00Z", "00:00", status="approved"
+    )
+
+    assert await list_closed(client, member, resource) == [("00:00", "00:30", "buffer")]
+
+
+async def test_time_after_the_advance_limit_is_closed(client, factory, member):
+    resource = await factory.create_resource(max_advance_days=1)
+
+    assert await list_closed(client, member, resource) == [("08:00", "00:00", "advance_limit")]
+
+
+async def test_blackout_is_closed_with_its_reason(client, factory, member, resource):
+    await factory.create_blackout(resource, reason="Painting")
+
+    [closed] = (await get_day(client, member, resource))["closed"]
+
+    assert (closed["kind"], closed["reason"]) == ("blackout", "Painting")
+
+
+@pytest.mark.parametrize(("by_resource", "expected_max_days"), [(False, 32), (True, 366)])
+async def test_long_range_is_refused(client, member, resource, by_resource, expected_max_days):
+    params = DAY | {"to": "2029-01-01T00:00:00Z"}
+    if by_resource:
+        params["resourceId"] = resource.id
+
+    response = await client.get("/availability", params=params, headers=member.headers)
+
+    assert get_field_codes(response) == {"to": "range_too_long"}
+    assert get_field_params(response, "to") == {"maxDays": expected_max_days}
+
+
+async def test_inactive_resource_returns_404(client, factory, member):
+    params = DAY | {"resourceId": (await factory.create_resource(active=False)).id}
+
+    response = await client.get("/availability", params=params, headers=member.headers)
+
+    assert get_error(response) == (404, "not_found")
