@@ -35,7 +35,10 @@ export function Sheet({ title, onClose, footer, children }) {
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: footer ? spacing.md : paddingBottom },
+            ]}
           >
             {children}
           </ScrollView>
@@ -66,6 +69,6 @@ const useStyles = createThemedStyles((palette) => ({
     paddingRight: spacing.sm,
   },
   title: { flex: 1 },
-  footer: { paddingTop: spacing.md },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: palette.divider },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
 }));
