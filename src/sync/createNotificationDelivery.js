@@ -37,7 +37,7 @@ export function createNotificationDelivery({ runtime, account }) {
     const isVisible = (item) => isMessage(item) && item.resourceId === visibleThreadId;
     const visibleIds = items.filter(isVisible).map((item) => item.id);
 
-    invalidateSubjects(items);
+    if (!isFirstSync) invalidateSubjects(items);
     // Marked before the count reloads, so that the badge does not flash.
     if (visibleIds.length > 0) await markViewed({ runtime, account }, visibleIds);
     if (items.length > 0) cache.invalidateGroups(...INBOX_GROUPS);

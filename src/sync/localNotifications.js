@@ -9,7 +9,7 @@ export const MAX_SEPARATE_COUNT = 5;
 // At module level, because the app and the background poll can run in one process.
 const enqueueTask = createTaskQueue();
 
-export function getLocalNotificationId(notificationId) {
+function getLocalNotificationId(notificationId) {
   return `notification-${notificationId}`;
 }
 
@@ -49,4 +49,10 @@ export function raiseNotifications({ runtime, account, items, isSilent }) {
     }
     await account.storage.setItem(CURSOR_NAME, String(Math.max(cursor, items.at(-1)?.id ?? 0)));
   });
+}
+
+/** Removes the local notifications for the server's `ids` from the notification centre. */
+export function dismissNotifications(notifications, { ids, includesSummary }) {
+  const localIds = [...ids.map(getLocalNotificationId), ...(includesSummary ? [SUMMARY_ID] : [])];
+  return Promise.allSettled(localIds.map((id) => notifications.dismiss(id)));
 }

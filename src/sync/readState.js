@@ -1,6 +1,6 @@
 import { markNotificationsRead } from '../api/notifications';
 import { queryGroups } from '../stores/queryGroups';
-import { getLocalNotificationId } from './localNotifications';
+import { dismissNotifications } from './localNotifications';
 
 /**
  * Marks notifications as read on the server, then in the cache and in the notification centre.
@@ -20,8 +20,10 @@ export async function markRead({ runtime, account }, selector) {
       return { ...item, readAt };
     }),
   );
-  const localIds = markedIds.map(getLocalNotificationId);
-  await Promise.allSettled(localIds.map((id) => runtime.services.notifications.dismiss(id)));
+  await dismissNotifications(runtime.services.notifications, {
+    ids: selector.ids ?? markedIds,
+    includesSummary: unreadCount === 0,
+  });
 }
 
 /** `markRead` as a side effect of viewing. After a failure the notifications stay unread. */

@@ -1,7 +1,6 @@
 import { AppState } from 'react-native';
 
 import { createSocketClient } from '../api/createSocketClient';
-import { selectIsOffline } from '../stores/createConnectionStore';
 import { requestPoll } from '../stores/createDeliveryStore';
 import { queryGroups } from '../stores/queryGroups';
 import { createNotificationDelivery } from './createNotificationDelivery';
@@ -54,9 +53,9 @@ export function startLiveSync({ runtime, account }) {
   const appStateSubscription = AppState.addEventListener('change', applyAppState);
 
   const unsubscribeFromConnection = account.connectionStore.subscribe((state, previousState) => {
-    const hasRecovered = selectIsOffline(previousState) && !selectIsOffline(state);
-    if (!isRunning || !hasRecovered) return;
-    // A socket from before the outage can be dead without having closed.
+    const hasNetworkReturned = state.isConnected && !previousState.isConnected;
+    if (!isRunning || !hasNetworkReturned) return;
+    // A socket on the previous network can be dead without having closed.
     socket.connect();
     requestPoll(account.deliveryStore);
   });

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -7,9 +7,7 @@ import { describeNotification } from '../../utils/describeNotification';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-// Below this width, in points at the current font scale, the time moves under the text.
-const MIN_INLINE_TIME_WIDTH = 360;
+import { useIsNarrow } from '../useIsNarrow';
 
 const APPEARANCES = {
   requested: { icon: 'calendar-plus', tone: 'accent' },
@@ -24,8 +22,7 @@ const APPEARANCES = {
 export const NotificationRow = memo(function NotificationRow({ notification, onPress }) {
   const styles = useStyles();
   const formatters = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const isTimeInline = width / fontScale >= MIN_INLINE_TIME_WIDTH;
+  const isTimeInline = !useIsNarrow();
 
   const { kind, title, details } = describeNotification(notification, formatters);
   const isUnread = !notification.readAt;

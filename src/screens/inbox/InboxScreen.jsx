@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
+import { IconButton } from '../../components/IconButton';
 import { NotificationRow } from '../../components/inbox/NotificationRow';
 import { PermissionCard } from '../../components/inbox/PermissionCard';
 import { QueryBanner } from '../../components/QueryBanner';
@@ -10,6 +11,7 @@ import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { GroupedListSkeleton } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useMarkAllRead, useNotifications, useOpenNotification } from '../../hooks/useInbox';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useToast } from '../../hooks/useToast';
@@ -21,23 +23,21 @@ function MarkAllReadButton({ newestId, isDisabled }) {
   const { t, formatError } = useFormatters();
   const toast = useToast();
   const markAllRead = useMarkAllRead();
+  const isNarrow = useIsNarrow();
 
   async function handlePress() {
     const { error } = await markAllRead.run(newestId);
     if (error) toast.showError(formatError(error));
   }
 
-  return (
-    <Button
-      isCompact
-      variant="secondary"
-      icon="check-all"
-      label={t('inbox.markAllRead')}
-      isBusy={markAllRead.isPending}
-      isDisabled={isDisabled}
-      onPress={handlePress}
-    />
-  );
+  const props = {
+    icon: 'check-all',
+    label: t('inbox.markAllRead'),
+    isBusy: markAllRead.isPending,
+    isDisabled,
+    onPress: handlePress,
+  };
+  return isNarrow ? <IconButton {...props} /> : <Button isCompact variant="secondary" {...props} />;
 }
 
 export function InboxScreen() {
