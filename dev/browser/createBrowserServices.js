@@ -50,6 +50,12 @@ const photoPicker = {
 
 /** Stand-ins for the device modules that do not work in a browser, also at `window.services`. */
 export function createBrowserServices() {
+  // A phone's multiline input grows with its text; a textarea does so only with this rule.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+
   window.services = {
     backgroundTask: createFakeBackgroundTask(),
     connectivity,
