@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { useIsOffline } from '../../hooks/useAccount';
@@ -8,12 +8,16 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { useReviewContext } from './ReviewProvider';
 
+// The buttons share a row equally, and stack when a large font makes them wider than half of it.
+const MIN_BUTTON_WIDTH = 110;
+
 /**
  * Reject and Approve for one pending reservation, or for several occurrences of one series.
  * It needs a ReviewProvider above it. `subject` is added to the names that screen readers speak.
  */
 export function ReviewControls({ reservations, subject, isCompact = false }) {
   const { t, formatError } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const toast = useToast();
   const isOffline = useIsOffline();
   const review = useReviewContext();
@@ -30,7 +34,8 @@ export function ReviewControls({ reservations, subject, isCompact = false }) {
   function getButtonProps(action) {
     const label = t(`approvals.${action}`, { count: reservations.length });
     const name = subject ? `${label}, ${subject}` : label;
-    return { label, 'aria-label': name, isCompact, style: styles.button };
+    const style = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
+    return { label, 'aria-label': name, isCompact, style };
   }
 
   return (
@@ -44,7 +49,7 @@ export function ReviewControls({ reservations, subject, isCompact = false }) {
       <Button
         {...getButtonProps('approve')}
         variant={reservations.every(({ conflict }) => conflict) ? 'secondary' : 'primary'}
-        icon="check"
+        icon={reservations.length === 1 ? 'check' : undefined}
         isBusy={approval.isPending}
         isDisabled={isOffline}
         onPress={approve}
@@ -55,6 +60,5 @@ export function ReviewControls({ reservations, subject, isCompact = false }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // The buttons share a row equally, and stack when a label needs more than its half.
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -70,9 +70,12 @@ export function ReviewProvider({ children }) {
         totalCount: report.results.length,
       });
       return (
-        <Sheet title={title} onClose={closeReport}>
+        <Sheet
+          title={title}
+          onClose={closeReport}
+          footer={<Button variant="secondary" label={t('common.done')} onPress={closeReport} />}
+        >
           <OccurrenceResults results={report.results} />
-          <Button variant="secondary" label={t('common.done')} onPress={closeReport} />
         </Sheet>
       );
     }
