@@ -136,7 +136,7 @@ async def notify_message_sent(
             "resource_id": message.resource_id,
             "params": _dump_params(params),
             "sender_id": message.sender_id,
-            "participant_since": message.sent_at - recipients.PARTICIPATION_PERIOD,
+            "window_start": message.sent_at - recipients.PARTICIPATION_PERIOD,
             "title": f"{message.sender_display_name} wrote about {resource_name}",
             "created_at": message.sent_at,
             "mail_enabled": mail_enabled,

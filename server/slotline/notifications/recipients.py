@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, select, union
 
 from slotline.accounts.models import UserRow
 from slotline.reservations.models import IS_PENDING_OR_APPROVED, ReservationRow
+from slotline.reservations.windows import WINDOW_START, filter_ends_after
 from slotline.resources.models import ResourceAdminRow
 
 # How long after the end of a reservation its owner still receives the resource's messages.
@@ -18,7 +19,7 @@ _ADMINISTRATOR_IDS = (
 )
 _PARTICIPANT_IDS = select(ReservationRow.user_id).where(
     ReservationRow.resource_id == bindparam("resource_id"),
-    ReservationRow.end_at > bindparam("participant_since"),
+    filter_ends_after(WINDOW_START, bindparam("resource_id")),
     IS_PENDING_OR_APPROVED,
 )
 
