@@ -5,10 +5,9 @@ from sqlalchemy import delete, text
 from slotline.accounts.models import SessionRow
 from slotline.context import AppContext
 from slotline.idempotency.models import IdempotencyKeyRow
+from slotline.jobs.broker import BROKER_SCHEMA
 
 IDEMPOTENCY_KEY_LIFETIME = timedelta(days=7)
-# Celery creates its broker's tables here, apart from the tables that migrations manage.
-BROKER_SCHEMA = "celery"
 
 # The broker hides a message that a worker has taken, and never deletes it.
 _DELETE_CONSUMED_TASKS = text(f"DELETE FROM {BROKER_SCHEMA}.kombu_message WHERE NOT visible")

@@ -10,15 +10,15 @@ from datetime import timedelta
 from threading import Thread
 from typing import Any
 
-import psycopg
 from celery import Celery, signals
-from celery.beat import Scheduler, Service
+from celery.beat import Service
 
 from slotline.clock import Clock
 from slotline.config import Settings
 from slotline.context import AppContext
-from slotline.database import CONNECT_TIMEOUT_SECONDS, Database
-from slotline.jobs.cleanup import BROKER_SCHEMA, delete_consumed_tasks, delete_expired_rows
+from slotline.database import Database
+from slotline.jobs.broker import ReconnectingScheduler, build_database_broker_config
+from slotline.jobs.cleanup import delete_consumed_tasks, delete_expired_rows
 from slotline.mail.delivery import drain_outbox
 
 Job = Callable[[AppContext], Awaitable[None]]
@@ -33,12 +33,12 @@ def run_worker(settings: Settings, clock: Clock) -> int:
     celery = create_celery(settings, clock)
 
     def start_schedule(**_signal_arguments: Any) -> None:
+        # A thread: the `beat` option forks a process, which would outlive a killed worker.
+        service = Service(celery, scheduler_cls=ReconnectingScheduler)
+        Thread(target=service.start, daemon=True).start()
         # The schedule's first run of a job is a whole interval away.
         for task_name in celery.conf.beat_schedule:
             celery.send_task(task_name)
-        # A thread: the `beat` option forks a process, which would outlive a killed worker.
-        service = Service(celery, scheduler_cls=Scheduler)
-        Thread(target=service.start, daemon=True).start()
 
     signals.worker_ready.connect(start_schedule, weak=False)
     worker = celery.Worker(
@@ -61,6 +61,7 @@ def create_celery(settings: Settings, clock: Clock) -> Celery:
         broker_connection_max_retries=None,
         task_default_queue=QUEUE_NAME,
         task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
     )
     _schedule_job(celery, drain_outbox, MAIL_INTERVAL, settings, clock)
@@ -68,21 +69,9 @@ def create_celery(settings: Settings, clock: Clock) -> Celery:
     if settings.broker_url is not None:
         celery.conf.update(broker_url=settings.broker_url)
     else:
-        _use_database_broker(celery, settings.database_url)
+        celery.conf.update(build_database_broker_config(settings.database_url))
         _schedule_job(celery, delete_consumed_tasks, CLEANUP_INTERVAL, settings, clock)
     return celery
-
-
-def _use_database_broker(celery: Celery, database_url: str) -> None:
-    engine_options = {
-        # psycopg parses the URL itself, as libpq would, and Celery cannot log its password.
-        "creator": lambda: psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS),
-        "pool_pre_ping": True,
-        "execution_options": {"schema_translate_map": {None: BROKER_SCHEMA}},
-    }
-    celery.conf.update(
-        broker_url="sqla+postgresql+psycopg://", broker_transport_options=engine_options
-    )
 
 
 def _schedule_job(

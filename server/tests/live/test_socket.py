@@ -3,12 +3,11 @@ import json
 
 import httpx
 import pytest
-from sqlalchemy import make_url
 from websockets.asyncio.client import connect
 
 from slotline.live.hub import MAX_SOCKETS_PER_USER
-from tests.support.databases import execute_on_server
 from tests.support.notifications import create_notification, notify_owner, post_message
+from tests.support.outage import take_database_offline
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 
@@ -23,21 +22,6 @@ async def receive_event_type(websocket):
 async def wait_for_close_code(websocket):
     await asyncio.wait_for(websocket.wait_closed(), TIMEOUT_SECONDS)
     return websocket.close_code
-
-
-@pytest.fixture
-def set_database_online(database_url):
-    name = make_url(database_url).database
-
-    def set_database_online(is_online):
-        execute_on_server(f"ALTER DATABASE {name} ALLOW_CONNECTIONS {is_online}")
-        if not is_online:
-            execute_on_server(
-                f"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '{name}'"
-            )
-
-    yield set_database_online
-    set_database_online(True)
 
 
 async def test_message_reaches_sockets_on_every_server(
@@ -162,13 +146,12 @@ async def test_more_sockets_than_pooled_connections_leave_requests_working(
 
 
 async def test_open_socket_gets_resync_and_later_events_after_a_database_outage(
-    factory, open_socket, set_database_online, caplog, resource, member
+    factory, open_socket, database_url, caplog, resource, member
 ):
     websocket = await open_socket(member.token)
 
-    set_database_online(False)
-    await wait_until(lambda: "not currently accepting connections" in caplog.text)
-    set_database_online(True)
+    with take_database_offline(database_url):
+        await wait_until(lambda: "not currently accepting connections" in caplog.text)
 
     assert await receive_event(websocket) == {"type": "resync"}
     await create_notification(factory, resource, member)
@@ -176,11 +159,10 @@ async def test_open_socket_gets_resync_and_later_events_after_a_database_outage(
 
 
 async def test_new_socket_closes_with_1013_during_a_database_outage(
-    open_socket, set_database_online, member
+    open_socket, database_url, member
 ):
-    set_database_online(False)
-
-    assert await wait_for_close_code(await open_socket(member.token)) == 1013
+    with take_database_offline(database_url):
+        assert await wait_for_close_code(await open_socket(member.token)) == 1013
 
 
 @pytest.mark.parametrize("query", ["token=", "a=1&%74oken="])
