@@ -54,13 +54,14 @@ export function CancelSheet({ reservation, onCancelled, onAlreadyFinal, onClose 
     onCancelled();
   }
 
+  const closeWhenIdle = () => !cancellation.isPending && onClose();
   const getButtonState = (isPressed) => ({
     isBusy: cancellation.isPending && isPressed,
     isDisabled: isOffline || cancellation.isPending,
   });
 
   return (
-    <Sheet title={t('form.cancelTitle')} onClose={onClose}>
+    <Sheet title={t('form.cancelTitle')} onClose={closeWhenIdle}>
       <Text variant="strong">
         {reservation.resourceName} · {formatInterval(reservation.start, reservation.end)}
       </Text>
@@ -81,7 +82,7 @@ export function CancelSheet({ reservation, onCancelled, onAlreadyFinal, onClose 
           {...getButtonState(isWholeSeries)}
         />
       )}
-      <Button variant="secondary" label={t('series.cancelSheet.dismiss')} onPress={onClose} />
+      <Button variant="secondary" label={t('series.cancelSheet.dismiss')} onPress={closeWhenIdle} />
     </Sheet>
   );
 }

@@ -18,7 +18,9 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { MAX_DESCRIPTION_LENGTH } from '../../../utils/reservationInput';
 import { IntervalCard } from './IntervalCard';
 
-const INLINE_FIELDS = ['start', 'end', 'description'];
+function hasIntervalError(error) {
+  return Boolean(error?.fieldErrors?.start ?? error?.fieldErrors?.end);
+}
 
 /**
  * The screen that creating and editing share. `mutation` is the write behind the main button, and
@@ -47,8 +49,8 @@ export function FormLayout({
   const isOffline = useIsOffline();
   const scrollViewRef = useRef(null);
   const intervalOffsetRef = useRef(0);
-  const fieldErrors = mutation.error?.fieldErrors ?? {};
-  const isErrorInline = INLINE_FIELDS.some((name) => name in fieldErrors);
+  const descriptionError = mutation.error?.fieldErrors?.description;
+  const isErrorInline = hasIntervalError(mutation.error) || descriptionError;
 
   function scrollToError(offset) {
     Keyboard.dismiss();
@@ -58,8 +60,7 @@ export function FormLayout({
   async function handleValid(values) {
     Keyboard.dismiss();
     const { error } = await onSubmit(values);
-    if (error?.fieldErrors?.start || error?.fieldErrors?.end)
-      scrollToError(intervalOffsetRef.current);
+    if (hasIntervalError(error)) scrollToError(intervalOffsetRef.current);
     else if (error?.fieldErrors?.description) form.setFocus('description');
   }
 
@@ -97,8 +98,8 @@ export function FormLayout({
             label={t('form.description')}
             placeholder={t('form.descriptionPlaceholder')}
             maxLength={MAX_DESCRIPTION_LENGTH}
-            error={fieldErrors.description && formatFieldError(fieldErrors.description)}
-            onChangeText={fieldErrors.description && mutation.clearError}
+            error={descriptionError && formatFieldError(descriptionError)}
+            onChangeText={hasIntervalError(mutation.error) ? undefined : mutation.clearError}
           />
           {options}
         </Card>

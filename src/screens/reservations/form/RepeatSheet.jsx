@@ -12,31 +12,12 @@ import {
   MAX_INTERVAL,
   MAX_OCCURRENCE_COUNT,
   MIN_OCCURRENCE_COUNT,
-  toggleWeekday,
 } from '../../../utils/recurrence';
 import { Stepper } from './Stepper';
+import { WeekdayPicker } from './WeekdayPicker';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const COMMON_OCCURRENCE_COUNTS = [4, 12, 26, 52, MAX_OCCURRENCE_COUNT];
 const SHORTEST_MONTH_DAYS = 28;
-
-function WeekdayChips({ weekdays, onChange }) {
-  const { formatWeekday } = useFormatters();
-  return (
-    <ChipGroup>
-      {ISO_WEEKDAYS.map((weekday) => (
-        <Chip
-          key={weekday}
-          role="checkbox"
-          label={formatWeekday(weekday)}
-          aria-label={formatWeekday(weekday, 'dddd')}
-          isSelected={weekdays.includes(weekday)}
-          onPress={() => onChange(toggleWeekday(weekdays, weekday))}
-        />
-      ))}
-    </ChipGroup>
-  );
-}
 
 function RecurrenceFields({ recurrence, startDate, onChange }) {
   const { t } = useFormatters();
@@ -53,7 +34,7 @@ function RecurrenceFields({ recurrence, startDate, onChange }) {
         onChange={(value) => onChange({ interval: value })}
       />
       {frequency === 'weekly' && (
-        <WeekdayChips
+        <WeekdayPicker
           weekdays={getSelectedWeekdays(recurrence, startDate)}
           onChange={(weekdays) => onChange({ weekdays })}
         />

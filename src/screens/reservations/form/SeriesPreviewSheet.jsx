@@ -78,7 +78,7 @@ export function SeriesPreviewSheet({ occurrences, error, isBusy, onConfirm, onCl
     );
 
   return (
-    <Sheet title={t('form.previewTitle')} footer={footer} onClose={onClose}>
+    <Sheet title={t('form.previewTitle')} footer={footer} onClose={() => !isBusy && onClose()}>
       {skippedCount === 0 && <Notice tone="success" message={t('form.allDatesAvailable')} />}
       {skippedCount > 0 && (
         <Notice

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { SkeletonBlock } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
@@ -26,19 +28,20 @@ export function SlotSuggestions({ resourceId, selection, reservationId, onSelect
   if (!slots)
     return !query.error && <SkeletonBlock width="70%" height={38} borderRadius={radii.pill} />;
   return (
-    <ChipGroup>
+    <View>
       <Text variant="caption" color="secondaryText">
         {t(slots.length > 0 ? 'form.freeSlots' : 'form.noFreeSlots')}
       </Text>
-      {slots.map((slot) => (
-        <Chip
-          key={slot.start}
-          role="button"
-          icon={slot.pendingOverlapCount > 0 ? 'clock-alert-outline' : undefined}
-          label={formatSlot(slot)}
-          onPress={() => onSelect(slot)}
-        />
-      ))}
-    </ChipGroup>
+      <ChipGroup>
+        {slots.map((slot) => (
+          <Chip
+            key={slot.start}
+            role="button"
+            label={formatSlot(slot)}
+            onPress={() => onSelect(slot)}
+          />
+        ))}
+      </ChipGroup>
+    </View>
   );
 }

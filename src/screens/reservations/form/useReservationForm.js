@@ -31,6 +31,8 @@ export function useReservationForm({ defaultValues, getLimits }) {
   function showSavedReservation(savedReservation, message) {
     guard.allowLeaving();
     toast.showSuccess(message);
+    // The user may have left the form while the request was running.
+    if (!navigation.isFocused()) return;
     navigation.popTo('Tabs', { screen: 'Reservations', params: { savedReservation } });
     requestPermission();
   }
