@@ -1,7 +1,11 @@
 """The connection to the organisation's SMTP server. Web processes do not import this module."""
 
+from email.message import Message
+from typing import cast
+
 from aiosmtplib import SMTPDataError, SMTPException, SMTPNotSupported, SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+from fastapi_mail.connection import Connection
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import NameEmail
 
@@ -56,8 +60,12 @@ async def send_mail(config: SmtpConfig, *, address: str, subject: str, body: str
         # RFC 3834: out-of-office responders do not answer such a mail.
         headers={"Auto-Submitted": "auto-generated"},
     )
+    mime_message = cast(Message, await FastMail(config).get_message(message))
+    # The library declares the multipart container as base64, which RFC 2045 forbids.
+    del mime_message["Content-Transfer-Encoding"]
     try:
-        await FastMail(config).send_message(message)
+        async with Connection(config) as connection:
+            await connection.session.send_message(mime_message)
     # SMTPNotSupported and ValueError come from an address that cannot be encoded for this server.
     except (SMTPRecipientsRefused, SMTPDataError, SMTPNotSupported, ValueError) as error:
         raise MailRefusedError(str(error)) from error

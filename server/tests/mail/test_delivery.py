@@ -65,6 +65,14 @@ async def test_unread_message_is_emailed_after_the_delay(
     assert "Key is at reception" in read_body(mail)
 
 
+async def test_mail_is_well_formed_mime(smtp, queue_mail, drain_after, maria):
+    await queue_mail(maria)
+
+    await drain_after(minutes=5)
+
+    assert [part.defects for part in smtp.mails[0].walk()] == [[], []]
+
+
 async def test_nothing_is_emailed_before_the_delay(smtp, queue_mail, drain_after, maria):
     await queue_mail(maria)
 
