@@ -28,7 +28,7 @@ export function QueryBanner({ query }) {
       </Notice>
     );
   }
-  if (query.error && !query.error.isOfflineCause) {
+  if (query.error) {
     return (
       <Notice message={formatError(query.error)} style={styles.banner}>
         <Button

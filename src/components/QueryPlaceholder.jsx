@@ -39,7 +39,7 @@ export function QueryPlaceholder({ query, skeleton }) {
       </EmptyState>
     );
   }
-  if (query.error && !query.error.isOfflineCause) {
+  if (query.error) {
     return (
       <EmptyState
         icon="alert-circle-outline"

@@ -45,7 +45,10 @@ export function createQueryCache(persistence) {
   }
 
   function invalidateEntry(id) {
-    patchEntry(id, { isStale: true, isFetching: false, revision: getEntry(id).revision + 1 });
+    const { error, revision } = getEntry(id);
+    // A past outage is not shown again while the entry reloads.
+    const keptError = error?.isOfflineCause ? null : error;
+    patchEntry(id, { error: keptError, isStale: true, isFetching: false, revision: revision + 1 });
   }
 
   /** Stores the result of `load(previousData)`, or its error. Does nothing while one is running. */

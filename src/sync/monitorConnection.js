@@ -1,12 +1,11 @@
 import { fetchMe } from '../api/account';
-import { selectIsOffline } from '../stores/createConnectionStore';
 
 const FIRST_PROBE_DELAY_MS = 1000;
 const MAX_PROBE_DELAY_MS = 15_000;
 
 /**
  * Tracks the device's network state, probes a failing server with backoff, and invalidates the
- * cache when the account is online again. Returns a function that stops it.
+ * cache when the network returns or a probe is answered. Returns a function that stops it.
  */
 export function monitorConnection({ http, cache, connectionStore }, connectivity) {
   let probeTimer = null;
@@ -27,6 +26,8 @@ export function monitorConnection({ http, cache, connectionStore }, connectivity
       // The HTTP client records the outcome in connectionStore.
       await fetchMe(http).catch(() => {});
       probeTimer = null;
+      // Not after any answered request: that would reload in a loop while one route keeps failing.
+      if (!connectionStore.getState().failureCode) cache.invalidateAll();
       scheduleProbe();
     }, probeDelayMs);
     probeDelayMs = Math.min(probeDelayMs * 2, MAX_PROBE_DELAY_MS);
@@ -34,8 +35,7 @@ export function monitorConnection({ http, cache, connectionStore }, connectivity
 
   const unsubscribeFromStore = connectionStore.subscribe((state, previousState) => {
     const hasNetworkReturned = state.isConnected && !previousState.isConnected;
-    const hasRecovered = selectIsOffline(previousState) && !selectIsOffline(state);
-    if (hasNetworkReturned || hasRecovered) cache.invalidateAll();
+    if (hasNetworkReturned) cache.invalidateAll();
     scheduleProbe();
   });
   const unsubscribeFromNetwork = connectivity.subscribe((isConnected) =>

@@ -71,3 +71,14 @@ test('a failed Mark all read is named and leaves the badge', async () => {
   expect(await screen.findByRole('alert', { name: /ran into a problem/ })).toBeOnTheScreen();
   expect(await findInboxTab(1)).toBeOnTheScreen();
 });
+
+test('a route that keeps failing is retried with backoff while the others answer', async () => {
+  const app = await launchAsMember();
+  server.addFault({ route: 'GET /notifications', status: 503 });
+  await openTab('Inbox');
+
+  await app.advanceTime(10_000);
+
+  expect(screen.getByText('The server is temporarily unavailable')).toBeOnTheScreen();
+  expect(app.requests.filter(({ url }) => url.endsWith('/notifications')).length).toBeLessThan(8);
+});
