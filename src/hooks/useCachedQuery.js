@@ -8,6 +8,7 @@ import { useAccount } from './useAccount';
 
 /**
  * Returns the cached result for `key` at once, and reloads it when it is stale or invalidated.
+ * Do not call it in a `memo` component: there, React 19.2 never updates `useEffectEvent`.
  * @param {object} options
  * @param {unknown[]} options.key Starts with a group of `queryGroups`. It must not contain the
  *   current time: `load` reads the clock.
