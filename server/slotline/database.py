@@ -14,9 +14,25 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 RETRY_AFTER_SECONDS = 5
 
+_SESSION_SETTINGS = {
+    "application_name": "slotline",
+    # Interval arithmetic must not depend on the database server's time zone.
+    "timezone": "UTC",
+    # The default, 4, assumes a hard disk, and scans all resources to find one by id.
+    "random_page_cost": "1.1",
+    # Compiling a query takes longer than any of these queries runs.
+    "jit": "off",
+}
+
 # SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 _OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
-_DRIVER_ERRORS = (exc.DBAPIError, asyncpg.PostgresError, asyncpg.InterfaceError, ConnectionError)
+# asyncpg raises InternalClientError when the server has announced a shutdown on an idle connection.
+_LOST_CONNECTION_ERRORS = (
+    asyncpg.InterfaceError,
+    asyncpg.InternalClientError,
+    ConnectionResetError,
+)
+_DRIVER_ERRORS = (exc.DBAPIError, asyncpg.PostgresError, *_LOST_CONNECTION_ERRORS)
 
 
 class DatabaseUnavailableError(ApiError):
@@ -40,8 +56,7 @@ class Database:
                 # Only asyncpg's own URL parser understands libpq options such as sslmode.
                 "dsn": url,
                 "timeout": CONNECT_TIMEOUT_SECONDS,
-                # Interval arithmetic must not depend on the database server's time zone.
-                "server_settings": {"application_name": "slotline", "timezone": "UTC"},
+                "server_settings": _SESSION_SETTINGS,
             },
             isolation_level="AUTOCOMMIT",
             pool_size=pool_size,
@@ -105,8 +120,8 @@ def _discard_closed_connection(dbapi_connection: Any, _record: Any, _proxy: Any)
 
 def _is_outage(error: BaseException | None) -> bool:
     if isinstance(error, exc.DBAPIError):
-        return error.connection_invalidated or _is_outage(error.orig)
-    if isinstance(error, ConnectionError | asyncpg.InterfaceError):
+        return error.connection_invalidated or _is_outage(error.driver_exception)
+    if isinstance(error, _LOST_CONNECTION_ERRORS):
         return True
     sqlstate = getattr(error, "sqlstate", None) or ""
     return sqlstate.startswith(_OUTAGE_SQLSTATE_CLASSES)

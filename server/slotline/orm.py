@@ -1,10 +1,23 @@
-"""The declarative base, and the column types and constraints that tables share."""
+"""The declarative base, and the column types, constraints and expressions that tables share."""
 
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 
-from sqlalchemy import BigInteger, CheckConstraint, DateTime, Identity, MetaData, Text, func
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ColumnElement,
+    DateTime,
+    Identity,
+    MetaData,
+    Text,
+    bindparam,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+from sqlalchemy.types import TypeEngine
 
 PrimaryKey = Annotated[int, mapped_column(Identity(), primary_key=True)]
 DefaultNow = Annotated[datetime, mapped_column(server_default=func.now())]
@@ -51,3 +64,11 @@ def check_interval() -> tuple[CheckConstraint, ...]:
             "start_at >= '1970-01-01Z' AND end_at < '2200-01-01Z'", name="supported_years"
         ),
     )
+
+
+def bind_array(name: str, item_type: TypeEngine[Any]) -> ColumnElement[Any]:
+    """Return an array parameter for unnest() that lets PostgreSQL reuse the statement's plan.
+
+    The subquery hides the length. A planner that sees a short array replans at every execution.
+    """
+    return select(bindparam(name, type_=ARRAY(item_type))).scalar_subquery()

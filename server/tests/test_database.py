@@ -2,6 +2,7 @@ import pytest
 from alembic import command
 from alembic.script import ScriptDirectory
 from sqlalchemy import insert, text
+from sqlalchemy.exc import DBAPIError
 
 from slotline.database import DatabaseUnavailableError, begin_transaction
 from slotline.migrations.revisions import get_head_revision
@@ -38,6 +39,11 @@ async def test_connection_lost_in_a_transaction_is_an_outage(database):
     with pytest.raises(DatabaseUnavailableError):
         async with database.connect() as connection, begin_transaction(connection):
             await connection.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
+
+
+async def test_invalid_parameter_is_not_an_outage(factory):
+    with pytest.raises(DBAPIError):
+        await factory.execute("SELECT CAST(:number AS bigint)", number=2**64)
 
 
 async def test_pool_replaces_a_connection_closed_while_idle(app, client, factory, member):

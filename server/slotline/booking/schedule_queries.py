@@ -6,7 +6,6 @@ from sqlalchemy import (
     BigInteger,
     DateTime,
     Text,
-    bindparam,
     column,
     func,
     literal_column,
@@ -15,12 +14,12 @@ from sqlalchemy import (
     true,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.intervals import Interval
 from slotline.booking.rules import check_duration
 from slotline.booking.schedule import Booking, BookingPolicy, Closure, Schedule
+from slotline.orm import bind_array
 from slotline.reservations.models import IS_PENDING_OR_APPROVED, ReservationRow
 from slotline.reservations.windows import filter_ends_after
 from slotline.resources.models import BlackoutRow
@@ -29,9 +28,9 @@ _TIMESTAMP = DateTime(timezone=True)
 
 _WINDOWS = (
     func.unnest(
-        bindparam("resource_ids", type_=ARRAY(BigInteger)),
-        bindparam("starts", type_=ARRAY(_TIMESTAMP)),
-        bindparam("ends", type_=ARRAY(_TIMESTAMP)),
+        bind_array("resource_ids", BigInteger()),
+        bind_array("starts", _TIMESTAMP),
+        bind_array("ends", _TIMESTAMP),
     )
     .table_valued(
         "resource_id",

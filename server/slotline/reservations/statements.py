@@ -28,6 +28,7 @@ from slotline.accounts.models import UserRow
 from slotline.booking.intervals import Interval
 from slotline.context import RequestContext
 from slotline.database import fetch_dicts
+from slotline.orm import bind_array
 from slotline.reservations.models import (
     IS_PENDING_OR_APPROVED,
     FinalStatus,
@@ -85,12 +86,13 @@ IS_VISIBLE = (
     | filter_administered(ReservationRow.resource_id)
 )
 
+
 _NEW_VALUES = {
     "resource_id": bindparam("new_resource_id", type_=BigInteger),
     "user_id": _ACTOR_ID,
     "series_id": bindparam("new_series_id", type_=BigInteger),
-    "start_at": func.unnest(bindparam("starts", type_=ARRAY(_TIMESTAMP))),
-    "end_at": func.unnest(bindparam("ends", type_=ARRAY(_TIMESTAMP))),
+    "start_at": func.unnest(bind_array("starts", _TIMESTAMP)),
+    "end_at": func.unnest(bind_array("ends", _TIMESTAMP)),
     "description": bindparam("new_description", type_=Text),
     "created_at": _NOW,
     "updated_at": _NOW,
