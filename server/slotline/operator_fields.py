@@ -9,8 +9,8 @@ MAX_QUOTED_LENGTH = 60
 
 
 def normalize_name(name: str) -> str:
-    # macOS can store "ș" as two code points, while phone keyboards type one.
-    return unicodedata.normalize("NFC", name.strip())
+    """Give names that look alike one spelling: "ș" as one code point, and ordinary spaces."""
+    return unicodedata.normalize("NFC", " ".join(name.split()))
 
 
 def _validate_single_line(text: str) -> str:
@@ -26,6 +26,8 @@ def describe_field_error(details: ErrorDetails) -> str:
     """Return a Pydantic error as one line that quotes the refused value."""
     if details["type"] == "missing" or details["input"] == "":
         return "a value is required"
+    if "\0" in str(details["input"]):
+        return "the value must not contain a NUL character"
     value = str(details["input"])
     if len(value) > MAX_QUOTED_LENGTH:
         value = value[:MAX_QUOTED_LENGTH] + "..."

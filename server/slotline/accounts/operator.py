@@ -23,7 +23,8 @@ from slotline.accounts.passwords import (
 from slotline.accounts.sessions import revoke_user_sessions
 from slotline.database import fetch_dicts
 from slotline.errors import ApiError, ErrorCode
-from slotline.operator_fields import SINGLE_LINE, normalize_name
+from slotline.operator_fields import SINGLE_LINE
+from slotline.operator_lookup import match_name
 from slotline.schema_types import ApiModel, constrain_text
 
 # These separate the usernames in a spreadsheet's `admins` cell.
@@ -99,7 +100,7 @@ async def list_users(connection: AsyncConnection) -> list[dict[str, Any]]:
 
 
 async def find_user(connection: AsyncConnection, username: str) -> dict[str, Any] | None:
-    has_username = func.lower(UserRow.username) == func.lower(normalize_name(username))
+    has_username = match_name(UserRow.username, username)
     users = fetch_dicts(await connection.execute(_SELECT_USERS.where(has_username)))
     return users[0] if users else None
 

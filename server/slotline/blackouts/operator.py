@@ -30,7 +30,7 @@ async def add_blackouts(
         raise ApiError(
             ErrorCode.VALIDATION_FAILED, "The end must be after the start and in the future"
         )
-    # The lock keeps a concurrent request from slipping into the blackout unlisted.
+    # With the lock, a concurrent request is either refused or visible to the caller's listing.
     await connection.execute(
         select(ResourceRow.id)
         .where(ResourceRow.id.in_(resource_ids))

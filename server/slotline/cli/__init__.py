@@ -11,30 +11,39 @@ from slotline.clock import get_utc_now
 from slotline.errors import ApiError
 from slotline.operator_fields import describe_field_error
 
-# A command's module is imported when it runs, so that none pays for another's libraries.
-COMMAND_PATHS = {
-    "blackout": "slotline.cli.blackout:blackout",
-    "check": "slotline.cli.check:check",
-    "db": "slotline.cli.db:db",
-    "export": "slotline.cli.export_csv:export_csv",
-    "import": "slotline.cli.import_csv:import_csv",
-    "report": "slotline.cli.report:report",
-    "reservation": "slotline.cli.reservation:reservation",
-    "resource": "slotline.cli.resource:resource",
-    "rule": "slotline.cli.rule:rule",
-    "serve": "slotline.cli.serve:serve",
-    "setting": "slotline.cli.setting:setting",
-    "user": "slotline.cli.user:user",
-    "worker": "slotline.cli.worker:worker",
+# Each command's module and summary. The module defines the command under its own name, and is
+# imported only when that command runs, so that none pays for another's libraries.
+COMMANDS = {
+    "blackout": ("blackout", "Close resources for maintenance or holidays."),
+    "check": ("check", "Report the state of the installation."),
+    "db": ("db", "Create or migrate the tables."),
+    "export": ("export_csv", "Write users, resources or reservations as CSV."),
+    "import": ("import_csv", "Read users or resources from CSV."),
+    "report": ("report", "Show approved hours by resource and by member."),
+    "reservation": ("reservation", "Cancel a reservation."),
+    "resource": ("resource", "Manage resources and their administrators."),
+    "rule": ("rule", "Set opening hours and booking limits."),
+    "serve": ("serve", "Serve the API."),
+    "setting": ("setting", "Set the time zone and other organisation settings."),
+    "user": ("user", "Manage accounts."),
+    "worker": ("worker", "Send email and remove expired rows."),
 }
 
 
 class RootGroup(click.Group):
     def list_commands(self, ctx: click.Context) -> list[str]:
-        return sorted(COMMAND_PATHS)
+        return list(COMMANDS)
 
     def get_command(self, ctx: click.Context, cmd_name: str) -> click.Command | None:
-        return resolve_name(COMMAND_PATHS[cmd_name]) if cmd_name in COMMAND_PATHS else None
+        if cmd_name not in COMMANDS:
+            return None
+        module_name, _summary = COMMANDS[cmd_name]
+        command: click.Command = resolve_name(f"slotline.cli.{module_name}:{module_name}")
+        return command
+
+    def format_commands(self, ctx: click.Context, formatter: click.HelpFormatter) -> None:
+        with formatter.section("Commands"):
+            formatter.write_dl([(name, summary) for name, (_module, summary) in COMMANDS.items()])
 
     def invoke(self, ctx: click.Context) -> Any:
         """Run the command, and report a refusal as a message instead of a traceback."""

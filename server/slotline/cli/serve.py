@@ -1,3 +1,4 @@
+import os
 import ssl
 from pathlib import Path
 
@@ -48,6 +49,8 @@ def serve(
         raise click.UsageError("Give either --tls-cert and --tls-key, or --behind-proxy.")
     # Fail here with one message, not in each worker with a traceback.
     load_settings(Settings)
+    # With Pillow's default 16 MB blocks, a worker keeps about 30 MB after decoding a photo.
+    os.environ.setdefault("PILLOW_BLOCK_SIZE", "1m")
 
     uvicorn.run(
         "slotline.app:create_app_from_environment",

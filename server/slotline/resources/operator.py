@@ -12,7 +12,8 @@ from slotline.accounts.models import UserRow
 from slotline.accounts.operator import get_user
 from slotline.database import fetch_dicts
 from slotline.errors import ApiError, ErrorCode
-from slotline.operator_fields import SINGLE_LINE, normalize_name
+from slotline.operator_fields import SINGLE_LINE
+from slotline.operator_lookup import match_name
 from slotline.resources.models import (
     MAX_BOOKING_MINUTES,
     MAX_DESCRIPTION_LENGTH,
@@ -52,7 +53,7 @@ async def list_resources(connection: AsyncConnection) -> list[dict[str, Any]]:
 
 
 async def find_resource(connection: AsyncConnection, name: str) -> dict[str, Any] | None:
-    has_name = func.lower(ResourceRow.name) == func.lower(normalize_name(name))
+    has_name = match_name(ResourceRow.name, name)
     resources = fetch_dicts(await connection.execute(_SELECT_RESOURCES.where(has_name)))
     return resources[0] if resources else None
 

@@ -1,5 +1,6 @@
 import pytest
 
+from slotline.cli import COMMANDS
 from tests.support.databases import create_temporary_database, replace_database_name
 
 
@@ -7,6 +8,13 @@ from tests.support.databases import create_temporary_database, replace_database_
 def empty_database_url():
     with create_temporary_database() as url:
         yield url
+
+
+@pytest.mark.parametrize("name", COMMANDS)
+async def test_listed_command_has_help(run_command, name):
+    result = await run_command(f"{name} --help")
+
+    assert f" {name} [OPTIONS]" in result.stdout
 
 
 async def test_missing_database_url_is_named(run_command):

@@ -53,10 +53,11 @@ async def test_admin_without_the_role_imports_nothing(run_command, factory, memb
     assert await factory.count_rows(ResourceRow) == 0
 
 
-async def test_decomposed_name_matches_the_stored_resource(run_command, factory):
-    await factory.create_resource(name="Sală")
+@pytest.mark.parametrize("name", ["Sala\u0306 1", "Sală\u00a01", "SALĂ  1"])
+async def test_name_that_looks_alike_matches_the_stored_resource(run_command, factory, name):
+    await factory.create_resource(name="Sală 1")
 
-    result = await run_command("import resources -", stdin=f"{HEADER}Sala\u0306;room;120;\n")
+    result = await run_command("import resources -", stdin=f"{HEADER}{name};room;120;\n")
 
     assert result.stdout == UNCHANGED_SUMMARY
 
