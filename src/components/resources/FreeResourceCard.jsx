@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,26 +9,28 @@ import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { ResourceHeading } from './ResourceHeading';
 
-/** A search result. Pressing it starts a reservation. */
-export function FreeResourceCard({ resource, photoUri, isDisabled, onPress }) {
+/** A search result. `onPress` receives the resource. */
+export const FreeResourceCard = memo(function FreeResourceCard({
+  resource,
+  photoUri,
+  isDisabled,
+  onPress,
+}) {
   const { t } = useTranslation();
   const count = resource.pendingOverlapCount;
-  const tag =
-    count > 0
-      ? { tone: 'warning', icon: 'clock-outline', label: t('search.competingRequests', { count }) }
-      : { tone: 'success', icon: 'check', label: t('search.free') };
+  const competitionText = count > 0 ? t('search.competingRequests', { count }) : undefined;
 
   return (
     <Card
       aria-label={t('search.reserveResource', { name: resource.name })}
-      aria-valuetext={tag.label}
+      aria-valuetext={competitionText}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={() => onPress(resource)}
       style={styles.card}
     >
       <View style={styles.content}>
         <ResourceHeading resource={resource} photoUri={photoUri}>
-          <Tag {...tag} />
+          {competitionText && <Tag tone="warning" icon="clock-outline" label={competitionText} />}
         </ResourceHeading>
         {resource.description ? (
           <Text variant="caption" color="secondaryText" numberOfLines={2}>
@@ -38,7 +41,7 @@ export function FreeResourceCard({ resource, photoUri, isDisabled, onPress }) {
       {!isDisabled && <Icon name="chevron-right" size={20} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -42,7 +42,7 @@ export function GapRow({ gap, isToday, isDisabled, onPress }) {
         {text}
       </Text>
       {hasActionText && (
-        <Text variant="strong" color={color}>
+        <Text aria-hidden variant="strong" color={color}>
           {t('common.reserve')}
         </Text>
       )}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
@@ -13,7 +14,14 @@ import { formatResourceSummary } from './formatResourceSummary';
 import { ResourceHeading } from './ResourceHeading';
 
 /** Without today's `availability`, the card has no bar and no status: it never guesses "free". */
-export function ResourceCard({ resource, photoUri, availability, isLoadingBar, now, onPress }) {
+export const ResourceCard = memo(function ResourceCard({
+  resource,
+  photoUri,
+  availability,
+  isLoadingBar,
+  now,
+  onPress,
+}) {
   const formatters = useFormatters();
   const status = availability && getCurrentStatus(availability, now);
   const details = [
@@ -26,7 +34,7 @@ export function ResourceCard({ resource, photoUri, availability, isLoadingBar, n
     <Card
       aria-label={resource.name}
       aria-valuetext={details.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => onPress(resource)}
       style={styles.card}
     >
       <ResourceHeading resource={resource} photoUri={photoUri}>
@@ -41,7 +49,7 @@ export function ResourceCard({ resource, photoUri, availability, isLoadingBar, n
       {isLoadingBar && <DayBarSkeleton />}
     </Card>
   );
-}
+});
 
 /** Takes the height of a DayBar, so that the list does not move when the bars arrive. */
 export function DayBarSkeleton() {

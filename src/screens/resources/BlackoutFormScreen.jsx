@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { DiscardSheet } from '../../components/ConfirmSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { IntervalFields } from '../../components/IntervalFields';
@@ -22,9 +23,13 @@ import { useResource } from '../../hooks/useResources';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createDaytimeInput } from '../../utils/freeGaps';
-import { resolveIntervalInput, validateIntervalInput } from '../../utils/intervalInput';
+import {
+  resolveIntervalInput,
+  toIntervalInput,
+  validateIntervalInput,
+} from '../../utils/intervalInput';
 import { createTextSchema } from '../../utils/textSchema';
-import { toInterval } from '../../utils/timeRanges';
+import { getDayRange, toInterval } from '../../utils/timeRanges';
 import { toDateString } from '../../utils/wallClock';
 
 const MAX_REASON_LENGTH = 200;
@@ -33,6 +38,13 @@ const blackoutSchema = z.object({
   reason: createTextSchema({ maxLength: MAX_REASON_LENGTH, isRequired: true }),
   interval: z.custom((input) => Object.keys(validateIntervalInput(input)).length === 0),
 });
+
+/** A blackout may start in the past, so the server's `in_past` is about its end. */
+function getFieldErrors(error) {
+  const fieldErrors = error?.fieldErrors ?? {};
+  if (fieldErrors.end?.code !== 'in_past') return fieldErrors;
+  return { ...fieldErrors, end: { code: 'in_past', params: { context: 'end' } } };
+}
 
 export function BlackoutFormScreen({ navigation, route }) {
   const { resourceId } = route.params;
@@ -50,7 +62,7 @@ export function BlackoutFormScreen({ navigation, route }) {
   });
   const { field: intervalField } = useController({ control, name: 'interval' });
   const guard = useDiscardGuard(formState.isDirty);
-  const fieldErrors = addition.error?.fieldErrors ?? {};
+  const fieldErrors = getFieldErrors(addition.error);
   const hasInlineError = fieldErrors.reason || fieldErrors.start || fieldErrors.end;
 
   const handleSave = handleSubmit(async ({ reason, interval }) => {
@@ -66,6 +78,11 @@ export function BlackoutFormScreen({ navigation, route }) {
   function handleIntervalChange(input) {
     addition.clearError();
     intervalField.onChange(input);
+  }
+
+  function selectWholeDay() {
+    const { start, end } = getDayRange(intervalField.value.startDate);
+    handleIntervalChange(toIntervalInput(start, end));
   }
 
   return (
@@ -93,6 +110,14 @@ export function BlackoutFormScreen({ navigation, route }) {
             minimumDate={toDateString(now)}
             onChange={handleIntervalChange}
           />
+          <ChipGroup>
+            <Chip
+              role="button"
+              icon="calendar-today"
+              label={t('blackouts.wholeDay')}
+              onPress={selectWholeDay}
+            />
+          </ChipGroup>
         </Card>
         <Text variant="caption" color="secondaryText">
           {t('blackouts.formHint')}

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -29,19 +28,9 @@ import { validateSearchInput } from '../../utils/searchInput';
 import { toInterval } from '../../utils/timeRanges';
 import { toDateString } from '../../utils/wallClock';
 
-const ResultItem = memo(function ResultItem({ resource, start, end, isDisabled }) {
-  const navigation = useNavigation();
-  return (
-    <FreeResourceCard
-      resource={resource}
-      photoUri={useResourcePhoto(resource)}
-      isDisabled={isDisabled}
-      onPress={() =>
-        navigation.navigate('ReservationForm', { resourceId: resource.id, start, end })
-      }
-    />
-  );
-});
+function ResultItem(props) {
+  return <FreeResourceCard photoUri={useResourcePhoto(props.resource)} {...props} />;
+}
 
 export function FindResourceScreen({ navigation }) {
   const { t } = useFormatters();
@@ -51,13 +40,22 @@ export function FindResourceScreen({ navigation }) {
   const [input, setInput] = useState(() => createDaytimeInput(now, { minMinutes }));
 
   const errors = validateSearchInput(input, { minMinutes, now });
-  const interval = errors.start || errors.end ? null : toInterval(resolveIntervalInput(input));
+  const isValid = !errors.start && !errors.end;
+  const interval = useMemo(
+    () => (isValid ? toInterval(resolveIntervalInput(input)) : null),
+    [isValid, input],
+  );
   const query = useFreeResources(interval);
   const resourceList = useResources({ isEnabled: false }).data;
   const types = useMemo(() => listResourceTypes(resourceList?.items ?? []), [resourceList]);
   const freeResources = query.data?.items ?? [];
   const results = filterResources(freeResources, { typeKey }).sort(
     (a, b) => a.pendingOverlapCount - b.pendingOverlapCount,
+  );
+
+  const reserveResource = useCallback(
+    ({ id }) => navigation.navigate('ReservationForm', { resourceId: id, ...interval }),
+    [navigation, interval],
   );
 
   function renderEmptyState() {
@@ -111,7 +109,7 @@ export function FindResourceScreen({ navigation }) {
         data={results}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (
-          <ResultItem resource={item} {...interval} isDisabled={query.isOffline} />
+          <ResultItem resource={item} onPress={reserveResource} isDisabled={query.isOffline} />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyState()}

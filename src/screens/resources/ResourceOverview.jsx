@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { spacing } from '../../theme';
 import { PhotoSheet } from './PhotoSheet';
 
 /** The hero card, and under it the controls of the resource's administrators. */
-export const ResourceOverview = memo(function ResourceOverview({ resource }) {
+export function ResourceOverview({ resource }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, config } = useProfile();
@@ -51,7 +51,7 @@ export const ResourceOverview = memo(function ResourceOverview({ resource }) {
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md },

@@ -1,5 +1,5 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -24,17 +24,9 @@ import { combineQueries } from '../../utils/combineQueries';
 import { filterResources, listResourceTypes } from '../../utils/resourceFilters';
 import { toDateString } from '../../utils/wallClock';
 
-const ResourceItem = memo(function ResourceItem({ resource, ...props }) {
-  const navigation = useNavigation();
-  return (
-    <ResourceCard
-      resource={resource}
-      photoUri={useResourcePhoto(resource)}
-      onPress={() => navigation.navigate('ResourceDetail', { resourceId: resource.id })}
-      {...props}
-    />
-  );
-});
+function ResourceItem(props) {
+  return <ResourceCard photoUri={useResourcePhoto(props.resource)} {...props} />;
+}
 
 export function ResourcesScreen({ navigation }) {
   const { t, formatLongDate } = useFormatters();
@@ -59,6 +51,11 @@ export function ResourcesScreen({ navigation }) {
     [availabilityQuery.data],
   );
   const isLoadingBars = !availabilityQuery.data && !availabilityQuery.error && !query.isOffline;
+
+  const openResource = useCallback(
+    ({ id }) => navigation.navigate('ResourceDetail', { resourceId: id }),
+    [navigation],
+  );
 
   function clearFilters() {
     setSearchText('');
@@ -139,6 +136,7 @@ export function ResourcesScreen({ navigation }) {
             availability={availabilityById.get(item.id)}
             isLoadingBar={isLoadingBars}
             now={now}
+            onPress={openResource}
           />
         )}
         ListHeaderComponent={header || null}

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, press, setPickerValue, setUpServer } from '../support';
+
+const server = setUpServer();
+// The search opens on this interval.
+const DEFAULT_INTERVAL = { start: '2027-01-11T09:45', end: '2027-01-11T10:45' };
+let member;
+let room;
+
+beforeEach(async () => {
+  member = await server.createUser();
+  const administrators = [await server.createAdministrator()];
+  room = await server.createResource({ name: 'Boardroom', type: 'room', administrators });
+  await server.createResource({ name: 'Dacia Spring', type: 'vehicle', administrators });
+});
+
+function reserveRoom(status) {
+  return server.createReservation({ user: member, resource: room, status, ...DEFAULT_INTERVAL });
+}
+
+async function openSearch() {
+  const app = await launchApp({ server, user: member });
+  await press('Find a free resource');
+  await screen.findByRole('button', { name: 'Reserve Dacia Spring' });
+  return app;
+}
+
+test('a resource with an approved reservation at that time is not a result', async () => {
+  await reserveRoom('approved');
+  await openSearch();
+  expect(screen.queryByRole('button', { name: 'Reserve Boardroom' })).not.toBeOnTheScreen();
+});
+
+test('a result with a competing request is marked', async () => {
+  await reserveRoom('pending');
+  await openSearch();
+  expect(screen.getByRole('button', { name: 'Reserve Boardroom' })).toHaveTextContent(
+    /1 pending request/,
+  );
+});
+
+test('a type with no result offers the other types', async () => {
+  await reserveRoom('approved');
+  await openSearch();
+  await press('Room', 'radio');
+  await screen.findByText('Nothing of this type is available then');
+
+  await press('Show all types');
+
+  expect(screen.getByRole('button', { name: 'Reserve Dacia Spring' })).toBeOnTheScreen();
+});
+
+test('a result opens the form with the searched times', async () => {
+  await openSearch();
+  await setPickerValue('Date', '2027-01-14');
+  await setPickerValue('Start', '14:10');
+
+  await press('Reserve Boardroom');
+  await press('Save');
+
+  await screen.findByRole('checkbox', { name: 'Mine', checked: true });
+  const { items } = await member.api.get('/reservations');
+  expect(items).toMatchObject([
+    { resourceId: room.id, start: '2027-01-14T12:10:00Z', end: '2027-01-14T13:10:00Z' },
+  ]);
+});
+
+test('a start in the past is explained instead of giving results', async () => {
+  await openSearch();
+
+  await setPickerValue('Start', '08:00');
+
+  expect(await screen.findByText('The start is in the past')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reserve Dacia Spring' })).not.toBeOnTheScreen();
+});
+
+test('offline, results cannot be reserved', async () => {
+  const app = await openSearch();
+  await app.setConnected(false);
+  expect(screen.getByRole('button', { name: 'Reserve Dacia Spring' })).toBeDisabled();
+});
