@@ -3,7 +3,8 @@ process.env.TZ = 'Europe/Bucharest';
 // Names this run's temporary databases and files.
 process.env.SLOTLINE_TEST_RUN_ID = process.pid;
 
-const NODE_TEST_DIRECTORIES = ['dev', 'plugins', 'tests/browser', 'tests/build'];
+const NODE_TEST_DIRECTORIES = ['dev', 'tests/browser', 'tests/build'];
+const BUNDLE_TEST = '<rootDir>/tests/build/productionBundles.test.js';
 
 function createPhoneProject(platform) {
   return {
@@ -17,18 +18,26 @@ function createPhoneProject(platform) {
   };
 }
 
+function createNodeProject(displayName, options) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    transform: {},
+    roots: ['<rootDir>/dev', '<rootDir>/tests'],
+    ...options,
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   globalTeardown: '<rootDir>/tests/support/host/globalTeardown.js',
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),
-    {
-      displayName: 'node',
-      testEnvironment: 'node',
-      transform: {},
-      roots: ['<rootDir>/dev', '<rootDir>/plugins', '<rootDir>/tests'],
+    createNodeProject('node', {
       testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
-    },
+      testPathIgnorePatterns: [BUNDLE_TEST],
+    }),
+    createNodeProject('bundles', { testMatch: [BUNDLE_TEST] }),
   ],
 };

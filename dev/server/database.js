@@ -28,6 +28,11 @@ function replaceDatabaseName(databaseUrl, name) {
   return url.href;
 }
 
+/** The URL of the database `name` on the server of DATABASE_URL, or on the local server. */
+function getDatabaseUrl(name) {
+  return replaceDatabaseName(process.env.DATABASE_URL || 'postgresql:///postgres', name);
+}
+
 function runMaintenanceStatement(databaseUrl, buildStatement) {
   const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   const statement = buildStatement(pg.escapeIdentifier(name));
@@ -50,4 +55,4 @@ function dropDatabase(databaseUrl) {
   );
 }
 
-module.exports = { createDatabaseIfMissing, dropDatabase, replaceDatabaseName, runQuery };
+module.exports = { createDatabaseIfMissing, dropDatabase, getDatabaseUrl, runQuery };
