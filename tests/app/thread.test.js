@@ -24,6 +24,15 @@ async function sendMessage(text) {
   await press('Send');
 }
 
+/** Stores "Note 1" to "Note `count`" without a socket event. */
+function insertMessages(count) {
+  return server.query(
+    `INSERT INTO messages (resource_id, sender_id, body, sent_at)
+     SELECT $1, $2, 'Note ' || number, $3 FROM generate_series(1, $4) AS number`,
+    [team.resource.id, team.radu.id, new Date().toISOString(), count],
+  );
+}
+
 /** Lets the next POST reach the server, and loses its response. */
 function loseNextResponse(app) {
   const { env } = app.services.transport.httpOptions;
@@ -62,6 +71,15 @@ test('a message posted while the socket was down appears when it reconnects', as
   expect(await screen.findByText('Missed')).toBeOnTheScreen();
 });
 
+test('a message whose event was lost appears on resync', async () => {
+  await launchThread();
+  await insertMessages(1);
+
+  await server.query(`NOTIFY slotline_events, '{"type": "resync"}'`);
+
+  expect(await screen.findByText('Note 1')).toBeOnTheScreen();
+});
+
 test('each day has a separator', async () => {
   await server.setTime('2027-01-10T17:00');
   await team.postMessage('First');
@@ -75,11 +93,7 @@ test('each day has a separator', async () => {
 });
 
 test('scrolling to the top loads older messages', async () => {
-  await server.query(
-    `INSERT INTO messages (resource_id, sender_id, body, sent_at)
-     SELECT $1, $2, 'Note ' || number, $3 FROM generate_series(1, 60) AS number`,
-    [team.resource.id, team.radu.id, new Date().toISOString()],
-  );
+  await insertMessages(60);
   await launchThread();
   await screen.findByText('Note 60');
   const getList = () => screen.UNSAFE_getAllByType(FlatList).find((list) => list.props.inverted);
