@@ -72,7 +72,7 @@ async function startStubServer({ cert, key }) {
       ? createErrorResult(fault)
       : runRoute({ data, method, url, headers, body });
     response.writeHead(result.status, { 'Content-Type': 'application/json', ...fault?.headers });
-    response.end(JSON.stringify(result.body));
+    response.end(fault?.text ?? JSON.stringify(result.body));
   }
 
   const server = https.createServer({ cert, key }, (request, response) =>
@@ -96,7 +96,8 @@ async function startStubServer({ cert, key }) {
     /**
      * Applies a fault to `route` ("POST /reservations/1/approve"), or to all routes without one,
      * until clearFaults(). A fault is `{delayMs}`, `{dropsConnection: true}` or
-     * `{status, code?, fieldErrors?, headers?}`. The last matching fault wins.
+     * `{status, code?, fieldErrors?, headers?, text?}`, where `text` replaces the JSON body. The
+     * last matching fault wins.
      */
     addFault(fault) {
       faults.push(fault);
