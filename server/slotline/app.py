@@ -15,6 +15,7 @@ from slotline.config import Settings
 from slotline.context import AppContext
 from slotline.database import Database
 from slotline.errors import Error
+from slotline.http.body_limits import BodyLimitsMiddleware
 from slotline.http.error_handlers import add_error_handlers
 from slotline.http.headers import ResponseHeadersMiddleware
 from slotline.live.hub import SocketHub
@@ -48,7 +49,11 @@ ROUTERS = [
 
 
 def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
-    database = Database(settings.database_url, pool_size=settings.database_pool_size)
+    database = Database(
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        statement_timeout_ms=settings.database_timeout_ms,
+    )
     context = AppContext(settings, clock, database)
     socket_hub = SocketHub()
     install_log_redaction()
@@ -75,6 +80,7 @@ def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
     )
     app.state.context = context
     app.state.socket_hub = socket_hub
+    app.add_middleware(BodyLimitsMiddleware)
     app.add_middleware(ResponseHeadersMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

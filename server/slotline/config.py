@@ -33,6 +33,9 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     session_days: int = Field(default=30, ge=1, le=3650)
     database_pool_size: int = Field(default=10, ge=1)
+    database_timeout_ms: int = Field(default=10_000, ge=0, le=3_600_000)
+    max_writes_per_minute: int = Field(default=600, ge=1)
+    max_password_failures: int = Field(default=10, ge=1)
     # Independent of the working directory and outside the installation, which an upgrade replaces.
     media_directory: Path = Field(
         default_factory=lambda: Path.home() / ".local/share/slotline/media"

@@ -24,8 +24,8 @@ _SESSION_SETTINGS = {
     "jit": "off",
 }
 
-# SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-_OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+# Connection exception, idle transaction timeout, insufficient resources, operator intervention.
+_OUTAGE_SQLSTATE_PREFIXES = ("08", "25P03", "53", "57")
 # asyncpg raises InternalClientError when the server has announced a shutdown on an idle connection.
 _LOST_CONNECTION_ERRORS = (
     asyncpg.InterfaceError,
@@ -49,14 +49,23 @@ class DatabaseUnavailableError(ApiError):
 
 
 class Database:
-    def __init__(self, url: str, *, pool_size: int = 5) -> None:
+    def __init__(self, url: str, *, pool_size: int = 5, statement_timeout_ms: int = 0) -> None:
+        """`statement_timeout_ms` also limits the pause between a transaction's statements.
+
+        Without it, a lock that is never released, by a frozen host or an operator's open
+        transaction, would hold every pooled connection that waits for it. 0 is no limit.
+        """
+        timeouts = {
+            "statement_timeout": str(statement_timeout_ms),
+            "idle_in_transaction_session_timeout": str(statement_timeout_ms),
+        }
         self.engine = create_async_engine(
             "postgresql+asyncpg://",
             connect_args={
                 # Only asyncpg's own URL parser understands libpq options such as sslmode.
                 "dsn": url,
                 "timeout": CONNECT_TIMEOUT_SECONDS,
-                "server_settings": _SESSION_SETTINGS,
+                "server_settings": _SESSION_SETTINGS | timeouts,
             },
             isolation_level="AUTOCOMMIT",
             pool_size=pool_size,
@@ -124,4 +133,4 @@ def _is_outage(error: BaseException | None) -> bool:
     if isinstance(error, _LOST_CONNECTION_ERRORS):
         return True
     sqlstate = getattr(error, "sqlstate", None) or ""
-    return sqlstate.startswith(_OUTAGE_SQLSTATE_CLASSES)
+    return sqlstate.startswith(_OUTAGE_SQLSTATE_PREFIXES)

@@ -126,3 +126,12 @@ class InvalidFieldError(ApiError):
     ) -> None:
         field_error = FieldError(code=code, message=message, params=params or {})
         super().__init__(ErrorCode.VALIDATION_FAILED, message, field_errors={field: field_error})
+
+
+class RateLimitError(ApiError):
+    """A 429 with its Retry-After."""
+
+    def __init__(self, message: str, retry_after_seconds: int) -> None:
+        super().__init__(
+            ErrorCode.RATE_LIMITED, message, params={RETRY_AFTER_PARAM: retry_after_seconds}
+        )

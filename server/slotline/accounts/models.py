@@ -53,3 +53,15 @@ class SessionRow(Base):
     user_id: Mapped[int] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[DefaultNow]
     expires_at: Mapped[datetime]
+
+
+class PasswordAttemptRow(Base):
+    """The password checks of one username from one address since the last correct one."""
+
+    __tablename__ = "password_attempts"
+
+    # A hash, because people sometimes type their password in the username field.
+    username_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    client_address: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -21,6 +21,7 @@ from slotline.accounts.passwords import (
     hash_password,
 )
 from slotline.accounts.sessions import revoke_user_sessions
+from slotline.accounts.throttle import clear_attempts
 from slotline.database import fetch_dicts
 from slotline.errors import ApiError, ErrorCode
 from slotline.operator_fields import SINGLE_LINE
@@ -137,10 +138,11 @@ async def update_user(connection: AsyncConnection, username: str, changes: dict[
 
 
 async def set_password(connection: AsyncConnection, username: str, credential: Credential) -> None:
-    """Replace the password and end the sessions that the old one opened."""
+    """Replace the password, end the sessions that the old one opened, and reset the throttle."""
     user = await get_user(connection, username)
     await save_user_columns(connection, user["id"], credential.build_columns())
     await revoke_user_sessions(connection, user["id"])
+    await clear_attempts(connection, user["username"])
 
 
 async def save_user_columns(

@@ -15,7 +15,7 @@ _crypt_context = CryptContext(schemes=["bcrypt_sha256"], bcrypt_sha256__min_roun
 # A generated password has 79 random bits, which no attacker can search even at the lowest cost.
 # At the full cost, importing 2,000 users would take ten minutes.
 _one_time_crypt_context = CryptContext(schemes=["bcrypt_sha256"], bcrypt_sha256__rounds=4)
-# One thread for each worker process: a burst of sign-ins queues here and leaves CPU for requests.
+# One thread for each worker process, so that a burst of sign-ins leaves CPU for requests.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password")
 
 

@@ -3,14 +3,15 @@ from fastapi import APIRouter
 from slotline.accounts import service
 from slotline.accounts.schemas import LoginRequest, Me, PasswordChange, PreferencesUpdate, Session
 from slotline.accounts.sessions import revoke_session
+from slotline.http.client_address import ClientAddress
 from slotline.http.dependencies import AccountContext, AccountUser, App
 
 router = APIRouter(tags=["account"])
 
 
 @router.post("/login")
-async def log_in(app: App, body: LoginRequest) -> Session:
-    return await service.log_in(app, body)
+async def log_in(app: App, address: ClientAddress, body: LoginRequest) -> Session:
+    return await service.log_in(app, address, body)
 
 
 @router.post("/logout", status_code=204)
@@ -29,5 +30,7 @@ async def update_preferences(context: AccountContext, body: PreferencesUpdate) -
 
 
 @router.post("/me/password", status_code=204)
-async def change_password(app: App, user: AccountUser, body: PasswordChange) -> None:
-    await service.change_password(app, user, body)
+async def change_password(
+    app: App, address: ClientAddress, user: AccountUser, body: PasswordChange
+) -> None:
+    await service.change_password(app, address, user, body)

@@ -9,6 +9,7 @@ from slotline.accounts.models import UserRow
 from slotline.accounts.passwords import hash_password, verify_password
 from slotline.accounts.schemas import LoginRequest, Me, PasswordChange, PreferencesUpdate, Session
 from slotline.accounts.sessions import SessionUser, create_session, revoke_user_sessions
+from slotline.accounts.throttle import clear_attempts, record_attempt
 from slotline.context import AppContext, RequestContext
 from slotline.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.resources.models import ResourceAdminRow
@@ -37,11 +38,15 @@ _SELECT_ME = select(
 ).where(UserRow.id == bindparam("user_id"))
 
 
-async def log_in(app: AppContext, request: LoginRequest) -> Session:
-    async with app.database.connect() as connection:
-        parameters = {"username": request.username}
-        user = (await connection.execute(_SELECT_CREDENTIALS, parameters)).first()
-    is_correct = await verify_password(request.password, user.password_hash if user else None)
+async def log_in(app: AppContext, client_address: str, request: LoginRequest) -> Session:
+    parameters = {"username": request.username}
+    async with app.password_queue.acquire_slot(client_address):
+        async with app.database.connect() as connection:
+            user = (await connection.execute(_SELECT_CREDENTIALS, parameters)).first()
+        password_hash = user.password_hash if user else None
+        is_correct = await _check_password(
+            app, client_address, request.username, request.password, password_hash
+        )
     if user is None or not is_correct:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS)
 
@@ -69,22 +74,26 @@ async def update_preferences(context: RequestContext, preferences: PreferencesUp
     return await get_me(context)
 
 
-async def change_password(app: AppContext, user: SessionUser, change: PasswordChange) -> None:
+async def change_password(
+    app: AppContext, client_address: str, user: SessionUser, change: PasswordChange
+) -> None:
     """Replace the password and revoke the user's other sessions."""
-    async with app.database.connect() as connection:
-        old_hash = await connection.scalar(
-            select(UserRow.password_hash).where(UserRow.id == user.id)
-        )
-    if not await verify_password(change.current_password, old_hash):
-        raise _build_incorrect_password_error()
-    if change.new_password == change.current_password:
-        raise InvalidFieldError(
-            "newPassword",
-            FieldErrorCode.PASSWORD_UNCHANGED,
-            "The new password must differ from the current one",
-        )
+    select_account = select(UserRow.username, UserRow.password_hash).where(UserRow.id == user.id)
+    async with app.password_queue.acquire_slot(client_address):
+        async with app.database.connect() as connection:
+            username, old_hash = (await connection.execute(select_account)).one()
+        if not await _check_password(
+            app, client_address, username, change.current_password, old_hash
+        ):
+            raise _build_incorrect_password_error()
+        if change.new_password == change.current_password:
+            raise InvalidFieldError(
+                "newPassword",
+                FieldErrorCode.PASSWORD_UNCHANGED,
+                "The new password must differ from the current one",
+            )
+        new_hash = await hash_password(change.new_password)
 
-    new_hash = await hash_password(change.new_password)
     async with app.database.begin() as connection:
         result = await connection.execute(
             update(UserRow)
@@ -94,6 +103,25 @@ async def change_password(app: AppContext, user: SessionUser, change: PasswordCh
         if result.rowcount == 0:
             raise _build_incorrect_password_error()
         await revoke_user_sessions(connection, user.id, except_session_id=user.session_id)
+
+
+async def _check_password(
+    app: AppContext, client_address: str, username: str, password: str, password_hash: str | None
+) -> bool:
+    """Verify `password`, or raise rate_limited after too many failures."""
+    async with app.database.connect() as connection:
+        await record_attempt(
+            connection,
+            username,
+            client_address,
+            now=app.clock(),
+            max_failure_count=app.settings.max_password_failures,
+        )
+    if not await verify_password(password, password_hash):
+        return False
+    async with app.database.connect() as connection:
+        await clear_attempts(connection, username, client_address)
+    return True
 
 
 def _build_incorrect_password_error() -> InvalidFieldError:

@@ -34,7 +34,7 @@ async def _load_account_user(request: HTTPConnection, credentials: _Credentials)
 
 
 def _build_context_dependency(
-    *, allow_temporary_password: bool
+    *, is_account_route: bool
 ) -> Callable[..., AsyncIterator[RequestContext]]:
     async def open_request_context(
         request: HTTPConnection, credentials: _Credentials
@@ -44,8 +44,11 @@ def _build_context_dependency(
         async with app.database.connect() as connection:
             now = app.clock()
             user = await load_session_user(connection, session_id, now)
-            if user.must_change_password and not allow_temporary_password:
-                raise ApiError(ErrorCode.PASSWORD_CHANGE_REQUIRED)
+            if not is_account_route:
+                if user.must_change_password:
+                    raise ApiError(ErrorCode.PASSWORD_CHANGE_REQUIRED)
+                if request.scope["method"] != "GET":
+                    app.write_counter.record_write(user.id, now, app.settings.max_writes_per_minute)
             yield RequestContext(connection, user, now, app.settings)
 
     return open_request_context
@@ -56,12 +59,13 @@ App = Annotated[AppContext, Depends(get_app_context)]
 # scope="function" returns the connection to the pool before the response is sent.
 Context = Annotated[
     RequestContext,
-    Depends(_build_context_dependency(allow_temporary_password=False), scope="function"),
+    Depends(_build_context_dependency(is_account_route=False), scope="function"),
 ]
-# For the routes that a user can reach before replacing a temporary password.
+# For the routes that a user can reach before replacing a temporary password. They have no write
+# limit, so that a flood from a stolen token cannot keep its owner from revoking it.
 AccountContext = Annotated[
     RequestContext,
-    Depends(_build_context_dependency(allow_temporary_password=True), scope="function"),
+    Depends(_build_context_dependency(is_account_route=True), scope="function"),
 ]
 # Like AccountContext, but holds no connection while the route does slow work.
 AccountUser = Annotated[SessionUser, Depends(_load_account_user)]

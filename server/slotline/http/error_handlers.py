@@ -9,6 +9,7 @@ from starlette.exceptions import HTTPException
 
 from slotline.database import DatabaseUnavailableError
 from slotline.errors import RETRY_AFTER_PARAM, ApiError, ErrorCode, FieldError, FieldErrorCode
+from slotline.http.body_limits import BodyLimitError
 from slotline.http.headers import RESPONSE_HEADERS
 
 logger = logging.getLogger(__name__)
@@ -68,6 +69,8 @@ async def _handle_validation_error(_request: Request, error: RequestValidationEr
 
 
 async def _handle_http_exception(_request: Request, error: HTTPException) -> Response:
+    if isinstance(error, BodyLimitError):
+        return build_error_response(error.api_error)
     # The framework's only other status is 400, for a body that it cannot parse.
     code = _CODE_BY_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
     response = build_error_response(ApiError(code))

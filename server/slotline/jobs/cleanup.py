@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete, text
 
-from slotline.accounts.models import SessionRow
+from slotline.accounts.models import PasswordAttemptRow, SessionRow
 from slotline.context import AppContext
 from slotline.idempotency.models import IdempotencyKeyRow
 from slotline.jobs.broker import BROKER_SCHEMA
@@ -17,6 +17,9 @@ async def delete_expired_rows(app: AppContext) -> None:
     now = app.clock()
     async with app.database.connect() as connection:
         await connection.execute(delete(SessionRow).where(SessionRow.expires_at <= now))
+        await connection.execute(
+            delete(PasswordAttemptRow).where(PasswordAttemptRow.expires_at <= now)
+        )
         await connection.execute(
             delete(IdempotencyKeyRow).where(
                 IdempotencyKeyRow.created_at <= now - IDEMPOTENCY_KEY_LIFETIME

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from slotline.accounts.models import SessionRow
+from slotline.accounts.models import PasswordAttemptRow, SessionRow
 from slotline.context import AppContext
 from slotline.idempotency.models import IdempotencyKeyRow
 from slotline.jobs.cleanup import delete_expired_rows
@@ -33,3 +33,19 @@ async def test_only_week_old_idempotency_keys_are_deleted(
     await delete_expired_rows(AppContext(settings, clock, database))
 
     assert list((await factory.execute(select(IdempotencyKeyRow.key))).scalars()) == ["recent"]
+
+
+async def test_only_expired_password_attempts_are_deleted(settings, clock, database, factory):
+    for address, remaining_minutes in [("192.0.2.1", 0), ("192.0.2.2", 1)]:
+        await factory.insert_row(
+            PasswordAttemptRow,
+            username_hash=b"",
+            client_address=address,
+            attempt_count=1,
+            expires_at=clock() + timedelta(minutes=remaining_minutes),
+        )
+
+    await delete_expired_rows(AppContext(settings, clock, database))
+
+    addresses = (await factory.execute(select(PasswordAttemptRow.client_address))).scalars()
+    assert list(addresses) == ["192.0.2.2"]
