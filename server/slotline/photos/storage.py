@@ -1,5 +1,7 @@
 """Photo files in the media directory. A photo's files never change: an upload gets a new id."""
 
+import asyncio
+import os
 from contextlib import suppress
 from pathlib import Path
 from uuid import uuid4
@@ -17,6 +19,9 @@ async def write_photo(media_directory: Path, images: dict[PhotoSize, bytes]) -> 
     for size, content in images.items():
         async with aiofiles.open(build_photo_path(media_directory, photo_id, size), "xb") as file:
             await file.write(content)
+            # The database will name this file durably, and the previous photo is then deleted.
+            await file.flush()
+            await asyncio.to_thread(os.fsync, file.fileno())
     return photo_id
 
 
