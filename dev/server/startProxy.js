@@ -16,6 +16,8 @@ const CORS_HEADERS = {
  */
 async function startProxy({ host, port, apiPort }) {
   const proxy = createProxyServer({ target: `http://127.0.0.1:${apiPort}`, xfwd: true });
+  // Without a listener, a client that resets an open WebSocket ends the process.
+  proxy.on('error', (_error, _request, connection) => connection?.destroy());
 
   const server = http.createServer((request, response) => {
     response.setHeaders(new Map(Object.entries(CORS_HEADERS)));
