@@ -6,5 +6,8 @@ import { useAccount } from './useAccount';
 /** The latest copy of a reservation in any cached result, or undefined. It makes no request. */
 export function useCachedReservation(reservationId) {
   const { cache } = useAccount();
-  return useStore(cache.store, (entries) => findCachedReservation(entries, reservationId));
+  return useStore(
+    cache.store,
+    (entries) => reservationId && findCachedReservation(entries, reservationId),
+  );
 }

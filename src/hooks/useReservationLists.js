@@ -8,6 +8,7 @@ import { readCachedLists, selectListEntries } from '../stores/reservationCache';
 import { mergeReservationLists } from '../utils/mergeReservationLists';
 import { compareByStart, hasEnded, matchesScope, startsBefore } from '../utils/reservationFilters';
 import { useAccount } from './useAccount';
+import { useCachedReservation } from './useCachedReservation';
 import { usePagedQuery } from './usePagedQuery';
 
 const PAGE_SIZE = 100;
@@ -39,7 +40,7 @@ function includeRow(rows, row) {
  * The reservations that have not ended at `now` and start before `windowEnd`, as a paged query.
  * The window is applied on the device, so changing it costs no request. Until the server answers
  * for this resource and user, the rows are derived from the other cached lists.
- * @param {object} [options.savedReservation] Listed even before a response includes it.
+ * @param {object} [options.savedReservation] With `isMine`, listed before a page includes it.
  */
 export function useUpcomingReservations({
   resourceId = null,
@@ -64,7 +65,9 @@ export function useUpcomingReservations({
   const isCurrent = Boolean(query.data) && !query.isStale && !query.isOffline;
   const merged = useMergedLists(!isCurrent);
   const rows = isCurrent ? query.items : merged?.rows;
-  const extraRow = isCurrent && !query.hasMore ? undefined : savedReservation;
+  const savedRow = useCachedReservation(savedReservation?.id) ?? savedReservation;
+  const isComplete = isCurrent && !query.hasMore;
+  const extraRow = isMine && !isComplete ? savedRow : undefined;
 
   const items = useMemo(
     () =>

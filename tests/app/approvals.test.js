@@ -45,6 +45,29 @@ test('Approve and Reject are disabled offline', async () => {
   expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
 });
 
+describe('flags', () => {
+  test('a blackout is named with its reason', async () => {
+    const { mihai, room, reserve } = await createTeam(server);
+    const { start, end } = await reserve('2027-01-12');
+    await server.createBlackout({ resource: room, start, end, reason: 'Painting' });
+
+    await launchOnTab('Approvals', { server, user: mihai });
+
+    expect(await screen.findByText(/^Closed .*: Painting$/)).toBeOnTheScreen();
+  });
+
+  test('a request inside the buffer of an approved reservation is too close', async () => {
+    const { mihai, reserve } = await createTeam(server);
+    const resource = await server.createResource({ bufferMinutes: 15, administrators: [mihai] });
+    await reserve('2027-01-12', { resource, start: '2027-01-12T11:05', end: '2027-01-12T12:00' });
+    await reserve('2027-01-12', { resource, status: 'approved' });
+
+    await launchOnTab('Approvals', { server, user: mihai });
+
+    expect(await screen.findByText('Too close to an approved reservation')).toBeOnTheScreen();
+  });
+});
+
 describe('approving', () => {
   test('the request leaves the queue once the server confirms', async () => {
     const { fetchRequest } = await launchWithRequest();

@@ -33,6 +33,18 @@ test('a dropped connection keeps the rows under a banner that names the cause', 
   expect(listRowNames()).toEqual([expect.stringContaining('Boardroom, Ana Pop')]);
 });
 
+test('a new reservation is listed even when the list cannot be loaded', async () => {
+  await launchAsAdministrator('Reservations');
+  await press('Reserve');
+  await press('Resource');
+  await press('Boardroom', 'radio');
+  server.addFault({ route: 'GET /reservations', status: 500 });
+
+  await press('Save');
+
+  expect(await screen.findByText('Mihai Ionescu (you)')).toBeOnTheScreen();
+});
+
 test('a 401 on Approve returns to sign-in', async () => {
   await launchAsAdministrator('Approvals');
   server.addFault({ route: APPROVE_ROUTE, status: 401 });

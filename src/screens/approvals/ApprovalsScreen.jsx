@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -65,6 +66,8 @@ export function ApprovalsScreen({ navigation }) {
   const now = useCurrentMinute();
   const query = useApprovals();
   const listProps = useListProps(query);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const { requests, waitingCount } = query;
 
   const openRequest = useCallback(
@@ -87,6 +90,7 @@ export function ApprovalsScreen({ navigation }) {
         <QueryBanner query={query} />
         <FlatList
           {...listProps}
+          ref={listRef}
           contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
           initialNumToRender={4}
           data={requests}

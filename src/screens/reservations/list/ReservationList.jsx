@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { GroupedList } from '../../../components/GroupedList';
@@ -27,6 +28,7 @@ export function ReservationList({
     [items, earliestTime],
   );
   const { revealedId, listProps } = useRevealedRow(sections, savedReservation);
+  useScrollToTop(listProps.ref);
 
   const renderRow = (reservation, { date }) => (
     <ReservationRow

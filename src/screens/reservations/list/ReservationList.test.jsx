@@ -7,6 +7,10 @@ import { createI18n } from '../../../i18n/createI18n';
 import { FormattersContext } from '../../../i18n/useFormatters';
 import { ReservationList } from './ReservationList';
 
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useScrollToTop: () => {},
+}));
 jest.mock('../../../hooks/useOpenReservation', () => ({ useOpenReservation: () => () => {} }));
 
 const FIRST_START = Date.parse('2027-01-12T00:00+02:00');
