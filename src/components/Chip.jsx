@@ -6,7 +6,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `role` is "radio" for one choice of several, "checkbox" for a toggle, or "button". */
-export function Chip({ label, icon, trailingIcon, role = 'radio', isSelected = false, ...props }) {
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  role = 'radio',
+  isSelected = false,
+  isHalfWidth = false,
+  ...props
+}) {
   const styles = useStyles();
   const color = isSelected ? 'onBrand' : 'text';
   return (
@@ -14,10 +22,12 @@ export function Chip({ label, icon, trailingIcon, role = 'radio', isSelected = f
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, isHalfWidth && styles.halfWidth]}
       {...props}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[styles.chip, isHalfWidth && styles.narrowPadding, isSelected && styles.selected]}
+      >
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -53,6 +63,8 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.pill,
     backgroundColor: palette.card,
   },
+  halfWidth: { flexGrow: 1, minWidth: '45%' },
+  narrowPadding: { paddingHorizontal: spacing.sm },
   selected: { borderColor: palette.barApproved, backgroundColor: palette.brand },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },

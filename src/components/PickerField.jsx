@@ -45,7 +45,9 @@ export function PickerField({
 
   return (
     <View style={[fieldStyles.field, isInline && styles.inlineField, style]}>
-      <Text variant="label">{label}</Text>
+      <Text variant="label" style={isInline && styles.inlineLabel}>
+        {label}
+      </Text>
       <Touchable
         aria-label={label}
         aria-valuetext={text}
@@ -81,8 +83,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
   },
+  inlineLabel: { flexGrow: 1, flexBasis: 80 },
   inlineFrame: { minHeight: sizes.touchTarget, maxWidth: '100%', borderRadius: radii.md },
   value: { flexShrink: 1, paddingVertical: spacing.sm },
 });

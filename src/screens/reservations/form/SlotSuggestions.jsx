@@ -37,6 +37,7 @@ export function SlotSuggestions({ resourceId, selection, reservationId, onSelect
           <Chip
             key={slot.start}
             role="button"
+            isHalfWidth
             label={formatSlot(slot)}
             onPress={() => onSelect(slot)}
           />
