@@ -124,7 +124,9 @@ function printInstructions() {
 
 async function main() {
   const { values: options } = parseArgs({ options: { reset: { type: 'boolean' } } });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => shutDown(0));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutDown(0));
+  // An uncaught exception skips shutDown(), and orphans would keep the ports.
+  process.on('exit', () => children.forEach((child) => child.kill('SIGTERM')));
 
   await checkPrerequisites();
   await createDatabase(options);
