@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
 
 import { App } from '../src/App';
 import { createDeviceServices } from '../src/services';
@@ -28,7 +27,9 @@ function prefillServerUrl(storage) {
 
 const isBrowser = Platform.OS === 'web';
 // The proxy runs on the machine that served this bundle.
-const hostname = isBrowser ? location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+const { hostname } = isBrowser
+  ? location
+  : new URL(TurboModuleRegistry.getEnforcing('SourceCode').getConstants().scriptURL);
 const platformServices = isBrowser ? createBrowserServices() : createDeviceServices();
 const services = {
   ...platformServices,
