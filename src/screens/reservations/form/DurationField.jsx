@@ -10,6 +10,7 @@ import { clampDuration, listDurationOptions } from '../../../utils/reservationIn
 export function DurationField({ minutes, limits, onChange }) {
   const { t, formatDuration } = useFormatters();
   const { maxMinutes } = limits;
+  const isMaximumInHours = maxMinutes >= 60 && maxMinutes < 24 * 60;
 
   return (
     <View style={styles.field}>
@@ -25,7 +26,7 @@ export function DurationField({ minutes, limits, onChange }) {
         </Text>
         {maxMinutes && (
           <Text variant="caption" color="secondaryText">
-            {t(maxMinutes < 60 ? 'form.maximum' : 'form.maximumWithMinutes', {
+            {t(isMaximumInHours ? 'form.maximumWithMinutes' : 'form.maximum', {
               duration: formatDuration(maxMinutes),
               minutes: maxMinutes,
             })}

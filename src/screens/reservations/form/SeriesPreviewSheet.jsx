@@ -11,6 +11,7 @@ import { WriteNotice } from '../../../components/WriteNotice';
 import { useIsOffline } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
+import { countDaysBetween } from '../../../utils/wallClock';
 
 function describeOccurrence({ error, pendingOverlapCount }, { t, formatFieldError }) {
   if (error) return { icon: 'close-circle', color: 'danger', note: formatFieldError(error) };
@@ -21,12 +22,19 @@ function describeOccurrence({ error, pendingOverlapCount }, { t, formatFieldErro
   return { icon: 'check-circle-outline', color: 'success' };
 }
 
+function formatOccurrence(
+  { start, end, error },
+  { formatShortDate, formatDateTime, formatInterval },
+) {
+  // The instants of a skipped local time would be shown as another time of day.
+  if (error?.code === 'nonexistent_local_time') return formatShortDate(start);
+  return countDaysBetween(start, end) === 0 ? formatInterval(start, end) : formatDateTime(start);
+}
+
 function PreviewRow({ occurrence }) {
   const formatters = useFormatters();
   const { icon, color, note } = describeOccurrence(occurrence, formatters);
-  const { start, end, error } = occurrence;
-  // The instants of a skipped local time would be shown as another time of day.
-  const hasTimes = error?.code !== 'nonexistent_local_time';
+  const { error } = occurrence;
   return (
     <View accessible style={styles.row}>
       <Icon name={icon} size={20} color={color} />
@@ -36,7 +44,7 @@ function PreviewRow({ occurrence }) {
           color={error ? 'secondaryText' : 'text'}
           style={error && styles.skipped}
         >
-          {hasTimes ? formatters.formatInterval(start, end) : formatters.formatShortDate(start)}
+          {formatOccurrence(occurrence, formatters)}
         </Text>
         {note && (
           <Text variant="caption" color={color}>
@@ -48,12 +56,14 @@ function PreviewRow({ occurrence }) {
   );
 }
 
-/** The dates of a series before it is saved. `onConfirm` receives `skipConflicts`. */
+/** The dates of a series before it is saved, unavailable ones first. `onConfirm` receives `skipConflicts`. */
 export function SeriesPreviewSheet({ occurrences, error, isBusy, onConfirm, onClose }) {
   const { t } = useFormatters();
   const isOffline = useIsOffline();
-  const skippedCount = occurrences.filter((occurrence) => occurrence.error).length;
-  const count = occurrences.length - skippedCount;
+  const skipped = occurrences.filter((occurrence) => occurrence.error);
+  const bookable = occurrences.filter((occurrence) => !occurrence.error);
+  const skippedCount = skipped.length;
+  const count = bookable.length;
 
   const footer =
     count === 0 ? (
@@ -90,7 +100,7 @@ export function SeriesPreviewSheet({ occurrences, error, isBusy, onConfirm, onCl
           }
         />
       )}
-      {occurrences.map((occurrence, index) => (
+      {[...skipped, ...bookable].map((occurrence, index) => (
         <Fragment key={occurrence.start}>
           {index > 0 && <Divider />}
           <PreviewRow occurrence={occurrence} />
