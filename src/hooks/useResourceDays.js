@@ -65,6 +65,11 @@ export function useResourceDays(resourceId, today) {
     ...combineQueries(availabilityQuery, reservationsQuery),
     data: days.length > 0 ? days : undefined,
     days,
-    loadMore: (isLimitedByReservations ? reservationsQuery : availabilityQuery).loadMore,
+    isLoadingMore: availabilityQuery.isLoadingMore || reservationsQuery.isLoadingMore,
+    loadMore() {
+      // Until both first pages are known, the list is empty and asks for more.
+      if (!dailyAvailability || !reservations) return;
+      (isLimitedByReservations ? reservationsQuery : availabilityQuery).loadMore();
+    },
   };
 }

@@ -51,7 +51,7 @@ test('Whole day covers the date from midnight to midnight', async () => {
   await press('Whole day');
   await press('Save');
 
-  expect(await screen.findByText('Mon 11 Jan, 00:00 – Tue 12 Jan, 00:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Mon 11 Jan, all day')).toBeOnTheScreen();
 });
 
 test('a blackout needs a reason', async () => {

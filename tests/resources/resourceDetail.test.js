@@ -155,6 +155,7 @@ test('offline, saved days show with Reserve and the gaps disabled', async () => 
   expect(await screen.findByRole('button', { name: 'Tomorrow, Free all day' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Reserve' })).toBeDisabled();
   expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
+  expect(screen.getByText('Later days will load when the server answers.')).toBeOnTheScreen();
 });
 
 test('offline, days that were never loaded are not shown as free', async () => {

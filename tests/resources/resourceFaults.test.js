@@ -53,6 +53,17 @@ test('a dropped connection shows its cause and no free day', async () => {
   expect(screen.queryByText('Free all day')).not.toBeOnTheScreen();
 });
 
+test('no second page of availability is loaded while the reservations are missing', async () => {
+  const app = await launchWithRoomListed();
+  server.addFault({ route: 'GET /reservations', status: 500 });
+
+  await press('Boardroom');
+  await screen.findByText('The server ran into a problem. Please try again.');
+  await app.waitForRequests();
+
+  expect(app.requests.filter(({ url }) => /availability.*resourceId/.test(url))).toHaveLength(1);
+});
+
 test('a slow search shows a skeleton, and then the timeout', async () => {
   const app = await launchWithRoomListed();
   server.addFault({ delayMs: 60_000 });

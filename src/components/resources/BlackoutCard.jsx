@@ -5,17 +5,18 @@ import { spacing } from '../../theme';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
+import { formatBlackoutPeriod } from './formatBlackoutPeriod';
 
 /** `children` stand at the trailing edge. */
 export function BlackoutCard({ blackout, children }) {
-  const { formatInterval } = useFormatters();
+  const formatters = useFormatters();
   return (
     <Card style={styles.card}>
       <IconTile icon="calendar-remove-outline" size={40} />
       <View accessible style={styles.texts}>
         <Text variant="strong">{blackout.reason}</Text>
         <Text variant="caption" color="secondaryText">
-          {formatInterval(blackout.start, blackout.end)}
+          {formatBlackoutPeriod(blackout, formatters)}
         </Text>
       </View>
       {children}

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { Notice } from '../Notice';
 import { QueryPlaceholder } from '../QueryPlaceholder';
 import { useListProps } from '../useListProps';
 import { DayListSkeleton } from './ResourceSkeletons';
@@ -11,6 +13,18 @@ import { WeekStrip } from './WeekStrip';
 const STRIP_ROW = { date: null };
 // The list's header is its child 0, which makes the strip child 1.
 const STICKY_INDICES = [1];
+
+function UnloadedDays({ query }) {
+  const { t } = useTranslation();
+  const hasDays = query.days.length > 0;
+  if (hasDays && query.isOffline) {
+    return (
+      <Notice tone="warning" icon="cloud-off-outline" message={t('resources.laterDaysOffline')} />
+    );
+  }
+  const isLoading = !hasDays || query.isLoadingMore;
+  return <QueryPlaceholder query={query} skeleton={isLoading ? <DayListSkeleton /> : null} />;
+}
 
 /**
  * `header`, a sticky week strip, and the loaded days of `query` (see `useResourceDays`). The days
@@ -55,7 +69,7 @@ export function DayList({ query, today, selectedDate, header, renderDay, onSelec
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={
         <View style={styles.footer}>
-          <QueryPlaceholder query={query} skeleton={<DayListSkeleton />} />
+          <UnloadedDays query={query} />
         </View>
       }
     />

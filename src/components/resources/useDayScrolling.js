@@ -22,6 +22,7 @@ export function useDayScrolling({ days, onSelect }) {
   const isTargetLoaded = dayIndex >= 0;
 
   const scrollToTarget = useEffectEvent(() => {
+    retryTimerRef.current = null;
     if (!isTargetLoaded) return listRef.current.scrollToEnd({ animated: false });
     const viewOffset = stripHeightRef.current;
     listRef.current.scrollToIndex({ index: dayIndex + 1, viewOffset, animated: false });
@@ -41,6 +42,7 @@ export function useDayScrolling({ days, onSelect }) {
 
   const selectTopmostDay = useCallback(
     ({ viewableItems }) => {
+      if (targetDateRef.current && retryTimerRef.current) return;
       const dates = viewableItems.map(({ item }) => item.date).filter(Boolean);
       if (dates.includes(targetDateRef.current)) targetDateRef.current = null;
       else if (!targetDateRef.current && dates.length > 0) onSelect(dates[0]);

@@ -10,6 +10,7 @@ import { NavigationBar } from '../../components/NavigationBar';
 import { QueryBanner } from '../../components/QueryBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { BlackoutCard } from '../../components/resources/BlackoutCard';
+import { formatBlackoutPeriod } from '../../components/resources/formatBlackoutPeriod';
 import { ResourceListSkeleton } from '../../components/resources/ResourceSkeletons';
 import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/useListProps';
@@ -21,7 +22,8 @@ import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 
 function RemoveBlackoutSheet({ blackout, onClose }) {
-  const { t, formatError, formatInterval } = useFormatters();
+  const formatters = useFormatters();
+  const { t, formatError } = formatters;
   const toast = useToast();
   const isOffline = useIsOffline();
   const removal = useRemoveBlackout();
@@ -39,7 +41,7 @@ function RemoveBlackoutSheet({ blackout, onClose }) {
       title={t('blackouts.removeTitle')}
       message={t('blackouts.removeMessage', {
         reason: blackout.reason,
-        interval: formatInterval(blackout.start, blackout.end),
+        interval: formatBlackoutPeriod(blackout, formatters),
       })}
       confirmLabel={t('blackouts.remove')}
       dismissLabel={t('blackouts.keep')}
