@@ -12,15 +12,15 @@ MULTIPART_OVERHEAD_BYTES = 4096
 router = APIRouter(tags=["photos"])
 
 
-class JpegResponse(Response):
-    media_type = "image/jpeg"
-
-
-@router.get("/resources/{resource_id}/photo", response_class=JpegResponse)
+@router.get(
+    "/resources/{resource_id}/photo",
+    response_class=Response,
+    responses={200: {"content": {"image/jpeg": {"schema": {"type": "string"}}}}},
+)
 async def get_photo(
     context: Context, resource_id: Id, size: PhotoSize = PhotoSize.DETAIL
-) -> JpegResponse:
-    return JpegResponse(await service.get_photo(context, resource_id, size))
+) -> Response:
+    return Response(await service.get_photo(context, resource_id, size), media_type="image/jpeg")
 
 
 @router.put(
