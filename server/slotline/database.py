@@ -1,6 +1,6 @@
 """The connection pool and its transactions."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 from typing import Any, cast
 
@@ -115,9 +115,11 @@ async def begin_transaction(connection: AsyncConnection) -> AsyncIterator[None]:
         yield
 
 
-def fetch_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+def fetch_dicts(
+    result: Result[*tuple[Any, ...]], keys: Iterable[str] | None = None
+) -> list[dict[str, Any]]:
     """Return rows as dicts, which Pydantic validates much faster than Row or RowMapping."""
-    keys = tuple(result.keys())
+    keys = tuple(keys or result.keys())
     return [dict(zip(keys, row, strict=True)) for row in result.all()]
 
 

@@ -1,8 +1,7 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Request
 
 from slotline.http.dependencies import Context
+from slotline.http.query_models import describe_query, parse_query
 from slotline.id_pagination import IdPageQuery
 from slotline.notifications import service
 from slotline.notifications.schemas import MarkReadBody, NotificationPage, UnreadCount
@@ -10,12 +9,10 @@ from slotline.notifications.schemas import MarkReadBody, NotificationPage, Unrea
 router = APIRouter(tags=["notifications"])
 
 
-@router.get("/notifications")
-async def list_notifications(
-    context: Context, query: Annotated[IdPageQuery, Query()]
-) -> NotificationPage:
+@router.get("/notifications", openapi_extra=describe_query(IdPageQuery))
+async def list_notifications(context: Context, request: Request) -> NotificationPage:
     """The caller's notifications: newest first, or in ascending order with `afterId`."""
-    return await service.list_notifications(context, query)
+    return await service.list_notifications(context, parse_query(request, IdPageQuery))
 
 
 @router.get("/notifications/unread-count")

@@ -14,12 +14,12 @@ from slotline.database import fetch_dicts
 from slotline.errors import ApiError, ErrorCode
 from slotline.pagination import decode_cursor, split_page
 from slotline.reservations.models import ReservationEventRow, ReservationRow
-from slotline.reservations.schemas import ReservationDetail, ReservationPage, ReservationQuery
+from slotline.reservations.schemas import ReservationDetail, ReservationQuery
 from slotline.reservations.statements import (
     IS_VISIBLE,
     SELECT_RESERVATIONS,
     AnySelect,
-    fetch_reservations,
+    fetch_reservations_as_json,
 )
 from slotline.reservations.windows import WINDOW_END, WINDOW_START, filter_ends_after
 from slotline.resources.access import build_caller_parameters
@@ -59,7 +59,8 @@ async def get_reservation(context: RequestContext, reservation_id: int) -> Reser
     return ReservationDetail.model_validate({**rows[0], "history": history})
 
 
-async def list_reservations(context: RequestContext, query: ReservationQuery) -> ReservationPage:
+async def list_reservations(context: RequestContext, query: ReservationQuery) -> dict[str, Any]:
+    """Return the content of a ReservationPage. Building models would double the cost of a row."""
     filters = {
         "window_start": query.window_start,
         "window_end": query.window_end,
@@ -74,9 +75,9 @@ async def list_reservations(context: RequestContext, query: ReservationQuery) ->
         {**filters, **build_caller_parameters(context.user), "limit": query.limit + 1},
     )
     items, next_cursor = split_page(
-        fetch_reservations(result), query.limit, lambda item: (item.start, item.id)
+        fetch_reservations_as_json(result), query.limit, lambda item: (item["start"], item["id"])
     )
-    return ReservationPage(items=items, next_cursor=next_cursor)
+    return {"items": items, "nextCursor": next_cursor}
 
 
 def build_cursor_parameters(cursor: str | None) -> dict[str, Any]:

@@ -1,9 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request, Response
 
 from slotline.database import begin_transaction
 from slotline.http.dependencies import Context, IdempotencyKey
+from slotline.http.query_models import describe_query, parse_query
+from slotline.http.responses import UnvalidatedJsonResponse
 from slotline.idempotency.service import run_idempotent
 from slotline.pagination import PageQuery
 from slotline.reservations import approvals, queries, service
@@ -24,11 +26,12 @@ from slotline.schema_types import Id
 router = APIRouter(tags=["reservations"])
 
 
-@router.get("/reservations")
-async def list_reservations(
-    context: Context, query: Annotated[ReservationQuery, Query()]
-) -> ReservationPage:
-    return await queries.list_reservations(context, query)
+@router.get(
+    "/reservations", response_model=ReservationPage, openapi_extra=describe_query(ReservationQuery)
+)
+async def list_reservations(context: Context, request: Request) -> Response:
+    query = parse_query(request, ReservationQuery)
+    return UnvalidatedJsonResponse(await queries.list_reservations(context, query))
 
 
 @router.post("/reservations", status_code=201)

@@ -7,6 +7,7 @@ from typing import Any
 from pydantic import TypeAdapter
 from sqlalchemy import (
     BigInteger,
+    ColumnElement,
     DateTime,
     FromClause,
     Insert,
@@ -42,6 +43,7 @@ from slotline.resources.models import ResourceRow
 AnySelect = Select[*tuple[Any, ...]]
 
 _RESERVATION_LIST = TypeAdapter(list[Reservation])
+_JSON_KEYS = [field.alias or name for name, field in Reservation.model_fields.items()]
 _TIMESTAMP = DateTime(timezone=True)
 _NOW = bindparam("now", type_=_TIMESTAMP)
 _ACTOR_ID = bindparam("event_actor_id", type_=BigInteger)
@@ -51,13 +53,14 @@ _REASON = bindparam("event_reason", type_=Text)
 def _select_reservations(source: FromClause) -> AnySelect:
     """Select the fields of the Reservation schema from the table, or from a write's result."""
     row = source.c
-    return select(
-        *(column for column in row if column.name not in ("start_at", "end_at")),
-        row.start_at.label("start"),
-        row.end_at.label("end"),
-        select(ResourceRow.name).where(ResourceRow.id == row.resource_id).label("resource_name"),
-        select(UserRow.display_name).where(UserRow.id == row.user_id).label("user_display_name"),
-    )
+    columns: dict[str, ColumnElement[Any] | AnySelect] = {
+        **dict(row.items()),
+        "start": row.start_at,
+        "end": row.end_at,
+        "resource_name": select(ResourceRow.name).where(ResourceRow.id == row.resource_id),
+        "user_display_name": select(UserRow.display_name).where(UserRow.id == row.user_id),
+    }
+    return select(*(columns[name].label(name) for name in Reservation.model_fields))
 
 
 def _record_event(write: Insert | Update) -> AnySelect:
@@ -123,6 +126,10 @@ _SET_STATUS = {
 
 def fetch_reservations(result: Result[*tuple[Any, ...]]) -> list[Reservation]:
     return _RESERVATION_LIST.validate_python(fetch_dicts(result), by_alias=False, by_name=True)
+
+
+def fetch_reservations_as_json(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    return fetch_dicts(result, _JSON_KEYS)
 
 
 async def insert_reservations(

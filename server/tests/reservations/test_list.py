@@ -111,3 +111,18 @@ async def test_hidden_row_returns_404(
     )
 
     assert get_error(response) == (404, "not_found")
+
+
+async def test_listed_reservation_has_the_fields_of_the_response_model(
+    client, factory, clock, resource, member, admin
+):
+    reviewed_at = clock().replace(microsecond=120_000)
+    reservation = await factory.create_reservation(
+        resource, member, status="approved", reviewed_by=admin.id, reviewed_at=reviewed_at
+    )
+    detail = (await client.get(f"/reservations/{reservation.id}", headers=member.headers)).json()
+    del detail["history"]
+
+    response = await client.get("/reservations", headers=member.headers)
+
+    assert response.json() == {"items": [detail], "nextCursor": None}
