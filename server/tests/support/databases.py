@@ -31,11 +31,12 @@ def execute_on_server(*statements):
 
 
 @contextmanager
-def create_temporary_database():
-    """Yield the URL of a new, unmigrated database."""
+def create_temporary_database(template="template1", *, durable=False):
+    """Yield the URL of a new database, by default an empty one."""
     name = f"slotline_test_{secrets.token_hex(6)}"
     execute_on_server(
-        f"CREATE DATABASE {name}", f"ALTER DATABASE {name} SET synchronous_commit = off"
+        f"CREATE DATABASE {name} TEMPLATE {template}",
+        f"ALTER DATABASE {name} SET synchronous_commit = {'on' if durable else 'off'}",
     )
     try:
         yield replace_database_name(SERVER_URL, name)
