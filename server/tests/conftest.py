@@ -1,15 +1,13 @@
 import httpx
 import pytest
-from sqlalchemy import delete
 
 from slotline.app import create_app
 from slotline.config import Settings
 from slotline.database import Database
 from slotline.migrations.upgrade import upgrade_database
-from slotline.models import metadata
 from tests.support.clock import FakeClock
 from tests.support.databases import create_temporary_database
-from tests.support.factory import Factory
+from tests.support.factory import Factory, delete_all_rows
 
 
 @pytest.fixture(scope="session")
@@ -24,9 +22,7 @@ def database_url():
 async def database(database_url):
     """A pool of the test's own, with every table emptied."""
     database = Database(database_url)
-    async with database.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            await connection.execute(delete(table))
+    await delete_all_rows(database)
     yield database
     await database.close()
 

@@ -1,14 +1,10 @@
-import asyncio
-import socket
-from contextlib import AsyncExitStack, asynccontextmanager
-from types import SimpleNamespace
+from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 from websockets.asyncio.client import connect
 
 from slotline.app import create_app
-from slotline.live.server_options import UVICORN_SOCKET_OPTIONS
+from tests.support.server import run_server
 from tests.support.waiting import wait_until
 
 COUNT_LISTENERS = """
@@ -16,18 +12,6 @@ COUNT_LISTENERS = """
     WHERE datname = current_database() AND application_name = 'slotline-listener'
         AND state = 'idle' AND query <> ''
 """
-
-
-@asynccontextmanager
-async def run_server(app):
-    config = uvicorn.Config(app, log_config=None, log_level="info", **UVICORN_SOCKET_OPTIONS)
-    server = uvicorn.Server(config)
-    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
-        serving = asyncio.create_task(server.serve([listening_socket]))
-        await wait_until(lambda: server.started)
-        yield SimpleNamespace(app=app, address=f"127.0.0.1:{listening_socket.getsockname()[1]}")
-        server.should_exit = True
-        await serving
 
 
 @pytest.fixture

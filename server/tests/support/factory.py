@@ -4,10 +4,11 @@ import itertools
 from types import SimpleNamespace
 
 from passlib.hash import bcrypt_sha256
-from sqlalchemy import func, insert, select, text, update
+from sqlalchemy import delete, func, insert, select, text, update
 
 from slotline.accounts.models import UserRow
 from slotline.accounts.sessions import create_session
+from slotline.models import metadata
 from slotline.organisation.service import save_setting
 from slotline.reservations.models import ReservationRow
 from slotline.resources.models import BlackoutRow, OpeningPeriodRow, ResourceAdminRow, ResourceRow
@@ -15,6 +16,12 @@ from tests.support.clock import parse_time
 
 PASSWORD = "correct horse battery"
 PASSWORD_HASH = bcrypt_sha256.using(rounds=4).hash(PASSWORD)
+
+
+async def delete_all_rows(database):
+    async with database.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            await connection.execute(delete(table))
 
 
 class Factory:

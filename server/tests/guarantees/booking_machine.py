@@ -1,0 +1,223 @@
+"""A Hypothesis state machine that compares every answer of the API with BookingModel's."""
+
+import itertools
+from dataclasses import replace
+
+from hypothesis import event
+from hypothesis import strategies as st
+from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, precondition, rule
+
+from slotline.organisation.service import save_setting
+from slotline.resources import operator_rules
+from tests.guarantees.booking_driver import format_interval, get_error_code
+from tests.guarantees.booking_model import DAY, WEEK, ReservationModel
+
+UTC_OFFSETS = {"UTC": 0, "Europe/Bucharest": 120}
+
+# Few distinct times, so that requests meet: two mornings, and the end of the week in both zones.
+INTERVALS = st.builds(
+    lambda base, offset, duration: range(base + offset, base + offset + duration),
+    st.sampled_from([DAY + 540, DAY + 540, DAY + 540, 480, WEEK - 150]),
+    st.sampled_from([0, 30, 60, 75, 120, 1]),
+    st.sampled_from([60, 60, 60, 30, 30, 15, 120, 121, 14, 0]),
+)
+USER_INDEXES = st.integers(0, 3)
+RESOURCE_INDEXES = st.sampled_from([0, 0, 0, 1])
+RESERVATION_INDEXES = st.integers(0, 50)
+# None is the user whom the action requires.
+ACTOR_INDEXES = st.sampled_from([None] * 12 + [0, 1, 2, 3])
+VERSION_OFFSETS = st.sampled_from([0] * 7 + [-1])
+ACTIONS = st.sampled_from(["approve", "approve", "approve", "reject", "cancel"])
+NEW_REQUESTS = st.tuples(RESOURCE_INDEXES, USER_INDEXES, INTERVALS)
+
+
+def assert_error(response, expected_code):
+    event(f"result: {expected_code or 'success'}")
+    assert get_error_code(response) == expected_code, response.text
+
+
+class BookingMachine(RuleBasedStateMachine):
+    def __init__(self, driver):
+        super().__init__()
+        self.driver = driver
+        self.model = driver.reset()
+        self.user_ids = list(driver.users)
+        self.resource_ids = list(self.model.resources)
+        self.viewer_ids = itertools.cycle(self.user_ids)
+        self.key_numbers = itertools.count()
+
+    @initialize(requests=st.lists(NEW_REQUESTS, min_size=4, max_size=4))
+    def create_first_reservations(self, requests):
+        for request in requests:
+            self.create_reservation(request, repeat=False)
+
+    @rule(request=NEW_REQUESTS, repeat=st.booleans())
+    def create_reservation(self, request, repeat):
+        reservation = self._build_reservation(*request)
+        response = self._post_request("/reservations", reservation, {}, repeat)
+        assert_error(response, self.model.find_request_error(reservation))
+        if response.is_success:
+            self.model.add_reservations([replace(reservation, id=response.json()["id"])])
+
+    @rule(
+        request=NEW_REQUESTS,
+        period=st.sampled_from([("daily", DAY), ("weekly", WEEK)]),
+        count=st.integers(1, 4),
+        skip_conflicts=st.booleans(),
+        repeat=st.booleans(),
+    )
+    def create_series(self, request, period, count, skip_conflicts, repeat):
+        first = self._build_reservation(*request)
+        frequency, step = period
+        accepted = []
+        for offset in range(0, count * step, step):
+            minutes = range(first.minutes.start + offset, first.minutes.stop + offset)
+            occurrence = replace(first, minutes=minutes)
+            if self.model.find_request_error(occurrence, accepted) is None:
+                accepted.append(occurrence)
+        error = self.model.find_duration_error(first.resource_id, first.minutes)
+        if len(accepted) < (1 if skip_conflicts else count):
+            error = error or "occurrences_unavailable"
+
+        recurrence = {"frequency": frequency, "occurrenceCount": count}
+        fields = {"timeZone": "UTC", "recurrence": recurrence, "skipConflicts": skip_conflicts}
+        response = self._post_request("/reservations/series", first, fields, repeat)
+        assert_error(response, error)
+        if response.is_success:
+            for occurrence, item in zip(accepted, response.json()["items"], strict=True):
+                occurrence.id, occurrence.series_id = item["id"], item["seriesId"]
+            self.model.add_reservations(accepted)
+
+    @precondition(lambda self: self.model.reservations)
+    @rule(index=RESERVATION_INDEXES, actor=ACTOR_INDEXES, offset=VERSION_OFFSETS, minutes=INTERVALS)
+    def edit_reservation(self, index, actor, offset, minutes):
+        reservation, user_id = self._select_target(self.model.reservations, index, actor, "edit")
+        version = reservation.version + offset
+        body = {**format_interval(minutes), "version": version}
+        response = self.driver.send_request(user_id, "PUT", f"/reservations/{reservation.id}", body)
+        assert_error(
+            response,
+            self.model.find_access_error([reservation], user_id, "edit")
+            or self.model.find_state_error(reservation, "edit", version)
+            or self.model.find_request_error(replace(reservation, minutes=minutes)),
+        )
+        if response.is_success:
+            reservation.minutes, reservation.version = minutes, version + 1
+
+    @precondition(lambda self: self.model.reservations)
+    @rule(index=RESERVATION_INDEXES, actor=ACTOR_INDEXES, offset=VERSION_OFFSETS, action=ACTIONS)
+    def change_status(self, index, actor, offset, action):
+        reservation, user_id = self._select_target(self.model.reservations, index, actor, action)
+        path = f"/reservations/{reservation.id}/{action}"
+        body = {"version": reservation.version + offset}
+        assert_error(
+            self.driver.send_request(user_id, "POST", path, body),
+            self.model.find_access_error([reservation], user_id, action)
+            or self.model.apply_action([reservation], action, offset)[reservation.id],
+        )
+
+    @precondition(lambda self: any(item.series_id for item in self.model.reservations))
+    @rule(index=RESERVATION_INDEXES, actor=ACTOR_INDEXES, action=ACTIONS)
+    def change_series_status(self, index, actor, action):
+        candidates = [item for item in self.model.reservations if item.series_id]
+        target, user_id = self._select_target(candidates, index, actor, action)
+        occurrences = [item for item in candidates if item.series_id == target.series_id]
+        path = f"/reservations/series/{target.series_id}/{action}"
+        response = self.driver.send_request(user_id, "POST", path)
+        assert_error(response, self.model.find_access_error(occurrences, user_id, action))
+        if response.is_success:
+            errors = {
+                result["reservation"]["id"]: result["error"] and result["error"]["code"]
+                for result in response.json()["results"]
+            }
+            pending = [item for item in occurrences if item.status == "pending"]
+            assert errors == self.model.apply_action(pending, action)
+
+    @rule(
+        index=RESOURCE_INDEXES,
+        limits=st.fixed_dictionaries(
+            {
+                "buffer_minutes": st.sampled_from([15, 30, 0]),
+                "max_advance_days": st.sampled_from([0, 0, 1, 7]),
+                "weekly_quota_minutes": st.sampled_from([0, 60, 120, 180]),
+            }
+        ),
+        open_minutes=st.sampled_from([range(DAY), range(DAY), range(570, 750)]),
+    )
+    def change_resource_rules(self, index, limits, open_minutes):
+        resource_id = self.resource_ids[index]
+        resource = replace(self.model.resources[resource_id], **limits, open_minutes=open_minutes)
+        self.model.resources[resource_id] = resource
+        changes = operator_rules.LimitChanges(**limits)
+        periods = [
+            operator_rules.WeeklyPeriod(weekday, open_minutes.start, open_minutes.stop)
+            for weekday in range(1, 8)
+        ]
+        self.driver.run_as_operator(operator_rules.set_limits, resource.name, changes)
+        self.driver.run_as_operator(operator_rules.set_opening_hours, resource.name, periods)
+
+    @rule(
+        min_minutes=st.sampled_from([15, 30]),
+        allow_overlap=st.booleans(),
+        zone=st.sampled_from(list(UTC_OFFSETS)),
+        elapsed_minutes=st.sampled_from([0, 1, 30]),
+    )
+    def change_settings_and_time(self, min_minutes, allow_overlap, zone, elapsed_minutes):
+        self.driver.run_as_operator(save_setting, "min_minutes", str(min_minutes))
+        self.driver.run_as_operator(save_setting, "allow_overlap_pending", str(allow_overlap))
+        self.driver.run_as_operator(save_setting, "time_zone", zone)
+        self.driver.factory.clock.advance(minutes=elapsed_minutes)
+        self.model.min_minutes = min_minutes
+        self.model.allow_overlap_pending = allow_overlap
+        self.model.utc_offset = UTC_OFFSETS[zone]
+        self.model.now += elapsed_minutes
+
+    @rule(index=RESOURCE_INDEXES, start=st.sampled_from([DAY + 600, DAY + 660, 2 * DAY + 570]))
+    def toggle_blackout(self, index, start):
+        resource = self.model.resources[self.resource_ids[index]]
+        path = f"/resources/{self.resource_ids[index]}/blackouts"
+        if resource.blackouts:
+            path = f"{path}/{resource.blackouts.popitem()[0]}"
+            self.driver.send_request(resource.administrator_id, "DELETE", path).raise_for_status()
+        else:
+            minutes = range(start, start + 15)
+            body = {**format_interval(minutes), "reason": "Maintenance"}
+            response = self.driver.send_request(resource.administrator_id, "POST", path, body)
+            resource.blackouts[response.raise_for_status().json()["id"]] = minutes
+
+    @invariant()
+    def check_next_viewer(self):
+        """A difference persists, so checking one user after each step finds it."""
+        user_id = next(self.viewer_ids)
+        reservations = self.driver.list_items(user_id, "/reservations?limit=200")
+        assert {
+            item["id"]: (item["start"], item["end"], item["status"], item["version"])
+            for item in reservations
+        } == {
+            item.id: (*format_interval(item.minutes).values(), item.status, item.version)
+            for item in self.model.reservations
+            if self.model.is_visible(item, user_id)
+        }
+        notifications = self.driver.list_items(user_id, "/notifications?afterId=0&limit=200")
+        received = [(item["type"], item["refId"]) for item in notifications]
+        assert received == self.model.notifications[user_id]
+
+    def _build_reservation(self, resource_index, user_index, minutes):
+        owner_id = self.user_ids[user_index]
+        return ReservationModel(self.resource_ids[resource_index], owner_id, minutes)
+
+    def _post_request(self, path, reservation, fields, repeat):
+        """Send a request, and with `repeat` send it again under the same Idempotency-Key."""
+        body = {"resourceId": reservation.resource_id, **format_interval(reservation.minutes)}
+        headers = {"Idempotency-Key": str(next(self.key_numbers))}
+        arguments = (reservation.owner_id, "POST", path, body | fields, headers)
+        response = self.driver.send_request(*arguments)
+        if repeat:
+            assert self.driver.send_request(*arguments).json() == response.json()
+        return response
+
+    def _select_target(self, reservations, index, actor_index, action):
+        reservation = reservations[index % len(reservations)]
+        if actor_index is None:
+            return reservation, self.model.get_allowed_user_id(reservation, action)
+        return reservation, self.user_ids[actor_index]

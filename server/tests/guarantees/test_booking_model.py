@@ -1,0 +1,19 @@
+import asyncio
+
+from hypothesis.stateful import run_state_machine_as_test
+
+from tests.guarantees.booking_driver import BookingDriver
+from tests.guarantees.booking_machine import BookingMachine
+
+EXAMPLE_COUNT = 25
+STEP_COUNT = 25
+
+
+async def test_api_agrees_with_the_model(client, factory, build_hypothesis_settings):
+    driver = BookingDriver(client, factory)
+
+    await asyncio.to_thread(
+        run_state_machine_as_test,
+        lambda: BookingMachine(driver),
+        settings=build_hypothesis_settings(EXAMPLE_COUNT, stateful_step_count=STEP_COUNT),
+    )

@@ -1,0 +1,22 @@
+import asyncio
+import socket
+from contextlib import asynccontextmanager
+from types import SimpleNamespace
+
+import uvicorn
+
+from slotline.live.server_options import UVICORN_SOCKET_OPTIONS
+from tests.support.waiting import wait_until
+
+
+@asynccontextmanager
+async def run_server(app):
+    config = uvicorn.Config(app, log_config=None, log_level="info", **UVICORN_SOCKET_OPTIONS)
+    server = uvicorn.Server(config)
+    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+        listening_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        serving = asyncio.create_task(server.serve([listening_socket]))
+        await wait_until(lambda: server.started)
+        yield SimpleNamespace(app=app, address=f"127.0.0.1:{listening_socket.getsockname()[1]}")
+        server.should_exit = True
+        await serving
