@@ -76,7 +76,7 @@ const useStyles = createThemedStyles((palette) => ({
     marginHorizontal: -spacing.md,
     paddingHorizontal: spacing.md,
     borderRadius: radii.lg,
-    backgroundColor: palette.accentTint,
+    backgroundColor: palette.brandTint,
   },
   time: { flexDirection: 'row', alignItems: 'flex-start' },
   texts: { flex: 1 },

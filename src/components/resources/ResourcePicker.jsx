@@ -168,7 +168,7 @@ const useStyles = createThemedStyles((palette) => ({
   menu: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderColor: palette.divider,
+    borderColor: palette.outline,
     borderRadius: radii.lg,
     backgroundColor: palette.card,
     boxShadow: palette.floatingShadow,

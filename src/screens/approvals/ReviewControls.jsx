@@ -15,13 +15,15 @@ const MIN_BUTTON_WIDTH = 110;
  * Reject and Approve for one pending reservation, or for several occurrences of one series.
  * It needs a ReviewProvider above it. `subject` is added to the names that screen readers speak.
  */
-export function ReviewControls({ reservations, subject, isCompact = false }) {
+export function ReviewControls({ reservations, subject, isCompact = false, isPrimary = true }) {
   const { t, formatError } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const toast = useToast();
   const isOffline = useIsOffline();
   const review = useReviewContext();
   const approval = useStatusChange('approve');
+  // A blocked request can still be sent: the conflict may be gone, and the server decides.
+  const isBlocked = reservations.every(({ conflict }) => conflict);
 
   async function approve() {
     if (!review.acceptApprovalPress()) return;
@@ -48,7 +50,7 @@ export function ReviewControls({ reservations, subject, isCompact = false }) {
       />
       <Button
         {...getButtonProps('approve')}
-        variant={reservations.every(({ conflict }) => conflict) ? 'secondary' : 'primary'}
+        variant={isPrimary && !isBlocked ? 'primary' : 'secondary'}
         icon={reservations.length === 1 ? 'check' : undefined}
         isBusy={approval.isPending}
         isDisabled={isOffline}

@@ -81,6 +81,7 @@ test('the list scrolls to the saved reservation', async () => {
   await renderList(rows, thirdRowOfSecondDay);
   act(() => jest.advanceTimersByTime(500));
 
+  expect(screen.getByText(thirdRowOfSecondDay.resourceName)).toBeOnTheScreen();
   expect(scrollToLocation).toHaveBeenCalledWith(
     expect.objectContaining({ sectionIndex: 1, itemIndex: 3 }),
   );

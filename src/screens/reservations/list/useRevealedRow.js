@@ -2,13 +2,21 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 const HIGHLIGHT_DURATION_MS = 4000;
 const SCROLL_DELAY_MS = 100;
+// A section has a header cell and a footer cell besides its rows.
+const EXTRA_CELLS_PER_SECTION = 2;
+// Enough cells after the row to fill the screen, so that the row can reach the middle.
+const TRAILING_CELL_COUNT = 20;
 
+/** The row's location for `scrollToLocation`, and its index among all cells of the list. */
 function findLocation(sections, id) {
-  const sectionIndex = sections.findIndex(({ data }) => data.some((row) => row.id === id));
-  if (sectionIndex < 0) return {};
-  // In `scrollToLocation`, index 0 is the section's header.
-  const itemIndex = sections[sectionIndex].data.findIndex((row) => row.id === id) + 1;
-  return { sectionIndex, itemIndex };
+  let cellIndex = 0;
+  for (const [sectionIndex, { data }] of sections.entries()) {
+    // Index 0 is the section's header.
+    const itemIndex = data.findIndex((row) => row.id === id) + 1;
+    if (itemIndex > 0) return { sectionIndex, itemIndex, cellIndex: cellIndex + itemIndex };
+    cellIndex += data.length + EXTRA_CELLS_PER_SECTION;
+  }
+  return null;
 }
 
 /**
@@ -18,43 +26,30 @@ function findLocation(sections, id) {
 export function useRevealedRow(sections, row) {
   const listRef = useRef(null);
   const [dismissedRow, setDismissedRow] = useState(null);
-  const [attemptCount, setAttemptCount] = useState(0);
-  const revealedId = row && row !== dismissedRow ? row.id : null;
-  const { sectionIndex, itemIndex } = revealedId ? findLocation(sections, revealedId) : {};
+  const [contentHeight, setContentHeight] = useState(0);
+  const revealedRow = row === dismissedRow ? null : row;
+  const location = revealedRow && findLocation(sections, revealedRow.id);
 
-  const scrollToRow = useEffectEvent(() =>
-    listRef.current?.scrollToLocation({ sectionIndex, itemIndex, viewPosition: 0.4 }),
-  );
+  const scrollToRow = useEffectEvent(() => {
+    if (!location) return;
+    listRef.current.scrollToLocation({ ...location, viewPosition: 0.4, animated: false });
+  });
   useEffect(() => {
-    if (sectionIndex === undefined) return undefined;
-    const scrollTimer = setTimeout(scrollToRow, SCROLL_DELAY_MS);
-    return () => clearTimeout(scrollTimer);
-  }, [row, sectionIndex, itemIndex, attemptCount]);
+    if (!revealedRow) return undefined;
+    const timers = [
+      setTimeout(scrollToRow, SCROLL_DELAY_MS),
+      setTimeout(() => setDismissedRow(revealedRow), HIGHLIGHT_DURATION_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [revealedRow, location?.cellIndex, contentHeight]);
 
-  useEffect(() => {
-    if (!row) return undefined;
-    const dismissTimer = setTimeout(() => setDismissedRow(row), HIGHLIGHT_DURATION_MS);
-    return () => clearTimeout(dismissTimer);
-  }, [row]);
-
-  const repeatScroll = () => setAttemptCount((count) => count + 1);
-
-  // A row that has never been mounted has no offset: move towards it, then try again.
-  function handleScrollFailure({ index, averageItemLength }) {
-    if (!averageItemLength) return;
-    const y = index * averageItemLength;
-    listRef.current.getScrollResponder().scrollTo({ y, animated: false });
-    repeatScroll();
-  }
-
-  return {
-    revealedId,
-    listProps: {
-      ref: listRef,
-      onScrollToIndexFailed: handleScrollFailure,
-      onScrollBeginDrag: () => setDismissedRow(row),
-      // Rows were added or measured, which can move the row or make it reachable.
-      onContentSizeChange: () => revealedId && repeatScroll(),
-    },
+  const revealProps = location && {
+    // Rows differ in height, so the list can scroll only to one that it has mounted and measured.
+    initialNumToRender: location.cellIndex + TRAILING_CELL_COUNT,
+    onContentSizeChange: (_, height) => setContentHeight(height),
+    // The scroll is repeated when the measurement changes `contentHeight`.
+    onScrollToIndexFailed: () => {},
+    onScrollBeginDrag: () => setDismissedRow(revealedRow),
   };
+  return { revealedId: revealedRow?.id, listProps: { ref: listRef, ...revealProps } };
 }

@@ -32,7 +32,12 @@ export const OccurrenceItem = memo(function OccurrenceItem({
       {canReview && status === 'pending' && (
         <View style={styles.review}>
           <ReviewFlags reservations={reviewedRows} now={now} />
-          <ReviewControls isCompact reservations={reviewedRows} subject={formatShortDate(start)} />
+          <ReviewControls
+            isCompact
+            isPrimary={false}
+            reservations={reviewedRows}
+            subject={formatShortDate(start)}
+          />
         </View>
       )}
     </>
