@@ -46,9 +46,12 @@ export function createSocketClient({ transport, session, onOpen, onEvent, onSess
   function disconnect() {
     clearTimeout(retryTimer);
     if (!socket) return;
-    Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
-    socket.close();
+    const closingSocket = socket;
+    const closeSocket = () => closingSocket.close();
     socket = null;
+    // Android ignores close() while the socket is connecting, so it is closed again if it opens.
+    Object.assign(closingSocket, { onopen: closeSocket, onmessage: null, onclose: null });
+    closeSocket();
   }
 
   return {

@@ -91,3 +91,13 @@ test('connect closes the previous socket', () => {
   client.connect();
   expect(sockets.map((socket) => socket.close.mock.calls.length)).toEqual([1, 0]);
 });
+
+test('a socket that opens after disconnect() is closed again', () => {
+  const { client, sockets } = connectClient();
+  client.disconnect();
+  sockets[0].close.mockClear();
+
+  sockets[0].onopen();
+
+  expect(sockets[0].close).toHaveBeenCalledTimes(1);
+});
