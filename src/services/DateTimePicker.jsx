@@ -41,6 +41,8 @@ function AndroidPicker({ mode, value, minimumDate, is24Hour, onSelect, onDismiss
       ...createNativeProps({ mode, value, minimumDate }, onSelect),
       is24Hour,
       onDismiss,
+      // Otherwise the field would stay open without a dialog, and ignore every further press.
+      onError: onDismiss,
       positiveButton: { label: t('common.done') },
       negativeButton: { label: t('common.cancel') },
     }),
@@ -58,7 +60,8 @@ function AndroidPicker({ mode, value, minimumDate, is24Hour, onSelect, onDismiss
 
 function IosPicker({ mode, value, minimumDate, title, onSelect, onDismiss }) {
   const { t, i18n } = useTranslation();
-  const [draftValue, setDraftValue] = useState(value);
+  // The calendar shows an earlier value as minimumDate, and reports no change when that is tapped.
+  const [draftValue, setDraftValue] = useState(value < minimumDate ? minimumDate : value);
 
   return (
     <Sheet title={title} onClose={onDismiss}>

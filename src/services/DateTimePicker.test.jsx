@@ -77,7 +77,24 @@ if (isAndroid) {
 
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
+
+  test('a dialog that fails to open is reported as dismissed', () => {
+    const onDismiss = jest.fn();
+    render(createPicker({ mode: 'time', value: '03:30', onDismiss }));
+
+    getNativeProps().onError(new Error('No activity'));
+
+    expect(onDismiss).toHaveBeenCalledTimes(1);
+  });
 } else {
+  test('Done selects the minimum date when the calendar shows it for an earlier value', () => {
+    render(createPicker({ mode: 'date', value: '2027-01-10', minimumDate: '2027-01-11' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(onSelect.mock.calls).toEqual([['2027-01-11']]);
+  });
+
   test('turning the wheel selects nothing before Done', () => {
     render(createPicker({ mode: 'time', value: '03:30' }));
 
