@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
-/** Fills the space of content that is absent. `children` hold the next action. */
+/** Fills the space of absent content, and announces a failure. `children` hold the next action. */
 export function EmptyState({ icon, tone, title, message, children }) {
+  useAnnouncement(tone === 'danger' || tone === 'warning' ? [title, message] : []);
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={72} />

@@ -12,7 +12,7 @@ const ICON_COLORS = {
 };
 
 /** `label` is the control's name for screen readers. */
-export function IconButton({ label, icon, variant = 'outlined', isBusy, isDisabled, onPress }) {
+export function IconButton({ label, icon, variant = 'outlined', isBusy, isDisabled, ...props }) {
   const styles = useStyles();
   const palette = usePalette();
   const color = ICON_COLORS[isDisabled ? 'disabled' : variant];
@@ -21,8 +21,8 @@ export function IconButton({ label, icon, variant = 'outlined', isBusy, isDisabl
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={onPress}
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}
+      {...props}
     >
       {isBusy ? <ActivityIndicator color={palette[color]} /> : <Icon name={icon} color={color} />}
     </Touchable>

@@ -12,19 +12,22 @@ const DEFAULT_ICONS = {
   danger: 'alert-circle-outline',
 };
 
-/** An inline message. Errors and successes are announced. `children` stand at its trailing edge. */
+/**
+ * An inline message. Errors and successes are announced by default. `children` stand at its
+ * trailing edge.
+ */
 export function Notice({
   message,
   detail,
   tone = 'danger',
   icon,
-  isAnnounced = true,
+  isAnnounced = tone === 'danger' || tone === 'success',
   children,
   style,
 }) {
   const { foreground, background } = tones[tone];
   const palette = usePalette();
-  useAnnouncement(isAnnounced && ['danger', 'success'].includes(tone) ? message : null);
+  useAnnouncement(isAnnounced ? [message, detail] : []);
   return (
     <View style={[styles.notice, { backgroundColor: palette[background] }, style]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />

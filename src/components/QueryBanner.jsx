@@ -16,6 +16,7 @@ export function QueryBanner({ query }) {
     const isFromToday = countDaysBetween(query.updatedAt, new Date()) === 0;
     return (
       <Notice
+        isAnnounced
         tone="warning"
         icon="cloud-off-outline"
         message={t('common.offline')}

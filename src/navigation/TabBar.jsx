@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { useBottomMargin } from '../components/Screen';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
+
+// VoiceOver has no trait for "tab" or "tablist": it expects buttons inside a "tabbar".
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const MAX_BADGE_COUNT = 99;
 const TAB_ICONS = {
@@ -23,11 +27,13 @@ function Tab({ name, isSelected, badgeCount, onPress }) {
   const color = isSelected ? 'accentOnBrand' : 'secondaryOnBrand';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={
         badgeCount ? t('common.tabWithUnread', { name: title, count: badgeCount }) : title
       }
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       onPress={onPress}
       style={styles.tab}
     >
@@ -60,7 +66,7 @@ export function TabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
+    <View accessibilityRole={BAR_ROLE} style={[styles.bar, { bottom }]}>
       {state.routes.map((route, index) => (
         <Tab
           key={route.key}

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/navigation/TabBar';
 import { fillField, launchApp, press, setUpServer } from '../support';
 import { createTeam, launchOnTab } from '../support/reservationLists';
 
@@ -26,8 +27,8 @@ async function launchWithRequest() {
 test('a member has no Approvals tab', async () => {
   await launchApp({ server, user: await server.createUser() });
 
-  await screen.findByRole('tab', { name: 'Reservations' });
-  expect(screen.queryByRole('tab', { name: 'Approvals' })).not.toBeOnTheScreen();
+  await screen.findByRole(TAB_ROLE, { name: 'Reservations' });
+  expect(screen.queryByRole(TAB_ROLE, { name: 'Approvals' })).not.toBeOnTheScreen();
 });
 
 test('an administrator without resources sees "No resources assigned"', async () => {

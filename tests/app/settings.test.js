@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/navigation/TabBar';
 import { fillField, launchApp, openTab, press, setUpServer } from '../support';
 
 const NEW_PASSWORD = 'a longer passphrase';
@@ -61,7 +62,7 @@ test('a one-time password must be changed before the tabs open', async () => {
   const user = await server.createUser({ mustChangePassword: true });
   await launchApp({ server, user });
   await screen.findByText('Choose your password');
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.queryByRole(TAB_ROLE, { name: 'Settings' })).toBeNull();
 
   await savePassword(user.password);
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/navigation/TabBar';
 import { PICKER_TEST_ID } from './createTestServices';
 
 /** Waits for the enabled control with this role and name, then presses it. */
@@ -9,7 +10,7 @@ export async function press(name, role = 'button') {
 
 /** Opens a tab by the start of its name, which may end with an unread count. */
 export function openTab(name) {
-  return press(new RegExp(`^${name}`), 'tab');
+  return press(new RegExp(`^${name}`), TAB_ROLE);
 }
 
 /** Replaces the text of the input with this label. */
@@ -29,5 +30,5 @@ export async function signIn(server, { username, password }) {
   await fillField('Username', username);
   await fillField('Password', password);
   await press('Sign in');
-  await screen.findByRole('tab', { name: 'Settings' });
+  await screen.findByRole(TAB_ROLE, { name: 'Settings' });
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/navigation/TabBar';
 import { fillField, launchApp, press, setUpServer, signIn, START_TIME } from '.';
 
 const server = setUpServer();
@@ -24,12 +25,12 @@ test('a phone that does not trust the test CA gets a certificate error', async (
 
 test('a stored session survives a relaunch without a connection', async () => {
   const app = await launchApp({ server, user: await server.createUser() });
-  await screen.findByRole('tab', { name: 'Settings' });
+  await screen.findByRole(TAB_ROLE, { name: 'Settings' });
 
   await app.setConnected(false);
   await app.relaunch();
 
-  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Settings' })).toBeOnTheScreen();
 });
 
 test('advancing time moves the clock of the server too', async () => {

@@ -1,6 +1,14 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { createThemedStyles, radii, sizes, spacing, usePalette } from '../../theme';
@@ -13,6 +21,7 @@ import { TextField } from '../TextField';
 import { Touchable } from '../Touchable';
 import { useFieldStyles } from '../useFieldStyles';
 import { getResourceIcon } from './getResourceIcon';
+import { ResourceSheet } from './ResourceSheet';
 
 const ALL_RESOURCES_ID = 'all';
 
@@ -78,6 +87,8 @@ function ResourceMenu({ ref, label, options, value, onSelect, menuStyle }) {
       )}
       flatListProps={{
         accessibilityLabel: label,
+        // The library lets the keyboard cover the last options.
+        keyboardDismissMode: 'on-drag',
         ListEmptyComponent: (
           <Text color="secondaryText" style={styles.noMatch}>
             {t('reservations.picker.noMatch')}
@@ -98,6 +109,7 @@ export function ResourcePicker({ resources, value, onChange, variant = 'field', 
   const fieldStyles = useFieldStyles();
   const { width } = useWindowDimensions();
   const menuRef = useRef(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isChip = variant === 'chip';
   const selected = resources?.find(({ id }) => id === value);
   const text = selected?.name ?? t(`reservations.picker.${isChip ? 'all' : 'choose'}`);
@@ -113,19 +125,27 @@ export function ResourcePicker({ resources, value, onChange, variant = 'field', 
     [resources, isChip, t],
   );
 
-  function openMenu() {
+  async function openMenu() {
     Keyboard.dismiss();
-    menuRef.current.open();
+    const isVoiceOverOn =
+      Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled());
+    if (isVoiceOverOn) setIsSheetOpen(true);
+    else menuRef.current?.open();
   }
 
   const triggerProps = { 'aria-label': label, 'aria-valuetext': text, onPress: openMenu };
-  const menu = (
+  const menuProps = {
+    label,
+    options,
+    value: selected?.id ?? ALL_RESOURCES_ID,
+    onSelect: ({ id }) => onChange(id === ALL_RESOURCES_ID ? null : id),
+  };
+  const menu = isSheetOpen ? (
+    <ResourceSheet {...menuProps} onClose={() => setIsSheetOpen(false)} />
+  ) : (
     <ResourceMenu
+      {...menuProps}
       ref={menuRef}
-      label={label}
-      options={options}
-      value={selected?.id ?? ALL_RESOURCES_ID}
-      onSelect={({ id }) => onChange(id === ALL_RESOURCES_ID ? null : id)}
       menuStyle={isChip && { left: spacing.xl, width: width - 2 * spacing.xl }}
     />
   );
@@ -166,6 +186,8 @@ const useStyles = createThemedStyles((palette) => ({
   chip: { maxWidth: '100%' },
   hidden: { display: 'none' },
   menu: {
+    // The library adds Android's status bar height, which an edge-to-edge window already includes.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: palette.outline,

@@ -12,7 +12,7 @@ export function TypeChips({ types, value, onChange }) {
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={t('resources.type')}
+      accessibilityLabel={t('resources.type')}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

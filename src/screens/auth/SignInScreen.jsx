@@ -47,7 +47,7 @@ export function SignInScreen() {
           </Text>
           <Text color="secondaryOnBrand">{t('auth.tagline')}</Text>
         </Card>
-        {hasExpired && <Notice tone="warning" message={t('errors.invalid_token')} />}
+        {hasExpired && <Notice isAnnounced tone="warning" message={t('errors.invalid_token')} />}
         <SignInForm />
       </ScrollContent>
     </Screen>

@@ -27,7 +27,8 @@ export function EmailSetting() {
           </Text>
         </View>
         <Switch
-          aria-label={t('settings.email')}
+          // Switch does not pass aria-label on to the native control.
+          accessibilityLabel={t('settings.email')}
           hitSlop={spacing.md}
           value={change.isPending ? !user.emailNotifications : user.emailNotifications}
           disabled={isOffline}

@@ -10,6 +10,7 @@ export function OutcomeNotice({ reservation: { status, rejectReason, history } }
   if (status === 'rejected' && rejectReason) {
     return (
       <Notice
+        isAnnounced={false}
         icon="comment-text-outline"
         message={t('detail.rejectReason')}
         detail={rejectReason}

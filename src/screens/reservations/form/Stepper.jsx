@@ -10,18 +10,20 @@ export function Stepper({ label, text, value, min, max, onChange }) {
   const { t } = useFormatters();
   return (
     <View style={styles.row}>
-      <Text aria-live="polite" variant="heading" style={styles.text}>
+      <Text variant="heading" style={styles.text}>
         {text}
       </Text>
       <IconButton
         icon="minus"
         label={t('form.decrease', { label })}
+        aria-valuetext={text}
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
       <IconButton
         icon="plus"
         label={t('form.increase', { label })}
+        aria-valuetext={text}
         isDisabled={value >= max}
         onPress={() => onChange(value + 1)}
       />
