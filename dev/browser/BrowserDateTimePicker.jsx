@@ -45,7 +45,7 @@ const inputStyle = {
   padding: spacing.xl,
   border: 'none',
   borderRadius: radii.lg,
-  fontFamily: 'system-ui, sans-serif',
+  fontFamily: '-apple-system, Roboto, Helvetica, Arial, sans-serif',
   fontSize: textStyles.display.fontSize,
   fontWeight: textStyles.display.fontWeight,
   textAlign: 'center',
