@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -14,6 +16,10 @@ export function Sheet({ title, onClose, footer, children }) {
   const styles = useStyles();
   const marginTop = useSafeAreaInsets().top + spacing.xxl;
   const paddingBottom = useBottomMargin() + spacing.sm;
+  const navigation = useContext(NavigationContext);
+
+  // A Modal stays above every screen, including one that a tapped notification opens.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <Modal

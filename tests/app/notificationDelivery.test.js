@@ -110,6 +110,19 @@ describe('in the foreground', () => {
     expect(app.services.backgroundTask.isRegistered).toBe(false);
   });
 
+  test('a tap closes an open sheet, which would cover the subject', async () => {
+    const app = await launchConnectedApp(team.mihai);
+    await openTab('Settings');
+    await press('Reminder');
+    await team.postMessage('Who has the remote?');
+    await waitForPresented(app, 1);
+
+    app.notifications.tap(app.notifications.presented[0].id);
+
+    await screen.findByRole('article', { name: /Who has the remote/ });
+    expect(screen.queryByText('Off', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('an item of an unknown type from the scripted source leads to the Inbox', async () => {
     const source = createScriptedSource();
     const services = { createNotificationSource: () => source };
