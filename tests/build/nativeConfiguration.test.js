@@ -68,8 +68,30 @@ describe('the generated Android project', () => {
     expect(certificates.map(({ $ }) => $.src)).toEqual(['system', 'user']);
   });
 
-  test('declares only the internet and vibration permissions', () => {
-    expect(listPermissions({ isRemoved: false })).toEqual(['INTERNET', 'VIBRATE']);
+  test('declares only the internet, vibration and exact alarm permissions', () => {
+    expect(listPermissions({ isRemoved: false }).sort()).toEqual([
+      'INTERNET',
+      'SCHEDULE_EXACT_ALARM',
+      'USE_EXACT_ALARM',
+      'VIBRATE',
+    ]);
+  });
+
+  test('turns off WebSocket redirects before React Native loads', () => {
+    const sourcePath = getPath('android/app/src/main/java/org/slotline/app/MainApplication.kt');
+
+    expect(fs.readFileSync(sourcePath, 'utf8')).toMatch(
+      /setCustomClientBuilder \{ it\.followRedirects\(false\) \}.*loadReactNative\(this\)/s,
+    );
+  });
+
+  test("gives the system's dialogs the app's accent colour", async () => {
+    const { Styles } = AndroidConfig;
+    const styles = await readXml('android/app/src/main/res/values/styles.xml');
+
+    expect(Styles.getStylesGroupAsObject(styles, Styles.getAppThemeGroup())).toMatchObject({
+      colorAccent: '@color/colorAccent',
+    });
   });
 
   test('removes the storage, overlay, camera and microphone permissions of libraries', () => {
