@@ -5,8 +5,13 @@ import httpx
 import pytest
 
 from slotline.accounts.operator import Credential, set_password
-from slotline.accounts.password_queue import MAX_QUEUE_LENGTH, MAX_QUEUE_LENGTH_PER_ADDRESS
+from slotline.accounts.password_queue import (
+    MAX_QUEUE_LENGTH,
+    MAX_QUEUE_LENGTH_PER_ADDRESS,
+    PasswordQueue,
+)
 from slotline.app import create_app
+from slotline.errors import RateLimitError
 from slotline.http.client_address import normalize_address
 from tests.support.api import get_error, get_field_codes
 from tests.support.factory import PASSWORD, PASSWORD_HASH
@@ -151,6 +156,14 @@ async def test_full_queue_refuses_a_sign_in_without_waiting(app, member):
 async def test_one_address_cannot_fill_the_queue(app, member):
     async with fill_queue(app, [OFFICE_ADDRESS] * MAX_QUEUE_LENGTH_PER_ADDRESS):
         assert get_error(await log_in(app)) == RATE_LIMITED
+
+
+async def test_check_that_waits_too_long_is_refused():
+    queue = PasswordQueue(max_wait_seconds=0)
+
+    async with queue.acquire_slot(OFFICE_ADDRESS):
+        with pytest.raises(RateLimitError):
+            await queue.acquire_slot(HOME_ADDRESS).__aenter__()
 
 
 async def test_full_queue_leaves_other_requests_working(app, client, member):
