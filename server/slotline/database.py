@@ -24,8 +24,9 @@ _SESSION_SETTINGS = {
     "jit": "off",
 }
 
-# Connection exception, idle transaction timeout, insufficient resources, operator intervention.
-_OUTAGE_SQLSTATE_PREFIXES = ("08", "25P03", "53", "57")
+# A retry can succeed after each: connection exception, idle transaction timeout, deadlock (with
+# an operator's transaction), insufficient resources, and shutdown or statement timeout.
+_OUTAGE_SQLSTATE_PREFIXES = ("08", "25P03", "40P01", "53", "57")
 # asyncpg raises InternalClientError when the server has announced a shutdown on an idle connection.
 _LOST_CONNECTION_ERRORS = (
     asyncpg.InterfaceError,

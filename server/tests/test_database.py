@@ -41,6 +41,11 @@ async def test_connection_lost_in_a_transaction_is_an_outage(database):
             await connection.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
 
 
+async def test_deadlock_is_an_outage(factory):
+    with pytest.raises(DatabaseUnavailableError):
+        await factory.execute("DO $$ BEGIN RAISE deadlock_detected; END $$")
+
+
 async def test_invalid_parameter_is_not_an_outage(factory):
     with pytest.raises(DBAPIError):
         await factory.execute("SELECT CAST(:number AS bigint)", number=2**64)

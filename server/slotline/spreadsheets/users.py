@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from slotline.accounts import operator
 from slotline.accounts.deactivation import deactivate_user
 from slotline.accounts.operator import Credential, UserFields
+from slotline.reservations.operator import cancel_pending_reservations_of_user
 from slotline.spreadsheets.plan import ImportPlan, ProgressCallback, plan_import, track_progress
 from slotline.spreadsheets.reader import Table
 from slotline.spreadsheets.writer import CsvWriter
@@ -41,11 +42,13 @@ async def apply_user_import(
         for fields in track_progress(list(plan.creations.values()), report_progress)
     ]
     await operator.insert_users(connection, created_users)
-    # Deactivation locks resources, which come before users in the lock order.
-    for update in plan.updates:
-        if update.changes.get("active") is False:
-            await deactivate_user(connection, update.row_id, now)
+    deactivated_ids = {item.row_id for item in plan.updates if item.changes.get("active") is False}
+    # The lock order of every write: all resources first, and then users by id.
+    for user_id in deactivated_ids:
+        await cancel_pending_reservations_of_user(connection, user_id, now=now)
     for update in track_progress(plan.updates, report_progress):
+        if update.row_id in deactivated_ids:
+            await deactivate_user(connection, update.row_id, now)
         await operator.save_user_columns(connection, update.row_id, update.changes)
     return created_users
 

@@ -7,11 +7,15 @@ Without the resource lock, both would have passed their checks by then.
 import asyncio
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
+from slotline.accounts.models import UserRow
+from slotline.booking.policies import lock_policy
 from slotline.notifications.models import NotificationRow
 from slotline.reservations.models import ReservationRow
 from slotline.resources.models import ResourceRow
+from slotline.spreadsheets.plan import ImportPlan, RowUpdate
+from slotline.spreadsheets.users import apply_user_import
 from tests.support.api import (
     get_error,
     get_field_codes,
@@ -143,3 +147,29 @@ async def test_concurrent_repeats_of_a_key_create_one_row(
 
     assert second.json() == first.json()
     assert await factory.count_rows(ReservationRow) == 1
+
+
+async def test_import_locks_no_user_while_it_waits_for_a_resource(
+    database, factory, clock, member, other_member, resource
+):
+    await factory.create_reservation(resource, other_member)
+    updates = [
+        RowUpdate(user.id, user.username, {"active": False}) for user in (member, other_member)
+    ]
+
+    async def run_import():
+        async with database.begin() as connection:
+            await apply_user_import(connection, ImportPlan(updates=updates), clock(), print)
+
+    async def is_import_blocked():
+        return (await factory.execute(COUNT_WAITING_CONNECTIONS)).scalar_one() == 1
+
+    async with database.begin() as connection:
+        await lock_policy(connection, resource.id)
+        importing = asyncio.create_task(run_import())
+        await wait_until(is_import_blocked)
+        lock_free_users = select(UserRow.id).with_for_update(key_share=True, skip_locked=True)
+        unlocked_ids = set(await connection.scalars(lock_free_users))
+    await importing
+
+    assert unlocked_ids == {member.id, other_member.id}
