@@ -11,24 +11,18 @@ from slotline.organisation.service import save_setting
 from slotline.resources import operator_rules
 from tests.guarantees.booking_driver import format_interval, get_error_code
 from tests.guarantees.booking_model import DAY, WEEK, ReservationModel
-
-UTC_OFFSETS = {"UTC": 0, "Europe/Bucharest": 120}
-
-# Few distinct times, so that requests meet: two mornings, and the end of the week in both zones.
-INTERVALS = st.builds(
-    lambda base, offset, duration: range(base + offset, base + offset + duration),
-    st.sampled_from([DAY + 540, DAY + 540, DAY + 540, 480, WEEK - 150]),
-    st.sampled_from([0, 30, 60, 75, 120, 1]),
-    st.sampled_from([60, 60, 60, 30, 30, 15, 120, 121, 14, 0]),
+from tests.guarantees.booking_strategies import (
+    ACTIONS,
+    ACTOR_INDEXES,
+    BLACKOUT_STARTS,
+    INTERVALS,
+    NEW_REQUESTS,
+    RESERVATION_INDEXES,
+    RESOURCE_INDEXES,
+    RESOURCE_RULES,
+    UTC_OFFSETS,
+    VERSION_OFFSETS,
 )
-USER_INDEXES = st.integers(0, 3)
-RESOURCE_INDEXES = st.sampled_from([0, 0, 0, 1])
-RESERVATION_INDEXES = st.integers(0, 50)
-# None is the user whom the action requires.
-ACTOR_INDEXES = st.sampled_from([None] * 12 + [0, 1, 2, 3])
-VERSION_OFFSETS = st.sampled_from([0] * 7 + [-1])
-ACTIONS = st.sampled_from(["approve", "approve", "approve", "reject", "cancel"])
-NEW_REQUESTS = st.tuples(RESOURCE_INDEXES, USER_INDEXES, INTERVALS)
 
 
 def assert_error(response, expected_code):
@@ -46,10 +40,20 @@ class BookingMachine(RuleBasedStateMachine):
         self.viewer_ids = itertools.cycle(self.user_ids)
         self.key_numbers = itertools.count()
 
-    @initialize(requests=st.lists(NEW_REQUESTS, min_size=4, max_size=4))
-    def create_first_reservations(self, requests):
+    @initialize(
+        requests=st.lists(NEW_REQUESTS, min_size=6, max_size=6),
+        rules=RESOURCE_RULES,
+        blackout_start=st.none() | BLACKOUT_STARTS,
+    )
+    def create_competing_requests(self, requests, rules, blackout_start):
+        """Start where a short run can reach a conflict with each rule."""
         for request in requests:
             self.create_reservation(request, repeat=False)
+        self.change_resource_rules(0, rules)
+        if blackout_start is not None:
+            self.toggle_blackout(0, blackout_start)
+        if self.model.reservations:
+            self.change_status(0, None, 0, "approve")
 
     @rule(request=NEW_REQUESTS, repeat=st.booleans())
     def create_reservation(self, request, repeat):
@@ -133,22 +137,13 @@ class BookingMachine(RuleBasedStateMachine):
             pending = [item for item in occurrences if item.status == "pending"]
             assert errors == self.model.apply_action(pending, action)
 
-    @rule(
-        index=RESOURCE_INDEXES,
-        limits=st.fixed_dictionaries(
-            {
-                "buffer_minutes": st.sampled_from([15, 30, 0]),
-                "max_advance_days": st.sampled_from([0, 0, 1, 7]),
-                "weekly_quota_minutes": st.sampled_from([0, 60, 120, 180]),
-            }
-        ),
-        open_minutes=st.sampled_from([range(DAY), range(DAY), range(570, 750)]),
-    )
-    def change_resource_rules(self, index, limits, open_minutes):
+    @rule(index=RESOURCE_INDEXES, rules=RESOURCE_RULES)
+    def change_resource_rules(self, index, rules):
         resource_id = self.resource_ids[index]
-        resource = replace(self.model.resources[resource_id], **limits, open_minutes=open_minutes)
+        resource = replace(self.model.resources[resource_id], **rules)
         self.model.resources[resource_id] = resource
-        changes = operator_rules.LimitChanges(**limits)
+        changes = operator_rules.LimitChanges.model_validate(rules)
+        open_minutes = resource.open_minutes
         periods = [
             operator_rules.WeeklyPeriod(weekday, open_minutes.start, open_minutes.stop)
             for weekday in range(1, 8)
@@ -172,7 +167,7 @@ class BookingMachine(RuleBasedStateMachine):
         self.model.utc_offset = UTC_OFFSETS[zone]
         self.model.now += elapsed_minutes
 
-    @rule(index=RESOURCE_INDEXES, start=st.sampled_from([DAY + 600, DAY + 660, 2 * DAY + 570]))
+    @rule(index=RESOURCE_INDEXES, start=BLACKOUT_STARTS)
     def toggle_blackout(self, index, start):
         resource = self.model.resources[self.resource_ids[index]]
         path = f"/resources/{self.resource_ids[index]}/blackouts"
@@ -217,7 +212,9 @@ class BookingMachine(RuleBasedStateMachine):
         return response
 
     def _select_target(self, reservations, index, actor_index, action):
-        reservation = reservations[index % len(reservations)]
+        pending = [item for item in reservations if item.status == "pending"]
+        candidates = pending * 2 + reservations
+        reservation = candidates[index % len(candidates)]
         if actor_index is None:
             return reservation, self.model.get_allowed_user_id(reservation, action)
         return reservation, self.user_ids[actor_index]

@@ -5,8 +5,8 @@ from hypothesis.stateful import run_state_machine_as_test
 from tests.guarantees.booking_driver import BookingDriver
 from tests.guarantees.booking_machine import BookingMachine
 
-EXAMPLE_COUNT = 25
-STEP_COUNT = 25
+EXAMPLE_COUNT = 30
+STEP_COUNT = 15
 
 
 async def test_api_agrees_with_the_model(client, factory, build_hypothesis_settings):
