@@ -1,5 +1,6 @@
 """The ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -29,6 +30,8 @@ from slotline.photos.router import router as photos_router
 from slotline.reservations.router import router as reservations_router
 from slotline.resources.router import router as resources_router
 from slotline.series.router import router as series_router
+
+GC_ALLOCATION_THRESHOLD = 20_000
 
 # Routes are matched in order, so the most frequently used come first.
 ROUTERS = [
@@ -90,4 +93,6 @@ def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
 
 def create_app_from_environment() -> FastAPI:
     """The factory that each uvicorn worker calls."""
+    # At the default of 700, one large response triggers a full collection, which takes 100 ms.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return create_app(Settings())

@@ -1,7 +1,8 @@
 from datetime import datetime
 from typing import Literal
 
-from pydantic import Field
+from pydantic import Field, with_config
+from typing_extensions import TypedDict
 
 from slotline.pagination import Page
 from slotline.schema_types import ApiModel, Id, MinuteTimestamp, Timestamp
@@ -9,13 +10,15 @@ from slotline.schema_types import ApiModel, Id, MinuteTimestamp, Timestamp
 ClosedKind = Literal["hours", "blackout", "buffer", "advance_limit"]
 
 
-class ReservedInterval(ApiModel):
+# Dicts, because one response has up to 15,000 intervals and models are slow to build.
+@with_config(ApiModel.model_config)
+class ReservedInterval(TypedDict):
     reservation_id: int
     start: datetime
     end: datetime
 
 
-class ClosedInterval(ApiModel):
+class ClosedInterval(TypedDict):
     start: datetime
     end: datetime
     kind: ClosedKind

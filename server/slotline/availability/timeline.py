@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from datetime import datetime
+from operator import itemgetter
 
 from slotline.availability.schemas import Availability, ClosedInterval, ClosedKind, ReservedInterval
 from slotline.booking.intervals import Interval
@@ -22,7 +23,7 @@ def build_availability(
         resource_id=policy.resource_id,
         approved=_list_reserved_intervals(schedule.approved, window),
         pending=_list_reserved_intervals(schedule.pending, window),
-        closed=sorted(closed, key=lambda interval: interval.start),
+        closed=sorted(closed, key=itemgetter("start")),
     )
 
 

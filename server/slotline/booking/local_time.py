@@ -44,9 +44,11 @@ def convert_local_minute(day: date, minute: int, zone: ZoneInfo) -> datetime:
     return local_time.astimezone(UTC)
 
 
+# Most resources share their hours, so a request for all of them repeats the same arguments.
+@lru_cache(maxsize=16)
 def list_closed_hours(
-    periods: Sequence[OpeningPeriod], zone: ZoneInfo, window: Interval
-) -> list[Interval]:
+    periods: tuple[OpeningPeriod, ...], zone: ZoneInfo, window: Interval
+) -> Sequence[Interval]:
     """Return the parts of `window` outside `periods`. No periods means always open."""
     if not periods:
         return []

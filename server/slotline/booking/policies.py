@@ -103,5 +103,5 @@ def _build_single_policy(rows: list[dict[str, Any]]) -> BookingPolicy:
 
 
 def _build_policy(row: Mapping[str, Any], organisation: OrganisationSettings) -> BookingPolicy:
-    periods = [OpeningPeriod(*period) for period in row["opening_periods"]]
+    periods = tuple(map(OpeningPeriod._make, row["opening_periods"]))
     return BookingPolicy(**{**row, "opening_periods": periods}, organisation=organisation)

@@ -18,7 +18,7 @@ class BookingPolicy:
     buffer_minutes: int
     max_advance_days: int | None
     weekly_quota_minutes: int | None
-    opening_periods: list[OpeningPeriod]
+    opening_periods: tuple[OpeningPeriod, ...]
     organisation: OrganisationSettings
 
     @property
