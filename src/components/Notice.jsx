@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, tones, usePalette } from '../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { MAX_PINNED_FONT_SCALE, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {
@@ -13,21 +13,35 @@ const DEFAULT_ICONS = {
 };
 
 /**
- * An inline message. Errors and successes are announced by default. `children` stand at its
- * trailing edge.
+ * An inline message, with a small `caption` above or `detail` below. Errors and successes are
+ * announced by default. `children` stand at its trailing edge, or under it when they are wide.
+ * Set `isPinned` outside scrolling content.
  */
 export function Notice({
+  caption,
   message,
   detail,
   tone = 'danger',
   icon,
   isAnnounced = tone === 'danger' || tone === 'success',
+  isPinned = false,
   children,
   style,
 }) {
   const { foreground, background } = tones[tone];
   const palette = usePalette();
+  const textProps = {
+    color: foreground,
+    ...(isPinned && { maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE }),
+  };
   useAnnouncement(isAnnounced ? [message, detail] : []);
+  const renderSmallText = (text) =>
+    text ? (
+      <Text variant="caption" {...textProps}>
+        {text}
+      </Text>
+    ) : null;
+
   return (
     <View style={[styles.notice, { backgroundColor: palette[background] }, style]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
@@ -36,14 +50,11 @@ export function Notice({
         role={isAnnounced && tone === 'danger' ? 'alert' : undefined}
         style={styles.text}
       >
-        <Text variant="label" color={foreground}>
+        {renderSmallText(caption)}
+        <Text variant="label" {...textProps}>
           {message}
         </Text>
-        {detail ? (
-          <Text variant="caption" color={foreground}>
-            {detail}
-          </Text>
-        ) : null}
+        {renderSmallText(detail)}
       </View>
       {children}
     </View>
@@ -53,10 +64,12 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
   },
-  text: { flex: 1, paddingVertical: 10 },
+  text: { flexGrow: 1, flexBasis: '50%', paddingVertical: 10 },
 });

@@ -85,6 +85,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   inlineLabel: { flexGrow: 1, flexBasis: 80 },
-  inlineFrame: { minHeight: sizes.touchTarget, maxWidth: '100%', borderRadius: radii.md },
+  // The minimum width lines it up with the right-hand field of the row above.
+  inlineFrame: {
+    minHeight: sizes.touchTarget,
+    minWidth: '48%',
+    maxWidth: '100%',
+    borderRadius: radii.md,
+  },
   value: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
 import { spacing } from '../theme';
 import { countDaysBetween } from '../utils/wallClock';
-import { Button } from './Button';
+import { IconButton } from './IconButton';
 import { Notice } from './Notice';
-import { Text } from './Text';
+import { MAX_PINNED_FONT_SCALE, Text } from './Text';
 
 /** Stands under a screen's title while it shows saved data that could not be refreshed. */
 export function QueryBanner({ query }) {
@@ -17,13 +17,14 @@ export function QueryBanner({ query }) {
     return (
       <Notice
         isAnnounced
+        isPinned
         tone="warning"
         icon="cloud-off-outline"
         message={t('common.offline')}
         detail={query.offlineCause && formatError({ code: query.offlineCause })}
         style={styles.banner}
       >
-        <Text variant="caption" color="warning">
+        <Text variant="caption" color="warning" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {isFromToday ? formatTime(query.updatedAt) : formatShortDate(query.updatedAt)}
         </Text>
       </Notice>
@@ -31,10 +32,10 @@ export function QueryBanner({ query }) {
   }
   if (query.error) {
     return (
-      <Notice message={formatError(query.error)} style={styles.banner}>
-        <Button
-          isCompact
-          variant="text"
+      <Notice isPinned message={formatError(query.error)} style={styles.banner}>
+        <IconButton
+          variant="plain"
+          icon="refresh"
           label={t('common.retry')}
           isBusy={query.isRefreshing}
           onPress={query.refresh}

@@ -4,6 +4,9 @@ import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// Two labels must fit side by side on a 320-point screen without breaking a word.
+const MAX_LABEL_SCALE = 1.6;
+
 /** `options` are `{value, label}`. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
@@ -22,6 +25,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
           >
             <Text
               variant="strong"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               color={isSelected ? 'link' : 'secondaryText'}
               style={styles.label}
             >
@@ -47,6 +51,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.brandTint,
     borderRadius: radii.md,
   },
-  selected: { backgroundColor: palette.card },
+  selected: { backgroundColor: palette.selectedSegment },
   label: { textAlign: 'center' },
 }));

@@ -27,7 +27,7 @@ export function createTimeFormatters({ t, language, is24Hour }) {
   const formatLongDate = (instant) => capitalizeText(formatDatePattern(instant, 'dddd, D MMMM'));
   const formatShortDate = (instant) => capitalizeText(formatDatePattern(instant, 'ddd D MMM'));
   const formatDateTime = (instant) => `${formatShortDate(instant)}, ${formatTime(instant)}`;
-  const formatTimeRange = (start, end) => `${formatTime(start)}\u00a0–\u00a0${formatTime(end)}`;
+  const formatTimeRange = (start, end) => `${formatTime(start)}\u00a0– ${formatTime(end)}`;
 
   return {
     is24Hour,

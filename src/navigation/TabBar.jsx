@@ -40,7 +40,7 @@ function Tab({ name, isSelected, badgeCount, onPress }) {
       <View>
         <Icon name={TAB_ICONS[name]} size={24} color={color} />
         {badgeCount > 0 && (
-          <View style={[styles.badge, badgeCount > MAX_BADGE_COUNT && styles.wideBadge]}>
+          <View style={[styles.badge, badgeCount > 9 && styles.wideBadge]}>
             <Text variant="microStrong" color="onAction" allowFontScaling={false}>
               {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
             </Text>
@@ -66,21 +66,26 @@ export function TabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View accessibilityRole={BAR_ROLE} style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          name={route.name}
-          isSelected={index === state.index}
-          badgeCount={descriptors[route.key].options.tabBarBadge}
-          onPress={() => selectTab(route)}
-        />
-      ))}
-    </View>
+    <>
+      <View style={[styles.backing, { height: bottom + sizes.tabBar / 2 }]} />
+      <View accessibilityRole={BAR_ROLE} style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name}
+            isSelected={index === state.index}
+            badgeCount={descriptors[route.key].options.tabBarBadge}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  // Hides the rows that would otherwise show in the gap under the bar.
+  backing: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: palette.screen },
   bar: {
     position: 'absolute',
     left: spacing.md,

@@ -16,6 +16,7 @@ const light = {
 
   brand: '#173B6C',
   brandTint: '#EAF1FB',
+  selectedSegment: '#FFFFFF',
   onBrand: '#FFFFFF',
   secondaryOnBrand: '#D5E1F3',
   accentOnBrand: '#FFB265',
@@ -55,6 +56,7 @@ const dark = {
 
   brand: '#1C4178',
   brandTint: '#1C3152',
+  selectedSegment: '#2E4E7E',
 
   disabled: '#263A57',
   onDisabled: '#A3B3C9',

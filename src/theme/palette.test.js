@@ -6,6 +6,7 @@ const SURFACE_TEXTS = ['text', 'secondaryText', 'link', 'accent', 'success', 'wa
 const TEXT_PAIRS = [
   ...SURFACES.flatMap((surface) => SURFACE_TEXTS.map((text) => [text, surface])),
   ...Object.values(tones).map(({ foreground, background }) => [foreground, background]),
+  ['link', 'selectedSegment'],
   ['onBrand', 'brand'],
   ['secondaryOnBrand', 'brand'],
   ['accentOnBrand', 'brand'],

@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.lg,
     backgroundColor: palette.brandTint,
   },
-  time: { flexDirection: 'row', alignItems: 'flex-start' },
+  time: { flexDirection: 'row', alignItems: 'flex-start', gap: 2 },
   texts: { flex: 1 },
   inlineStatus: { alignSelf: 'center' },
   stackedStatus: { alignSelf: 'flex-start', marginTop: spacing.xs },

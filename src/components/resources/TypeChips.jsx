@@ -1,32 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
+import { ChipScroller } from '../ChipScroller';
 
 /** `types` come from `listResourceTypes`; `value` is one of their keys, or null for all. */
 export function TypeChips({ types, value, onChange }) {
   const { t } = useTranslation();
   if (types.length < 2 && value === null) return null;
   return (
-    <ScrollView
-      horizontal
+    <ChipScroller
       role="radiogroup"
       accessibilityLabel={t('resources.type')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.chips}
     >
       {[{ key: null, label: t('resources.allTypes') }, ...types].map(({ key, label }) => (
         <Chip key={key} label={label} isSelected={key === value} onPress={() => onChange(key)} />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  // The chips scroll through the screen's side margins.
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.xl, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  scroller: { marginVertical: -spacing.xs },
 });

@@ -2,7 +2,7 @@ import { groupOpeningHours } from '../../utils/openingHours';
 
 function formatOpeningHours(openingHours, { formatWeekday, formatWallClockTime }) {
   const formatPeriod = ({ opensAt, closesAt }) =>
-    `${formatWallClockTime(opensAt)}\u00a0–\u00a0${formatWallClockTime(closesAt)}`;
+    `${formatWallClockTime(opensAt)}\u00a0– ${formatWallClockTime(closesAt)}`;
 
   return groupOpeningHours(openingHours)
     .map(({ firstWeekday, lastWeekday, periods }) => {

@@ -39,6 +39,7 @@ export function ReminderSetting() {
             {REMINDER_OPTIONS.map((minutes) => (
               <Chip
                 key={String(minutes)}
+                isHalfWidth
                 label={formatOption(minutes)}
                 isSelected={minutes === reminderMinutes}
                 onPress={() => selectOption(minutes)}

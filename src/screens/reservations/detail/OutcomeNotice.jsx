@@ -12,8 +12,8 @@ export function OutcomeNotice({ reservation: { status, rejectReason, history } }
       <Notice
         isAnnounced={false}
         icon="comment-text-outline"
-        message={t('detail.rejectReason')}
-        detail={rejectReason}
+        caption={t('detail.rejectReason')}
+        message={rejectReason}
       />
     );
   }
@@ -21,8 +21,8 @@ export function OutcomeNotice({ reservation: { status, rejectReason, history } }
     <Notice
       tone="warning"
       icon="comment-text-outline"
-      message={t('detail.cancelReason')}
-      detail={cancelReason}
+      caption={t('detail.cancelReason')}
+      message={cancelReason}
     />
   ) : null;
 }

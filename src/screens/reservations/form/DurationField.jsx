@@ -33,10 +33,11 @@ export function DurationField({ minutes, limits, onChange }) {
           </Text>
         )}
       </View>
-      <ChipGroup role="radiogroup" aria-label={t('form.duration')}>
+      <ChipGroup style={styles.options} role="radiogroup" aria-label={t('form.duration')}>
         {listDurationOptions(limits).map((option) => (
           <Chip
             key={option}
+            isStretched
             label={formatDuration(option)}
             isSelected={option === minutes}
             onPress={() => onChange(option)}
@@ -49,6 +50,7 @@ export function DurationField({ minutes, limits, onChange }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  options: { columnGap: spacing.xs },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '../../../components/Chip';
+import { ChipScroller } from '../../../components/ChipScroller';
 import { ResourcePicker } from '../../../components/resources/ResourcePicker';
 import { spacing } from '../../../theme';
 import { MONTH_COUNTS } from '../../../utils/reservationFilters';
@@ -11,7 +12,7 @@ export function FilterBar({ filters, resources, onChange, onOpenAllMine }) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <ChipGroup>
+      <ChipScroller>
         <ResourcePicker
           variant="chip"
           label={t('reservations.picker.label')}
@@ -32,7 +33,7 @@ export function FilterBar({ filters, resources, onChange, onOpenAllMine }) {
           label={t('reservations.allMine.link')}
           onPress={onOpenAllMine}
         />
-      </ChipGroup>
+      </ChipScroller>
       <ChipGroup role="radiogroup" aria-label={t('reservations.window')}>
         {MONTH_COUNTS.map((monthCount) => (
           <Chip
