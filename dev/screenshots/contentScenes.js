@@ -1,0 +1,198 @@
+// Each screen with data, its sheets, and the states that only it has. No scene changes shared data.
+const { LONG_RESOURCE_NAME } = require('./addEdgeCases');
+const { createError } = require('./stateScenes');
+
+async function openForm(app) {
+  await app.open('Boardroom');
+  await app.press('common.reserve');
+}
+
+async function openOwnRequest(app) {
+  await app.openTab('Reservations');
+  await app.press('reservations.allMine.link');
+  await app.open(/^Boardroom.*13:00/);
+}
+
+async function openRepeatSheet(app) {
+  await openForm(app);
+  await app.pick('time.date', '2027-01-12');
+  await app.pick('time.start', '10:30');
+  await app.press('form.repeat');
+  await app.choose('form.frequency.weekly');
+}
+
+async function openThread(app, resourceName = 'Dacia Spring') {
+  await app.open(resourceName);
+  await app.press('common.messages');
+}
+
+async function openSetting(app, key) {
+  await app.openTab('Settings');
+  await app.press(key);
+}
+
+const signedOutScenes = {
+  'sign-in': async (app) => app.press('auth.testConnection'),
+  async 'sign-in-errors'(app) {
+    await app.fill('auth.serverAddress', 'http://example.test');
+    await app.press('auth.signIn');
+  },
+  async 'first-password'(app) {
+    await app.fill('auth.username', 'new.member');
+    await app.page.getByLabel(app.t('auth.password'), { exact: true }).fill('slotline-demo');
+    await app.press('auth.signIn');
+  },
+};
+
+const memberScenes = {
+  resources: async () => {},
+  'resources-no-match': (app) => app.fill('resources.search', 'helicopter'),
+  'resource-detail': (app) => app.open('Boardroom'),
+  'resource-detail-rules': (app) => app.open('Recording studio'),
+  'find-resource': (app) => app.open(app.t('search.title')),
+  form: openForm,
+  async 'form-overlap'(app) {
+    await openForm(app);
+    await app.pick('time.start', '10:30');
+    await app.press('common.save');
+  },
+  async 'form-offline'(app) {
+    await openForm(app);
+    await app.waitForIdle();
+    await app.goOffline();
+  },
+  async 'form-saving'(app) {
+    await openForm(app);
+    await app.holdResponse('/reservations');
+    await app.press('common.save');
+  },
+  async 'form-discard'(app) {
+    await openForm(app);
+    await app.fill('form.description', 'Quarter review');
+    await app.press('common.back');
+  },
+  'form-repeat': openRepeatSheet,
+  async 'form-series-preview'(app) {
+    await openRepeatSheet(app);
+    await app.press('common.done');
+    await app.press('form.previewDates');
+  },
+  async 'form-resource-picker'(app) {
+    await app.openTab('Reservations');
+    await app.press('common.reserve');
+  },
+  'form-edit': openOwnRequest,
+  async 'form-cancel'(app) {
+    await openOwnRequest(app);
+    await app.press('form.cancelReservation');
+  },
+  reservations: (app) => app.openTab('Reservations'),
+  async 'reservations-picker'(app) {
+    await app.openTab('Reservations');
+    await app.press('reservations.picker.label');
+  },
+  async 'all-mine'(app) {
+    await app.openTab('Reservations');
+    await app.press('reservations.allMine.link');
+  },
+  async 'reservation-rejected'(app) {
+    await app.openTab('Reservations');
+    await app.press('reservations.allMine.link');
+    await app.open(/^Projector/);
+  },
+  async 'reservation-gone'(app) {
+    await app.respondWith(/^\/reservations\/\d+$/, 404, createError('not_found'));
+    await app.respondWith('/notifications/read', 200, { unreadCount: 0 });
+    await app.openTab('Inbox');
+    await app.open(app.t('inbox.titles.rejected', { count: 1, resourceName: 'Projector' }));
+  },
+  thread: (app) => openThread(app),
+  async 'thread-send-failed'(app) {
+    await openThread(app);
+    await app.waitForIdle();
+    await app.fill('messages.label', 'I will charge it tonight.');
+    await app.respondWith('/messages', 500, createError('internal_error'));
+    await app.press('messages.send');
+  },
+  inbox: (app) => app.openTab('Inbox'),
+  settings: (app) => app.openTab('Settings'),
+  'settings-reminder': (app) => openSetting(app, 'settings.reminder'),
+  'settings-calendar': (app) => openSetting(app, 'settings.calendar'),
+  async 'settings-calendar-link'(app) {
+    const feedPath = '/calendar/J0hVq7mXc2LrT9wYb4NfKs8uDe1PaZ6g.ics';
+    await app.respondWith('/me/calendar-feed', 200, { feedPath });
+    await openSetting(app, 'settings.calendar');
+    await app.press('settings.calendarCreate');
+  },
+  'settings-password': (app) => openSetting(app, 'settings.changePassword'),
+};
+
+const administratorScenes = {
+  approvals: (app) => app.openTab('Approvals'),
+  async 'approvals-reject'(app) {
+    await app.openTab('Approvals');
+    await app.press('approvals.reject', { count: 1 });
+  },
+  async 'approvals-conflict'(app) {
+    await app.respondWith(/\/approve$/, 409, createError('approved_conflict'));
+    await app.openTab('Approvals');
+    await app.press('approvals.approve', { count: 1 });
+  },
+  async series(app) {
+    await app.openTab('Approvals');
+    await app.press('approvals.reviewDates');
+  },
+  async blackouts(app) {
+    await app.open('Dacia Spring');
+    await app.press('blackouts.title');
+  },
+  async 'blackout-form'(app) {
+    await administratorScenes.blackouts(app);
+    await app.press('blackouts.add');
+  },
+  async photo(app) {
+    await app.open('Dacia Spring');
+    await app.press('resources.photo.title');
+  },
+};
+
+const longTextScenes = {
+  'long-resources': (app) => app.fill('resources.search', 'sala'),
+  'long-resource-detail': (app) => app.open(LONG_RESOURCE_NAME),
+  async 'long-crowded-day'(app) {
+    await app.open(LONG_RESOURCE_NAME);
+    await app.waitForIdle();
+    await app.page.getByText('13', { exact: true }).first().click();
+  },
+  async 'long-approvals'(app) {
+    await app.openTab('Approvals');
+    await app.waitForIdle();
+    await app.scroll(300);
+  },
+  'long-inbox': (app) => app.openTab('Inbox'),
+  async 'long-reservation'(app) {
+    await app.respondWith('/notifications/read', 200, { unreadCount: 112 });
+    await app.openTab('Inbox');
+    await app.open(LONG_RESOURCE_NAME);
+  },
+  'long-thread': (app) => openThread(app, LONG_RESOURCE_NAME),
+  'long-settings': (app) => app.openTab('Settings'),
+};
+
+const listScenes = (username, scenes) =>
+  Object.entries(scenes).map(([name, run]) => ({
+    name,
+    username,
+    run,
+    isBusy: name.endsWith('-saving'),
+  }));
+
+const contentScenes = [
+  ...listScenes(undefined, signedOutScenes),
+  ...listScenes('ana.pop', memberScenes),
+  ...listScenes('mihai.ionescu', administratorScenes),
+  ...listScenes('victor.rusu', { 'approvals-unassigned': administratorScenes.approvals }),
+  ...listScenes('alexandra.constantinescu', longTextScenes),
+];
+
+module.exports = { contentScenes };

@@ -1,0 +1,69 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { createInstance } = require('i18next');
+
+const { setPickerValue } = require('../browser/openApp');
+const { PROJECT_ROOT } = require('../server/environment');
+
+const IDLE_DELAY_MS = 700;
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+
+function createTranslator(language) {
+  const directory = path.join(PROJECT_ROOT, 'src/i18n', language);
+  const entries = fs
+    .readdirSync(directory)
+    .filter((name) => name.endsWith('.json'))
+    .map((name) => [path.basename(name, '.json'), require(path.join(directory, name))]);
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    resources: { [language]: { translation: Object.fromEntries(entries) } },
+  });
+  return i18n.t;
+}
+
+/** What a scene can do in `page`. Controls are named by translation key, or by their own text. */
+function createDriver(page, language) {
+  const t = createTranslator(language);
+  const findControl = (role, name, exact) =>
+    page.getByRole(role, { name, exact }).filter({ visible: true }).first();
+  const routeApiPath = (pattern, handler) =>
+    page.route(({ pathname }) => pattern === pathname || pattern.test?.(pathname), handler);
+
+  return {
+    page,
+    /** Waits for responses, layout and scrolling to finish. */
+    waitForIdle: () => page.waitForTimeout(IDLE_DELAY_MS),
+    t,
+    openTab: (name) => findControl('tab', t(`common.tabs.${name}`)).click(),
+    press: (key, values) => findControl('button', t(key, values), true).click(),
+    choose: (key, values) => findControl('radio', t(key, values), true).click(),
+    open: (text) => findControl('button', text).click(),
+    fill: (key, text) => findControl('textbox', t(key), true).fill(text),
+    pick: (key, value) => setPickerValue(page, t(key), value),
+    goOffline: () => page.context().setOffline(true),
+
+    async scroll(distance) {
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width / 2, height / 2);
+      await page.mouse.wheel(0, distance);
+    },
+
+    holdResponse: (pathname) => routeApiPath(pathname, () => {}),
+    dropConnection: (pathname) => routeApiPath(pathname, (route) => route.abort()),
+    respondWith: (pathname, status, json) =>
+      routeApiPath(pathname, (route) => route.fulfill({ status, json, headers: CORS_HEADERS })),
+
+    /** Restarts the app with its session and without its cached lists. */
+    async restartWithoutCache() {
+      await page.addInitScript(() => {
+        Object.keys(localStorage)
+          .filter((key) => key.includes('|cache.') && !key.includes('profile'))
+          .forEach((key) => localStorage.removeItem(key));
+      });
+      await page.reload();
+    },
+  };
+}
+
+module.exports = { createDriver };

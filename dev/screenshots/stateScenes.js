@@ -1,0 +1,79 @@
+// The states that every loading screen has, for each of those screens.
+const EMPTY_PAGE = { items: [], nextCursor: null, unreadCount: 0, waitingCount: 0 };
+const createError = (code) => ({ code, message: code, params: {}, fieldErrors: {} });
+
+/** `pathname` is the request that the screen waits for, and `open` reaches the screen. */
+const LOADING_SCREENS = {
+  resources: { pathname: '/resources', open: (app) => app.openTab('Resources') },
+  'resource-detail': {
+    pathname: '/reservations',
+    open: (app) => app.open('Boardroom'),
+    canBeEmpty: false,
+  },
+  'find-resource': {
+    pathname: '/resources',
+    prepare: (app) => app.page.getByText('Boardroom').waitFor(),
+    open: (app) => app.open(app.t('search.title')),
+  },
+  blackouts: {
+    pathname: '/resources/2/blackouts',
+    prepare: (app) => app.open('Dacia Spring'),
+    open: (app) => app.press('blackouts.title'),
+  },
+  thread: {
+    pathname: '/messages',
+    prepare: (app) => app.open('Dacia Spring'),
+    open: (app) => app.press('common.messages'),
+  },
+  reservations: { pathname: '/reservations', open: (app) => app.openTab('Reservations') },
+  approvals: { pathname: '/approvals', open: (app) => app.openTab('Approvals') },
+  inbox: { pathname: '/notifications', open: (app) => app.openTab('Inbox') },
+};
+
+const FAULTS = {
+  loading: (app, pathname) => app.holdResponse(pathname),
+  empty: (app, pathname) => app.respondWith(pathname, 200, EMPTY_PAGE),
+  error: (app, pathname) => app.respondWith(pathname, 500, createError('internal_error')),
+};
+
+function createScenes([screenName, { pathname, prepare, open, canBeEmpty = true }]) {
+  const createScene = (state, run) => ({
+    name: `${screenName}-${state}`,
+    username: 'mihai.ionescu',
+    isBusy: state === 'loading',
+    async run(app) {
+      await prepare?.(app);
+      await run(app);
+    },
+  });
+
+  const faultScenes = Object.entries(FAULTS)
+    .filter(([state]) => state !== 'empty' || canBeEmpty)
+    .map(([state, addFault]) =>
+      createScene(state, async (app) => {
+        await addFault(app, pathname);
+        if (!prepare) await app.restartWithoutCache();
+        await open(app);
+      }),
+    );
+
+  return [
+    ...faultScenes,
+    createScene('offline', async (app) => {
+      await open(app);
+      await app.waitForIdle();
+      await app.goOffline();
+    }),
+    createScene('offline-nothing-saved', async (app) => {
+      await app.dropConnection(pathname);
+      if (!prepare) await app.restartWithoutCache();
+      await open(app);
+      await app.goOffline();
+    }),
+  ];
+}
+
+module.exports = {
+  createError,
+  stateScenes: Object.entries(LOADING_SCREENS).flatMap(createScenes),
+};

@@ -1,0 +1,59 @@
+// `npm run screenshots [PATTERN]`: renders the scenes whose name matches into screenshots/.
+process.env.TZ = 'Europe/Bucharest';
+
+const path = require('node:path');
+const dayjs = require('dayjs');
+
+const { launchChromium } = require('../browser/launchChromium');
+const { openApp, takeScreenshot } = require('../browser/openApp');
+const { contentScenes } = require('../screenshots/contentScenes');
+const { createDriver } = require('../screenshots/createDriver');
+const { startPreview } = require('../screenshots/startPreview');
+const { stateScenes } = require('../screenshots/stateScenes');
+const { PROJECT_ROOT } = require('../server/environment');
+
+const NOW = '2027-01-11T09:41:00+02:00';
+const DEVICES = {
+  'light-en': { width: 390, height: 844, colorScheme: 'light', language: 'en' },
+  'dark-ro': { width: 320, height: 640, colorScheme: 'dark', language: 'ro' },
+};
+
+async function renderScene({ browser, settings, scene, deviceName }) {
+  const device = DEVICES[deviceName];
+  const page = await openApp(browser, { ...device, username: scene.username, time: NOW, settings });
+  const filePath = path.join(PROJECT_ROOT, 'screenshots', deviceName, `${scene.name}.png`);
+  try {
+    const app = createDriver(page, device.language);
+    await scene.run(app);
+    await app.waitForIdle();
+    await (scene.isBusy ? page.screenshot({ path: filePath }) : takeScreenshot(page, filePath));
+  } catch (error) {
+    console.error(`${deviceName}/${scene.name} failed: ${error.message}`);
+    process.exitCode = 1;
+  } finally {
+    await page.close();
+  }
+}
+
+async function main() {
+  const pattern = new RegExp(process.argv[2] ?? '');
+  const scenes = [...contentScenes, ...stateScenes].filter(({ name }) => pattern.test(name));
+  const browser = await launchChromium();
+  const { settings, resetClock, stop } = await startPreview(dayjs(NOW));
+  try {
+    for (const scene of scenes) {
+      await resetClock();
+      await Promise.all(
+        Object.keys(DEVICES).map((deviceName) =>
+          renderScene({ browser, settings, scene, deviceName }),
+        ),
+      );
+    }
+  } finally {
+    await browser.close();
+    await stop();
+  }
+  console.log(`Rendered ${scenes.length} scenes into screenshots/.`);
+}
+
+main();
