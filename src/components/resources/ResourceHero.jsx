@@ -7,6 +7,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { formatResourceSummary } from './formatResourceSummary';
 import { listResourceFacts } from './listResourceFacts';
+import { ResourceDescription } from './ResourceDescription';
 import { ResourcePhoto } from './ResourcePhoto';
 
 // A longer name takes the smaller title size.
@@ -32,7 +33,7 @@ export function ResourceHero({ resource, photoUri, foreignTimeZone }) {
       >
         {name}
       </Text>
-      {description ? <Text color="secondaryOnBrand">{description}</Text> : null}
+      {description ? <ResourceDescription description={description} /> : null}
       <View style={styles.facts}>
         {listResourceFacts(resource, foreignTimeZone, formatters).map(({ icon, text }) => (
           <View key={icon} style={styles.fact}>
