@@ -1,5 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { photoPicker } from './photoPicker';
 
@@ -12,9 +13,17 @@ jest.mock('expo-image-manipulator', () => ({
 const resize = jest.fn();
 const saveAsync = async ({ format }) => ({ uri: `file:///cache/converted.${format}` });
 
-function pickPhoto(size) {
+jest.useFakeTimers();
+
+function startPicking(size) {
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic', ...size }] });
   return photoPicker.pickPhoto();
+}
+
+async function pickPhoto(size) {
+  const picking = startPicking(size);
+  await jest.advanceTimersByTimeAsync(1000);
+  return picking;
 }
 
 beforeEach(() => {
@@ -42,4 +51,13 @@ test.each([
   await pickPhoto(size);
 
   expect(resize.mock.calls).toEqual(expectedCalls);
+});
+
+test('only iOS holds the photo back while its picker is closing', async () => {
+  const onPicked = jest.fn();
+  startPicking({ width: 800, height: 600 }).then(onPicked);
+
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(onPicked).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
 });
