@@ -1,8 +1,9 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { createThemedStyles, spacing } from '../theme';
-import { useBottomMargin } from './Screen';
+import { ActionBarHeightContext, useBottomMargin } from './Screen';
 
 /**
  * The bar at the bottom of a screen that holds its main actions. It rises with the keyboard; set
@@ -10,9 +11,15 @@ import { useBottomMargin } from './Screen';
  */
 export function ActionBar({ isSticky = true, children }) {
   const paddingBottom = useBottomMargin();
+  const [, setHeight] = useContext(ActionBarHeightContext);
   return (
     <KeyboardStickyView enabled={isSticky} offset={{ opened: paddingBottom - spacing.md }}>
-      <View style={[useStyles().bar, { paddingBottom }]}>{children}</View>
+      <View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[useStyles().bar, { paddingBottom }]}
+      >
+        {children}
+      </View>
     </KeyboardStickyView>
   );
 }

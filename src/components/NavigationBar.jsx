@@ -3,14 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
-
-const MAX_TITLE_SCALE = 1.4;
+import { MAX_PINNED_FONT_SCALE, Text } from './Text';
 
 /** The top of a pushed screen. `children` are its actions. */
 export function NavigationBar({ title, subtitle, onBack, children }) {
   const { t } = useTranslation();
-  const textProps = { numberOfLines: 2, maxFontSizeMultiplier: MAX_TITLE_SCALE };
+  const textProps = { numberOfLines: 2, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
   return (
     <View style={styles.bar}>
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.sm,

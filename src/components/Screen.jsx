@@ -1,16 +1,20 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, sizes, spacing } from '../theme';
 
+/** `[height, setHeight]` of the screen's ActionBar, which the focused field must stay above. */
+export const ActionBarHeightContext = createContext(null);
+
 /** The root of every screen: the page colour, clear of the status bar. */
 export function Screen({ children }) {
   const { top, left, right } = useSafeAreaInsets();
+  const actionBarHeightState = useState(0);
   return (
     <View style={[useStyles().screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      {children}
+      <ActionBarHeightContext value={actionBarHeightState}>{children}</ActionBarHeightContext>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { useBottomMargin } from './Screen';
-import { Text } from './Text';
+import { MAX_PINNED_FONT_SCALE, Text } from './Text';
 
 /** A bottom sheet, open while it is mounted. `footer` stays in view while `children` scroll. */
 export function Sheet({ title, onClose, footer, children }) {
@@ -33,7 +33,12 @@ export function Sheet({ title, onClose, footer, children }) {
         <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />
         <View aria-modal onAccessibilityEscape={onClose} style={[styles.sheet, { marginTop }]}>
           <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.title}>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onClose} />

@@ -4,9 +4,11 @@ import { Notice } from './Notice';
 /** Stands beside a write's control: why the last attempt failed, or why it is disabled. */
 export function WriteNotice({ error, errorDetail, isOffline }) {
   const { t, formatError } = useFormatters();
-  if (error) return <Notice message={formatError(error)} detail={errorDetail} />;
+  if (error) return <Notice isPinned message={formatError(error)} detail={errorDetail} />;
   if (isOffline) {
-    return <Notice tone="warning" icon="cloud-off-outline" message={t('common.offlineWrite')} />;
+    return (
+      <Notice isPinned tone="warning" icon="cloud-off-outline" message={t('common.offlineWrite')} />
+    );
   }
   return null;
 }

@@ -52,9 +52,15 @@ export function Composer({ resourceId, onSent }) {
   return (
     <ActionBar isSticky={false}>
       {sendMessage.error && (
-        <Notice message={t('messages.sendFailed')} detail={formatError(sendMessage.error)} />
+        <Notice
+          isPinned
+          message={t('messages.sendFailed')}
+          detail={formatError(sendMessage.error)}
+        />
       )}
-      {isTooLong && <Notice message={t('fieldErrors.too_long', { count: MAX_MESSAGE_LENGTH })} />}
+      {isTooLong && (
+        <Notice isPinned message={t('fieldErrors.too_long', { count: MAX_MESSAGE_LENGTH })} />
+      )}
       {isOffline && !sendMessage.error && (
         <Text variant="caption" color="secondaryText">
           {t('messages.offline')}
