@@ -1,19 +1,22 @@
 import { createSlot, findFreeGaps, getDaytimeStart } from './freeGaps';
-import { filterOverlapping, getDayRange, subtractRanges, toTimeRange } from './timeRanges';
+import { createOverlapFilter, getDayRange, subtractRanges, toTimeRange } from './timeRanges';
 import { addDays, toDateString } from './wallClock';
 
 const LISTED_STATUSES = ['pending', 'approved'];
 
 /** Splits one resource's availability into `dayCount` days from `firstDate`, with the date as id. */
 export function splitAvailabilityByDay({ approved, pending, closed }, firstDate, dayCount) {
+  const [selectApproved, selectPending, selectClosed] = [approved, pending, closed].map(
+    createOverlapFilter,
+  );
   return Array.from({ length: dayCount }, (_, index) => {
     const date = addDays(firstDate, index);
     const day = getDayRange(date);
     return {
       id: date,
-      approved: filterOverlapping(approved, day),
-      pending: filterOverlapping(pending, day),
-      closed: filterOverlapping(closed, day),
+      approved: selectApproved(day),
+      pending: selectPending(day),
+      closed: selectClosed(day),
     };
   });
 }
@@ -27,14 +30,16 @@ export function listLoadedDays({ dailyAvailability, reservations, hasMoreReserva
   const isComplete = (date) =>
     !hasMoreReservations ||
     (reservations.length > 0 && date < toDateString(reservations.at(-1).start));
-  const listedReservations = reservations.filter(({ status }) => LISTED_STATUSES.includes(status));
+  const selectReservations = createOverlapFilter(
+    reservations.filter(({ status }) => LISTED_STATUSES.includes(status)),
+  );
 
   return dailyAvailability
     .filter(({ id: date }) => date >= today && isComplete(date))
     .map((availability) => ({
       date: availability.id,
       availability,
-      reservations: filterOverlapping(listedReservations, getDayRange(availability.id)),
+      reservations: selectReservations(getDayRange(availability.id)),
     }));
 }
 

@@ -28,11 +28,16 @@ export function countMinutes({ start, end }) {
   return (end - start) / MINUTE_MS;
 }
 
+/** Returns `filterOverlapping` for fixed `intervals`, whose times it parses only once. */
+export function createOverlapFilter(intervals) {
+  const ranges = intervals.map(toTimeRange);
+  return (range) =>
+    intervals.filter((_, index) => countMinutes(intersectRanges(ranges[index], range)) > 0);
+}
+
 /** The API objects among `intervals` that overlap `range`. */
 export function filterOverlapping(intervals, range) {
-  return intervals.filter(
-    (interval) => countMinutes(intersectRanges(toTimeRange(interval), range)) > 0,
-  );
+  return createOverlapFilter(intervals)(range);
 }
 
 /** Sorts `ranges` and joins those that overlap or touch. */

@@ -59,7 +59,8 @@ export function DayList({ query, today, selectedDate, header, renderDay, onSelec
       data={rows}
       keyExtractor={({ date }) => date ?? 'strip'}
       renderItem={renderItem}
-      initialNumToRender={5}
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
       stickyHeaderIndices={STICKY_INDICES}
       // Android's clipping of subviews conflicts with sticky headers.
       removeClippedSubviews={false}
