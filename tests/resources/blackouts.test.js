@@ -60,6 +60,25 @@ test('a blackout needs a reason', async () => {
   expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
 });
 
+test('an affected request shows its new status after a rejection', async () => {
+  await server.createReservation({
+    user: await server.createUser(),
+    resource: room,
+    start: '2027-01-11T10:00',
+    end: '2027-01-11T11:00',
+  });
+  await openBlackouts();
+  await addBlackout('Repainting');
+
+  await press(/, Pending$/);
+  await press('Reject');
+  await press('Reject request');
+  await screen.findByText('Reservation rejected');
+  await press('Back');
+
+  expect(await screen.findByRole('button', { name: /, Rejected$/ })).toBeOnTheScreen();
+});
+
 test('an affected reservation is listed after adding, and opens', async () => {
   const user = await server.createUser({ displayName: 'Ana Pop' });
   await server.createReservation({

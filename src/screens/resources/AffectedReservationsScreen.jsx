@@ -8,10 +8,25 @@ import { Notice } from '../../components/Notice';
 import { ReservationRow } from '../../components/reservations/ReservationRow';
 import { BlackoutCard } from '../../components/resources/BlackoutCard';
 import { Screen } from '../../components/Screen';
+import { useCachedReservation } from '../../hooks/useCachedReservation';
 import { useOpenReservation } from '../../hooks/useOpenReservation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { groupByDate } from '../../utils/groupByDate';
+
+/** Shows the cached copy when it is newer: the row can be opened and rejected from this screen. */
+function AffectedRow({ reservation: initialRow, onPress }) {
+  const cachedRow = useCachedReservation(initialRow.id);
+  const reservation = cachedRow?.version > initialRow.version ? cachedRow : initialRow;
+  return (
+    <ReservationRow
+      reservation={reservation}
+      title={reservation.userDisplayName}
+      subtitle={reservation.description}
+      onPress={onPress}
+    />
+  );
+}
 
 /** The reservations that a blackout overlapped when it was added. */
 export function AffectedReservationsScreen({ navigation, route }) {
@@ -44,12 +59,7 @@ export function AffectedReservationsScreen({ navigation, route }) {
         sections={groupByDate(affectedReservations, ({ start }) => start)}
         ListHeaderComponent={header}
         renderRow={(reservation) => (
-          <ReservationRow
-            reservation={reservation}
-            title={reservation.userDisplayName}
-            subtitle={reservation.description}
-            onPress={openReservation}
-          />
+          <AffectedRow reservation={reservation} onPress={openReservation} />
         )}
       />
       <ActionBar>
