@@ -5,7 +5,7 @@ import { createHttpClient } from '../api/createHttpClient';
 import { removeAccountData } from '../stores/accountStorage';
 import { getQueryId } from '../stores/createQueryCache';
 import { createAccount } from './createAccount';
-import { profileQuery } from './profileQuery';
+import { getCachedUser, profileQuery } from './profileQuery';
 
 const SESSION_KEY = 'slotline.session';
 
@@ -13,14 +13,17 @@ export function isSessionExpired(session) {
   return Date.parse(session.expiresAt) <= Date.now();
 }
 
-/** Starts, restores and ends the session. `store` holds `{account, hasExpired}`. */
+/**
+ * Starts, restores and ends the session. `store` holds `{account, hasExpired}`, and in memory
+ * only, the `oneTimePassword` of this sign-in, so that the user need not type it a second time.
+ */
 export function createSessionManager(services, preferencesStore) {
   const { secureStore, storage, transport } = services;
   const store = createStore(() => ({ account: null, hasExpired: false }));
 
   async function endSession({ hasExpired }) {
     store.getState().account?.close();
-    store.setState({ account: null, hasExpired });
+    store.setState({ account: null, hasExpired, oneTimePassword: undefined });
     // One failing step must not leave the others' data on the device.
     await Promise.allSettled([
       secureStore.removeItem(SESSION_KEY),
@@ -77,7 +80,10 @@ export function createSessionManager(services, preferencesStore) {
       await account.cache.fetchQuery(getQueryId(profileQuery.key), () =>
         profileQuery.load(account.http),
       );
-      if (!account.signal.aborted) store.setState({ account, hasExpired: false });
+      const oneTimePassword = getCachedUser(account.cache)?.mustChangePassword
+        ? password
+        : undefined;
+      if (!account.signal.aborted) store.setState({ account, hasExpired: false, oneTimePassword });
     },
 
     signOut() {

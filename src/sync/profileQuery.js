@@ -1,4 +1,5 @@
 import { checkServer, fetchConfig, fetchMe } from '../api/account';
+import { getQueryId } from '../stores/createQueryCache';
 import { queryGroups } from '../stores/queryGroups';
 
 /** The signed-in user, the server's settings and its version. */
@@ -11,6 +12,10 @@ export const profileQuery = {
     return { user, config, serverVersion };
   },
 };
+
+export function getCachedUser(cache) {
+  return cache.store.getState()[getQueryId(profileQuery.key)]?.data?.user;
+}
 
 export function updateCachedUser(cache, changes) {
   cache.updateGroup(queryGroups.profile, (profile) => ({

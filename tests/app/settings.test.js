@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { TAB_ROLE } from '../../src/navigation/TabBar';
-import { fillField, launchApp, openTab, press, setUpServer } from '../support';
+import { fillField, launchApp, openTab, press, setUpServer, submitSignIn } from '../support';
 
 const NEW_PASSWORD = 'a longer passphrase';
 
@@ -65,6 +65,18 @@ test('a one-time password must be changed before the tabs open', async () => {
   expect(screen.queryByRole(TAB_ROLE, { name: 'Settings' })).toBeNull();
 
   await savePassword(user.password);
+
+  expect(await screen.findByRole('heading', { name: 'Resources' })).toBeOnTheScreen();
+});
+
+test('the one-time password of this sign-in need not be typed again', async () => {
+  const user = await server.createUser({ mustChangePassword: true });
+  await launchApp({ server });
+  await submitSignIn(server, user);
+  await screen.findByText('Choose your password');
+
+  await fillField('New password', 'a password of my own');
+  await press('Save');
 
   expect(await screen.findByRole('heading', { name: 'Resources' })).toBeOnTheScreen();
 });

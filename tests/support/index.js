@@ -1,4 +1,4 @@
-export { fillField, openTab, press, setPickerValue, signIn } from './actions';
+export { fillField, openTab, press, setPickerValue, signIn, submitSignIn } from './actions';
 export { START_TIME } from './clock';
 export { createTestServices } from './createTestServices';
 export { launchApp } from './launchApp';

@@ -30,13 +30,13 @@ const passwordSchema = z.object({
 export function ChangePasswordScreen({ navigation }) {
   const { t, formatFieldError } = useFormatters();
   const { mustChangePassword } = useProfile().user;
-  const { signOut } = useSession();
+  const { signOut, oneTimePassword = '' } = useSession();
   const { showSuccess } = useToast();
   const isOffline = useIsOffline();
   const change = usePasswordChange();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(passwordSchema),
-    defaultValues: { currentPassword: '', newPassword: '' },
+    defaultValues: { currentPassword: mustChangePassword ? oneTimePassword : '', newPassword: '' },
   });
 
   const handleSave = handleSubmit(async (passwords) => {
