@@ -1,20 +1,26 @@
 import { useMemo } from 'react';
 
-import { fetchApprovals } from '../api/reservations';
-import { queryGroups } from '../stores/queryGroups';
+import { approvalsQuery } from '../sync/listQueries';
+import { profileQuery } from '../sync/profileQuery';
 import { groupIntoRequests } from '../utils/approvalRequests';
+import { useCachedQuery } from './useCachedQuery';
 import { usePagedQuery } from './usePagedQuery';
+import { isAdministratorOf, useProfile } from './useProfile';
 
-// More than the longest series (104), so that every page completes at least one request.
-const PAGE_SIZE = 120;
+/** Reloads the profile when the operator may have changed the user's role or assignments. */
+function useAssignmentCheck({ items = [], error }) {
+  const { user } = useProfile();
+  const mayBeOutdated =
+    user.assignedResourceIds.length === 0 ||
+    error?.code === 'forbidden' ||
+    items.some(({ resourceId }) => !isAdministratorOf(user, resourceId));
+  useCachedQuery({ ...profileQuery, isEnabled: user.role === 'admin' && mayBeOutdated });
+}
 
 /** The administrator's queue. `requests` has one element per reservation or series, oldest first. */
 export function useApprovals({ isEnabled } = {}) {
-  const query = usePagedQuery({
-    key: [queryGroups.approvals],
-    isEnabled,
-    loadPage: (http, cursor) => fetchApprovals(http, { limit: PAGE_SIZE, cursor }),
-  });
+  const query = usePagedQuery({ ...approvalsQuery, isEnabled, isPolled: true });
+  useAssignmentCheck(query);
   const { items, hasMore, firstPage } = query;
   const requests = useMemo(() => groupIntoRequests(items ?? [], hasMore), [items, hasMore]);
   return { ...query, requests, waitingCount: hasMore ? firstPage.waitingCount : requests.length };

@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { selectIsOffline } from '../stores/createConnectionStore';
 import { EMPTY_ENTRY, getQueryId } from '../stores/createQueryCache';
+import { POLL_INTERVAL_MS } from '../sync/createPollingSource';
 import { useAccount } from './useAccount';
 
 /**
@@ -15,8 +17,10 @@ import { useAccount } from './useAccount';
  * @param {(http: import('axios').AxiosInstance) => Promise<object>} options.load
  * @param {boolean} [options.isEnabled]
  * @param {boolean} [options.isPersistent] False keeps the result out of the device's storage.
+ * @param {boolean} [options.isPolled] True also reloads it every minute, for data that other users
+ *   change without a notification to this one.
  */
-export function useActiveQuery({ key, load, isEnabled = true, isPersistent = true }) {
+export function useActiveQuery({ key, load, isEnabled = true, isPersistent = true, isPolled }) {
   const { http, cache, connectionStore } = useAccount();
   const id = getQueryId(key);
   const entry = useStore(cache.store, (entries) => entries[id] ?? EMPTY_ENTRY);
@@ -29,6 +33,14 @@ export function useActiveQuery({ key, load, isEnabled = true, isPersistent = tru
   useEffect(() => {
     if (isEnabled) fetchIfStale();
   }, [id, entry.revision, isEnabled]);
+
+  useEffect(() => {
+    if (!isEnabled || !isPolled) return undefined;
+    const timer = setInterval(() => {
+      if (AppState.currentState !== 'background') fetchIfStale();
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [id, isEnabled, isPolled]);
 
   async function refresh() {
     setIsRefreshing(true);

@@ -1,10 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { fetchNotifications } from '../api/notifications';
 import { selectIsOffline } from '../stores/createConnectionStore';
 import { requestPoll } from '../stores/createDeliveryStore';
-import { queryGroups } from '../stores/queryGroups';
+import { notificationsQuery } from '../sync/listQueries';
 import { markRead, markViewed } from '../sync/readState';
 import { getNotificationSubject, getSubjectRoute } from '../utils/notificationSubject';
 import { useAccount } from './useAccount';
@@ -17,10 +16,7 @@ export function useNotifications() {
   const { deliveryStore } = useAccount();
   useFocusEffect(useCallback(() => requestPoll(deliveryStore), [deliveryStore]));
 
-  const query = usePagedQuery({
-    key: [queryGroups.notifications],
-    loadPage: (http, cursor) => fetchNotifications(http, { cursor }),
-  });
+  const query = usePagedQuery(notificationsQuery);
 
   function refresh() {
     requestPoll(deliveryStore);

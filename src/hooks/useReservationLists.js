@@ -5,14 +5,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { fetchReservations } from '../api/reservations';
 import { queryGroups } from '../stores/queryGroups';
 import { readCachedLists, selectListEntries } from '../stores/reservationCache';
+import { createUpcomingQuery, RESERVATIONS_PAGE_SIZE, UPCOMING } from '../sync/listQueries';
 import { mergeReservationLists } from '../utils/mergeReservationLists';
 import { compareByStart, hasEnded, matchesScope, startsBefore } from '../utils/reservationFilters';
 import { useAccount } from './useAccount';
 import { useCachedReservation } from './useCachedReservation';
 import { usePagedQuery } from './usePagedQuery';
-
-const PAGE_SIZE = 100;
-const UPCOMING = 'upcoming';
 
 /** The rows of all cached lists and the time of the latest response; null if disabled or empty. */
 function useMergedLists(isEnabled) {
@@ -51,17 +49,7 @@ export function useUpcomingReservations({
 }) {
   const { session } = useAccount();
   const userId = isMine ? session.userId : null;
-  const query = usePagedQuery({
-    key: [queryGroups.reservations, UPCOMING, { resourceId, userId }],
-    loadPage: (http, cursor) =>
-      fetchReservations(http, {
-        from: new Date().toISOString(),
-        resourceId: resourceId ?? undefined,
-        mine: isMine || undefined,
-        limit: PAGE_SIZE,
-        cursor,
-      }),
-  });
+  const query = usePagedQuery({ ...createUpcomingQuery({ resourceId, userId }), isPolled: true });
   const isCurrent = Boolean(query.data) && !query.isStale && !query.isOffline;
   const merged = useMergedLists(!isCurrent);
   const rows = isCurrent ? query.items : merged?.rows;
@@ -102,7 +90,7 @@ export function usePastReservations({ now }) {
         to: new Date().toISOString(),
         mine: true,
         order: 'desc',
-        limit: PAGE_SIZE,
+        limit: RESERVATIONS_PAGE_SIZE,
         cursor,
       }),
   });

@@ -17,6 +17,7 @@ const RESERVATIONS_PER_PAGE = 200;
 function useDailyAvailability(resourceId) {
   return usePagedQuery({
     key: [queryGroups.availability, 'resourceDays', resourceId],
+    isPolled: true,
     async loadPage(http, firstDate = toDateString(Date.now())) {
       const nextCursor = addDays(firstDate, DAYS_PER_PAGE);
       const { items } = await fetchAvailability(http, {
@@ -33,6 +34,7 @@ function useDailyAvailability(resourceId) {
 function useUpcomingReservations(resourceId) {
   return usePagedQuery({
     key: [queryGroups.reservations, 'resourceDays', resourceId],
+    isPolled: true,
     loadPage: (http, cursor) =>
       fetchReservations(http, {
         resourceId,

@@ -33,10 +33,10 @@ export function useResource(resourceId) {
 }
 
 /** `data.items` holds the availability of one resource, or of all, for `dayCount` local days. */
-export function useAvailability({ date, dayCount = 1, resourceId, isEnabled }) {
+export function useAvailability({ date, dayCount = 1, resourceId, ...options }) {
   return useCachedQuery({
+    ...options,
     key: [queryGroups.availability, resourceId ?? null, date, dayCount],
-    isEnabled,
     load: (http) =>
       fetchAvailability(http, {
         from: dayjs(date).toISOString(),

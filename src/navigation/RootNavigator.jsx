@@ -8,8 +8,8 @@ import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useSchemeName } from '../theme';
 import { palettes } from '../theme/palette';
-import { NotificationHost } from './NotificationHost';
 import { StackNavigator } from './StackNavigator';
+import { SyncHost } from './SyncHost';
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palettes.light.screen } },
@@ -26,7 +26,7 @@ function AccountNavigator() {
     <ProfileContext value={profileQuery.data}>
       <NavigationContainer theme={NAVIGATION_THEMES[schemeName]}>
         <StackNavigator />
-        {!profileQuery.data.user.mustChangePassword && <NotificationHost />}
+        {!profileQuery.data.user.mustChangePassword && <SyncHost />}
       </NavigationContainer>
     </ProfileContext>
   );

@@ -2,6 +2,7 @@ import { subscribeToPollRequests } from '../stores/createDeliveryStore';
 import { getQueryId } from '../stores/createQueryCache';
 import { queryGroups, scheduleGroups } from '../stores/queryGroups';
 import { raiseNotifications, readCursor } from './localNotifications';
+import { getCachedUser } from './profileQuery';
 import { markViewed } from './readState';
 
 const INBOX_GROUPS = [queryGroups.notifications, queryGroups.unreadCount];
@@ -26,10 +27,17 @@ export function createNotificationDelivery({ runtime, account }) {
     if (!isCurrent && !entry?.isFetching) cache.invalidateGroups(...INBOX_GROUPS);
   }
 
+  /** A request for a resource that the cached profile lacks means that it was assigned since. */
+  function isNewAssignment({ type, resourceId }) {
+    const isRequest = type === 'reservation_new';
+    return isRequest && !getCachedUser(cache)?.assignedResourceIds.includes(resourceId);
+  }
+
   function invalidateSubjects(items) {
     const threadIds = new Set(items.filter(isMessage).map((item) => item.resourceId));
     threadIds.forEach((threadId) => cache.invalidateQuery([queryGroups.messages, threadId]));
     if (!items.every(isMessage)) cache.invalidateGroups(...scheduleGroups);
+    if (items.some(isNewAssignment)) cache.invalidateGroups(queryGroups.profile);
   }
 
   async function handleItems(items, { isFirstSync = false } = {}) {

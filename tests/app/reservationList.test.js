@@ -116,6 +116,9 @@ describe('offline after a restart', () => {
   test('a list that was never loaded says that nothing is saved', async () => {
     await relaunchOffline(await launchApp({ server, user: await server.createUser() }));
 
+    await press('All mine');
+    await press('Past', 'radio');
+
     expect(await screen.findByText(/Nothing is saved for this screen/)).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, openTab, press, setUpStubServer } from '../support';
+import { fillField, press, setUpStubServer } from '../support';
 import { launchOnTab, listRowNames } from '../support/reservationLists';
 
 const APPROVE_ROUTE = 'POST /reservations/1/approve';
@@ -11,9 +11,8 @@ const launchAsAdministrator = (tabName) =>
   launchOnTab(tabName, { server, user: server.getUser('mihai.ionescu') });
 
 test('a failed first load shows its cause, and Retry loads the list', async () => {
-  await launchAsAdministrator('Settings');
   server.addFault({ route: 'GET /approvals', status: 403 });
-  await openTab('Approvals');
+  await launchAsAdministrator('Approvals');
   await screen.findByText('You don’t have permission to do this');
   server.clearFaults();
 

@@ -32,7 +32,7 @@ export function ResourcesScreen({ navigation }) {
   const { t, formatLongDate } = useFormatters();
   const now = useCurrentMinute();
   const resourcesQuery = useResources();
-  const availabilityQuery = useAvailability({ date: toDateString(now) });
+  const availabilityQuery = useAvailability({ date: toDateString(now), isPolled: true });
   const query = combineQueries(resourcesQuery, availabilityQuery);
   const listRef = useRef(null);
   useScrollToTop(listRef);

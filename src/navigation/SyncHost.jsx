@@ -1,11 +1,13 @@
+import { useListPrefetch } from '../hooks/useListPrefetch';
 import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
 import { useReminders } from '../hooks/useReminders';
 import { useNotificationLinks } from './useNotificationLinks';
 
-/** Runs notifications and reminders. It follows the navigator, which a cold-start tap needs. */
-export function NotificationHost() {
+/** Runs the work that belongs to no screen. It follows the navigator, which a cold-start tap needs. */
+export function SyncHost() {
   useNotificationDelivery();
   useReminders();
+  useListPrefetch();
   useNotificationLinks();
   return null;
 }
