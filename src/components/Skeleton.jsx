@@ -36,7 +36,7 @@ export function Skeleton({ children }) {
 export function GroupedListSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock width={96} height={18} />
+      <SkeletonBlock width={96} height={18} style={useStyles().firstHeader} />
       <Card>
         <SkeletonRow />
         <SkeletonRow />
@@ -53,6 +53,7 @@ export function GroupedListSkeleton() {
 
 const useStyles = createThemedStyles((palette) => ({
   group: { gap: spacing.md },
+  firstHeader: { marginTop: spacing.md },
   block: { backgroundColor: palette.divider, opacity: 0.7 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },

@@ -1,15 +1,31 @@
-import { sizes } from '../../theme';
+import { radii, sizes } from '../../theme';
 import { Card } from '../Card';
 import { Skeleton, SkeletonBlock, SkeletonRow } from '../Skeleton';
 import { DayBarSkeleton } from './ResourceCard';
 
-export function ResourceListSkeleton({ hasDayBars = false }) {
+export function ResourceListSkeleton() {
   return (
     <Skeleton>
       {[0, 1, 2].map((index) => (
         <Card key={index}>
           <SkeletonRow />
-          {hasDayBars && <DayBarSkeleton />}
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** The search field, the search card, the type chips and the cards of the Resources tab. */
+export function ResourcesTabSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={sizes.control} borderRadius={radii.lg} />
+      <SkeletonBlock height={64} borderRadius={radii.xl} />
+      <SkeletonBlock width="70%" height={36} borderRadius={radii.pill} />
+      {[0, 1, 2].map((index) => (
+        <Card key={index}>
+          <SkeletonRow />
+          <DayBarSkeleton />
         </Card>
       ))}
     </Skeleton>

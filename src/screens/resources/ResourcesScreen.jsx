@@ -9,7 +9,7 @@ import { QueryBanner } from '../../components/QueryBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { FindResourceCard } from '../../components/resources/FindResourceCard';
 import { ResourceCard } from '../../components/resources/ResourceCard';
-import { ResourceListSkeleton } from '../../components/resources/ResourceSkeletons';
+import { ResourcesTabSkeleton } from '../../components/resources/ResourceSkeletons';
 import { TypeChips } from '../../components/resources/TypeChips';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -67,7 +67,7 @@ export function ResourcesScreen({ navigation }) {
       return (
         <QueryPlaceholder
           query={{ ...query, error: resourcesQuery.error }}
-          skeleton={<ResourceListSkeleton hasDayBars />}
+          skeleton={<ResourcesTabSkeleton />}
         />
       );
     }
