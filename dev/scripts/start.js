@@ -59,7 +59,7 @@ async function checkPortIsFree(port, variableName) {
 
 async function checkPrerequisites() {
   if (!fs.existsSync(SLOTLINE_PATH)) {
-    throw new Error('The server’s packages are missing: run `poetry -C server install`.');
+    throw new Error('The server’s packages are missing: run `poetry -C server install --compile`.');
   }
   await checkPortIsFree(settings.apiPort, 'SLOTLINE_API_PORT');
   await checkPortIsFree(settings.proxyPort, 'SLOTLINE_PROXY_PORT');
