@@ -7,8 +7,8 @@ const SUPPORTED_API_VERSION = 1;
 /** Resolves with the server's version when the address belongs to a compatible server. */
 export async function checkServer(http) {
   const health = await http.get('/health').catch((error) => {
-    const isForeignAnswer = error.status !== null && !error.isOfflineCause;
-    throw isForeignAnswer ? new ApiError('incompatible_server') : error;
+    const isFromOtherService = error.status !== null && !error.isOfflineCause;
+    throw isFromOtherService ? new ApiError('incompatible_server') : error;
   });
   if (health?.service !== 'slotline' || health.apiVersion !== SUPPORTED_API_VERSION) {
     throw new ApiError('incompatible_server');
@@ -16,6 +16,7 @@ export async function checkServer(http) {
   return health.version;
 }
 
+/** @returns {Promise<Schemas['Session']>} */
 export function logIn(http, { username, password }) {
   return http.post('/login', { username, password });
 }
@@ -29,6 +30,7 @@ export function fetchMe(http) {
   return http.get('/me');
 }
 
+/** @returns {Promise<Schemas['Config']>} */
 export function fetchConfig(http) {
   return http.get('/config');
 }
@@ -42,6 +44,7 @@ export function changePassword(http, { currentPassword, newPassword }) {
   return http.post('/me/password', { currentPassword, newPassword });
 }
 
+/** @returns {Promise<Schemas['CalendarFeed']>} */
 export function createCalendarFeed(http) {
   return http.post('/me/calendar-feed');
 }

@@ -1,11 +1,11 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<{items: Schemas['Blackout'][], nextCursor: ?string}>} */
-export function fetchBlackouts(http, resourceId, params) {
-  return http.get(`/resources/${resourceId}/blackouts`, { params });
+/** @returns {Promise<Schemas['BlackoutPage']>} */
+export function fetchBlackouts(http, resourceId) {
+  return http.get(`/resources/${resourceId}/blackouts`);
 }
 
-/** @returns {Promise<Schemas['Blackout'] & {affectedReservations: Schemas['Reservation'][]}>} */
+/** @returns {Promise<Schemas['CreatedBlackout']>} */
 export function createBlackout(http, resourceId, { start, end, reason }) {
   return http.post(`/resources/${resourceId}/blackouts`, { start, end, reason });
 }

@@ -1,6 +1,6 @@
 import { ApiError } from './convertApiError';
 
-/** @typedef {import('./schema').components['schemas']['Resource']} Resource */
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 const JPEG_SIGNATURE = [0xff, 0xd8];
 
@@ -17,7 +17,7 @@ export async function fetchPhoto(http, resourceId, size) {
   return bytes;
 }
 
-/** @returns {Promise<Resource>} */
+/** @returns {Promise<Schemas['Resource']>} */
 export function uploadPhoto(http, resourceId, file) {
   const form = new FormData();
   form.append('file', file);
