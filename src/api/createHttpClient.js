@@ -3,6 +3,8 @@ import { create as createAxios } from 'axios';
 import { ApiError, convertApiError } from './convertApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** The largest `limit` that a list route accepts. */
+export const MAX_PAGE_SIZE = 200;
 
 /**
  * An axios client whose requests resolve with the response body and reject with an ApiError.

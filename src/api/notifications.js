@@ -1,6 +1,6 @@
-/** @typedef {import('./schema').components['schemas']} Schemas */
+import { MAX_PAGE_SIZE } from './createHttpClient';
 
-const MAX_PAGE_SIZE = 200;
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['NotificationPage']>} Newest first, or ascending with `afterId`. */
 export function fetchNotifications(http, params) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
-import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { WriteNotice } from './WriteNotice';
 
-/** Asks before an action that cannot be undone. `error` is the text of a failed attempt. */
+/** Asks before an action that cannot be undone. `error` is the ApiError of a failed attempt. */
 export function ConfirmSheet({
   title,
   message,
@@ -13,19 +13,19 @@ export function ConfirmSheet({
   dismissLabel,
   error,
   isBusy,
-  isDisabled,
+  isOffline,
   onConfirm,
   onClose,
 }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <Text color="secondaryText">{message}</Text>
-      {error ? <Notice message={error} /> : null}
+      <WriteNotice error={error} isOffline={isOffline} />
       <Button
         variant="danger"
         label={confirmLabel}
         isBusy={isBusy}
-        isDisabled={isDisabled}
+        isDisabled={isOffline}
         onPress={onConfirm}
       />
       <Button variant="secondary" label={dismissLabel} onPress={onClose} />

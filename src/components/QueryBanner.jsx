@@ -2,18 +2,29 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../i18n/useFormatters';
 import { spacing } from '../theme';
-import { countDaysBetween } from '../utils/wallClock';
+import { isSameDate } from '../utils/wallClock';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { MAX_PINNED_FONT_SCALE, Text } from './Text';
 
-/** Stands under a screen's title while it shows saved data that could not be refreshed. */
+function SavedTime({ instant }) {
+  const { formatTime, formatShortDate } = useFormatters();
+  return (
+    <Text variant="caption" color="warning" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+      {isSameDate(instant, new Date()) ? formatTime(instant) : formatShortDate(instant)}
+    </Text>
+  );
+}
+
+/**
+ * Stands under a screen's title while it shows saved data that could not be refreshed.
+ * `query.updatedAt` is null for data that was taken from another query's result.
+ */
 export function QueryBanner({ query }) {
-  const { t, formatError, formatTime, formatShortDate } = useFormatters();
+  const { t, formatError } = useFormatters();
   if (!query.data) return null;
 
   if (query.isOffline) {
-    const isFromToday = countDaysBetween(query.updatedAt, new Date()) === 0;
     return (
       <Notice
         isAnnounced
@@ -24,9 +35,7 @@ export function QueryBanner({ query }) {
         detail={query.offlineCause && formatError({ code: query.offlineCause })}
         style={styles.banner}
       >
-        <Text variant="caption" color="warning" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
-          {isFromToday ? formatTime(query.updatedAt) : formatShortDate(query.updatedAt)}
-        </Text>
+        {query.updatedAt ? <SavedTime instant={query.updatedAt} /> : null}
       </Notice>
     );
   }

@@ -3,8 +3,10 @@ import { Notice } from './Notice';
 
 /** Stands beside a write's control: why the last attempt failed, or why it is disabled. */
 export function WriteNotice({ error, errorDetail, isOffline }) {
-  const { t, formatError } = useFormatters();
-  if (error) return <Notice isPinned message={formatError(error)} detail={errorDetail} />;
+  const { t, formatWriteError } = useFormatters();
+  if (error) {
+    return <Notice isPinned message={formatWriteError(error, isOffline)} detail={errorDetail} />;
+  }
   if (isOffline) {
     return (
       <Notice isPinned tone="warning" icon="cloud-off-outline" message={t('common.offlineWrite')} />

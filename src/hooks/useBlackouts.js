@@ -1,5 +1,11 @@
+import { useRef } from 'react';
+
 import { createBlackout, deleteBlackout, fetchBlackouts } from '../api/blackouts';
+import { MAX_PAGE_SIZE } from '../api/createHttpClient';
+import { fetchReservations } from '../api/reservations';
 import { queryGroups, scheduleGroups } from '../stores/queryGroups';
+import { compareByStart } from '../utils/reservationFilters';
+import { isSameInterval } from '../utils/timeRanges';
 import { useAccount } from './useAccount';
 import { useAdministratorWrite } from './useAdministratorWrite';
 import { useCachedQuery } from './useCachedQuery';
@@ -20,13 +26,39 @@ function updateBlackouts(cache, resourceId, update) {
   );
 }
 
-/** `run({start, end, reason})` resolves with the blackout and its `affectedReservations`. */
+/** The result that `createBlackout` gave for `body`, or null when no such blackout exists. */
+async function findCreatedBlackout(http, resourceId, body) {
+  const { items } = await fetchBlackouts(http, resourceId);
+  const blackout = items.find((item) => item.reason === body.reason && isSameInterval(item, body));
+  if (!blackout) return null;
+
+  const affected = await fetchReservations(http, {
+    resourceId,
+    from: new Date(Math.max(Date.parse(body.start), Date.now())).toISOString(),
+    to: body.end,
+    status: ['pending', 'approved'],
+    limit: MAX_PAGE_SIZE,
+  });
+  return { ...blackout, affectedReservations: affected.items };
+}
+
+/**
+ * `run({start, end, reason})` resolves with the blackout and its `affectedReservations`.
+ * The route takes no idempotency key, so a repeated attempt first looks for the earlier one's result.
+ */
 export function useAddBlackout(resourceId) {
   const { http, cache } = useAccount();
+  const hasAttemptedRef = useRef(false);
+
   return useAdministratorWrite(async (body) => {
-    const { affectedReservations, ...blackout } = await createBlackout(http, resourceId, body);
+    const earlierResult = hasAttemptedRef.current
+      ? await findCreatedBlackout(http, resourceId, body)
+      : null;
+    hasAttemptedRef.current = true;
+    const { affectedReservations, ...blackout } =
+      earlierResult ?? (await createBlackout(http, resourceId, body));
     updateBlackouts(cache, resourceId, (blackouts) =>
-      [...blackouts, blackout].sort((a, b) => Date.parse(a.start) - Date.parse(b.start)),
+      [...blackouts.filter(({ id }) => id !== blackout.id), blackout].sort(compareByStart),
     );
     return { blackout, affectedReservations };
   }, CHANGED_GROUPS);

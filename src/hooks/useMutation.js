@@ -6,7 +6,8 @@ const IDLE_STATE = { isPending: false, error: null };
 
 /**
  * Tracks one write. `run(...args)` calls `perform(...args)` and resolves with `{data}` or `{error}`.
- * A call made while another is running sends nothing and resolves with `{}`.
+ * A call made while another is running sends nothing and resolves with `{}`, as does one that the
+ * end of the session aborts.
  */
 export function useMutation(perform) {
   const { haptics } = useServices();
@@ -23,6 +24,7 @@ export function useMutation(perform) {
       setState(IDLE_STATE);
       return { data };
     } catch (error) {
+      if (error.code === 'aborted') return {};
       haptics.notifyError();
       setState({ isPending: false, error });
       return { error };

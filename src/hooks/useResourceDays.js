@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { useMemo } from 'react';
 
 import { ApiError } from '../api/convertApiError';
+import { MAX_PAGE_SIZE } from '../api/createHttpClient';
 import { fetchReservations } from '../api/reservations';
 import { fetchAvailability } from '../api/resources';
 import { queryGroups } from '../stores/queryGroups';
@@ -11,7 +12,6 @@ import { addDays, toDateString } from '../utils/wallClock';
 import { usePagedQuery } from './usePagedQuery';
 
 const DAYS_PER_PAGE = 28;
-const RESERVATIONS_PER_PAGE = 200;
 
 /** One item per day. The cursor is the first date of a page, and there is always a next page. */
 function useDailyAvailability(resourceId) {
@@ -31,7 +31,7 @@ function useDailyAvailability(resourceId) {
   });
 }
 
-function useUpcomingReservations(resourceId) {
+function useResourceReservations(resourceId) {
   return usePagedQuery({
     key: [queryGroups.reservations, 'resourceDays', resourceId],
     isPolled: true,
@@ -40,7 +40,7 @@ function useUpcomingReservations(resourceId) {
         resourceId,
         from: dayjs().startOf('day').toISOString(),
         status: ['pending', 'approved'],
-        limit: RESERVATIONS_PER_PAGE,
+        limit: MAX_PAGE_SIZE,
         cursor,
       }),
   });
@@ -49,7 +49,7 @@ function useUpcomingReservations(resourceId) {
 /** A query whose `days` are the loaded days of one resource from `today`; `loadMore` adds days. */
 export function useResourceDays(resourceId, today) {
   const availabilityQuery = useDailyAvailability(resourceId);
-  const reservationsQuery = useUpcomingReservations(resourceId);
+  const reservationsQuery = useResourceReservations(resourceId);
   const { items: dailyAvailability } = availabilityQuery;
   const { items: reservations, hasMore: hasMoreReservations } = reservationsQuery;
 

@@ -23,8 +23,9 @@ export function useResource(resourceId) {
   const isCached = Boolean(findResource(useResources({ isEnabled: false }).data));
   const query = useResources({ isEnabled: Boolean(resourceId) && !isCached });
 
-  const isGone =
-    Boolean(resourceId) && !isCached && query.data && !query.isStale && !query.isFetching;
+  const isListCurrent = Boolean(query.data) && !query.isStale && !query.isFetching && !query.error;
+  const isGone = Boolean(resourceId) && !isCached && isListCurrent;
+
   return {
     ...query,
     data: findResource(query.data),

@@ -44,5 +44,10 @@ export function createFormatters(i18n, is24Hour) {
     return fieldError ? formatFieldError(fieldError) : t([`errors.${code}`, 'errors.unknown']);
   }
 
-  return { t, language, ...timeFormatters, formatFieldError, formatError };
+  /** `formatError` for a write. The cause of an outage is stated only while the outage lasts. */
+  function formatWriteError(error, isOffline) {
+    return error.isOfflineCause && !isOffline ? t('common.unansweredWrite') : formatError(error);
+  }
+
+  return { t, language, ...timeFormatters, formatFieldError, formatError, formatWriteError };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { resolveIntervalInput, validateIntervalInput } from './intervalInput';
 import { createTextSchema } from './textSchema';
-import { toInterval } from './timeRanges';
+import { isSameInterval, toInterval } from './timeRanges';
 
 export const MAX_DESCRIPTION_LENGTH = 500;
 
@@ -48,11 +48,7 @@ export function toReservationBody({ interval, description }) {
 
 /** Whether `reservation` already has the values of `body`. */
 export function matchesReservationBody(reservation, body) {
-  return (
-    Date.parse(reservation.start) === Date.parse(body.start) &&
-    Date.parse(reservation.end) === Date.parse(body.end) &&
-    reservation.description === body.description
-  );
+  return isSameInterval(reservation, body) && reservation.description === body.description;
 }
 
 export function clampDuration(minutes, { minMinutes, maxMinutes = Infinity }) {

@@ -24,6 +24,14 @@ export function intersectRanges(first, second) {
   return { start: Math.max(first.start, second.start), end: Math.min(first.end, second.end) };
 }
 
+/** Whether two API objects have the same `start` and `end`, in any notation. */
+export function isSameInterval(first, second) {
+  return (
+    Date.parse(first.start) === Date.parse(second.start) &&
+    Date.parse(first.end) === Date.parse(second.end)
+  );
+}
+
 export function countMinutes({ start, end }) {
   return (end - start) / MINUTE_MS;
 }

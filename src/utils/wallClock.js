@@ -40,3 +40,7 @@ export function getIsoWeekday(date) {
 export function countDaysBetween(start, end) {
   return dayjs(end).startOf('day').diff(dayjs(start).startOf('day'), 'day');
 }
+
+export function isSameDate(first, second) {
+  return dayjs(first).isSame(second, 'day');
+}

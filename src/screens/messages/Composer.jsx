@@ -19,7 +19,7 @@ import { countCodePoints } from '../../utils/text';
 const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH - 200;
 
 export function Composer({ resourceId, onSent }) {
-  const { t, formatError } = useFormatters();
+  const { t, formatWriteError } = useFormatters();
   const isOffline = useIsOffline();
   const { requestPermission } = useNotificationPermission();
   const [draftText, setDraftText] = useDraft(resourceId);
@@ -55,7 +55,7 @@ export function Composer({ resourceId, onSent }) {
         <Notice
           isPinned
           message={t('messages.sendFailed')}
-          detail={formatError(sendMessage.error)}
+          detail={formatWriteError(sendMessage.error, isOffline)}
         />
       )}
       {isTooLong && (

@@ -23,11 +23,10 @@ import { useFormatters } from '../../i18n/useFormatters';
 
 function RemoveBlackoutSheet({ blackout, onClose }) {
   const formatters = useFormatters();
-  const { t, formatError } = formatters;
+  const { t } = formatters;
   const toast = useToast();
   const isOffline = useIsOffline();
   const removal = useRemoveBlackout();
-  const offlineMessage = isOffline ? t('common.offlineWrite') : null;
 
   async function handleConfirm() {
     const { data } = await removal.run(blackout);
@@ -45,9 +44,9 @@ function RemoveBlackoutSheet({ blackout, onClose }) {
       })}
       confirmLabel={t('blackouts.remove')}
       dismissLabel={t('blackouts.keep')}
-      error={removal.error ? formatError(removal.error) : offlineMessage}
+      error={removal.error}
       isBusy={removal.isPending}
-      isDisabled={isOffline}
+      isOffline={isOffline}
       onConfirm={handleConfirm}
       onClose={onClose}
     />

@@ -19,45 +19,38 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { CalendarLinkCard } from './CalendarLinkCard';
 
 export function CalendarFeedScreen({ navigation }) {
-  const { t, formatError } = useFormatters();
+  const { t } = useFormatters();
   const { calendarFeedActive } = useProfile().user;
   const { showSuccess } = useToast();
   const isOffline = useIsOffline();
   const { creation, revocation } = useCalendarFeed();
   const [feedUrl, setFeedUrl] = useState(null);
-  // The action that awaits confirmation: "calendarReplace" or "calendarRevoke".
-  const [actionKey, setActionKey] = useState(null);
-  const isRevoking = actionKey === 'calendarRevoke';
+  // The action that awaits confirmation: "replace", "revoke" or null.
+  const [pendingAction, setPendingAction] = useState(null);
+  const isRevoking = pendingAction === 'revoke';
   const mutation = isRevoking ? revocation : creation;
 
   async function createLink() {
-    const { data } = await creation.run();
+    const { data, error } = await creation.run();
+    // Without an answer, the link on screen may have been replaced.
+    if (error?.isOfflineCause) setFeedUrl(null);
     if (!data) return;
     setFeedUrl(data);
-    setActionKey(null);
+    setPendingAction(null);
   }
 
   async function revokeLink() {
     const { data } = await revocation.run();
     if (!data) return;
     setFeedUrl(null);
-    setActionKey(null);
+    setPendingAction(null);
     showSuccess(t('settings.calendarRevoked'));
   }
 
   function closeSheet() {
     mutation.clearError();
-    setActionKey(null);
+    setPendingAction(null);
   }
-
-  const renderActionButton = (key, variant) => (
-    <Button
-      variant={variant}
-      label={t(`settings.${key}`)}
-      isDisabled={isOffline}
-      onPress={() => setActionKey(key)}
-    />
-  );
 
   return (
     <Screen>
@@ -82,11 +75,21 @@ export function CalendarFeedScreen({ navigation }) {
         />
       </ScrollContent>
       <ActionBar>
-        <WriteNotice isOffline={isOffline} error={actionKey ? null : creation.error} />
+        <WriteNotice isOffline={isOffline} error={pendingAction ? null : creation.error} />
         {calendarFeedActive ? (
           <>
-            {renderActionButton('calendarReplace', 'secondary')}
-            {renderActionButton('calendarRevoke', 'danger')}
+            <Button
+              variant="secondary"
+              label={t('settings.calendarReplace')}
+              isDisabled={isOffline}
+              onPress={() => setPendingAction('replace')}
+            />
+            <Button
+              variant="danger"
+              label={t('settings.calendarRevoke')}
+              isDisabled={isOffline}
+              onPress={() => setPendingAction('revoke')}
+            />
           </>
         ) : (
           <Button
@@ -97,15 +100,17 @@ export function CalendarFeedScreen({ navigation }) {
           />
         )}
       </ActionBar>
-      {actionKey && (
+      {pendingAction && (
         <ConfirmSheet
-          title={t(`settings.${actionKey}Title`)}
+          title={t(isRevoking ? 'settings.calendarRevokeTitle' : 'settings.calendarReplaceTitle')}
           message={t('settings.calendarRevokeMessage')}
-          confirmLabel={t(`settings.${actionKey}Confirm`)}
+          confirmLabel={t(
+            isRevoking ? 'settings.calendarRevokeConfirm' : 'settings.calendarReplaceConfirm',
+          )}
           dismissLabel={t('settings.calendarKeep')}
-          error={mutation.error && formatError(mutation.error)}
+          error={mutation.error}
           isBusy={mutation.isPending}
-          isDisabled={isOffline}
+          isOffline={isOffline}
           onConfirm={isRevoking ? revokeLink : createLink}
           onClose={closeSheet}
         />

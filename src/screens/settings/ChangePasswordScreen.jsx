@@ -44,7 +44,8 @@ export function ChangePasswordScreen({ navigation }) {
     const { data } = await change.run(passwords);
     if (!data) return;
     showSuccess(t('settings.passwordChanged'));
-    if (!mustChangePassword) navigation.goBack();
+    // The user may have left the screen while the request was running.
+    if (!mustChangePassword && navigation.isFocused()) navigation.goBack();
   });
 
   function getFieldProps(name) {

@@ -10,7 +10,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, usePalette } from '../../theme';
 
 export function EmailSetting() {
-  const { t, formatError } = useFormatters();
+  const { t, formatWriteError } = useFormatters();
   const palette = usePalette();
   const { user } = useProfile();
   const isOffline = useIsOffline();
@@ -37,7 +37,7 @@ export function EmailSetting() {
           onValueChange={change.run}
         />
       </View>
-      {change.error && <Notice message={formatError(change.error)} />}
+      {change.error && <Notice message={formatWriteError(change.error, isOffline)} />}
     </>
   );
 }

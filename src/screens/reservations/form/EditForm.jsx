@@ -55,6 +55,8 @@ export function EditForm({ reservation }) {
   }, [isDirty, reservation.version]);
 
   function showReadOnlyView(errorCode) {
+    // After the user has left the form, `replace` would remove the screen that is open instead.
+    if (!navigation.isFocused()) return;
     guard.allowLeaving();
     navigation.replace('ReservationDetail', { reservationId: id, errorCode });
   }
@@ -72,8 +74,9 @@ export function EditForm({ reservation }) {
     if (result.data) showSavedReservation(result.data, t('form.updated'));
     if (isFinalStatusError(result.error)) showReadOnlyView(result.error.code);
     // The error states the current times, so a second Save may overwrite that version.
-    if (result.error?.code === 'version_mismatch')
+    if (result.error?.code === 'version_mismatch') {
       form.setValue('version', result.error.params.currentVersion);
+    }
     return result;
   }
 

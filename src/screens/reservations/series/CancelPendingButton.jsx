@@ -9,7 +9,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 
 /** Cancels the pending occurrences in `reservations`, after a confirmation. */
 export function CancelPendingButton({ reservations, isCompact }) {
-  const { t, formatError } = useFormatters();
+  const { t } = useFormatters();
   const toast = useToast();
   const isOffline = useIsOffline();
   const cancellation = useStatusChange('cancel');
@@ -45,9 +45,9 @@ export function CancelPendingButton({ reservations, isCompact }) {
           message={t('series.cancelSheet.message')}
           confirmLabel={t('series.cancelSheet.confirm', { count })}
           dismissLabel={t('series.cancelSheet.dismiss')}
-          error={cancellation.error && formatError(cancellation.error)}
+          error={cancellation.error}
           isBusy={cancellation.isPending}
-          isDisabled={isOffline}
+          isOffline={isOffline}
           onConfirm={cancelPending}
           onClose={closeSheet}
         />
