@@ -79,8 +79,8 @@ describe('once the server answers again', () => {
 });
 
 describe('a response that arrives after the user has left its screen', () => {
-  /** Launches the app with every write held back until `releaseWrites()`. */
-  async function launchWithHeldWrites() {
+  /** Launches the app with every write delayed until `releaseWrites()`. */
+  async function launchWithDelayedWrites() {
     const app = await launchAs('ana.pop');
     const { env } = app.services.transport.httpOptions;
     const { fetch } = env;
@@ -104,7 +104,7 @@ describe('a response that arrives after the user has left its screen', () => {
   }
 
   test('a refused edit does not replace the tabs', async () => {
-    const releaseWrites = await launchWithHeldWrites();
+    const releaseWrites = await launchWithDelayedWrites();
     await openTab('Reservations');
     await press(/^Boardroom, .*Pending$/);
     server.addFault({ route: 'PUT /reservations/1', status: 409 });
@@ -118,7 +118,7 @@ describe('a response that arrives after the user has left its screen', () => {
   });
 
   test('a changed password does not close the next screen', async () => {
-    const releaseWrites = await launchWithHeldWrites();
+    const releaseWrites = await launchWithDelayedWrites();
     await openTab('Settings');
     await press('Change password');
     await fillField('Current password', 'old password');

@@ -4,6 +4,8 @@ import { createThemedStyles, radii } from '../theme';
 import { getInitials } from '../utils/text';
 import { Text } from './Text';
 
+export const AVATAR_SIZE = 36;
+
 export function Avatar({ name, isLarge = false }) {
   const styles = useStyles();
   return (
@@ -17,8 +19,8 @@ export function Avatar({ name, isLarge = false }) {
 
 const useStyles = createThemedStyles((palette) => ({
   avatar: {
-    width: 36,
-    height: 36,
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

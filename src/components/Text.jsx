@@ -2,7 +2,7 @@ import { Text as NativeText } from 'react-native';
 
 import { textStyles, usePalette } from '../theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 /** For text that does not scroll, and must leave room for the content that does. */
 export const MAX_PINNED_FONT_SCALE = 1.4;
 

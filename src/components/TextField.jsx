@@ -6,6 +6,7 @@ import { countCodePoints } from '../utils/text';
 import { FieldLabel } from './FieldLabel';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
+import { MAX_FONT_SCALE } from './Text';
 import { useFieldStyles } from './useFieldStyles';
 
 /**
@@ -55,7 +56,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.secondaryText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}

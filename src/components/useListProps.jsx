@@ -3,23 +3,31 @@ import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 import { spacing, usePalette } from '../theme';
 import { useContentStyle } from './Screen';
 
-/** The props that give a FlatList or SectionList its margins, pull to refresh and paging. */
-export function useListProps(query) {
+/** The `refreshControl` of a scroll view that shows `query`; undefined when it cannot be refreshed. */
+export function useRefreshControl({ refresh, isRefreshing }) {
+  const palette = usePalette();
+  if (!refresh) return undefined;
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      tintColor={palette.link}
+      colors={[palette.link]}
+      progressBackgroundColor={palette.card}
+    />
+  );
+}
+
+/** The props that give a FlatList or SectionList its margins and, with `query`, refresh and paging. */
+export function useListProps(query = {}) {
   const palette = usePalette();
   return {
     contentContainerStyle: useContentStyle(),
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
     windowSize: 7,
-    refreshControl: (
-      <RefreshControl
-        refreshing={query.isRefreshing}
-        onRefresh={query.refresh}
-        tintColor={palette.link}
-        colors={[palette.link]}
-        progressBackgroundColor={palette.card}
-      />
-    ),
+    refreshControl: useRefreshControl(query),
     onEndReached: query.loadMore,
     onEndReachedThreshold: 1.5,
     ListFooterComponent: query.isLoadingMore ? (

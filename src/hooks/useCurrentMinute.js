@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { MINUTE_MS } from '../utils/timeUnits';
 import { useAppResume } from './useAppResume';
-
-const MINUTE_MS = 60_000;
 
 function getCurrentMinute() {
   return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;

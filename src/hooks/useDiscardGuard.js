@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 /**
- * Holds back navigation away from a form while `hasChanges`. Pass the result to `DiscardSheet`,
+ * Blocks navigation away from a form while `hasChanges`. Pass the result to `DiscardSheet`,
  * and call `allowLeaving()` before navigating after a save.
  */
 export function useDiscardGuard(hasChanges) {

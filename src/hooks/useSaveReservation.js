@@ -1,28 +1,11 @@
 import { ApiError } from '../api/convertApiError';
 import { createReservation, fetchReservation, updateReservation } from '../api/reservations';
 import { createSeries, previewSeries } from '../api/series';
-import { scheduleGroups } from '../stores/queryGroups';
 import { applyReservation } from '../stores/reservationCache';
 import { matchesReservationBody } from '../utils/reservationInput';
-import { useAccount } from './useAccount';
 import { useIdempotentWrite } from './useIdempotentWrite';
-import { useMutation } from './useMutation';
 import { useServices } from './useRuntime';
-
-const STALE_SCHEDULE_STATUSES = [403, 404, 409, 422];
-
-/** A mutation of `send({http, cache}, ...args)`. A refusal reloads the cached schedule. */
-function useScheduleMutation(send) {
-  const { http, cache } = useAccount();
-  return useMutation(async (...args) => {
-    try {
-      return await send({ http, cache }, ...args);
-    } catch (error) {
-      if (STALE_SCHEDULE_STATUSES.includes(error.status)) cache.invalidateGroups(...scheduleGroups);
-      throw error;
-    }
-  });
-}
+import { useScheduleMutation } from './useScheduleMutation';
 
 /** `run(body)` creates a reservation. Repeating it after a lost response creates no second one. */
 export function useCreateReservation() {

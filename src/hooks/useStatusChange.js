@@ -1,9 +1,7 @@
 import { changeReservationStatus } from '../api/reservations';
 import { changeSeriesStatus } from '../api/series';
-import { queryGroups, scheduleGroups } from '../stores/queryGroups';
 import { applyReservations } from '../stores/reservationCache';
-import { useAccount } from './useAccount';
-import { useMutation } from './useMutation';
+import { useScheduleMutation } from './useScheduleMutation';
 
 async function sendStatusChange(http, reservations, action, reason) {
   if (reservations.length > 1) {
@@ -20,21 +18,10 @@ async function sendStatusChange(http, reservations, action, reason) {
  * @param {'approve' | 'reject' | 'cancel'} action
  */
 export function useStatusChange(action) {
-  const { http, cache } = useAccount();
-
-  return useMutation(async (reservations, reason) => {
-    try {
-      const results = await sendStatusChange(http, reservations, action, reason);
-      applyReservations(
-        cache,
-        results.map(({ reservation }) => reservation),
-      );
-      return results;
-    } catch (error) {
-      // These refusals mean that the cached rows, or the user's assignments, are out of date.
-      if ([403, 404, 409].includes(error.status)) cache.invalidateGroups(...scheduleGroups);
-      if (error.status === 403) cache.invalidateGroups(queryGroups.profile);
-      throw error;
-    }
+  return useScheduleMutation(async ({ http, cache }, reservations, reason) => {
+    const results = await sendStatusChange(http, reservations, action, reason);
+    const currentRows = results.map(({ reservation }) => reservation);
+    applyReservations(cache, currentRows);
+    return results;
   });
 }

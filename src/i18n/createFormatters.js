@@ -1,10 +1,9 @@
 import { createTimeFormatters } from './createTimeFormatters';
 
 /** For each field error code whose text has values: those values, from the error's `params`. */
-function createFieldErrorValues({ t, formatDuration, formatInterval, formatWallClockTime }) {
+function createFieldErrorValues({ t, formatDuration, formatInterval, formatOpeningPeriod }) {
   const formatMinutes = (count) => t('time.minutes', { count });
-  const formatHours = ({ opensAt, closesAt }) =>
-    `${formatWallClockTime(opensAt)} – ${formatWallClockTime(closesAt)}`;
+
   return {
     too_short: ({ minLength }) => ({ count: minLength }),
     too_long: ({ maxLength }) => ({ count: maxLength }),
@@ -20,7 +19,7 @@ function createFieldErrorValues({ t, formatDuration, formatInterval, formatWallC
     in_blackout: ({ reason, start, end }) => ({ reason, interval: formatInterval(start, end) }),
     outside_opening_hours: ({ hours, timeZone }) => ({
       context: hours.length === 0 ? 'closed' : undefined,
-      hours: hours.map(formatHours).join(', '),
+      hours: hours.map(formatOpeningPeriod).join(', '),
       timeZone,
     }),
   };

@@ -2,10 +2,9 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ro';
 
 import { capitalizeText } from '../utils/text';
-import { countDaysBetween } from '../utils/wallClock';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../utils/timeUnits';
+import { countDaysBetween, isSameDate } from '../utils/wallClock';
 
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const RELATIVE_DAY_KEYS = { [-1]: 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
 // A Monday without a DST change in any zone.
 const REFERENCE_MONDAY = '2001-01-01';
@@ -27,6 +26,8 @@ export function createTimeFormatters({ t, language, is24Hour }) {
   const formatLongDate = (instant) => capitalizeText(formatDatePattern(instant, 'dddd, D MMMM'));
   const formatShortDate = (instant) => capitalizeText(formatDatePattern(instant, 'ddd D MMM'));
   const formatDateTime = (instant) => `${formatShortDate(instant)}, ${formatTime(instant)}`;
+  const formatWallClockTime = (time) =>
+    is24Hour ? time : formatTime(`${REFERENCE_MONDAY}T${time}`);
   const formatTimeRange = (start, end) => `${formatTime(start)}\u00a0– ${formatTime(end)}`;
 
   return {
@@ -49,7 +50,15 @@ export function createTimeFormatters({ t, language, is24Hour }) {
     formatDayOfMonth: (instant) => formatDatePattern(instant, 'D MMMM'),
 
     /** A wall-clock string such as "18:00" or "24:00", in the device's clock format. */
-    formatWallClockTime: (time) => (is24Hour ? time : formatTime(`${REFERENCE_MONDAY}T${time}`)),
+    formatWallClockTime,
+    /** "08:00 – 18:00", for one period of a resource's opening hours. */
+    formatOpeningPeriod: ({ opensAt, closesAt }) =>
+      `${formatWallClockTime(opensAt)}\u00a0– ${formatWallClockTime(closesAt)}`,
+    /** "Mon 11 Jan – Tue 12 Jan", or one date when both instants lie on it. */
+    formatDateRange: (first, last) =>
+      isSameDate(first, last)
+        ? formatShortDate(first)
+        : `${formatShortDate(first)} – ${formatShortDate(last)}`,
 
     /** A whole hour from 0 to 24, as "08" or "8a". */
     formatHour: (hour) =>
@@ -67,7 +76,7 @@ export function createTimeFormatters({ t, language, is24Hour }) {
 
     /** "Mon 11 Jan, 09:30 – 11:00", with the end's date when it differs. */
     formatInterval(start, end) {
-      return countDaysBetween(start, end) === 0
+      return isSameDate(start, end)
         ? `${formatShortDate(start)}, ${formatTimeRange(start, end)}`
         : `${formatDateTime(start)} – ${formatDateTime(end)}`;
     },
@@ -87,14 +96,13 @@ export function createTimeFormatters({ t, language, is24Hour }) {
     /** "just now", "40 minutes ago", "2 hours ago" or "3 days ago" */
     formatAge(instant, now) {
       const minutes = dayjs(now).diff(instant, 'minute');
+      const formatAgo = (key, count) =>
+        t('time.ago', { duration: t(key, { count: Math.floor(count) }) });
+
       if (minutes < 1) return t('time.justNow');
-      const [key, count] =
-        minutes >= MINUTES_PER_DAY
-          ? ['time.days', Math.floor(minutes / MINUTES_PER_DAY)]
-          : minutes >= MINUTES_PER_HOUR
-            ? ['time.hours', Math.floor(minutes / MINUTES_PER_HOUR)]
-            : ['time.minutes', minutes];
-      return t('time.ago', { duration: t(key, { count }) });
+      if (minutes < MINUTES_PER_HOUR) return formatAgo('time.minutes', minutes);
+      if (minutes < MINUTES_PER_DAY) return formatAgo('time.hours', minutes / MINUTES_PER_HOUR);
+      return formatAgo('time.days', minutes / MINUTES_PER_DAY);
     },
   };
 }

@@ -1,5 +1,5 @@
 /** "Every 2 weeks on Monday and Thursday", from the `recurrence` of a series. */
-export function formatRecurrence(t, { frequency, interval, weekdays }) {
+export function formatRecurrence({ frequency, interval, weekdays }, { t }) {
   const period = t(`series.frequency.${frequency}`, { count: interval ?? 1 });
   if (frequency !== 'weekly' || !weekdays?.length) return period;
 
@@ -12,9 +12,7 @@ export function formatRecurrence(t, { frequency, interval, weekdays }) {
 }
 
 /** "8 dates · Mon 11 Jan – Mon 1 Mar", from occurrences that are sorted by start. */
-export function formatDateSpan({ t, formatShortDate }, occurrences) {
-  const dates = new Set(
-    [occurrences[0], occurrences.at(-1)].map(({ start }) => formatShortDate(start)),
-  );
-  return `${t('series.dateCount', { count: occurrences.length })} · ${[...dates].join(' – ')}`;
+export function formatDateSpan(occurrences, { t, formatDateRange }) {
+  const dates = formatDateRange(occurrences[0].start, occurrences.at(-1).start);
+  return `${t('series.dateCount', { count: occurrences.length })} · ${dates}`;
 }

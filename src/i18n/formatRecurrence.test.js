@@ -14,5 +14,5 @@ test.each([
   ['ro', { frequency: 'weekly', weekdays: [2, 4] }, 'În fiecare săptămână, marțea și joia'],
   ['ro', { frequency: 'daily', interval: 20 }, 'La fiecare 20 de zile'],
 ])('in %s, %j reads "%s"', (language, recurrence, expectedText) => {
-  expect(formatRecurrence(createI18n(language).t, recurrence)).toBe(expectedText);
+  expect(formatRecurrence(recurrence, createI18n(language))).toBe(expectedText);
 });

@@ -53,7 +53,7 @@ test.each([
   expect(resize.mock.calls).toEqual(expectedCalls);
 });
 
-test('only iOS holds the photo back while its picker is closing', async () => {
+test('only iOS delays the result while its picker is closing', async () => {
   const onPicked = jest.fn();
   startPicking({ width: 800, height: 600 }).then(onPicked);
 

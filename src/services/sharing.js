@@ -4,6 +4,5 @@ import { Linking, Share } from 'react-native';
 export const sharing = {
   shareText: (text) => Share.share({ message: text }),
   copyText: (text) => Clipboard.setStringAsync(text),
-  openUrl: (url) => Linking.openURL(url),
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -11,3 +11,7 @@ export function createConnectionStore() {
 export function selectIsOffline({ isConnected, failureCode }) {
   return !isConnected || failureCode !== null;
 }
+
+export function hasNetworkReturned(state, previousState) {
+  return state.isConnected && !previousState.isConnected;
+}

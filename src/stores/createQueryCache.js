@@ -79,6 +79,7 @@ export function createQueryCache(persistence) {
 
   return {
     store,
+    getEntry,
     fetchQuery,
     updateGroup,
 

@@ -22,9 +22,8 @@ export function createNotificationDelivery({ runtime, account }) {
 
   /** Another count means that the user has read notifications on another device. */
   function checkUnreadCount(unreadCount) {
-    const entry = cache.store.getState()[getQueryId([queryGroups.unreadCount])];
-    const isCurrent = entry?.data?.unreadCount === unreadCount;
-    if (!isCurrent && !entry?.isFetching) cache.invalidateGroups(...INBOX_GROUPS);
+    const { data, isFetching } = cache.getEntry(getQueryId([queryGroups.unreadCount]));
+    if (data?.unreadCount !== unreadCount && !isFetching) cache.invalidateGroups(...INBOX_GROUPS);
   }
 
   /** A request for a resource that the cached profile lacks means that it was assigned since. */

@@ -1,7 +1,9 @@
 import { fetchMe } from '../api/account';
+import { hasNetworkReturned } from '../stores/createConnectionStore';
 
 const FIRST_PROBE_DELAY_MS = 1000;
 const MAX_PROBE_DELAY_MS = 15_000;
+const BACKOFF_RESET_MS = 60_000;
 
 /**
  * Tracks the device's network state, probes a failing server with backoff, and invalidates the
@@ -17,9 +19,9 @@ export function monitorConnection({ http, cache, connectionStore }, connectivity
     const { isConnected, failureCode } = connectionStore.getState();
     if (isStopped || probeTimer || !isConnected || !failureCode) return;
 
-    // The delay resets only after a quiet period. Otherwise one route that keeps failing while
-    // the probe succeeds would be requested again every second.
-    if (Date.now() - lastFailureTime > 4 * MAX_PROBE_DELAY_MS) probeDelayMs = FIRST_PROBE_DELAY_MS;
+    // The delay resets only after a period without failures. Otherwise one route that keeps failing
+    // while the probe succeeds would be requested again every second.
+    if (Date.now() - lastFailureTime > BACKOFF_RESET_MS) probeDelayMs = FIRST_PROBE_DELAY_MS;
     lastFailureTime = Date.now();
 
     probeTimer = setTimeout(async () => {
@@ -34,8 +36,7 @@ export function monitorConnection({ http, cache, connectionStore }, connectivity
   }
 
   const unsubscribeFromStore = connectionStore.subscribe((state, previousState) => {
-    const hasNetworkReturned = state.isConnected && !previousState.isConnected;
-    if (hasNetworkReturned) cache.invalidateAll();
+    if (hasNetworkReturned(state, previousState)) cache.invalidateAll();
     scheduleProbe();
   });
   const unsubscribeFromNetwork = connectivity.subscribe((isConnected) =>

@@ -14,7 +14,7 @@ export const profileQuery = {
 };
 
 export function getCachedUser(cache) {
-  return cache.store.getState()[getQueryId(profileQuery.key)]?.data?.user;
+  return cache.getEntry(getQueryId(profileQuery.key)).data?.user;
 }
 
 export function updateCachedUser(cache, changes) {

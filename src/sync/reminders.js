@@ -1,8 +1,8 @@
 import { fetchReservations } from '../api/reservations';
 import { queryGroups } from '../stores/queryGroups';
 import { createTaskQueue } from '../utils/createTaskQueue';
+import { MINUTE_MS } from '../utils/timeUnits';
 
-const MINUTE_MS = 60_000;
 const ID_PREFIX = 'reminder-';
 // iOS keeps at most 64 scheduled notifications for an app.
 export const MAX_REMINDER_COUNT = 60;

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { createSocketClient } from '../api/createSocketClient';
+import { hasNetworkReturned } from '../stores/createConnectionStore';
 import { requestPoll } from '../stores/createDeliveryStore';
 import { queryGroups } from '../stores/queryGroups';
 import { createNotificationDelivery } from './createNotificationDelivery';
@@ -53,8 +54,7 @@ export function startLiveSync({ runtime, account }) {
   const appStateSubscription = AppState.addEventListener('change', applyAppState);
 
   const unsubscribeFromConnection = account.connectionStore.subscribe((state, previousState) => {
-    const hasNetworkReturned = state.isConnected && !previousState.isConnected;
-    if (!isRunning || !hasNetworkReturned) return;
+    if (!isRunning || !hasNetworkReturned(state, previousState)) return;
     // A socket on the previous network can be dead without having closed.
     socket.connect();
     requestPoll(account.deliveryStore);

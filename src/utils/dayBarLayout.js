@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { addDays } from './wallClock';
+import { getDayRange } from './timeRanges';
 
 const DEFAULT_START_HOUR = 8;
 const DEFAULT_END_HOUR = 20;
@@ -8,8 +8,7 @@ const TICK_COUNT = 5;
 
 /** The part of an interval that lies on `date`, in wall-clock hours from 0 to 24, or null. */
 function clipToDate(interval, date) {
-  const dayStart = dayjs(date);
-  const dayEnd = dayjs(addDays(date, 1));
+  const { start: dayStart, end: dayEnd } = getDayRange(date);
   const start = dayjs(interval.start);
   const end = dayjs(interval.end);
   if (end <= dayStart || start >= dayEnd) return null;

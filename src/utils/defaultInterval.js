@@ -1,9 +1,11 @@
 import dayjs from 'dayjs';
 
-import { createSlot, getDaytimeStart } from './freeGaps';
+import { listUnavailableIntervals } from './availability';
+import { createSlot, getDaytimeStart } from './defaultSlot';
+import { clampDuration } from './durationLimits';
 import { getNextStart, toIntervalInput } from './intervalInput';
-import { clampDuration } from './reservationInput';
-import { countMinutes, MINUTE_MS, subtractRanges, toInterval, toTimeRange } from './timeRanges';
+import { countMinutes, subtractRanges, toInterval, toTimeRange } from './timeRanges';
+import { MINUTE_MS } from './timeUnits';
 
 /** The TimeRange of the given `start` and `end`, or the next daytime slot when either is absent. */
 export function getPreferredSlot({ start, end }, now) {
@@ -21,7 +23,7 @@ export function getDefaultInterval({ preferredSlot, limits, availability, search
     availability &&
     subtractRanges(
       { start: preferredSlot.start, end: dayjs(searchEnd).valueOf() },
-      [...availability.approved, ...availability.pending, ...availability.closed].map(toTimeRange),
+      listUnavailableIntervals(availability).map(toTimeRange),
     ).find((range) => countMinutes(range) >= minutes);
   const { start } = freeRange ?? preferredSlot;
   return toIntervalInput(start, start + minutes * MINUTE_MS);

@@ -1,4 +1,4 @@
-import { createDaytimeInput, findFreeGaps, getSlotLimits } from './freeGaps';
+import { findFreeGaps, getSlotLimits } from './freeGaps';
 import { toTimeString } from './wallClock';
 
 const date = '2027-01-11';
@@ -67,12 +67,4 @@ test('a resource with opening hours offers its first open hour, however early', 
 test('a weekly quota below the maximum limits the slot', () => {
   const resource = { maxBookingMinutes: 120, rules: { weeklyQuotaMinutes: 45, openingHours: [] } };
   expect(getSlotLimits(resource, 15).maxMinutes).toBe(45);
-});
-
-test('in the evening, the default input is the next morning', () => {
-  expect(createDaytimeInput(Date.parse(`${date}T21:00`))).toMatchObject({
-    startDate: '2027-01-12',
-    startTime: '08:00',
-    endTime: '09:00',
-  });
 });

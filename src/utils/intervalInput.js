@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
 
+import { MINUTE_MS } from './timeUnits';
 import { getFold, parseWallClock, toDateString, toTimeString } from './wallClock';
 
-const STEP_MS = 15 * 60_000;
+const STEP_MS = 15 * MINUTE_MS;
 // A default start lies at least this far ahead, so that it is still valid when the user saves.
-const LEAD_MS = 5 * 60_000;
+const LEAD_MS = 5 * MINUTE_MS;
 
 /**
  * An interval as the user enters it, in device-local wall-clock strings.

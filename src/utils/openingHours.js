@@ -1,4 +1,4 @@
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+import { ISO_WEEKDAYS } from './timeUnits';
 
 /**
  * Joins consecutive weekdays that have the same hours. Closed days are left out.
@@ -6,14 +6,16 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
  */
 export function groupOpeningHours(openingHours) {
   const groups = [];
-  for (const weekday of WEEKDAYS) {
+  for (const weekday of ISO_WEEKDAYS) {
     const periods = openingHours
       .filter((period) => period.weekday === weekday)
       .map(({ opensAt, closesAt }) => ({ opensAt, closesAt }));
     const previous = groups.at(-1);
-    if (JSON.stringify(previous?.periods) === JSON.stringify(periods))
+    if (JSON.stringify(previous?.periods) === JSON.stringify(periods)) {
       previous.lastWeekday = weekday;
-    else groups.push({ firstWeekday: weekday, lastWeekday: weekday, periods });
+    } else {
+      groups.push({ firstWeekday: weekday, lastWeekday: weekday, periods });
+    }
   }
   return groups.filter(({ periods }) => periods.length > 0);
 }

@@ -1,3 +1,5 @@
+import { hasEnded } from './reservationFilters';
+
 export function canEditReservation(reservation, user) {
   return reservation.userId === user.id && reservation.status === 'pending';
 }
@@ -5,7 +7,7 @@ export function canEditReservation(reservation, user) {
 /** True for the user's own reservation once it is over, rejected or cancelled. */
 export function canBookAgain(reservation, user, now) {
   const isReleased = ['rejected', 'cancelled'].includes(reservation.status);
-  return reservation.userId === user.id && (isReleased || Date.parse(reservation.end) <= now);
+  return reservation.userId === user.id && (isReleased || hasEnded(reservation, now));
 }
 
 const FINAL_STATUS_ERROR_CODES = {

@@ -6,24 +6,18 @@ import { isSameInterval, toInterval } from './timeRanges';
 
 export const MAX_DESCRIPTION_LENGTH = 500;
 
-const MINUTES_PER_DAY = 24 * 60;
-const DURATION_OPTION_COUNT = 4;
-
-/**
- * The duration limits of the reservation form. `maxMinutes` is undefined without a resource.
- * @typedef {{minMinutes: number, maxMinutes?: number}} DurationLimits
- */
-
 /** `validateIntervalInput`, plus the duration limits. */
 export function validateReservationInterval(input, { minMinutes, maxMinutes }) {
   const errors = validateIntervalInput(input);
   if (errors.start || errors.end) return errors;
 
   const { minutes } = resolveIntervalInput(input);
-  if (minutes < minMinutes)
+  if (minutes < minMinutes) {
     return { end: { code: 'duration_below_minimum', params: { minMinutes } } };
-  if (minutes > maxMinutes)
+  }
+  if (minutes > maxMinutes) {
     return { end: { code: 'duration_above_maximum', params: { maxMinutes } } };
+  }
   return {};
 }
 
@@ -49,20 +43,4 @@ export function toReservationBody({ interval, description }) {
 /** Whether `reservation` already has the values of `body`. */
 export function matchesReservationBody(reservation, body) {
   return isSameInterval(reservation, body) && reservation.description === body.description;
-}
-
-export function clampDuration(minutes, { minMinutes, maxMinutes = Infinity }) {
-  return Math.min(Math.max(minutes, minMinutes), maxMinutes);
-}
-
-function listCommonDurations(maxMinutes) {
-  if (maxMinutes <= 120) return [15, 30, 60, 90];
-  return maxMinutes <= MINUTES_PER_DAY ? [30, 60, 120, 240] : [60, 240, MINUTES_PER_DAY];
-}
-
-/** The durations that the form offers as chips, in minutes. The last one is the maximum. */
-export function listDurationOptions({ minMinutes, maxMinutes = 120 }) {
-  return [...listCommonDurations(maxMinutes).filter((minutes) => minutes < maxMinutes), maxMinutes]
-    .filter((minutes) => minutes >= minMinutes)
-    .slice(-DURATION_OPTION_COUNT);
 }

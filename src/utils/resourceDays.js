@@ -1,4 +1,6 @@
-import { createSlot, findFreeGaps, getDaytimeStart } from './freeGaps';
+import { listUnavailableIntervals } from './availability';
+import { createSlot, getDaytimeStart } from './defaultSlot';
+import { findFreeGaps } from './freeGaps';
 import { createOverlapFilter, getDayRange, subtractRanges, toTimeRange } from './timeRanges';
 import { addDays, toDateString } from './wallClock';
 
@@ -45,8 +47,7 @@ export function listLoadedDays({ dailyAvailability, reservations, hasMoreReserva
 
 /** The gaps of a loaded day. Its rows count too, since they can be newer than its availability. */
 function findDayGaps({ date, availability, reservations }, limits, now) {
-  const { approved, pending, closed } = availability;
-  const unavailableIntervals = [...approved, ...pending, ...closed, ...reservations];
+  const unavailableIntervals = [...listUnavailableIntervals(availability), ...reservations];
   return findFreeGaps({ date, unavailableIntervals, limits, now });
 }
 

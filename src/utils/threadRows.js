@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { countDaysBetween } from './wallClock';
+import { isSameDate } from './wallClock';
 
 const MAX_GROUP_GAP_MINUTES = 5;
 
@@ -11,7 +11,7 @@ const MAX_GROUP_GAP_MINUTES = 5;
 export function buildThreadRows(messages) {
   return messages.map((message, index) => {
     const previous = messages[index + 1];
-    const isFirstOfDay = !previous || countDaysBetween(previous.sentAt, message.sentAt) !== 0;
+    const isFirstOfDay = !previous || !isSameDate(previous.sentAt, message.sentAt);
     const isFirstOfGroup =
       isFirstOfDay ||
       previous.senderId !== message.senderId ||

@@ -1,8 +1,7 @@
 import dayjs from 'dayjs';
 
+import { MINUTE_MS } from './timeUnits';
 import { addDays } from './wallClock';
-
-export const MINUTE_MS = 60_000;
 
 /**
  * A half-open interval in epoch milliseconds.

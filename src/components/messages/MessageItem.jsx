@@ -3,11 +3,9 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { Avatar } from '../Avatar';
+import { Avatar, AVATAR_SIZE } from '../Avatar';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-
-const AVATAR_WIDTH = 36;
 
 function DaySeparator({ instant }) {
   const { formatDay } = useFormatters();
@@ -93,7 +91,7 @@ const useStyles = createThemedStyles((palette) => ({
     gap: spacing.sm,
     paddingRight: spacing.xxl,
   },
-  avatar: { width: AVATAR_WIDTH },
+  avatar: { width: AVATAR_SIZE },
   bubble: {
     flexShrink: 1,
     gap: 2,

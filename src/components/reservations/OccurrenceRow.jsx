@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import { countDaysBetween } from '../../utils/wallClock';
+import { isSameDate } from '../../utils/wallClock';
 import { Text } from '../Text';
 import { StatusLabel } from './StatusLabel';
 
 /** One date of a series, with its times and status. `detail` is a remark under them. */
 export function OccurrenceRow({ reservation: { start, end, status }, detail, detailColor }) {
   const { formatDateTime, formatShortDate, formatTime, formatTimeRange } = useFormatters();
-  const isOneDay = countDaysBetween(start, end) === 0;
+  const isOneDay = isSameDate(start, end);
   return (
     <View style={styles.container}>
       <View style={styles.row}>

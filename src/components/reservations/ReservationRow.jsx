@@ -1,15 +1,13 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { countDaysBetween } from '../../utils/wallClock';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsNarrow } from '../useIsNarrow';
 import { StatusLabel } from './StatusLabel';
-
-// Below this width, in points at the current font scale, the status moves under the text.
-const MIN_INLINE_STATUS_WIDTH = 360;
 
 /** A time, with "+1" or "−2" raised after it when it lies on another day than `date`. */
 function RowTime({ instant, date, ...textProps }) {
@@ -39,8 +37,7 @@ export const ReservationRow = memo(function ReservationRow({
 }) {
   const { t, formatInterval, is24Hour } = useFormatters();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isStatusInline = width / fontScale >= MIN_INLINE_STATUS_WIDTH;
+  const isStatusInline = !useIsNarrow();
   const { start, end, status } = reservation;
   const label = [title, subtitle, formatInterval(start, end), t(`common.status.${status}`)];
 

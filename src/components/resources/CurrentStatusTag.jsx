@@ -1,5 +1,5 @@
 import { useFormatters } from '../../i18n/useFormatters';
-import { countDaysBetween } from '../../utils/wallClock';
+import { isSameDate } from '../../utils/wallClock';
 import { Tag } from '../Tag';
 
 const STATE_TONES = { free: 'success', busy: 'brand', requested: 'warning', closed: 'neutral' };
@@ -7,7 +7,7 @@ const STATE_TONES = { free: 'success', busy: 'brand', requested: 'warning', clos
 /** "Free until 10:00", "Busy until Tue 12 Jan" or "Free today", for a `getCurrentStatus` result. */
 export function formatCurrentStatus({ state, until }, now, { t, formatTime, formatShortDate }) {
   if (until === null) return t(`resources.status.${state}Today`);
-  return countDaysBetween(now, until) === 0
+  return isSameDate(now, until)
     ? t(`resources.status.${state}Until`, { time: formatTime(until) })
     : t(`resources.status.${state}UntilDate`, { date: formatShortDate(until) });
 }

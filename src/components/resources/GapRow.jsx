@@ -1,13 +1,9 @@
-import { useWindowDimensions } from 'react-native';
-
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-// Below this width, in points at the current font scale, only the icon shows the action.
-const MIN_ACTION_TEXT_WIDTH = 360;
+import { useIsNarrow } from '../useIsNarrow';
 
 function formatGap({ start, end, isFromDayStart, isUntilDayEnd }, isToday, formatters) {
   const { t, formatTime, formatTimeRange } = formatters;
@@ -25,8 +21,8 @@ export function GapRow({ gap, isToday, isDisabled, onPress }) {
   const formatters = useFormatters();
   const { t, formatDay } = formatters;
   const text = formatGap(gap, isToday, formatters);
-  const { width, fontScale } = useWindowDimensions();
-  const hasActionText = !isDisabled && width / fontScale >= MIN_ACTION_TEXT_WIDTH;
+  const isNarrow = useIsNarrow();
+  const hasActionText = !isDisabled && !isNarrow;
   const color = isDisabled ? 'secondaryText' : 'accent';
 
   return (

@@ -7,11 +7,11 @@ import { getCurrentStatus } from '../../utils/currentStatus';
 import { toDateString } from '../../utils/wallClock';
 import { Card } from '../Card';
 import { DayBar } from '../DayBar';
-import { SkeletonBlock } from '../Skeleton';
 import { Text } from '../Text';
 import { CurrentStatusTag, formatCurrentStatus } from './CurrentStatusTag';
 import { formatResourceSummary } from './formatResourceSummary';
 import { ResourceHeading } from './ResourceHeading';
+import { DayBarSkeleton } from './ResourceSkeletons';
 
 /** Without today's `availability`, the card has no bar and no status: it never guesses "free". */
 export const ResourceCard = memo(function ResourceCard({
@@ -51,12 +51,6 @@ export const ResourceCard = memo(function ResourceCard({
   );
 });
 
-/** Takes the height of a DayBar, so that the list does not move when the bars arrive. */
-export function DayBarSkeleton() {
-  return <SkeletonBlock height={10} style={styles.barSkeleton} />;
-}
-
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.md },
-  barSkeleton: { marginTop: spacing.xs, marginBottom: spacing.xl },
 });

@@ -3,15 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { radii, spacing } from '../../theme';
 import { Card } from '../Card';
+import { HeroTitle } from '../HeroTitle';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { formatResourceSummary } from './formatResourceSummary';
 import { listResourceFacts } from './listResourceFacts';
 import { ResourceDescription } from './ResourceDescription';
 import { ResourcePhoto } from './ResourcePhoto';
-
-// A longer name takes the smaller title size.
-const MAX_DISPLAY_NAME_LENGTH = 24;
 
 /** The text stands below the photo, never on it, so its contrast holds with any photo. */
 export function ResourceHero({ resource, photoUri, foreignTimeZone }) {
@@ -25,14 +23,7 @@ export function ResourceHero({ resource, photoUri, foreignTimeZone }) {
       <Text variant="overline" color="accentOnBrand">
         {formatResourceSummary(resource, formatters)}
       </Text>
-      <Text
-        role="heading"
-        variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-        color="onBrand"
-        maxFontSizeMultiplier={1.4}
-      >
-        {name}
-      </Text>
+      <HeroTitle name={name} />
       {description ? <ResourceDescription description={description} /> : null}
       <View style={styles.facts}>
         {listResourceFacts(resource, foreignTimeZone, formatters).map(({ icon, text }) => (

@@ -1,7 +1,13 @@
-import { radii, sizes } from '../../theme';
+import { StyleSheet } from 'react-native';
+
+import { radii, sizes, spacing } from '../../theme';
 import { Card } from '../Card';
 import { Skeleton, SkeletonBlock, SkeletonRow } from '../Skeleton';
-import { DayBarSkeleton } from './ResourceCard';
+
+/** Takes the height of a DayBar, so that the list does not move when the bars arrive. */
+export function DayBarSkeleton() {
+  return <SkeletonBlock height={10} style={styles.barSkeleton} />;
+}
 
 export function ResourceListSkeleton() {
   return (
@@ -45,3 +51,7 @@ export function DayListSkeleton() {
     </Skeleton>
   );
 }
+
+const styles = StyleSheet.create({
+  barSkeleton: { marginTop: spacing.xs, marginBottom: spacing.xl },
+});

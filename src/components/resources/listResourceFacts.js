@@ -1,13 +1,10 @@
 import { groupOpeningHours } from '../../utils/openingHours';
 
-function formatOpeningHours(openingHours, { formatWeekday, formatWallClockTime }) {
-  const formatPeriod = ({ opensAt, closesAt }) =>
-    `${formatWallClockTime(opensAt)}\u00a0– ${formatWallClockTime(closesAt)}`;
-
+function formatOpeningHours(openingHours, { formatWeekday, formatOpeningPeriod }) {
   return groupOpeningHours(openingHours)
     .map(({ firstWeekday, lastWeekday, periods }) => {
       const weekdays = [...new Set([firstWeekday, lastWeekday])].map((day) => formatWeekday(day));
-      return `${weekdays.join('–')} ${periods.map(formatPeriod).join(', ')}`;
+      return `${weekdays.join('–')} ${periods.map(formatOpeningPeriod).join(', ')}`;
     })
     .join('\n');
 }

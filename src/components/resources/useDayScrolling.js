@@ -6,7 +6,7 @@ const RETRY_DELAY_MS = 80;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30 };
 
 /**
- * Keeps the selected date and a FlatList in step. The list's first row is the sticky week strip,
+ * Keeps the selected date and a FlatList in sync. The list's first row is the sticky week strip,
  * and `days` follow it. `jumpToDate` scrolls to a day once it is loaded; scrolling selects the
  * topmost day. `onSelect` must be stable, as FlatList requires of its viewability callback.
  */
@@ -14,7 +14,7 @@ export function useDayScrolling({ days, onSelect }) {
   const listRef = useRef(null);
   const stripHeightRef = useRef(0);
   const retryTimerRef = useRef(null);
-  // The days that pass by on the way to this date must not take the selection.
+  // While the list scrolls to this date, the days that become visible are not selected.
   const targetDateRef = useRef(null);
   const [jump, setJump] = useState(null);
 
@@ -33,7 +33,7 @@ export function useDayScrolling({ days, onSelect }) {
   }, [jump, isTargetLoaded]);
 
   /** Rows have no fixed height: scrolling to the last measured row makes the list measure more. */
-  function approachTarget({ highestMeasuredFrameIndex }) {
+  function retryScrollToTarget({ highestMeasuredFrameIndex }) {
     if (highestMeasuredFrameIndex > 0) {
       listRef.current.scrollToIndex({ index: highestMeasuredFrameIndex, animated: false });
     }
@@ -63,7 +63,7 @@ export function useDayScrolling({ days, onSelect }) {
       ref: listRef,
       viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged: selectTopmostDay,
-      onScrollToIndexFailed: approachTarget,
+      onScrollToIndexFailed: retryScrollToTarget,
       onScrollBeginDrag() {
         targetDateRef.current = null;
       },

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,30 +13,26 @@ import { formatDateSpan } from '../../i18n/formatRecurrence';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { haveSameTimes } from '../../utils/approvalRequests';
-import { countDaysBetween, toDateString } from '../../utils/wallClock';
+import { omitPendingRequest } from '../../utils/availability';
+import { countMinutes, toTimeRange } from '../../utils/timeRanges';
+import { isSameDate, toDateString } from '../../utils/wallClock';
 import { ReviewControls } from './ReviewControls';
 
 /** The text after the resource's name (`times`), and the line under it (`dates`). */
-function describeSchedule(formatters, reservations) {
+function describeSchedule(reservations, formatters) {
   const { t, formatDay, formatDuration, formatInterval, formatTimeRange } = formatters;
   const [{ start, end }] = reservations;
-  const duration = formatDuration(dayjs(end).diff(start, 'minute'));
+  const duration = formatDuration(countMinutes(toTimeRange({ start, end })));
 
   if (reservations.length > 1) {
-    const dates = formatDateSpan(formatters, reservations);
+    const dates = formatDateSpan(reservations, formatters);
     return haveSameTimes(reservations)
       ? { times: formatTimeRange(start, end), dates: `${dates} · ${duration}` }
       : { times: t('approvals.timesVary'), dates };
   }
-  return countDaysBetween(start, end) === 0
+  return isSameDate(start, end)
     ? { times: formatTimeRange(start, end), dates: `${formatDay(start)} · ${duration}` }
     : { times: duration, dates: formatInterval(start, end) };
-}
-
-/** The request is drawn as the selection, so the hatching shows only its competitors. */
-function getOtherBookings({ id, availability }) {
-  const pending = availability.pending.filter(({ reservationId }) => reservationId !== id);
-  return { ...availability, pending };
 }
 
 /** One request of the queue: a reservation, or the pending occurrences of a series. */
@@ -45,7 +40,7 @@ export const ApprovalCard = memo(function ApprovalCard({ reservations, now, onOp
   const formatters = useFormatters();
   const { t, formatAge } = formatters;
   const [first] = reservations;
-  const { times, dates } = describeSchedule(formatters, reservations);
+  const { times, dates } = describeSchedule(reservations, formatters);
 
   return (
     <Card>
@@ -76,7 +71,7 @@ export const ApprovalCard = memo(function ApprovalCard({ reservations, now, onOp
       </Touchable>
       <DayBar
         date={toDateString(first.start)}
-        availability={getOtherBookings(first)}
+        availability={omitPendingRequest(first.availability, first.id)}
         selection={first}
         now={now}
       />

@@ -48,7 +48,7 @@ export function RejectForm({
         <Text color="secondaryText">
           {isSingle
             ? formatInterval(first.start, first.end)
-            : formatDateSpan(formatters, reservations)}
+            : formatDateSpan(reservations, formatters)}
         </Text>
       </View>
       <FormTextField

@@ -25,14 +25,14 @@ export function ReviewProvider({ children }) {
   const { t } = useTranslation();
   const toast = useToast();
   const rejection = useStatusChange('reject');
-  const [rejectedRows, setRejectedRows] = useState(null);
+  const [rowsToReject, setRowsToReject] = useState(null);
   const [report, setReport] = useState(null);
   const [reasonDrafts] = useState(() => new Map());
   const lastApprovalTimeRef = useRef(-Infinity);
 
   const review = useMemo(
     () => ({
-      openRejectForm: setRejectedRows,
+      openRejectForm: setRowsToReject,
 
       reportResults(action, results) {
         if (results.some(({ error }) => error)) setReport({ action, results });
@@ -52,13 +52,13 @@ export function ReviewProvider({ children }) {
   async function reject(reservations, reason) {
     const { data: results } = await rejection.run(reservations, reason || undefined);
     if (!results) return;
-    setRejectedRows(null);
+    setRowsToReject(null);
     review.reportResults('reject', results);
   }
 
   function closeRejectForm() {
     if (rejection.isPending) return;
-    setRejectedRows(null);
+    setRowsToReject(null);
     rejection.clearError();
   }
 
@@ -79,14 +79,14 @@ export function ReviewProvider({ children }) {
         </Sheet>
       );
     }
-    if (!rejectedRows) return null;
+    if (!rowsToReject) return null;
 
-    const [{ id }] = rejectedRows;
-    const title = t('approvals.rejectSheet.title', { count: rejectedRows.length });
+    const [{ id }] = rowsToReject;
+    const title = t('approvals.rejectSheet.title', { count: rowsToReject.length });
     return (
       <Sheet title={title} onClose={closeRejectForm}>
         <RejectForm
-          reservations={rejectedRows}
+          reservations={rowsToReject}
           defaultReason={reasonDrafts.get(id) ?? ''}
           error={rejection.error}
           isBusy={rejection.isPending}

@@ -54,8 +54,6 @@ export function AffectedReservationsScreen({ navigation, route }) {
         onBack={navigation.goBack}
       />
       <GroupedList
-        query={{}}
-        refreshControl={undefined}
         sections={groupByDate(affectedReservations, ({ start }) => start)}
         ListHeaderComponent={header}
         renderRow={(reservation) => (

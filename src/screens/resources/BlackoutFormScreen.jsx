@@ -22,7 +22,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useResource } from '../../hooks/useResources';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
-import { createDaytimeInput } from '../../utils/freeGaps';
+import { createDaytimeInput } from '../../utils/defaultSlot';
 import {
   resolveIntervalInput,
   toIntervalInput,

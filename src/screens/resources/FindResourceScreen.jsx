@@ -21,7 +21,7 @@ import { useResourcePhoto } from '../../hooks/useResourcePhoto';
 import { useResources } from '../../hooks/useResources';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import { createDaytimeInput } from '../../utils/freeGaps';
+import { createDaytimeInput } from '../../utils/defaultSlot';
 import { resolveIntervalInput } from '../../utils/intervalInput';
 import { filterResources, listResourceTypes } from '../../utils/resourceFilters';
 import { validateSearchInput } from '../../utils/searchInput';
@@ -59,8 +59,9 @@ export function FindResourceScreen({ navigation }) {
   );
 
   function renderEmptyState() {
-    if (!interval)
+    if (!interval) {
       return <EmptyState icon="clock-edit-outline" title={t('search.invalidInterval')} />;
+    }
     if (!query.data) return <QueryPlaceholder query={query} skeleton={<ResourceListSkeleton />} />;
     const hasOtherTypes = freeResources.length > 0;
     return (

@@ -9,7 +9,7 @@ import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Skeleton, SkeletonBlock, SkeletonRow } from '../../../components/Skeleton';
-import { useListProps } from '../../../components/useListProps';
+import { useRefreshControl } from '../../../components/useListProps';
 import { useProfile } from '../../../hooks/useProfile';
 import { useReservation } from '../../../hooks/useReservation';
 import { useResource } from '../../../hooks/useResources';
@@ -47,7 +47,7 @@ export function ReservationDetailScreen({ navigation, route }) {
   const { user } = useProfile();
   const isFocused = useIsFocused();
   const query = useReservation(reservationId);
-  const { refreshControl } = useListProps(query);
+  const refreshControl = useRefreshControl(query);
   const reservation = query.data;
   const resource = useResource(reservation?.resourceId).data;
 

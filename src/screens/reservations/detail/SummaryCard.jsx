@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { HeroTitle } from '../../../components/HeroTitle';
 import { Icon } from '../../../components/Icon';
 import { StatusLabel } from '../../../components/reservations/StatusLabel';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
 import { countMinutes, toTimeRange } from '../../../utils/timeRanges';
-import { countDaysBetween } from '../../../utils/wallClock';
-
-const MAX_NAME_SCALE = 1.4;
-const MAX_DISPLAY_NAME_LENGTH = 24;
+import { isSameDate } from '../../../utils/wallClock';
 
 function SummaryLine({ icon, text }) {
   return (
@@ -31,15 +29,8 @@ export function SummaryCard({ reservation: { status, resourceName, start, end } 
   return (
     <Card variant="hero">
       <StatusLabel status={status} style={styles.status} />
-      <Text
-        role="heading"
-        variant={resourceName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-        color="onBrand"
-        maxFontSizeMultiplier={MAX_NAME_SCALE}
-      >
-        {resourceName}
-      </Text>
-      {countDaysBetween(start, end) === 0 ? (
+      <HeroTitle name={resourceName} />
+      {isSameDate(start, end) ? (
         <>
           <SummaryLine icon="calendar-outline" text={formatLongDate(start)} />
           <SummaryLine icon="clock-outline" text={formatTimeRange(start, end)} />

@@ -5,9 +5,8 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { WriteNotice } from '../../../components/WriteNotice';
 import { useIsOffline } from '../../../hooks/useAccount';
+import { useCancellation } from '../../../hooks/useCancellation';
 import { useSeries } from '../../../hooks/useSeries';
-import { useStatusChange } from '../../../hooks/useStatusChange';
-import { useToast } from '../../../hooks/useToast';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { isFinalStatusError } from '../../../utils/reservationAccess';
 
@@ -34,9 +33,8 @@ function CancelSeriesButton({ seriesId, onPress, ...props }) {
 /** Confirms a cancellation. `onAlreadyFinal` receives the error code when a review came first. */
 export function CancelSheet({ reservation, onCancelled, onAlreadyFinal, onClose }) {
   const { t, formatInterval } = useFormatters();
-  const toast = useToast();
   const isOffline = useIsOffline();
-  const cancellation = useStatusChange('cancel');
+  const cancellation = useCancellation();
   const [isWholeSeries, setIsWholeSeries] = useState(false);
   const { seriesId } = reservation;
 
@@ -44,17 +42,13 @@ export function CancelSheet({ reservation, onCancelled, onAlreadyFinal, onClose 
     setIsWholeSeries(reservations.length > 1);
     const { data: results, error } = await cancellation.run(reservations);
     if (isFinalStatusError(error)) onAlreadyFinal(error.code);
-    if (!results) return;
-
-    const totalCount = results.length;
-    const changedCount = results.filter((result) => !result.error).length;
-    if (changedCount === totalCount)
-      toast.showSuccess(t('series.cancelled', { count: totalCount }));
-    else toast.showError(t('series.results.cancel', { changedCount, totalCount }));
-    onCancelled();
+    if (results) onCancelled();
   }
 
-  const closeWhenIdle = () => !cancellation.isPending && onClose();
+  function closeWhenIdle() {
+    if (!cancellation.isPending) onClose();
+  }
+
   const getButtonState = (isPressed) => ({
     isBusy: cancellation.isPending && isPressed,
     isDisabled: isOffline || cancellation.isPending,

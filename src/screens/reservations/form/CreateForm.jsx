@@ -18,12 +18,11 @@ import { SeriesPreviewSheet } from './SeriesPreviewSheet';
 import { useDefaultInterval } from './useDefaultInterval';
 import { useDurationLimits, useReservationForm } from './useReservationForm';
 
-function ResourceCard({ control, resources, onChange }) {
+function ResourceField({ control, resources, onChange }) {
   const { t } = useTranslation();
   const renderPicker = ({ field, fieldState }) => (
     <ResourcePicker
-      variant="field"
-      label={t('form.resource')}
+      label={t('reservations.picker.label')}
       resources={resources}
       value={field.value}
       error={fieldState.error && t(fieldState.error.message)}
@@ -63,10 +62,10 @@ export function CreateForm({ params, resources }) {
   const lockInterval = useDefaultInterval({ form, resourceId, preferredSlot, limits, isFlexible });
 
   const creation = useCreateReservation();
-  const previewing = usePreviewSeries();
+  const seriesPreview = usePreviewSeries();
   const seriesCreation = useCreateSeries();
   const [preview, setPreview] = useState(null);
-  const mutation = frequency ? previewing : creation;
+  const mutation = frequency ? seriesPreview : creation;
 
   async function saveReservation(body) {
     const result = await creation.run(body);
@@ -75,7 +74,7 @@ export function CreateForm({ params, resources }) {
   }
 
   async function showPreview(body) {
-    const result = await previewing.run(body);
+    const result = await seriesPreview.run(body);
     if (result.data || result.error) setPreview(result.data ?? null);
     return result;
   }
@@ -106,7 +105,7 @@ export function CreateForm({ params, resources }) {
 
   function clearErrors() {
     creation.clearError();
-    previewing.clearError();
+    seriesPreview.clearError();
   }
 
   return (
@@ -121,7 +120,7 @@ export function CreateForm({ params, resources }) {
       submitLabel={frequency && t('form.previewDates')}
       header={
         !params.resourceId && (
-          <ResourceCard control={control} resources={resources} onChange={clearErrors} />
+          <ResourceField control={control} resources={resources} onChange={clearErrors} />
         )
       }
       options={<RepeatField control={control} onChange={clearErrors} />}
@@ -132,7 +131,7 @@ export function CreateForm({ params, resources }) {
         <SeriesPreviewSheet
           occurrences={preview.occurrences}
           error={seriesCreation.error}
-          isBusy={seriesCreation.isPending || previewing.isPending}
+          isBusy={seriesCreation.isPending || seriesPreview.isPending}
           onConfirm={saveSeries}
           onClose={() => setPreview(null)}
         />

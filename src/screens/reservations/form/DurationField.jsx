@@ -4,13 +4,14 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
-import { clampDuration, listDurationOptions } from '../../../utils/reservationInput';
+import { clampDuration, listDurationOptions } from '../../../utils/durationLimits';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../utils/timeUnits';
 
 /** The current duration beside the maximum, and chips that set it. `minutes` may be null. */
 export function DurationField({ minutes, limits, onChange }) {
   const { t, formatDuration } = useFormatters();
   const { maxMinutes } = limits;
-  const isMaximumInHours = maxMinutes >= 60 && maxMinutes < 24 * 60;
+  const isMaximumInHours = maxMinutes >= MINUTES_PER_HOUR && maxMinutes < MINUTES_PER_DAY;
 
   return (
     <View style={styles.field}>

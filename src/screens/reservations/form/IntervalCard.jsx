@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { useProfile } from '../../../hooks/useProfile';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { omitPendingRequest } from '../../../utils/availability';
 import { resolveIntervalInput, setDuration, toIntervalInput } from '../../../utils/intervalInput';
 import { validateReservationInterval } from '../../../utils/reservationInput';
 import { filterOverlapping } from '../../../utils/timeRanges';
@@ -26,10 +27,11 @@ export function IntervalCard({ control, limits, reservationId, saveError, onChan
   const { start, end, minutes } = resolveIntervalInput(interval);
   const selection = minutes > 0 ? { start: start.valueOf(), end: end.valueOf() } : null;
 
-  const { availability } = useNearbyAvailability(resourceId, interval.startDate);
-  const otherRequests =
-    availability?.pending.filter((request) => request.reservationId !== reservationId) ?? [];
-  const overlapCount = selection ? filterOverlapping(otherRequests, selection).length : 0;
+  const nearby = useNearbyAvailability(resourceId, interval.startDate);
+  const availability =
+    nearby.availability && omitPendingRequest(nearby.availability, reservationId);
+  const overlapCount =
+    selection && availability ? filterOverlapping(availability.pending, selection).length : 0;
 
   const serverErrors = saveError?.fieldErrors ?? {};
   const errors = { ...serverErrors, ...validateReservationInterval(interval, limits) };
@@ -70,7 +72,7 @@ export function IntervalCard({ control, limits, reservationId, saveError, onChan
       {resourceId && (
         <SelectionBars
           date={interval.startDate}
-          availability={availability && { ...availability, pending: otherRequests }}
+          availability={availability}
           selection={selection}
           now={now}
         />

@@ -19,7 +19,7 @@ export function RepeatField({ control, onChange }) {
 
   const summary = recurrence.frequency
     ? [
-        formatRecurrence(t, toApiRecurrence(recurrence, startDate)),
+        formatRecurrence(toApiRecurrence(recurrence, startDate), { t }),
         t('series.dateCount', { count: recurrence.occurrenceCount }),
       ].join(' · ')
     : t('form.frequency.never');

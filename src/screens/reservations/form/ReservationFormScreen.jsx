@@ -47,12 +47,13 @@ function CreateScreen({ params, onBack }) {
   const query = params.resourceId ? resourceQuery : listQuery;
   const resources = listQuery.data?.items;
 
-  if (query.data && resources.length > 0)
+  if (query.data && resources.length > 0) {
     return <CreateForm params={params} resources={resources} />;
+  }
   return (
     <PlaceholderScreen title={t('form.createTitle')} onBack={onBack}>
       {query.data ? (
-        <EmptyState icon="view-grid-outline" title={t('form.noResources')} />
+        <EmptyState icon="view-grid-outline" title={t('resources.empty')} />
       ) : (
         <QueryPlaceholder query={query} skeleton={formSkeleton} />
       )}

@@ -11,7 +11,7 @@ import { WriteNotice } from '../../../components/WriteNotice';
 import { useIsOffline } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
-import { countDaysBetween } from '../../../utils/wallClock';
+import { isSameDate } from '../../../utils/wallClock';
 
 function describeOccurrence({ error, pendingOverlapCount }, { t, formatFieldError }) {
   if (error) return { icon: 'close-circle', color: 'danger', note: formatFieldError(error) };
@@ -28,7 +28,7 @@ function formatOccurrence(
 ) {
   // The instants of a skipped local time would be shown as another time of day.
   if (error?.code === 'nonexistent_local_time') return formatShortDate(start);
-  return countDaysBetween(start, end) === 0 ? formatInterval(start, end) : formatDateTime(start);
+  return isSameDate(start, end) ? formatInterval(start, end) : formatDateTime(start);
 }
 
 function PreviewRow({ occurrence }) {

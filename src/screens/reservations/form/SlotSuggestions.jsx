@@ -7,7 +7,7 @@ import { useSuggestions } from '../../../hooks/useSuggestions';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { radii } from '../../../theme';
 import { toInterval } from '../../../utils/timeRanges';
-import { countDaysBetween } from '../../../utils/wallClock';
+import { isSameDate } from '../../../utils/wallClock';
 
 /** The free slots nearest to a refused `selection`. `onSelect` receives `{start, end}`. */
 export function SlotSuggestions({ resourceId, selection, reservationId, onSelect }) {
@@ -20,13 +20,11 @@ export function SlotSuggestions({ resourceId, selection, reservationId, onSelect
   const slots = query.data?.items;
 
   const formatSlot = ({ start, end }) =>
-    countDaysBetween(selection.start, start) === 0
-      ? formatTimeRange(start, end)
-      : formatDateTime(start);
+    isSameDate(selection.start, start) ? formatTimeRange(start, end) : formatDateTime(start);
 
   // The refusal above is complete without suggestions, so a failure to load them is not shown.
-  if (!slots)
-    return !query.error && <SkeletonBlock width="70%" height={38} borderRadius={radii.pill} />;
+  if (!slots && query.error) return null;
+  if (!slots) return <SkeletonBlock width="70%" height={38} borderRadius={radii.pill} />;
   return (
     <View>
       <Text variant="caption" color="secondaryText">

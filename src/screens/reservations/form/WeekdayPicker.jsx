@@ -5,8 +5,8 @@ import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes } from '../../../theme';
 import { toggleWeekday } from '../../../utils/recurrence';
+import { ISO_WEEKDAYS } from '../../../utils/timeUnits';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const CIRCLE_SIZE = 38;
 const MAX_LABEL_SCALE = 1.3;
 

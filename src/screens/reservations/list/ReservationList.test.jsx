@@ -46,7 +46,7 @@ async function renderList(items, savedReservation) {
 }
 
 /** Reports the sizes that a phone would measure, and lets the list fill its window. */
-function layOutList(rowCount) {
+function emitLayoutEvents(rowCount) {
   const createLayoutEvent = (y, height) => ({
     nativeEvent: { layout: { x: 0, y, width: 390, height } },
   });
@@ -66,7 +66,7 @@ afterEach(() => jest.restoreAllMocks());
 test('a list of 5,000 reservations mounts only a window of rows', async () => {
   await renderList(createRows(5000));
 
-  layOutList(5000);
+  emitLayoutEvents(5000);
 
   const mountedCount = screen.getAllByText(/^Room /).length;
   expect(mountedCount).toBeGreaterThan(20);

@@ -3,16 +3,14 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useIsOffline } from '../../../hooks/useAccount';
-import { useStatusChange } from '../../../hooks/useStatusChange';
-import { useToast } from '../../../hooks/useToast';
+import { useCancellation } from '../../../hooks/useCancellation';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 /** Cancels the pending occurrences in `reservations`, after a confirmation. */
 export function CancelPendingButton({ reservations, isCompact }) {
   const { t } = useFormatters();
-  const toast = useToast();
   const isOffline = useIsOffline();
-  const cancellation = useStatusChange('cancel');
+  const cancellation = useCancellation();
   const [isConfirming, setIsConfirming] = useState(false);
   const count = reservations.length;
 
@@ -23,11 +21,7 @@ export function CancelPendingButton({ reservations, isCompact }) {
 
   async function cancelPending() {
     const { data: results } = await cancellation.run(reservations);
-    if (!results) return;
-    closeSheet();
-    const changedCount = results.filter(({ error }) => !error).length;
-    if (changedCount === count) toast.showSuccess(t('series.cancelled', { count }));
-    else toast.showError(t('series.results.cancel', { changedCount, totalCount: count }));
+    if (results) closeSheet();
   }
 
   return (

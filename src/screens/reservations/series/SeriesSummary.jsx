@@ -30,10 +30,10 @@ export function SeriesSummary({ series: { recurrence, items } }) {
       </Text>
       <View>
         <Text variant="label" color="onBrand">
-          {formatRecurrence(t, recurrence)}
+          {formatRecurrence(recurrence, formatters)}
         </Text>
         <Text variant="caption" color="secondaryOnBrand">
-          {formatDateSpan(formatters, items)}
+          {formatDateSpan(items, formatters)}
         </Text>
       </View>
       {first.description ? <Text color="secondaryOnBrand">{first.description}</Text> : null}
