@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../i18n/useFormatters';
 import { createThemedStyles, radii, spacing } from '../theme';
-import { computeDayBarLayout } from '../utils/dayBarLayout';
+import { computeDayBarLayout } from '../utils/resources/dayBarLayout';
 import { Text } from './Text';
 
 const TRACK_HEIGHT = 10;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../i18n/useFormatters';
 import { spacing } from '../theme';
-import { moveStart } from '../utils/intervalInput';
-import { addDays } from '../utils/wallClock';
+import { moveStart } from '../utils/time/intervalInput';
+import { addDays } from '../utils/time/wallClock';
 import { Chip, ChipGroup } from './Chip';
 import { Notice } from './Notice';
 import { PickerField } from './PickerField';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../i18n/useFormatters';
 import { spacing } from '../theme';
-import { isSameDate } from '../utils/wallClock';
+import { isSameDate } from '../utils/time/wallClock';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { MAX_PINNED_FONT_SCALE, Text } from './Text';

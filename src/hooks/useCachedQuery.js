@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { selectIsOffline } from '../stores/createConnectionStore';
 import { EMPTY_ENTRY, getQueryId } from '../stores/createQueryCache';
 import { POLL_INTERVAL_MS } from '../sync/createPollingSource';
-import { useAccount } from './useAccount';
+import { useAccount } from './account/useAccount';
 
 /**
  * Returns the cached result for `key` at once, and reloads it when it is stale or invalidated.

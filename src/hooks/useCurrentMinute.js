@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { MINUTE_MS } from '../utils/timeUnits';
+import { MINUTE_MS } from '../utils/time/timeUnits';
 import { useAppResume } from './useAppResume';
 
 function getCurrentMinute() {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { getQueryId } from '../stores/createQueryCache';
-import { useAccount } from './useAccount';
+import { useAccount } from './account/useAccount';
 import { useCachedQuery } from './useCachedQuery';
 
 /**

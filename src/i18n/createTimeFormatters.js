@@ -2,8 +2,8 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ro';
 
 import { capitalizeText } from '../utils/text';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../utils/timeUnits';
-import { countDaysBetween, isSameDate } from '../utils/wallClock';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../utils/time/timeUnits';
+import { countDaysBetween, isSameDate } from '../utils/time/wallClock';
 
 const RELATIVE_DAY_KEYS = { [-1]: 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
 // A Monday without a DST change in any zone.

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
-import { AccountContext } from '../hooks/useAccount';
-import { useConnectionRecovery } from '../hooks/useConnectionRecovery';
-import { ProfileContext, useProfileQuery } from '../hooks/useProfile';
-import { useSession } from '../hooks/useSession';
+import { AccountContext } from '../hooks/account/useAccount';
+import { useConnectionRecovery } from '../hooks/account/useConnectionRecovery';
+import { ProfileContext, useProfileQuery } from '../hooks/account/useProfile';
+import { useSession } from '../hooks/account/useSession';
 import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useSchemeName } from '../theme';

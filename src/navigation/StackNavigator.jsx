@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useProfile } from '../hooks/useProfile';
+import { useProfile } from '../hooks/account/useProfile';
 import { ThreadScreen } from '../screens/messages/ThreadScreen';
 import { ReservationDetailScreen } from '../screens/reservations/detail/ReservationDetailScreen';
 import { ReservationFormScreen } from '../screens/reservations/form/ReservationFormScreen';

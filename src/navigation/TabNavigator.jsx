@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { useProfile } from '../hooks/useProfile';
-import { useUnreadCount } from '../hooks/useUnreadCount';
+import { useProfile } from '../hooks/account/useProfile';
+import { useUnreadCount } from '../hooks/notifications/useUnreadCount';
 import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { ReservationsScreen } from '../screens/reservations/list/ReservationsScreen';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useAccount } from '../hooks/useAccount';
+import { useAccount } from '../hooks/account/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
 import { markViewed } from '../sync/readState';
-import { getSubjectRoute } from '../utils/notificationSubject';
+import { getSubjectRoute } from '../utils/notifications/notificationSubject';
 
 /** Opens the subject of a tapped notification or reminder, also one that launched the app. */
 export function useNotificationLinks() {

@@ -1,6 +1,6 @@
 import { createTaskQueue } from '../utils/createTaskQueue';
-import { describeNotification } from '../utils/describeNotification';
-import { getNotificationSubject } from '../utils/notificationSubject';
+import { describeNotification } from '../utils/notifications/describeNotification';
+import { getNotificationSubject } from '../utils/notifications/notificationSubject';
 
 const CURSOR_NAME = 'lastNotificationId';
 const SUMMARY_ID = 'notification-summary';

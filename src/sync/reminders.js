@@ -1,7 +1,7 @@
 import { fetchReservations } from '../api/reservations';
 import { queryGroups } from '../stores/queryGroups';
 import { createTaskQueue } from '../utils/createTaskQueue';
-import { MINUTE_MS } from '../utils/timeUnits';
+import { MINUTE_MS } from '../utils/time/timeUnits';
 
 const ID_PREFIX = 'reminder-';
 // iOS keeps at most 64 scheduled notifications for an app.

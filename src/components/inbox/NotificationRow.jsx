@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { describeNotification } from '../../utils/describeNotification';
+import { describeNotification } from '../../utils/notifications/describeNotification';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { buildThreadRows } from '../../utils/threadRows';
+import { buildThreadRows } from '../../utils/messages/threadRows';
 import { useListProps } from '../useListProps';
 import { MessageItem } from './MessageItem';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import { isSameDate } from '../../utils/wallClock';
+import { isSameDate } from '../../utils/time/wallClock';
 import { Text } from '../Text';
 import { StatusLabel } from './StatusLabel';
 

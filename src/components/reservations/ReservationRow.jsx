@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { countDaysBetween } from '../../utils/wallClock';
+import { countDaysBetween } from '../../utils/time/wallClock';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useIsNarrow } from '../useIsNarrow';

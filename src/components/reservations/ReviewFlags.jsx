@@ -1,5 +1,5 @@
 import { useFormatters } from '../../i18n/useFormatters';
-import { listReviewFlags } from '../../utils/approvalRequests';
+import { listReviewFlags } from '../../utils/reservations/approvalRequests';
 import { Notice } from '../Notice';
 
 const BLOCKING = { tone: 'danger', isAnnounced: false };

@@ -1,5 +1,5 @@
 import { useFormatters } from '../../i18n/useFormatters';
-import { isSameDate } from '../../utils/wallClock';
+import { isSameDate } from '../../utils/time/wallClock';
 import { Tag } from '../Tag';
 
 const STATE_TONES = { free: 'success', busy: 'brand', requested: 'warning', closed: 'neutral' };

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import { getEmptyDayReason, listDayEntries } from '../../utils/resourceDays';
-import { getDayRange } from '../../utils/timeRanges';
-import { toDateString } from '../../utils/wallClock';
+import { getEmptyDayReason, listDayEntries } from '../../utils/resources/resourceDays';
+import { getDayRange } from '../../utils/time/timeRanges';
+import { toDateString } from '../../utils/time/wallClock';
 import { Card } from '../Card';
 import { DayBar } from '../DayBar';
 import { Notice } from '../Notice';

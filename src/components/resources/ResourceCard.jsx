@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import { getCurrentStatus } from '../../utils/currentStatus';
-import { toDateString } from '../../utils/wallClock';
+import { getCurrentStatus } from '../../utils/resources/currentStatus';
+import { toDateString } from '../../utils/time/wallClock';
 import { Card } from '../Card';
 import { DayBar } from '../DayBar';
 import { Text } from '../Text';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { addDays, countDaysBetween, getIsoWeekday } from '../../utils/wallClock';
+import { addDays, countDaysBetween, getIsoWeekday } from '../../utils/time/wallClock';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';

@@ -1,4 +1,4 @@
-import { groupOpeningHours } from '../../utils/openingHours';
+import { groupOpeningHours } from '../../utils/resources/openingHours';
 
 function formatOpeningHours(openingHours, { formatWeekday, formatOpeningPeriod }) {
   return groupOpeningHours(openingHours)

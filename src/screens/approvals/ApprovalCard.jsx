@@ -12,10 +12,10 @@ import { Touchable } from '../../components/Touchable';
 import { formatDateSpan } from '../../i18n/formatRecurrence';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import { haveSameTimes } from '../../utils/approvalRequests';
-import { omitPendingRequest } from '../../utils/availability';
-import { countMinutes, toTimeRange } from '../../utils/timeRanges';
-import { isSameDate, toDateString } from '../../utils/wallClock';
+import { haveSameTimes } from '../../utils/reservations/approvalRequests';
+import { omitPendingRequest } from '../../utils/resources/availability';
+import { countMinutes, toTimeRange } from '../../utils/time/timeRanges';
+import { isSameDate, toDateString } from '../../utils/time/wallClock';
 import { ReviewControls } from './ReviewControls';
 
 /** The text after the resource's name (`times`), and the line under it (`dates`). */

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { useIsOffline } from '../../hooks/useAccount';
-import { useStatusChange } from '../../hooks/useStatusChange';
+import { useIsOffline } from '../../hooks/account/useAccount';
+import { useStatusChange } from '../../hooks/reservations/useStatusChange';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';

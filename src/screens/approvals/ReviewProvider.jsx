@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { OccurrenceResults } from '../../components/reservations/OccurrenceResults';
 import { Sheet } from '../../components/Sheet';
-import { useStatusChange } from '../../hooks/useStatusChange';
+import { useStatusChange } from '../../hooks/reservations/useStatusChange';
 import { useToast } from '../../hooks/useToast';
 import { RejectForm } from './RejectForm';
 

@@ -6,7 +6,7 @@ import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { GroupedListSkeleton } from '../../components/Skeleton';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 
 /** Shown when there is a session but its profile is neither cached nor loaded. */
 export function ProfileLoadingScreen({ query }) {

@@ -6,8 +6,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormPasswordField, FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
+import { useSignIn } from '../../hooks/account/useSignIn';
 import { usePreference } from '../../hooks/useRuntime';
-import { useSignIn } from '../../hooks/useSignIn';
 import { useFormatters } from '../../i18n/useFormatters';
 import { parseServerUrl } from '../../utils/parseServerUrl';
 

@@ -8,8 +8,8 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { useSession } from '../../hooks/account/useSession';
 import { usePreference } from '../../hooks/useRuntime';
-import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { SignInForm } from './SignInForm';
 

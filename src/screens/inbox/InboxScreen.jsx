@@ -12,12 +12,16 @@ import { Screen } from '../../components/Screen';
 import { GroupedListSkeleton } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { useIsNarrow } from '../../components/useIsNarrow';
-import { useMarkAllRead, useNotifications, useOpenNotification } from '../../hooks/useInbox';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import {
+  useMarkAllRead,
+  useNotifications,
+  useOpenNotification,
+} from '../../hooks/notifications/useInbox';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { useUnreadCount } from '../../hooks/notifications/useUnreadCount';
 import { useToast } from '../../hooks/useToast';
-import { useUnreadCount } from '../../hooks/useUnreadCount';
 import { useFormatters } from '../../i18n/useFormatters';
-import { groupByDate } from '../../utils/groupByDate';
+import { groupByDate } from '../../utils/time/groupByDate';
 
 function MarkAllReadButton({ newestId, isDisabled }) {
   const { t, formatError } = useFormatters();

@@ -10,9 +10,9 @@ import { NavigationBar } from '../../components/NavigationBar';
 import { QueryBanner } from '../../components/QueryBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen, useBottomMargin } from '../../components/Screen';
-import { useProfile } from '../../hooks/useProfile';
-import { useResource } from '../../hooks/useResources';
-import { useThread } from '../../hooks/useThread';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useThread } from '../../hooks/messages/useThread';
+import { useResource } from '../../hooks/resources/useResources';
 import { spacing } from '../../theme';
 import { Composer } from './Composer';
 

@@ -8,11 +8,11 @@ import { Notice } from '../../components/Notice';
 import { ReservationRow } from '../../components/reservations/ReservationRow';
 import { BlackoutCard } from '../../components/resources/BlackoutCard';
 import { Screen } from '../../components/Screen';
-import { useCachedReservation } from '../../hooks/useCachedReservation';
-import { useOpenReservation } from '../../hooks/useOpenReservation';
+import { useCachedReservation } from '../../hooks/reservations/useCachedReservation';
+import { useOpenReservation } from '../../hooks/reservations/useOpenReservation';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import { groupByDate } from '../../utils/groupByDate';
+import { groupByDate } from '../../utils/time/groupByDate';
 
 /** Shows the cached copy when it is newer: the row can be opened and rejected from this screen. */
 function AffectedRow({ reservation: initialRow, onPress }) {

@@ -15,22 +15,22 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { WriteNotice } from '../../components/WriteNotice';
-import { useIsOffline } from '../../hooks/useAccount';
-import { useAddBlackout } from '../../hooks/useBlackouts';
+import { useIsOffline } from '../../hooks/account/useAccount';
+import { useAddBlackout } from '../../hooks/resources/useBlackouts';
+import { useResource } from '../../hooks/resources/useResources';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useResource } from '../../hooks/useResources';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
-import { createDaytimeInput } from '../../utils/defaultSlot';
+import { createDaytimeInput } from '../../utils/reservations/defaultSlot';
+import { createTextSchema } from '../../utils/textSchema';
 import {
   resolveIntervalInput,
   toIntervalInput,
   validateIntervalInput,
-} from '../../utils/intervalInput';
-import { createTextSchema } from '../../utils/textSchema';
-import { getDayRange, toInterval } from '../../utils/timeRanges';
-import { toDateString } from '../../utils/wallClock';
+} from '../../utils/time/intervalInput';
+import { getDayRange, toInterval } from '../../utils/time/timeRanges';
+import { toDateString } from '../../utils/time/wallClock';
 
 const MAX_REASON_LENGTH = 200;
 

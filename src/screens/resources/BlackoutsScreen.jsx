@@ -14,10 +14,10 @@ import { formatBlackoutPeriod } from '../../components/resources/formatBlackoutP
 import { ResourceListSkeleton } from '../../components/resources/ResourceSkeletons';
 import { Screen } from '../../components/Screen';
 import { useListProps } from '../../components/useListProps';
-import { useIsOffline } from '../../hooks/useAccount';
-import { useBlackouts, useRemoveBlackout } from '../../hooks/useBlackouts';
-import { isAdministratorOf, useProfile } from '../../hooks/useProfile';
-import { useResource } from '../../hooks/useResources';
+import { useIsOffline } from '../../hooks/account/useAccount';
+import { isAdministratorOf, useProfile } from '../../hooks/account/useProfile';
+import { useBlackouts, useRemoveBlackout } from '../../hooks/resources/useBlackouts';
+import { useResource } from '../../hooks/resources/useResources';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 

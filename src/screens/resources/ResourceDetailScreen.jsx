@@ -11,17 +11,17 @@ import { DayList } from '../../components/resources/DayList';
 import { DayListSkeleton } from '../../components/resources/ResourceSkeletons';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useOpenReservation } from '../../hooks/reservations/useOpenReservation';
+import { useResourceDays } from '../../hooks/resources/useResourceDays';
+import { useResource } from '../../hooks/resources/useResources';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
-import { useOpenReservation } from '../../hooks/useOpenReservation';
-import { useProfile } from '../../hooks/useProfile';
-import { useResourceDays } from '../../hooks/useResourceDays';
-import { useResource } from '../../hooks/useResources';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import { getSlotLimits } from '../../utils/freeGaps';
-import { chooseSlot } from '../../utils/resourceDays';
-import { toInterval } from '../../utils/timeRanges';
-import { toDateString } from '../../utils/wallClock';
+import { getSlotLimits } from '../../utils/resources/freeGaps';
+import { chooseSlot } from '../../utils/resources/resourceDays';
+import { toInterval } from '../../utils/time/timeRanges';
+import { toDateString } from '../../utils/time/wallClock';
 import { ResourceOverview } from './ResourceOverview';
 
 // The scroll offset from which the navigation bar repeats the resource's name.

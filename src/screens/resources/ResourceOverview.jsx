@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ResourceHero } from '../../components/resources/ResourceHero';
-import { isAdministratorOf, useProfile } from '../../hooks/useProfile';
-import { useResourcePhoto } from '../../hooks/useResourcePhoto';
+import { isAdministratorOf, useProfile } from '../../hooks/account/useProfile';
+import { useResourcePhoto } from '../../hooks/resources/useResourcePhoto';
 import { useServices } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
 import { PhotoSheet } from './PhotoSheet';

@@ -15,14 +15,14 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { TitleBar } from '../../components/TitleBar';
 import { useListProps } from '../../components/useListProps';
+import { useResourcePhoto } from '../../hooks/resources/useResourcePhoto';
+import { useAvailability, useResources } from '../../hooks/resources/useResources';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
-import { useResourcePhoto } from '../../hooks/useResourcePhoto';
-import { useAvailability, useResources } from '../../hooks/useResources';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import { combineQueries } from '../../utils/combineQueries';
-import { filterResources, listResourceTypes } from '../../utils/resourceFilters';
-import { toDateString } from '../../utils/wallClock';
+import { filterResources, listResourceTypes } from '../../utils/resources/resourceFilters';
+import { toDateString } from '../../utils/time/wallClock';
 
 function ResourceItem(props) {
   return <ResourceCard photoUri={useResourcePhoto(props.resource)} {...props} />;

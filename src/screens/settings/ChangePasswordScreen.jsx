@@ -12,10 +12,10 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { WriteNotice } from '../../components/WriteNotice';
-import { useIsOffline } from '../../hooks/useAccount';
-import { usePasswordChange } from '../../hooks/useAccountSettings';
-import { useProfile } from '../../hooks/useProfile';
-import { useSession } from '../../hooks/useSession';
+import { useIsOffline } from '../../hooks/account/useAccount';
+import { usePasswordChange } from '../../hooks/account/useAccountSettings';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useSession } from '../../hooks/account/useSession';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 

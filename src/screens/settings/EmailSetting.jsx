@@ -3,9 +3,9 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useIsOffline } from '../../hooks/useAccount';
-import { useEmailPreferenceChange } from '../../hooks/useAccountSettings';
-import { useProfile } from '../../hooks/useProfile';
+import { useIsOffline } from '../../hooks/account/useAccount';
+import { useEmailPreferenceChange } from '../../hooks/account/useAccountSettings';
+import { useProfile } from '../../hooks/account/useProfile';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, usePalette } from '../../theme';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useServices } from '../../hooks/useRuntime';
 
 /** Shown while the phone does not allow notifications. */

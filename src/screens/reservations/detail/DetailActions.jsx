@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
-import { useIsOffline } from '../../../hooks/useAccount';
+import { useIsOffline } from '../../../hooks/account/useAccount';
+import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
-import { isAdministratorOf, useProfile } from '../../../hooks/useProfile';
-import { getRebookingTimes } from '../../../utils/defaultInterval';
-import { canBookAgain } from '../../../utils/reservationAccess';
+import { getRebookingTimes } from '../../../utils/reservations/defaultInterval';
+import { canBookAgain } from '../../../utils/reservations/reservationAccess';
 import { ReviewControls } from '../../approvals/ReviewControls';
 
 /** The bar with the review controls or "Book again", when one of them applies. */

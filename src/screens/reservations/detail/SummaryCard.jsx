@@ -7,8 +7,8 @@ import { StatusLabel } from '../../../components/reservations/StatusLabel';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
-import { countMinutes, toTimeRange } from '../../../utils/timeRanges';
-import { isSameDate } from '../../../utils/wallClock';
+import { countMinutes, toTimeRange } from '../../../utils/time/timeRanges';
+import { isSameDate } from '../../../utils/time/wallClock';
 
 function SummaryLine({ icon, text }) {
   return (

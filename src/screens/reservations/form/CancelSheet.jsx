@@ -4,11 +4,11 @@ import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { WriteNotice } from '../../../components/WriteNotice';
-import { useIsOffline } from '../../../hooks/useAccount';
-import { useCancellation } from '../../../hooks/useCancellation';
-import { useSeries } from '../../../hooks/useSeries';
+import { useIsOffline } from '../../../hooks/account/useAccount';
+import { useCancellation } from '../../../hooks/reservations/useCancellation';
+import { useSeries } from '../../../hooks/reservations/useSeries';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { isFinalStatusError } from '../../../utils/reservationAccess';
+import { isFinalStatusError } from '../../../utils/reservations/reservationAccess';
 
 /** The button for every pending occurrence of a series. It is absent when only one is left. */
 function CancelSeriesButton({ seriesId, onPress, ...props }) {

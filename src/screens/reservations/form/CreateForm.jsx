@@ -8,10 +8,10 @@ import {
   useCreateReservation,
   useCreateSeries,
   usePreviewSeries,
-} from '../../../hooks/useSaveReservation';
-import { getDefaultInterval, getPreferredSlot } from '../../../utils/defaultInterval';
-import { DEFAULT_RECURRENCE, toApiRecurrence } from '../../../utils/recurrence';
-import { toReservationBody } from '../../../utils/reservationInput';
+} from '../../../hooks/reservations/useSaveReservation';
+import { getDefaultInterval, getPreferredSlot } from '../../../utils/reservations/defaultInterval';
+import { DEFAULT_RECURRENCE, toApiRecurrence } from '../../../utils/reservations/recurrence';
+import { toReservationBody } from '../../../utils/reservations/reservationInput';
 import { FormLayout } from './FormLayout';
 import { RepeatField } from './RepeatField';
 import { SeriesPreviewSheet } from './SeriesPreviewSheet';

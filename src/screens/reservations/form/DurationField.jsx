@@ -4,8 +4,8 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
-import { clampDuration, listDurationOptions } from '../../../utils/durationLimits';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../utils/timeUnits';
+import { clampDuration, listDurationOptions } from '../../../utils/reservations/durationLimits';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../utils/time/timeUnits';
 
 /** The current duration beside the maximum, and chips that set it. `minutes` may be null. */
 export function DurationField({ minutes, limits, onChange }) {

@@ -5,18 +5,18 @@ import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { LinkRow } from '../../../components/LinkRow';
 import { Notice } from '../../../components/Notice';
-import { useIsOffline } from '../../../hooks/useAccount';
-import { useProfile } from '../../../hooks/useProfile';
-import { useResource } from '../../../hooks/useResources';
-import { useUpdateReservation } from '../../../hooks/useSaveReservation';
+import { useIsOffline } from '../../../hooks/account/useAccount';
+import { useProfile } from '../../../hooks/account/useProfile';
+import { useUpdateReservation } from '../../../hooks/reservations/useSaveReservation';
+import { useResource } from '../../../hooks/resources/useResources';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { toIntervalInput } from '../../../utils/intervalInput';
 import {
   canEditReservation,
   getFinalStatusErrorCode,
   isFinalStatusError,
-} from '../../../utils/reservationAccess';
-import { toReservationBody } from '../../../utils/reservationInput';
+} from '../../../utils/reservations/reservationAccess';
+import { toReservationBody } from '../../../utils/reservations/reservationInput';
+import { toIntervalInput } from '../../../utils/time/intervalInput';
 import { CancelSheet } from './CancelSheet';
 import { FormLayout } from './FormLayout';
 import { useDurationLimits, useReservationForm } from './useReservationForm';

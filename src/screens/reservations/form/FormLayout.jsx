@@ -12,10 +12,10 @@ import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Text } from '../../../components/Text';
 import { WriteNotice } from '../../../components/WriteNotice';
-import { useIsOffline } from '../../../hooks/useAccount';
+import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useServices } from '../../../hooks/useRuntime';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { MAX_DESCRIPTION_LENGTH } from '../../../utils/reservationInput';
+import { MAX_DESCRIPTION_LENGTH } from '../../../utils/reservations/reservationInput';
 import { IntervalCard } from './IntervalCard';
 
 function hasIntervalError(error) {

@@ -3,14 +3,18 @@ import { useController, useWatch } from 'react-hook-form';
 import { Card, Divider } from '../../../components/Card';
 import { IntervalFields } from '../../../components/IntervalFields';
 import { Notice } from '../../../components/Notice';
+import { useProfile } from '../../../hooks/account/useProfile';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
-import { useProfile } from '../../../hooks/useProfile';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { omitPendingRequest } from '../../../utils/availability';
-import { resolveIntervalInput, setDuration, toIntervalInput } from '../../../utils/intervalInput';
-import { validateReservationInterval } from '../../../utils/reservationInput';
-import { filterOverlapping } from '../../../utils/timeRanges';
-import { toDateString } from '../../../utils/wallClock';
+import { validateReservationInterval } from '../../../utils/reservations/reservationInput';
+import { omitPendingRequest } from '../../../utils/resources/availability';
+import {
+  resolveIntervalInput,
+  setDuration,
+  toIntervalInput,
+} from '../../../utils/time/intervalInput';
+import { filterOverlapping } from '../../../utils/time/timeRanges';
+import { toDateString } from '../../../utils/time/wallClock';
 import { DurationField } from './DurationField';
 import { SelectionBars } from './SelectionBars';
 import { SlotSuggestions } from './SlotSuggestions';

@@ -12,7 +12,7 @@ import {
   MAX_INTERVAL,
   MAX_OCCURRENCE_COUNT,
   MIN_OCCURRENCE_COUNT,
-} from '../../../utils/recurrence';
+} from '../../../utils/reservations/recurrence';
 import { Stepper } from './Stepper';
 import { WeekdayPicker } from './WeekdayPicker';
 

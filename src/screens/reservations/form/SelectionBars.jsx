@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { DayBar } from '../../../components/DayBar';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { toDateString } from '../../../utils/wallClock';
+import { toDateString } from '../../../utils/time/wallClock';
 
 /** The day bar of `date`, and a second one when `selection` ends on a later day. */
 export function SelectionBars({ date, availability, selection, now }) {

@@ -8,10 +8,10 @@ import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { WriteNotice } from '../../../components/WriteNotice';
-import { useIsOffline } from '../../../hooks/useAccount';
+import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
-import { isSameDate } from '../../../utils/wallClock';
+import { isSameDate } from '../../../utils/time/wallClock';
 
 function describeOccurrence({ error, pendingOverlapCount }, { t, formatFieldError }) {
   if (error) return { icon: 'close-circle', color: 'danger', note: formatFieldError(error) };

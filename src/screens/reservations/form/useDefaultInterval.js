@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { getDefaultInterval } from '../../../utils/defaultInterval';
-import { toDateString } from '../../../utils/wallClock';
+import { getDefaultInterval } from '../../../utils/reservations/defaultInterval';
+import { toDateString } from '../../../utils/time/wallClock';
 import { useNearbyAvailability } from './useNearbyAvailability';
 
 /**

@@ -1,5 +1,5 @@
-import { useAvailability } from '../../../hooks/useResources';
-import { addDays, getIsoWeekday } from '../../../utils/wallClock';
+import { useAvailability } from '../../../hooks/resources/useResources';
+import { addDays, getIsoWeekday } from '../../../utils/time/wallClock';
 
 const DAY_COUNT = 21;
 

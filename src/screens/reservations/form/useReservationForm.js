@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
+import { useProfile } from '../../../hooks/account/useProfile';
+import { useNotificationPermission } from '../../../hooks/notifications/useNotificationPermission';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
-import { useProfile } from '../../../hooks/useProfile';
 import { useToast } from '../../../hooks/useToast';
-import { createReservationSchema } from '../../../utils/reservationInput';
+import { createReservationSchema } from '../../../utils/reservations/reservationInput';
 
 /** Returns `getLimits(resourceId)`, the DurationLimits of one of `resources`. */
 export function useDurationLimits(resources) {

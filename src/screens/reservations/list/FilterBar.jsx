@@ -5,7 +5,7 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { ResourcePicker } from '../../../components/resources/ResourcePicker';
 import { spacing } from '../../../theme';
-import { MONTH_COUNTS } from '../../../utils/reservationFilters';
+import { MONTH_COUNTS } from '../../../utils/reservations/reservationFilters';
 
 /** `onChange` receives the filters that changed. */
 export function FilterBar({ filters, resources, onChange, onOpenAllMine }) {

@@ -5,8 +5,8 @@ import { GroupedList } from '../../../components/GroupedList';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { ReservationRow } from '../../../components/reservations/ReservationRow';
 import { GroupedListSkeleton } from '../../../components/Skeleton';
-import { useOpenReservation } from '../../../hooks/useOpenReservation';
-import { groupByDate } from '../../../utils/groupByDate';
+import { useOpenReservation } from '../../../hooks/reservations/useOpenReservation';
+import { groupByDate } from '../../../utils/time/groupByDate';
 import { useRevealedRow } from './useRevealedRow';
 
 /**

@@ -11,7 +11,9 @@ jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
   useScrollToTop: () => {},
 }));
-jest.mock('../../../hooks/useOpenReservation', () => ({ useOpenReservation: () => () => {} }));
+jest.mock('../../../hooks/reservations/useOpenReservation', () => ({
+  useOpenReservation: () => () => {},
+}));
 
 const FIRST_START = Date.parse('2027-01-12T00:00+02:00');
 const HOUR_MS = 3_600_000;

@@ -5,17 +5,17 @@ import { EmptyState } from '../../../components/EmptyState';
 import { QueryBanner } from '../../../components/QueryBanner';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
+import { useProfile } from '../../../hooks/account/useProfile';
+import { useUpcomingReservations } from '../../../hooks/reservations/useReservationLists';
+import { useResources } from '../../../hooks/resources/useResources';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
-import { useProfile } from '../../../hooks/useProfile';
-import { useUpcomingReservations } from '../../../hooks/useReservationLists';
-import { useResources } from '../../../hooks/useResources';
 import { useFormatters } from '../../../i18n/useFormatters';
 import {
   DEFAULT_FILTERS,
   findMonthCount,
   getWindowEnd,
   widenFilters,
-} from '../../../utils/reservationFilters';
+} from '../../../utils/reservations/reservationFilters';
 import { FilterBar } from './FilterBar';
 import { ReservationList } from './ReservationList';
 import { ReserveButton } from './ReserveButton';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { useIsOffline } from '../../../hooks/useAccount';
+import { useIsOffline } from '../../../hooks/account/useAccount';
 
 /** Opens the form for `resourceId`, or with its resource picker when there is none. */
 export function ReserveButton({ resourceId }) {

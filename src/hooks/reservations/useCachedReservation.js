@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+
+import { findCachedReservation } from '../../stores/reservationCache';
+import { useAccount } from '../account/useAccount';
+
+/** The latest copy of a reservation in any cached result, or undefined. It makes no request. */
+export function useCachedReservation(reservationId) {
+  const { cache } = useAccount();
+  return useStore(
+    cache.store,
+    (entries) => reservationId && findCachedReservation(entries, reservationId),
+  );
+}

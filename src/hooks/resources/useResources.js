@@ -1,0 +1,48 @@
+import dayjs from 'dayjs';
+
+import { fetchAvailability, fetchResources } from '../../api/resources';
+import { queryGroups } from '../../stores/queryGroups';
+import { addDays } from '../../utils/time/wallClock';
+import { useCachedQuery } from '../useCachedQuery';
+
+/** `data.items` holds every active resource. */
+export function useResources(options) {
+  return useCachedQuery({
+    ...options,
+    key: [queryGroups.resources],
+    load: (http) => fetchResources(http),
+  });
+}
+
+/**
+ * One resource, taken from the list. The list is requested only when it lacks that resource, so
+ * opening a resource's screens costs no request for it. `error.code` is `not_found` when it is gone.
+ */
+export function useResource(resourceId) {
+  const findResource = (list) => list?.items.find(({ id }) => id === resourceId);
+  const isCached = Boolean(findResource(useResources({ isEnabled: false }).data));
+  const query = useResources({ isEnabled: Boolean(resourceId) && !isCached });
+
+  const isListCurrent = Boolean(query.data) && !query.isStale && !query.isFetching && !query.error;
+  const isGone = Boolean(resourceId) && !isCached && isListCurrent;
+
+  return {
+    ...query,
+    data: findResource(query.data),
+    error: isGone ? { code: 'not_found' } : query.error,
+  };
+}
+
+/** `data.items` holds the availability of one resource, or of all, for `dayCount` local days. */
+export function useAvailability({ date, dayCount = 1, resourceId, ...options }) {
+  return useCachedQuery({
+    ...options,
+    key: [queryGroups.availability, resourceId ?? null, date, dayCount],
+    load: (http) =>
+      fetchAvailability(http, {
+        from: dayjs(date).toISOString(),
+        to: dayjs(addDays(date, dayCount)).toISOString(),
+        resourceId,
+      }),
+  });
+}

@@ -1,0 +1,66 @@
+import dayjs from 'dayjs';
+
+import { getDayRange } from '../time/timeRanges';
+
+const DEFAULT_START_HOUR = 8;
+const DEFAULT_END_HOUR = 20;
+const TICK_COUNT = 5;
+
+/** The part of an interval that lies on `date`, in wall-clock hours from 0 to 24, or null. */
+function clipToDate(interval, date) {
+  const { start: dayStart, end: dayEnd } = getDayRange(date);
+  const start = dayjs(interval.start);
+  const end = dayjs(interval.end);
+  if (end <= dayStart || start >= dayEnd) return null;
+  return {
+    startHour: start <= dayStart ? 0 : start.hour() + start.minute() / 60,
+    endHour: end >= dayEnd ? 24 : end.hour() + end.minute() / 60,
+  };
+}
+
+/** Widens 08:00–20:00 to hold `spans`, to a length that puts every tick on a whole hour. */
+function getHourRange(spans) {
+  const firstHour = Math.floor(
+    Math.min(DEFAULT_START_HOUR, ...spans.map((span) => span.startHour)),
+  );
+  const lastHour = Math.ceil(Math.max(DEFAULT_END_HOUR, ...spans.map((span) => span.endHour)));
+  const hourCount = Math.ceil((lastHour - firstHour) / (TICK_COUNT - 1)) * (TICK_COUNT - 1);
+  return { startHour: Math.min(firstHour, 24 - hourCount), hourCount };
+}
+
+/**
+ * Positions one day of a resource's availability, in percent of the bar's width.
+ * Closed intervals and the current time do not widen the bar.
+ */
+export function computeDayBarLayout({ date, availability, selection, now }) {
+  const clipAll = (intervals = []) =>
+    intervals.map((interval) => clipToDate(interval, date)).filter(Boolean);
+  const approved = clipAll(availability?.approved);
+  const pending = clipAll(availability?.pending);
+  const selected = clipAll(selection ? [selection] : []);
+  const { startHour, hourCount } = getHourRange([...approved, ...pending, ...selected]);
+
+  const toPercent = (hour) => ((hour - startHour) / hourCount) * 100;
+  const toSegments = (spans) =>
+    spans
+      .map((span) => {
+        const left = Math.max(0, toPercent(span.startHour));
+        return { left, width: Math.min(100, toPercent(span.endHour)) - left };
+      })
+      .filter((segment) => segment.width > 0);
+
+  const nowSpan = now && clipToDate({ start: now, end: now }, date);
+  const nowPercent = nowSpan ? toPercent(nowSpan.startHour) : -1;
+
+  return {
+    approved: toSegments(approved),
+    pending: toSegments(pending),
+    closed: toSegments(clipAll(availability?.closed)),
+    selection: toSegments(selected),
+    nowPercent: nowPercent >= 0 && nowPercent <= 100 ? nowPercent : null,
+    tickHours: Array.from(
+      { length: TICK_COUNT },
+      (_, index) => startHour + (index * hourCount) / (TICK_COUNT - 1),
+    ),
+  };
+}
