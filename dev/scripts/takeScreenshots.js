@@ -6,6 +6,7 @@ const dayjs = require('dayjs');
 
 const { launchChromium } = require('../browser/launchChromium');
 const { openApp, takeScreenshot } = require('../browser/openApp');
+const { addEdgeCases } = require('../screenshots/addEdgeCases');
 const { contentScenes } = require('../screenshots/contentScenes');
 const { createDriver } = require('../screenshots/createDriver');
 const { startPreview } = require('../screenshots/startPreview');
@@ -39,8 +40,9 @@ async function main() {
   const pattern = new RegExp(process.argv[2] ?? '');
   const scenes = [...contentScenes, ...stateScenes].filter(({ name }) => pattern.test(name));
   const browser = await launchChromium();
-  const { settings, resetClock, stop } = await startPreview(dayjs(NOW));
+  const { settings, factories, resetClock, stop } = await startPreview(dayjs(NOW));
   try {
+    await addEdgeCases(factories, NOW);
     for (const scene of scenes) {
       await resetClock();
       await Promise.all(
