@@ -1,18 +1,22 @@
 // Workers inherit the zone. It has daylight saving time, which the date tests depend on.
 process.env.TZ = 'Europe/Bucharest';
 // Names this run's temporary databases and files.
-process.env.SLOTLINE_TEST_RUN_ID = process.pid;
+process.env.SLOTLINE_RUN_ID = process.pid;
 
 const NODE_TEST_DIRECTORIES = ['dev', 'tests/browser', 'tests/build'];
 const BUNDLE_TEST = '<rootDir>/tests/build/productionBundles.test.js';
 
-function createPhoneProject(platform) {
+// The iOS preset runs every app test. The Android preset leaves out the subdirectories of
+// tests/app, which have no platform branch and take most of the time.
+const IOS_DIRECTORIES = ['src/**', 'tests/acceptance', 'tests/app/**', 'tests/support'];
+const ANDROID_DIRECTORIES = ['src/**', 'tests/acceptance', 'tests/app'];
+
+function createPhoneProject(platform, directoryPatterns) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
-    testMatch: ['**/*.test.{js,jsx}'],
-    testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+    testMatch: directoryPatterns.map((pattern) => `<rootDir>/${pattern}/*.test.{js,jsx}`),
     testEnvironment: '<rootDir>/tests/support/host/environment.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeModules.js'],
   };
@@ -32,8 +36,8 @@ module.exports = {
   testTimeout: 60_000,
   globalTeardown: '<rootDir>/tests/support/host/globalTeardown.js',
   projects: [
-    createPhoneProject('ios'),
-    createPhoneProject('android'),
+    createPhoneProject('ios', IOS_DIRECTORIES),
+    createPhoneProject('android', ANDROID_DIRECTORIES),
     createNodeProject('node', {
       testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
       testPathIgnorePatterns: [BUNDLE_TEST],

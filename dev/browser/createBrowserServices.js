@@ -62,7 +62,7 @@ export function createBrowserServices() {
     createNotificationSource: createPollingSource,
     createUuid: uuid.v4,
     DateTimePicker: BrowserDateTimePicker,
-    haptics: { notifySuccess: doNothing, notifyError: doNothing, notifySelection: doNothing },
+    haptics: { notifySuccess: doNothing, notifyError: doNothing },
     locale,
     notifications: createFakeNotifications(),
     photoCache: createMemoryPhotoCache((_name, bytes) =>

@@ -33,7 +33,6 @@ async function openApp(
     height = 844,
     colorScheme = 'light',
     language = 'en',
-    timeZone = 'Europe/Bucharest',
     time,
     settings = readDevSettings(),
   } = {},
@@ -48,7 +47,7 @@ async function openApp(
     reducedMotion: 'reduce',
     colorScheme,
     locale: LOCALES[language],
-    timezoneId: timeZone,
+    timezoneId: 'Europe/Bucharest',
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);

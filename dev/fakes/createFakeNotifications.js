@@ -2,7 +2,7 @@
  * An in-memory notification centre. Beside the service's functions it exposes its state
  * (`presented`, `scheduled`, `badgeCount`, `permission`, `channelNames`) and `tap(id)`.
  */
-export function createFakeNotifications({ permission = 'granted', promptResult = 'granted' } = {}) {
+export function createFakeNotifications({ permission = 'granted' } = {}) {
   const listeners = new Set();
   let coldStartData = null;
 
@@ -24,7 +24,7 @@ export function createFakeNotifications({ permission = 'granted', promptResult =
 
     getPermission: async () => fake.permission,
     async requestPermission() {
-      if (fake.permission === 'undetermined') fake.permission = promptResult;
+      if (fake.permission === 'undetermined') fake.permission = 'granted';
       return fake.permission;
     },
     async configureChannels(channelNames) {

@@ -8,7 +8,7 @@ const LONG_DESCRIPTION = 'Yearly planning with the regional teams and the visiti
 const UNREAD_MESSAGE_COUNT = 100;
 
 /**
- * Adds what strains a layout to the seeded organisation: long names, a 500-character description,
+ * Adds layout edge cases to the seeded organisation: long names, a 500-character description,
  * a three-day reservation, a crowded day and an administrator with more than 99 unread items.
  */
 async function addEdgeCases(factories, now) {

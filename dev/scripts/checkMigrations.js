@@ -2,22 +2,20 @@
 const { execFileSync } = require('node:child_process');
 const path = require('node:path');
 
-const { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } = require('../server/database');
 const { PROJECT_ROOT, PYTHON_PATH, SLOTLINE_PATH } = require('../server/environment');
+const {
+  createTemporaryEnvironment,
+  removeTemporaryResources,
+} = require('../server/temporaryResources');
 
 async function checkMigrations() {
-  const databaseUrl = getDatabaseUrl(`slotline_check_${process.pid}`);
-  const options = {
-    cwd: path.join(PROJECT_ROOT, 'server'),
-    env: { ...process.env, DATABASE_URL: databaseUrl },
-    stdio: 'inherit',
-  };
-  await createDatabaseIfMissing(databaseUrl);
   try {
+    const { environment } = await createTemporaryEnvironment();
+    const options = { cwd: path.join(PROJECT_ROOT, 'server'), env: environment, stdio: 'inherit' };
     execFileSync(SLOTLINE_PATH, ['db', 'upgrade'], options);
     execFileSync(PYTHON_PATH, ['-m', 'alembic', 'check'], options);
   } finally {
-    await dropDatabase(databaseUrl);
+    await removeTemporaryResources();
   }
 }
 

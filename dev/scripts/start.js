@@ -1,12 +1,12 @@
 // `npm run dev`: prepares the database, then runs the API, the proxy and Expo until Ctrl-C.
 const { execFile, spawn } = require('node:child_process');
 const { once } = require('node:events');
-const fs = require('node:fs');
 const net = require('node:net');
 const path = require('node:path');
 const { setTimeout: sleep } = require('node:timers/promises');
 const { parseArgs, promisify } = require('node:util');
 
+const { engines } = require('../../package.json');
 const { DEV_SERVER_URL } = require('../address');
 const { USERS } = require('../seed/organisation');
 const { seedDatabase } = require('../seed/seedDatabase');
@@ -15,13 +15,14 @@ const { createDatabaseIfMissing, dropDatabase, runQuery } = require('../server/d
 const { createServerEnvironment, PROJECT_ROOT, SLOTLINE_PATH } = require('../server/environment');
 const { startProxy } = require('../server/startProxy');
 const { readDevSettings } = require('./readDevSettings');
+const { EXPO_CLI_PATH } = require('./runExpo');
 
 const READINESS_INTERVAL_MS = 200;
 const READINESS_TIMEOUT_MS = 60_000;
 
 const settings = readDevSettings();
-const environment = createServerEnvironment(settings);
 const children = new Set();
+let shutdownPromise = null;
 
 async function stopChild(child) {
   children.delete(child);
@@ -29,14 +30,14 @@ async function stopChild(child) {
   await once(child, 'exit');
 }
 
-async function shutDown(exitCode) {
-  await Promise.all([...children].map(stopChild));
-  process.exit(exitCode);
+/** Ctrl-C calls this several times: npm forwards the signal, and the children receive it too. */
+function shutDown(exitCode) {
+  shutdownPromise ??= Promise.all([...children].map(stopChild)).then(() => process.exit(exitCode));
 }
 
 function exitWithError(error) {
   console.error(error.message);
-  return shutDown(1);
+  shutDown(1);
 }
 
 /** Starts a process whose unexpected exit ends the others too. */
@@ -58,8 +59,11 @@ async function checkPortIsFree(port, variableName) {
 }
 
 async function checkPrerequisites() {
-  if (!fs.existsSync(SLOTLINE_PATH)) {
-    throw new Error('The server’s packages are missing: run `poetry -C server install --compile`.');
+  const minimumVersion = engines.node.replace('>=', '');
+  if (process.versions.node.localeCompare(minimumVersion, 'en', { numeric: true }) < 0) {
+    throw new Error(
+      `Node ${process.versions.node} is too old: install ${minimumVersion} or later.`,
+    );
   }
   await checkPortIsFree(settings.apiPort, 'SLOTLINE_API_PORT');
   await checkPortIsFree(settings.proxyPort, 'SLOTLINE_PROXY_PORT');
@@ -78,10 +82,10 @@ async function createDatabase({ reset }) {
   }
 }
 
-const migrateDatabase = () =>
+const migrateDatabase = (environment) =>
   promisify(execFile)(SLOTLINE_PATH, ['db', 'upgrade'], { env: environment });
 
-async function seedIfEmpty() {
+async function seedIfEmpty(environment) {
   const users = await runQuery(settings.databaseUrl, 'SELECT 1 FROM users LIMIT 1');
   if (users.length > 0) return;
   console.log('Seeding the database…');
@@ -90,7 +94,7 @@ async function seedIfEmpty() {
   });
 }
 
-async function startApi() {
+async function startApi(environment) {
   const args = ['serve', '--behind-proxy', '--port', settings.apiPort, '--workers', 1];
   const api = startChild(SLOTLINE_PATH, args, { env: environment, stdio: ['ignore', 1, 2] });
   const url = `http://127.0.0.1:${settings.apiPort}/health/ready`;
@@ -105,7 +109,7 @@ async function startApi() {
 function startExpo() {
   const hostMode = settings.isLoopbackOnly ? '--localhost' : '--lan';
   const args = ['start', path.join(PROJECT_ROOT, 'dev'), hostMode, '--port', settings.metroPort];
-  startChild(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  startChild(process.execPath, [EXPO_CLI_PATH, ...args], {
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_PROXY_PORT: settings.proxyPort },
     stdio: 'inherit',
   });
@@ -129,17 +133,18 @@ async function main() {
   process.on('exit', () => children.forEach((child) => child.kill('SIGTERM')));
 
   await checkPrerequisites();
+  const environment = createServerEnvironment(settings);
   await createDatabase(options);
-  await migrateDatabase();
-  await seedIfEmpty();
+  await migrateDatabase(environment);
+  await seedIfEmpty(environment);
 
-  let api = await startApi();
-  async function restartApi() {
+  let api = await startApi(environment);
+  async function restartApi(environment) {
     await stopChild(api);
-    await migrateDatabase();
-    api = await startApi();
+    await migrateDatabase(environment);
+    api = await startApi(environment);
   }
-  process.on('SIGUSR2', () => restartApi().catch(exitWithError));
+  process.on('SIGUSR2', () => restartApi(environment).catch(exitWithError));
 
   const host = settings.isLoopbackOnly ? '127.0.0.1' : '0.0.0.0';
   await startProxy({ host, port: settings.proxyPort, apiPort: settings.apiPort });

@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const path = require('node:path');
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
@@ -6,6 +7,9 @@ const SLOTLINE_PATH = path.join(PROJECT_ROOT, 'server/.venv/bin/slotline');
 
 /** The environment of a development or test server. Its secret key protects nothing. */
 function createServerEnvironment({ databaseUrl, mediaDirectory }) {
+  if (!fs.existsSync(SLOTLINE_PATH)) {
+    throw new Error('The server’s packages are missing: run `poetry -C server install --compile`.');
+  }
   return {
     ...process.env,
     DATABASE_URL: databaseUrl,

@@ -87,6 +87,7 @@ const ROUTES = {
   'POST /login': ({ data, user }) => createSession(data, user),
   'POST /logout': () => {},
   'GET /me': ({ user }) => user,
+  'POST /me/password': () => {},
   'PATCH /me/preferences': ({ user, body }) => Object.assign(user, body),
   'GET /config': () => ({
     minMinutes: 15,
@@ -114,6 +115,12 @@ const ROUTES = {
   'POST /reservations/{reservation_id}/approve': (request) =>
     reviewReservation(request, 'approved'),
   'POST /reservations/{reservation_id}/reject': (request) => reviewReservation(request, 'rejected'),
+  'GET /reservations/series/{series_id}': ({ data, id }) => ({
+    seriesId: id,
+    timeZone: 'Europe/Bucharest',
+    recurrence: { frequency: 'weekly', interval: 1, weekdays: [2], occurrenceCount: 1 },
+    items: data.reservations.filter((row) => row.seriesId === id),
+  }),
   'GET /approvals': listApprovals,
 
   'GET /messages': ({ data, query }) => createPage(selectByAfterId(data.messages, query)),
@@ -126,6 +133,11 @@ const ROUTES = {
 };
 
 /** The success statuses other than 200. */
-const STATUS_BY_ROUTE = { 'POST /logout': 204, 'POST /reservations': 201, 'POST /messages': 201 };
+const STATUS_BY_ROUTE = {
+  'POST /logout': 204,
+  'POST /me/password': 204,
+  'POST /reservations': 201,
+  'POST /messages': 201,
+};
 
 module.exports = { createSession, ROUTES, STATUS_BY_ROUTE };

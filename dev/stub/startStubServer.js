@@ -42,7 +42,7 @@ function runRoute({ data, method, url, headers, body }) {
   }
   if (!user && route !== 'GET /health') return createErrorResult({ status: 401 });
 
-  const id = Number(url.pathname.split('/')[2]);
+  const id = Number(url.pathname.match(/\d+/)?.[0]);
   const status = STATUS_BY_ROUTE[route] ?? 200;
   const result = ROUTES[route]({ data, user, id, body, query: url.searchParams });
   return result || status === 204 ? { status, body: result } : createErrorResult({ status: 404 });
@@ -50,7 +50,7 @@ function runRoute({ data, method, url, headers, body }) {
 
 /**
  * Starts the in-memory stand-in for the server on an ephemeral loopback port, over TLS with the
- * given `cert` and `key`. Its clock stands still until setTime().
+ * given `cert` and `key`. Only setTime() moves its clock.
  */
 async function startStubServer({ cert, key }) {
   let now = new Date().toISOString();
@@ -60,7 +60,7 @@ async function startStubServer({ cert, key }) {
   async function handleRequest(request, response) {
     const { method, headers } = request;
     const url = new URL(request.url, 'https://127.0.0.1');
-    const body = JSON.parse((await consumers.text(request)) || '{}');
+    const bodyText = await consumers.text(request);
     const fault = faults.findLast(({ route }) => !route || route === `${method} ${url.pathname}`);
 
     if (fault?.dropsConnection) response.destroy();
@@ -70,7 +70,7 @@ async function startStubServer({ cert, key }) {
 
     const result = fault?.status
       ? createErrorResult(fault)
-      : runRoute({ data, method, url, headers, body });
+      : runRoute({ data, method, url, headers, body: JSON.parse(bodyText || '{}') });
     response.writeHead(result.status, { 'Content-Type': 'application/json', ...fault?.headers });
     response.end(fault?.text ?? JSON.stringify(result.body));
   }

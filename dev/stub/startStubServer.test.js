@@ -4,7 +4,7 @@ const addFormats = require('ajv-formats');
 const axios = require('axios');
 
 const openApi = require('../../server/openapi.json');
-const { createCertificates } = require('../../tests/support/host/certificates');
+const { createCertificates } = require('../server/createCertificates');
 const { ROUTES } = require('./routes');
 const { startStubServer } = require('./startStubServer');
 

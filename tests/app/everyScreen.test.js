@@ -37,7 +37,7 @@ function hasRoleAndName(element) {
 }
 
 test('a journey from sign-in through every screen contacts only the chosen server', async () => {
-  const globalFetch = jest.spyOn(global, 'fetch');
+  const globalFetch = jest.spyOn(global, 'fetch').mockRejectedValue(new Error('Unexpected fetch'));
   const user = await createTourData(server);
   const app = await launchApp({ server, services: { connectivity: createConnectivity() } });
 

@@ -58,16 +58,16 @@ if (Platform.OS === 'ios') {
     const option = await screen.findByRole('radio', { name: 'Boardroom' });
     expect(hasAccessibleAncestor(option)).toBe(false);
   });
-
-  test('a resource chosen with VoiceOver becomes the value of the picker', async () => {
-    await launchOnReservations();
-    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
-
-    await press('Resource');
-    await press('Boardroom', 'radio');
-
-    expect(await screen.findByRole('button', { name: 'Resource' })).toHaveAccessibilityValue({
-      text: 'Boardroom',
-    });
-  });
 }
+
+test('a resource chosen with a screen reader becomes the value of the picker', async () => {
+  await launchOnReservations();
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+
+  await press('Resource');
+  await press('Boardroom', 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Resource' })).toHaveAccessibilityValue({
+    text: 'Boardroom',
+  });
+});

@@ -7,8 +7,9 @@ const dayjs = require('dayjs');
 const { launchChromium } = require('../../dev/browser/launchChromium');
 const { openApp, setPickerValue } = require('../../dev/browser/openApp');
 const { readDevSettings } = require('../../dev/scripts/readDevSettings');
-const { EXPO_VARIABLES, PROJECT_ROOT } = require('../build/runExpo');
-const { allocateTemporaryResources } = require('../support/host/temporaryResources');
+const { UNATTENDED_EXPO_VARIABLES } = require('../../dev/scripts/runExpo');
+const { PROJECT_ROOT } = require('../../dev/server/environment');
+const { allocateTemporaryResources } = require('../../dev/server/temporaryResources');
 
 // Metro builds the whole bundle on a cold cache.
 const TIMEOUT_MS = 420_000;
@@ -25,11 +26,24 @@ async function findFreePorts(count) {
   return ports;
 }
 
-function spawnDevScript() {
+function spawnDevScript(variables) {
   return spawn(process.execPath, ['dev/scripts/start.js'], {
     cwd: PROJECT_ROOT,
-    env: environment,
+    env: { ...environment, ...variables },
   });
+}
+
+async function readErrorOutput(child) {
+  return (await child.stderr.toArray()).join('');
+}
+
+/** Resolves with whether a process accepts connections on this loopback port. */
+function checkIsListening(port) {
+  const socket = net.connect(port, 'localhost');
+  return once(socket, 'connect')
+    .then(() => true)
+    .catch(() => false)
+    .finally(() => socket.destroy());
 }
 
 async function waitForMetro(child) {
@@ -51,8 +65,7 @@ beforeAll(async () => {
   const [apiPort, proxyPort, metroPort] = await findFreePorts(3);
   environment = {
     ...process.env,
-    ...EXPO_VARIABLES,
-    CI: '1',
+    ...UNATTENDED_EXPO_VARIABLES,
     DATABASE_URL: databaseUrl,
     SLOTLINE_MEDIA_DIRECTORY: directory,
     SLOTLINE_API_PORT: apiPort,
@@ -99,9 +112,34 @@ test(
 );
 
 test('a port in use is reported in one line that names its variable', async () => {
-  const child = spawnDevScript();
-
-  const errorOutput = (await child.stderr.toArray()).join('');
+  const errorOutput = await readErrorOutput(spawnDevScript());
 
   expect(errorOutput).toMatch(/^Port \d+ is in use: .*SLOTLINE_API_PORT\.\n$/);
+});
+
+test('a stopped PostgreSQL is reported in one line that names the fix', async () => {
+  const [apiPort, proxyPort, metroPort, databasePort] = await findFreePorts(4);
+
+  const child = spawnDevScript({
+    DATABASE_URL: `postgresql://127.0.0.1:${databasePort}/slotline_dev`,
+    SLOTLINE_API_PORT: apiPort,
+    SLOTLINE_PROXY_PORT: proxyPort,
+    SLOTLINE_METRO_PORT: metroPort,
+  });
+
+  expect(await readErrorOutput(child)).toMatch(
+    /^PostgreSQL failed .*start it, or set DATABASE_URL.*\n$/,
+  );
+});
+
+// This test ends the process that the file shares, so it must be the last.
+test('Ctrl-C stops the API, the proxy and Metro', async () => {
+  const { apiPort, proxyPort, metroPort } = readDevSettings(environment);
+  const checkPorts = () => Promise.all([apiPort, proxyPort, metroPort].map(checkIsListening));
+  expect(await checkPorts()).toEqual([true, true, true]);
+
+  devProcess.kill('SIGINT');
+  await once(devProcess, 'exit');
+
+  expect(await checkPorts()).toEqual([false, false, false]);
 });

@@ -4,7 +4,8 @@ const path = require('node:path');
 const plist = require('@expo/plist').default;
 const { AndroidConfig, XML } = require('expo/config-plugins');
 
-const { PROJECT_ROOT, runExpo } = require('./runExpo');
+const { runExpo } = require('../../dev/scripts/runExpo');
+const { PROJECT_ROOT } = require('../../dev/server/environment');
 
 let projectDirectory;
 
@@ -18,7 +19,7 @@ beforeAll(async () => {
     fs.cpSync(path.join(PROJECT_ROOT, name), getPath(name), { recursive: true });
   }
   fs.symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), getPath('node_modules'));
-  await runExpo(['prebuild', '--no-install'], projectDirectory);
+  await runExpo(['prebuild', '--no-install'], { cwd: projectDirectory });
 }, 180_000);
 
 afterAll(() => fs.rmSync(projectDirectory, { recursive: true }));

@@ -3,7 +3,7 @@ const os = require('node:os');
 const path = require('node:path');
 
 const { DEV_SERVER_URL } = require('../../dev/address');
-const { runExpo } = require('./runExpo');
+const { runExpo } = require('../../dev/scripts/runExpo');
 
 const MAX_BYTECODE_BYTES = 5_500_000;
 // The Hermes compiler ships for x86-64 only on Linux.

@@ -23,17 +23,3 @@ export async function setPickerValue(label, value) {
   await press(label);
   fireEvent(await screen.findByTestId(PICKER_TEST_ID), 'select', value);
 }
-
-/** Fills in and submits the English sign-in screen. */
-export async function submitSignIn(server, { username, password }) {
-  await fillField('Server address', server.url);
-  await fillField('Username', username);
-  await fillField('Password', password);
-  await press('Sign in');
-}
-
-/** Signs in and waits for the tabs. */
-export async function signIn(server, user) {
-  await submitSignIn(server, user);
-  await screen.findByRole(TAB_ROLE, { name: 'Settings' });
-}

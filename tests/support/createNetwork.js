@@ -8,9 +8,12 @@ export function createNetwork(clients) {
   const requests = [];
   const listeners = new Set();
   const sockets = new Set();
-  const pendingResponses = new Set();
+  // Maps each request that awaits its response or its socket handshake to that promise.
+  const pendingRequests = new Map();
   let isConnected = true;
+  let isSocketBlocked = false;
   let lostResponseMethod = null;
+  let writeRelease = null;
 
   function isReachable(url) {
     return isConnected && new URL(url).hostname === '127.0.0.1';
@@ -18,6 +21,7 @@ export function createNetwork(clients) {
 
   async function readResponse(url, options) {
     if (!isReachable(url)) throw new Error('fetch failed: Unable to resolve host');
+    if (options.method !== 'GET') await writeRelease;
     const response = await clients.fetch(url, options);
     // A request stays pending until its body has arrived.
     await response.clone().arrayBuffer();
@@ -28,22 +32,33 @@ export function createNetwork(clients) {
     return response;
   }
 
+  function trackRequest(request, completion) {
+    const trackedCompletion = completion.finally(() => pendingRequests.delete(request));
+    pendingRequests.set(request, trackedCompletion);
+    return trackedCompletion;
+  }
+
   function fetch(url, options) {
     const { method, headers, body } = options;
-    requests.push({ method, url, headers, body });
-    const response = readResponse(url, options).finally(() => pendingResponses.delete(response));
-    pendingResponses.add(response);
-    return response;
+    const request = { method, url, headers, body };
+    requests.push(request);
+    return trackRequest(request, readResponse(url, options));
   }
 
   function openSocket(url) {
-    requests.push({ method: 'WS', url });
+    const request = { method: 'WS', url };
+    requests.push(request);
+    if (isSocketBlocked) return { close() {} };
     if (!isReachable(url)) return createFailingSocket();
     const socket = clients.openSocket(url);
     // React Native's socket does not throw when it has no error handler; ws does.
     socket.on('error', () => {});
     socket.on('close', () => sockets.delete(socket));
     sockets.add(socket);
+    trackRequest(
+      request,
+      new Promise((resolve) => socket.on('open', resolve).on('close', resolve)),
+    );
     return socket;
   }
 
@@ -53,15 +68,15 @@ export function createNetwork(clients) {
 
   async function waitForRequests() {
     do {
-      await Promise.allSettled(pendingResponses);
+      await Promise.allSettled(pendingRequests.values());
       // Lets the app handle the responses and start the requests that follow from them.
       await new Promise(setImmediate);
-    } while (pendingResponses.size > 0);
+    } while (pendingRequests.size > 0);
   }
 
   return {
     requests,
-    sockets,
+    listPendingRequests: () => [...pendingRequests.keys()],
     dropSockets,
     waitForRequests,
     transport: createTransport({ fetch, openSocket }),
@@ -75,6 +90,21 @@ export function createNetwork(clients) {
     /** The next request with this HTTP method reaches the server, but its response is lost. */
     loseNextResponse(method) {
       lostResponseMethod = method;
+    },
+    /** Delays every request but GET until the returned function is called and has completed them. */
+    holdWrites() {
+      let resolveRelease;
+      writeRelease = new Promise((resolve) => (resolveRelease = resolve));
+      return function releaseWrites() {
+        resolveRelease();
+        return waitForRequests();
+      };
+    },
+    /** Drops the socket and keeps new ones from opening, as a proxy without WebSocket support does. */
+    blockSocket() {
+      isSocketBlocked = true;
+      dropSockets();
+      return waitForRequests();
     },
     setConnected(value) {
       isConnected = value;

@@ -1,5 +1,6 @@
-export { fillField, openTab, press, setPickerValue, signIn, submitSignIn } from './actions';
-export { START_TIME } from './clock';
-export { createTestServices } from './createTestServices';
-export { launchApp } from './launchApp';
-export { setUpServer, setUpStubServer } from './setUpServer';
+export * from './actions';
+export * from './faults';
+export { launchApp, launchOnTab } from './launchApp';
+export * from './screens';
+export * from './setUpServer';
+export * from './team';

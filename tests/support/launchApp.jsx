@@ -2,10 +2,12 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { App } from '../../src/App';
+import { openTab } from './actions';
 import { createNetwork } from './createNetwork';
 import { createTestServices } from './createTestServices';
 
 const CLOCK_STEP_MS = 1000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 const formatRoute = ({ method, url }) => `${method} ${new URL(url).pathname}`;
 
@@ -39,7 +41,8 @@ function storeSession({ storage, secureStore }, baseUrl, user) {
 }
 
 /**
- * Renders the whole app, signed in as `user` when given, and waits for its first requests.
+ * Renders the whole app, signed in as `user` when given, and waits for its first requests and
+ * its socket.
  * `services` replaces single services; the other options go to createTestServices.
  */
 export async function launchApp({
@@ -58,7 +61,8 @@ export async function launchApp({
     transport,
     ...serviceOverrides,
   };
-  const setAppState = mockAppState();
+  const changeAppState = mockAppState();
+  const setAppState = (state) => act(async () => changeAppState(state));
   let rendering = null;
 
   async function start({ waitsForRequests = true } = {}) {
@@ -74,6 +78,11 @@ export async function launchApp({
     network.dropSockets();
   }
 
+  async function advanceClocks(stepMs) {
+    await server.setTime(Date.now());
+    await act(async () => jest.advanceTimersByTime(stepMs));
+  }
+
   closeCurrentApp = () => {
     quit();
     return network.close();
@@ -87,17 +96,21 @@ export async function launchApp({
     requests: network.requests,
     waitForRequests,
     dropSockets: network.dropSockets,
+    blockSocket: network.blockSocket,
+    holdWrites: network.holdWrites,
     loseNextResponse: network.loseNextResponse,
     setConnected: (isConnected) => act(async () => network.setConnected(isConnected)),
-    setAppState: (state) => act(async () => setAppState(state)),
+    setAppState,
     quit,
 
-    /** Waits until the app has sent a request such as "POST /reservations". */
-    waitForRequest: (route) =>
-      waitFor(() => expect(network.requests.map(formatRoute)).toContain(route)),
+    /** The requests sent to a route such as "POST /reservations". */
+    listRequests: (route) => network.requests.filter((request) => formatRoute(request) === route),
 
-    waitForSocket: () =>
-      waitFor(() => expect([...network.sockets].map((socket) => socket.readyState)).toContain(1)),
+    /** Sends the app to the background and back. */
+    async resume() {
+      await setAppState('background');
+      await setAppState('active');
+    },
 
     /** Force-quits the app and starts it again on the same storage. */
     async relaunch(options) {
@@ -105,18 +118,27 @@ export async function launchApp({
       await start(options);
     },
 
-    /**
-     * Moves the clocks of the app and the server forward, running the app's timers. Requests
-     * complete between steps; with `waitsForRequests: false` they can time out instead.
-     */
-    async advanceTime(durationMs, { waitsForRequests = true } = {}) {
+    /** Moves the clocks of the app and the server forward. Timers run, and their requests complete. */
+    async advanceTime(durationMs) {
       for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= CLOCK_STEP_MS) {
-        if (waitsForRequests) await waitForRequests();
-        const stepMs = Math.min(CLOCK_STEP_MS, remainingMs);
-        await server.setTime(Date.now());
-        await act(async () => jest.advanceTimersByTime(stepMs));
+        await waitForRequests();
+        await advanceClocks(Math.min(CLOCK_STEP_MS, remainingMs));
       }
-      if (waitsForRequests) await waitForRequests();
+      await waitForRequests();
+    },
+
+    /** Waits until a request to `route` awaits its response, then moves the clocks to its timeout. */
+    async timeOutRequest(route) {
+      await waitFor(() => expect(network.listPendingRequests().map(formatRoute)).toContain(route));
+      await advanceClocks(REQUEST_TIMEOUT_MS);
     },
   };
+}
+
+/** Launches the app, opens a tab and waits for its requests. */
+export async function launchOnTab(tabName, options) {
+  const app = await launchApp(options);
+  await openTab(tabName);
+  await app.waitForRequests();
+  return app;
 }

@@ -1,28 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import { openTab, press } from './actions';
+import { createTeam } from './team';
 
 const goBack = () => press('Back');
 
 /** An administrator with a request to review, a series, a blackout, a message and notifications. */
 export async function createTourData(server) {
-  const mihai = await server.createAdministrator({ displayName: 'Mihai Ionescu' });
-  const ana = await server.createUser({ displayName: 'Ana Pop' });
-  const resource = await server.createResource({ name: 'Boardroom', administrators: [mihai] });
-  const getInterval = (hour) => ({
-    resource,
-    start: `2027-01-12T${hour}:00`,
-    end: `2027-01-12T${hour}:45`,
-  });
-  await server.createReservation({ user: ana, ...getInterval(10), status: 'approved' });
-  await server.createReservation({ user: mihai, ...getInterval(12) });
-  await server.createSeries({
-    user: ana,
-    ...getInterval(14),
-    recurrence: { frequency: 'weekly', occurrenceCount: 2 },
-  });
-  await server.createBlackout({ ...getInterval(18), reason: 'Painting' });
-  await server.createMessage({ user: ana, resource, body: 'Key is at reception' });
+  const { mihai, resource, reserve, reserveSeries, postMessage } = await createTeam(server);
+  const getInterval = (hour) => ({ start: `2027-01-12T${hour}:00`, end: `2027-01-12T${hour}:45` });
+  await reserve({ ...getInterval(10), status: 'approved' });
+  await reserve({ ...getInterval(12), user: mihai });
+  await reserveSeries({ frequency: 'weekly', occurrenceCount: 2 }, getInterval(14));
+  await server.createBlackout({ ...getInterval(18), resource, reason: 'Painting' });
+  await postMessage('Key is at reception');
   return mihai;
 }
 

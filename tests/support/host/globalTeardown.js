@@ -1,1 +1,1 @@
-module.exports = require('./temporaryResources').removeTemporaryResources;
+module.exports = require('../../../dev/server/temporaryResources').removeTemporaryResources;

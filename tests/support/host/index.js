@@ -7,13 +7,12 @@ const pg = require('pg');
 const undici = require('undici');
 const WebSocket = require('ws');
 
+const { createCertificates } = require('../../../dev/server/createCertificates');
 const { createFactories } = require('../../../dev/server/createFactories');
-const { createDatabaseIfMissing } = require('../../../dev/server/database');
-const { createServerEnvironment, SLOTLINE_PATH } = require('../../../dev/server/environment');
+const { SLOTLINE_PATH } = require('../../../dev/server/environment');
 const { startControlledServer } = require('../../../dev/server/startControlledServer');
+const { createTemporaryEnvironment } = require('../../../dev/server/temporaryResources');
 const { startStubServer } = require('../../../dev/stub/startStubServer');
-const { createCertificates } = require('./certificates');
-const { allocateTemporaryResources } = require('./temporaryResources');
 
 function memoize(create) {
   let result;
@@ -24,11 +23,8 @@ const getCertificates = memoize(createCertificates);
 
 /** The worker's real server, on its own database, with factories for its data. */
 const getServer = memoize(async () => {
-  const { directory, databaseUrl } = allocateTemporaryResources();
-  const [{ ca, cert, key }] = await Promise.all([
-    getCertificates(),
-    createDatabaseIfMissing(databaseUrl),
-  ]);
+  const { directory, databaseUrl, environment } = await createTemporaryEnvironment();
+  const { ca, cert, key } = await getCertificates();
   const tls = {
     certificateFile: path.join(directory, 'certificate.pem'),
     keyFile: path.join(directory, 'key.pem'),
@@ -36,7 +32,6 @@ const getServer = memoize(async () => {
   fs.writeFileSync(tls.certificateFile, cert);
   fs.writeFileSync(tls.keyFile, key);
 
-  const environment = createServerEnvironment({ databaseUrl, mediaDirectory: directory });
   const server = await startControlledServer({ environment, tls });
   server.unref();
 

@@ -1,0 +1,88 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createTeam,
+  fillField,
+  launchOnTab,
+  listRowNames,
+  press,
+  setUpServer,
+} from '../../support';
+
+const server = setUpServer();
+
+/** Ana's weekly request for 12, 19 and 26 January. */
+async function createTeamWithSeries() {
+  const team = await createTeam(server);
+  const { seriesId, items } = await team.reserveSeries({ frequency: 'weekly', occurrenceCount: 3 });
+  async function fetchValues(name) {
+    const series = await team.ana.api.get(`/reservations/series/${seriesId}`);
+    return series.items.map((item) => item[name]);
+  }
+  return { ...team, occurrences: items, fetchValues };
+}
+
+const expectStatuses = (...statuses) =>
+  waitFor(() => expect(listRowNames().map((name) => name.split(', ').at(-1))).toEqual(statuses));
+
+test('a series is one card that approves every date', async () => {
+  const { mihai, fetchValues } = await createTeamWithSeries();
+  await launchOnTab('Approvals', { server, user: mihai });
+  await screen.findByText('1 waiting');
+
+  await press('Approve all');
+
+  expect(await screen.findByText('3 dates approved')).toBeOnTheScreen();
+  expect(await fetchValues('status')).toEqual(['approved', 'approved', 'approved']);
+});
+
+test('a partly refused approval gives the result of each date', async () => {
+  const { mihai, radu, reserve } = await createTeamWithSeries();
+  await reserve({ date: '2027-01-19', user: radu, status: 'approved' });
+  await launchOnTab('Approvals', { server, user: mihai });
+  await screen.findByText('1 date can’t be approved');
+
+  await press('Approve all');
+
+  expect(await screen.findByText('Approved 2 of 3')).toBeOnTheScreen();
+  const results = screen.getAllByRole('listitem');
+  expect(results[0]).toHaveTextContent(/19 Jan.*Pending.*Conflicts with an approved reservation/);
+  expect(results[1]).toHaveTextContent(/12 Jan.*Approved/);
+  expect(results[2]).toHaveTextContent(/26 Jan.*Approved/);
+});
+
+test('Reject all gives every date the reason', async () => {
+  const { mihai, fetchValues } = await createTeamWithSeries();
+  await launchOnTab('Approvals', { server, user: mihai });
+
+  await press('Reject all');
+  await fillField('Reason (optional)', 'Renovation');
+  await press('Reject 3 dates');
+
+  await screen.findByText('3 dates rejected');
+  expect(await fetchValues('rejectReason')).toEqual(['Renovation', 'Renovation', 'Renovation']);
+});
+
+test('the reviewer approves one date on the series screen', async () => {
+  const { mihai } = await createTeamWithSeries();
+  await launchOnTab('Approvals', { server, user: mihai });
+  await press('Review dates one by one');
+  await screen.findByText(/^Every week/);
+
+  await press('Approve, Tue 19 Jan');
+
+  await expectStatuses('Pending', 'Approved', 'Pending');
+});
+
+test('the owner cancels the dates that remain pending', async () => {
+  const { ana, resource, occurrences } = await createTeamWithSeries();
+  await server.changeStatus(occurrences[0], { resource, status: 'approved' });
+  await launchOnTab('Reservations', { server, user: ana });
+  await press(/12 Jan/);
+  await press('Recurring reservation');
+
+  await press('Cancel 2 pending dates');
+  await press('Cancel the dates');
+
+  await expectStatuses('Approved', 'Cancelled', 'Cancelled');
+});

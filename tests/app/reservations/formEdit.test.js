@@ -1,0 +1,168 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createTeam,
+  fetchOwnReservations,
+  launchApp,
+  openReservation,
+  press,
+  setPickerValue,
+  setUpServer,
+} from '../../support';
+
+const server = setUpServer();
+
+const OTHER_TIMES = { start: '2027-01-12T12:00:00Z', end: '2027-01-12T13:00:00Z' };
+
+async function launchEditForm() {
+  const team = await createTeam(server);
+  const reservation = await team.reserve();
+  const app = await launchApp({ server, user: team.ana });
+  await openReservation();
+  await screen.findByRole('heading', { name: 'Edit reservation' });
+  await app.waitForRequests();
+
+  return {
+    app,
+    ...team,
+    approve: () => team.mihai.api.post(`/reservations/${reservation.id}/approve`, {}),
+    editElsewhere: () => team.ana.api.put(`/reservations/${reservation.id}`, OTHER_TIMES),
+  };
+}
+
+test('saving after a review says so, changes nothing and shows the reviewed reservation', async () => {
+  const { app, ana, approve } = await launchEditForm();
+  await app.blockSocket();
+  await setPickerValue('End', '11:45');
+  await approve();
+
+  await press('Save');
+
+  expect(await screen.findByText('Request approved')).toBeOnTheScreen();
+  expect(screen.getByText('This reservation was already reviewed')).toBeOnTheScreen();
+  expect(await fetchOwnReservations(ana)).toMatchObject([{ end: '2027-01-12T09:00:00Z' }]);
+});
+
+test('an untouched form becomes the read-only view when its review arrives', async () => {
+  const { app, approve } = await launchEditForm();
+
+  await approve();
+  await app.resume();
+  await app.waitForRequests();
+
+  expect(await screen.findByText('Request approved')).toBeOnTheScreen();
+});
+
+describe('after an edit on another device', () => {
+  async function launchConflictingEdit() {
+    const context = await launchEditForm();
+    await setPickerValue('End', '11:45');
+    await context.editElsewhere();
+    await context.app.resume();
+    await context.app.waitForRequests();
+    await press('Save');
+    await screen.findByText('This reservation has changed. Check the new details.');
+    return context;
+  }
+
+  test('an untouched form shows the new times', async () => {
+    const { app, editElsewhere } = await launchEditForm();
+
+    await editElsewhere();
+    await app.resume();
+    await app.waitForRequests();
+
+    expect(
+      await screen.findByRole('button', { name: 'Start', value: { text: '14:00' } }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a changed form does not overwrite that edit, although it has reloaded it', async () => {
+    const { ana } = await launchConflictingEdit();
+
+    expect(await fetchOwnReservations(ana)).toMatchObject([OTHER_TIMES]);
+  });
+
+  test('a second Save overwrites that edit', async () => {
+    const { ana } = await launchConflictingEdit();
+
+    await press('Save');
+    await screen.findByText('Changes saved');
+
+    expect(await fetchOwnReservations(ana)).toMatchObject([{ end: '2027-01-12T09:45:00Z' }]);
+  });
+});
+
+test('saving again after a lost response succeeds without a second edit', async () => {
+  const { app, ana } = await launchEditForm();
+  await setPickerValue('End', '11:45');
+  app.loseNextResponse('PUT');
+  await press('Save');
+  await screen.findByText('The server is unreachable');
+  await app.advanceTime(2000);
+
+  await press('Save');
+  await screen.findByText('Changes saved');
+
+  expect(await fetchOwnReservations(ana)).toMatchObject([{ version: 2 }]);
+});
+
+test('the reservation is not noted as overlapping itself', async () => {
+  await launchEditForm();
+
+  expect(screen.queryByText('Overlaps a pending request')).toBeNull();
+});
+
+test('a reservation can be extended when pending requests may not overlap', async () => {
+  await server.setSetting('allow_overlap_pending', false);
+  const { ana } = await launchEditForm();
+
+  await setPickerValue('End', '11:45');
+  await press('Save');
+  await screen.findByText('Changes saved');
+
+  expect(await fetchOwnReservations(ana)).toMatchObject([{ end: '2027-01-12T09:45:00Z' }]);
+});
+
+describe('Cancel reservation', () => {
+  test('cancels after the confirmation and returns to the list', async () => {
+    await launchEditForm();
+
+    await press('Cancel reservation');
+    await press('Yes, cancel it');
+
+    expect(
+      await screen.findByRole('button', { name: /^Boardroom, .*Cancelled$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps the reservation when the confirmation is declined', async () => {
+    const { app, ana } = await launchEditForm();
+
+    await press('Cancel reservation');
+    await press('Keep the reservation');
+    await app.waitForRequests();
+
+    expect(await fetchOwnReservations(ana)).toMatchObject([{ status: 'pending' }]);
+  });
+
+  test('shows the reviewed reservation when a review came first', async () => {
+    const { app, approve } = await launchEditForm();
+    await app.blockSocket();
+    await press('Cancel reservation');
+    await approve();
+
+    await press('Yes, cancel it');
+
+    expect(await screen.findByText('This reservation was already reviewed')).toBeOnTheScreen();
+    expect(await screen.findByText('Request approved')).toBeOnTheScreen();
+  });
+
+  test('is disabled offline', async () => {
+    const { app } = await launchEditForm();
+
+    await app.setConnected(false);
+
+    expect(screen.getByRole('button', { name: 'Cancel reservation' })).toBeDisabled();
+  });
+});

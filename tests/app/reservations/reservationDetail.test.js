@@ -1,0 +1,144 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createTeam,
+  fetchOwnReservations,
+  launchApp,
+  openReservation,
+  openTab,
+  press,
+  setUpServer,
+} from '../../support';
+
+const server = setUpServer();
+
+async function launchDetail(reservationValues) {
+  const team = await createTeam(server);
+  await team.reserve(reservationValues);
+  const app = await launchApp({ server, user: team.ana });
+  await openReservation();
+  return { app, ...team };
+}
+
+async function openNotification(user) {
+  await launchApp({ server, user });
+  await openTab('Inbox');
+  await press(/Boardroom/);
+}
+
+test('a rejected reservation shows the reason', async () => {
+  await launchDetail({ status: 'rejected', reason: 'The board meets then' });
+
+  expect(await screen.findByText('The board meets then')).toBeOnTheScreen();
+});
+
+test('a cancellation by the operator shows the reason', async () => {
+  const { ana, reserve } = await createTeam(server);
+  const { id } = await reserve({ status: 'approved' });
+  await server.runCommand('reservation', 'cancel', String(id), '--reason', 'Water leak');
+  await launchApp({ server, user: ana });
+
+  await openReservation();
+
+  expect(await screen.findByText('Water leak')).toBeOnTheScreen();
+});
+
+test('the history names the reviewer', async () => {
+  await launchDetail({ status: 'approved' });
+
+  expect(await screen.findByText(/^Mihai Ionescu · Mon 11 Jan/)).toBeOnTheScreen();
+});
+
+test('"Messages" opens the thread of the resource', async () => {
+  const { postMessage } = await launchDetail({ status: 'approved' });
+  await postMessage('Key is at reception');
+
+  await press('Messages');
+
+  expect(await screen.findByText('Key is at reception')).toBeOnTheScreen();
+});
+
+test('"Book again" requests the first free time from the previous start, with the description', async () => {
+  const { app, ana, radu, reserve } = await launchDetail({
+    status: 'rejected',
+    description: 'Interview',
+  });
+  await reserve({ user: radu, status: 'approved' });
+
+  await press('Book again');
+  await screen.findByRole('button', { name: 'Start', value: { text: '11:00' } });
+  await app.waitForRequests();
+  await press('Save');
+  await screen.findByText('Request sent');
+
+  expect((await fetchOwnReservations(ana))[1]).toMatchObject({
+    start: '2027-01-12T09:00:00Z',
+    description: 'Interview',
+  });
+});
+
+test.each([
+  ['another member', 'member'],
+  ['an administrator of other resources', 'admin'],
+])('a pending request has no actions for %s', async (_, role) => {
+  const { reserve } = await createTeam(server);
+  await reserve();
+  const user = await server.createUser({ role });
+  await server.createResource({ administrators: role === 'admin' ? [user] : [] });
+  await launchApp({ server, user });
+
+  await openReservation();
+
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Save|Cancel|Approve|Book again)/ })).toBeNull();
+});
+
+test('a reservation that was only listed opens offline', async () => {
+  const { ana, reserve } = await createTeam(server);
+  await reserve({ status: 'approved', description: 'Interview' });
+  const app = await launchApp({ server, user: ana });
+  await openTab('Reservations');
+  await screen.findByRole('button', { name: /^Boardroom, / });
+  await app.setConnected(false);
+
+  await press(/^Boardroom, /);
+
+  expect(await screen.findByText('Interview')).toBeOnTheScreen();
+  expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
+  expect(screen.queryByText(/Invalid Date/i)).toBeNull();
+});
+
+test('a reservation that the user may no longer see is shown as gone', async () => {
+  const { radu, resource, reserve } = await createTeam(server);
+  const reservation = await reserve();
+  await launchApp({ server, user: radu });
+  await openTab('Reservations');
+  await screen.findByRole('button', { name: /^Boardroom, / });
+  await server.changeStatus(reservation, { resource, status: 'rejected' });
+
+  await press(/^Boardroom, /);
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+describe('from a notification', () => {
+  test('the administrator can approve the request', async () => {
+    const { mihai, ana, reserve } = await createTeam(server);
+    await reserve();
+    await openNotification(mihai);
+
+    await press('Approve');
+    await screen.findByText(/^You · /);
+
+    expect(await fetchOwnReservations(ana)).toMatchObject([{ status: 'approved' }]);
+  });
+
+  test("the user's own pending request opens in the form", async () => {
+    const { mihai, reserve } = await createTeam(server);
+    await reserve({ user: mihai });
+
+    await openNotification(mihai);
+
+    expect(await screen.findByRole('heading', { name: 'Edit reservation' })).toBeOnTheScreen();
+  });
+});

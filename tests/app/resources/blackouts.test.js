@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createTeam,
+  fillField,
+  launchApp,
+  openBlackouts,
+  press,
+  setPickerValue,
+  setUpServer,
+} from '../../support';
+
+const server = setUpServer();
+let team;
+
+beforeEach(async () => {
+  team = await createTeam(server);
+});
+
+async function launchBlackouts() {
+  const app = await launchApp({ server, user: team.mihai });
+  await openBlackouts();
+  return app;
+}
+
+/** The form opens on today, 09:45 to 10:45. */
+async function addBlackout(reason) {
+  await press('Add blackout');
+  await fillField('Reason', reason);
+  await press('Save');
+}
+
+test('an administrator of another resource has no blackout or photo controls', async () => {
+  await launchApp({ server, user: await server.createAdministrator() });
+  await press('Boardroom');
+  await screen.findByRole('heading', { name: 'Tomorrow' });
+
+  expect(screen.queryByRole('button', { name: /^(Blackouts|Photo)$/ })).toBeNull();
+});
+
+test('an added blackout is in the list', async () => {
+  await launchBlackouts();
+  await screen.findByText('No blackouts planned');
+
+  await addBlackout('Repainting');
+
+  expect(await screen.findByRole('button', { name: 'Remove Repainting' })).toBeOnTheScreen();
+  expect(screen.getByText('Mon 11 Jan, 09:45 – 10:45')).toBeOnTheScreen();
+});
+
+test('Whole day covers the date from midnight to midnight', async () => {
+  await launchBlackouts();
+  await press('Add blackout');
+  await fillField('Reason', 'Holiday');
+
+  await press('Whole day');
+  await press('Save');
+
+  expect(await screen.findByText('Mon 11 Jan, all day')).toBeOnTheScreen();
+});
+
+test('a blackout needs a reason', async () => {
+  await launchBlackouts();
+  await addBlackout('   ');
+  expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
+});
+
+test('an affected request shows its new status after a rejection', async () => {
+  await team.reserve({ date: '2027-01-11' });
+  await launchBlackouts();
+  await addBlackout('Repainting');
+
+  await press(/, Pending$/);
+  await press('Reject');
+  await press('Reject request');
+  await screen.findByText('Reservation rejected');
+  await press('Back');
+
+  expect(await screen.findByRole('button', { name: /, Rejected$/ })).toBeOnTheScreen();
+});
+
+test('an affected reservation is listed after adding, and opens', async () => {
+  await team.reserve({ date: '2027-01-11', status: 'approved' });
+  await launchBlackouts();
+
+  await addBlackout('Repainting');
+  await screen.findByText('1 reservation overlaps this blackout');
+  await press(/^Ana Pop, .*Approved$/);
+
+  expect(await screen.findByText('History')).toBeOnTheScreen();
+});
+
+test('a blackout is removed after a confirmation', async () => {
+  await server.createBlackout({
+    resource: team.resource,
+    start: '2027-01-12T08:00',
+    end: '2027-01-12T12:00',
+    reason: 'Repainting',
+  });
+  await launchBlackouts();
+
+  await press('Remove Repainting');
+  await press('Remove blackout');
+
+  expect(await screen.findByText('No blackouts planned')).toBeOnTheScreen();
+  expect((await team.mihai.api.get(`/resources/${team.resource.id}/blackouts`)).items).toEqual([]);
+});
+
+test('a refused save shows the cause and keeps the reason', async () => {
+  await launchBlackouts();
+  await server.query('DELETE FROM resource_admins');
+
+  await addBlackout('Repainting');
+
+  expect(await screen.findByText('You don’t have permission to do this')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Repainting');
+});
+
+test("a blackout that is already over shows the server's error beside the times", async () => {
+  await launchBlackouts();
+  await press('Add blackout');
+  await fillField('Reason', 'Repainting');
+  await setPickerValue('Start', '06:00');
+
+  await press('Save');
+
+  expect(await screen.findByText('The end is in the past')).toBeOnTheScreen();
+});
+
+test('offline, a blackout cannot be added', async () => {
+  const app = await launchBlackouts();
+  await screen.findByText('No blackouts planned');
+  await app.setConnected(false);
+  expect(screen.getByRole('button', { name: 'Add blackout' })).toBeDisabled();
+});

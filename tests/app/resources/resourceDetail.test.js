@@ -1,0 +1,161 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTeam, fetchOwnReservations, launchApp, press, setUpServer } from '../../support';
+
+const server = setUpServer();
+const BACKGROUND_PATH_PATTERN = /^\/(notifications|ws)/;
+
+async function launchWithRoomListed(user) {
+  const app = await launchApp({ server, user });
+  await screen.findByText('Boardroom');
+  await app.waitForRequests();
+  return app;
+}
+
+async function openRoom(user) {
+  const app = await launchWithRoomListed(user);
+  await press('Boardroom');
+  await screen.findByRole('heading', { name: 'Tomorrow' });
+  return app;
+}
+
+test('the resource, a free gap and Save request a slot within the maximum', async () => {
+  const team = await createTeam(server, { maxBookingMinutes: 45 });
+  await team.reserve({
+    user: team.mihai,
+    start: '2027-01-11T10:30',
+    end: '2027-01-11T11:00',
+    status: 'approved',
+  });
+  await openRoom(team.ana);
+
+  await press('Today, Free from 11:00');
+  await press('Save');
+
+  await screen.findByRole('checkbox', { name: 'Mine', checked: true });
+  expect(await fetchOwnReservations(team.ana)).toMatchObject([
+    { start: '2027-01-11T09:00:00Z', end: '2027-01-11T09:45:00Z', status: 'pending' },
+  ]);
+});
+
+test('opening a resource costs two requests', async () => {
+  const team = await createTeam(server);
+  const app = await launchWithRoomListed(team.ana);
+  const launchRequestCount = app.requests.length;
+
+  await press('Boardroom');
+  await screen.findByRole('heading', { name: 'Tomorrow' });
+
+  const paths = app.requests
+    .slice(launchRequestCount)
+    .map(({ url }) => new URL(url).pathname)
+    .filter((path) => !BACKGROUND_PATH_PATTERN.test(path));
+  expect(paths.sort()).toEqual(['/availability', '/reservations']);
+});
+
+test('the reviewers and every rule that is on are shown', async () => {
+  const team = await createTeam(server, {
+    openingHours: [{ weekdays: [1, 2, 3, 4, 5], opensAt: '08:00', closesAt: '18:00' }],
+    bufferMinutes: 15,
+    maxAdvanceDays: 30,
+    weeklyQuotaMinutes: 360,
+  });
+  await openRoom(team.ana);
+
+  expect(screen.getByText('Reviewed by Mihai Ionescu')).toBeOnTheScreen();
+  expect(screen.getByText(/^Mon–Fri 08:00 – 18:00/)).toBeOnTheScreen();
+  expect(screen.getByText('15 min between reservations')).toBeOnTheScreen();
+  expect(screen.getByText('Book up to 30 days ahead')).toBeOnTheScreen();
+  expect(screen.getByText('Up to 6 h a week per person')).toBeOnTheScreen();
+});
+
+test('an overnight reservation is listed under both of its days', async () => {
+  await server.setTime('2027-02-05T09:00');
+  const team = await createTeam(server, { maxBookingMinutes: 600 });
+  await team.reserve({
+    user: team.mihai,
+    start: '2027-02-05T22:00',
+    end: '2027-02-06T06:00',
+    status: 'approved',
+  });
+  await openRoom(team.ana);
+
+  expect(screen.getAllByRole('button', { name: /^Mihai Ionescu, .*Approved$/ })).toHaveLength(2);
+});
+
+test('a blackout shows its reason and leaves no gap', async () => {
+  const team = await createTeam(server);
+  await server.createBlackout({
+    resource: team.resource,
+    start: '2027-01-12T00:00',
+    end: '2027-01-13T00:00',
+    reason: 'Repainting',
+  });
+  await openRoom(team.ana);
+
+  expect(screen.getByText('Repainting')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Tomorrow, Free/ })).toBeNull();
+});
+
+test('Reserve opens the form on the selected day', async () => {
+  const team = await createTeam(server);
+  await openRoom(team.ana);
+  await press('Next week');
+  await press('Wednesday, 20 January', 'radio');
+
+  await press('Reserve');
+
+  expect(await screen.findByRole('button', { name: 'Date' })).toHaveAccessibilityValue({
+    text: 'Wednesday, 20 January',
+  });
+});
+
+test('paging past the loaded days loads the following weeks', async () => {
+  const team = await createTeam(server);
+  await team.reserve({ date: '2027-02-09' });
+  await openRoom(team.ana);
+
+  for (let weekIndex = 0; weekIndex < 4; weekIndex += 1) await press('Next week');
+
+  expect(
+    await screen.findByRole('radio', {
+      name: 'Tuesday, 9 February',
+      value: { text: 'Has reservations' },
+    }),
+  ).toBeOnTheScreen();
+});
+
+test('offline, saved days show with Reserve and the gaps disabled', async () => {
+  const team = await createTeam(server);
+  const app = await openRoom(team.ana);
+  await app.setConnected(false);
+  await app.relaunch();
+
+  await press('Boardroom');
+
+  expect(await screen.findByRole('button', { name: 'Tomorrow, Free all day' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Reserve' })).toBeDisabled();
+  expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
+  expect(screen.getByText('Later days will load when the server answers.')).toBeOnTheScreen();
+});
+
+test('offline, days that were never loaded are not shown as free', async () => {
+  const team = await createTeam(server);
+  const app = await launchWithRoomListed(team.ana);
+  await app.setConnected(false);
+
+  await press('Boardroom');
+
+  expect(await screen.findByText(/^Nothing is saved for this screen yet/)).toBeOnTheScreen();
+  expect(screen.queryByText('Free all day')).toBeNull();
+});
+
+test('a resource that was deactivated says that it is gone', async () => {
+  const team = await createTeam(server);
+  await launchWithRoomListed(team.ana);
+  await server.query('UPDATE resources SET active = false');
+
+  await press('Boardroom');
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
