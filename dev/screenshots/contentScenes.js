@@ -3,58 +3,58 @@ const { LONG_RESOURCE_NAME } = require('./addEdgeCases');
 const { createError } = require('./stateScenes');
 
 async function openForm(app) {
-  await app.open('Boardroom');
-  await app.press('common.reserve');
+  await app.openItem('Boardroom');
+  await app.pressButton('common.reserve');
 }
 
 async function openOwnRequest(app) {
   await app.openTab('Reservations');
-  await app.press('reservations.allMine.link');
-  await app.open(/^Boardroom.*13:00/);
+  await app.pressButton('reservations.allMine.link');
+  await app.openItem(/^Boardroom.*13:00/);
 }
 
 async function openRepeatSheet(app) {
   await openForm(app);
-  await app.pick('time.date', '2027-01-12');
-  await app.pick('time.start', '10:30');
-  await app.press('form.repeat');
-  await app.choose('form.frequency.weekly');
+  await app.setPickerValue('time.date', '2027-01-12');
+  await app.setPickerValue('time.start', '10:30');
+  await app.pressButton('form.repeat');
+  await app.selectRadio('form.frequency.weekly');
 }
 
 async function openThread(app, resourceName = 'Dacia Spring') {
-  await app.open(resourceName);
-  await app.press('common.messages');
+  await app.openItem(resourceName);
+  await app.pressButton('common.messages');
 }
 
 async function openSetting(app, key) {
   await app.openTab('Settings');
-  await app.press(key);
+  await app.pressButton(key);
 }
 
 const signedOutScenes = {
-  'sign-in': async (app) => app.press('auth.testConnection'),
+  'sign-in': async (app) => app.pressButton('auth.testConnection'),
   async 'sign-in-errors'(app) {
-    await app.fill('auth.serverAddress', 'http://example.test');
-    await app.press('auth.signIn');
+    await app.fillField('auth.serverAddress', 'http://example.test');
+    await app.pressButton('auth.signIn');
   },
   async 'first-password'(app) {
-    await app.fill('auth.username', 'new.member');
+    await app.fillField('auth.username', 'new.member');
     await app.page.getByLabel(app.t('auth.password'), { exact: true }).fill('slotline-demo');
-    await app.press('auth.signIn');
+    await app.pressButton('auth.signIn');
   },
 };
 
 const memberScenes = {
   resources: async () => {},
-  'resources-no-match': (app) => app.fill('resources.search', 'helicopter'),
-  'resource-detail': (app) => app.open('Boardroom'),
-  'resource-detail-rules': (app) => app.open('Recording studio'),
-  'find-resource': (app) => app.open(app.t('search.title')),
+  'resources-no-match': (app) => app.fillField('resources.search', 'helicopter'),
+  'resource-detail': (app) => app.openItem('Boardroom'),
+  'resource-detail-rules': (app) => app.openItem('Recording studio'),
+  'find-resource': (app) => app.openItem(app.t('search.title')),
   form: openForm,
   async 'form-overlap'(app) {
     await openForm(app);
-    await app.pick('time.start', '10:30');
-    await app.press('common.save');
+    await app.setPickerValue('time.start', '10:30');
+    await app.pressButton('common.save');
   },
   async 'form-offline'(app) {
     await openForm(app);
@@ -64,55 +64,55 @@ const memberScenes = {
   async 'form-saving'(app) {
     await openForm(app);
     await app.holdResponse('/reservations');
-    await app.press('common.save');
+    await app.pressButton('common.save');
   },
   async 'form-discard'(app) {
     await openForm(app);
-    await app.fill('form.description', 'Quarter review');
-    await app.press('common.back');
+    await app.fillField('form.description', 'Quarter review');
+    await app.pressButton('common.back');
   },
   'form-repeat': openRepeatSheet,
   async 'form-series-preview'(app) {
     await openRepeatSheet(app);
-    await app.press('common.done');
-    await app.press('form.previewDates');
+    await app.pressButton('common.done');
+    await app.pressButton('form.previewDates');
   },
   async 'form-resource-picker'(app) {
     await app.openTab('Reservations');
-    await app.press('common.reserve');
+    await app.pressButton('common.reserve');
   },
   'form-edit': openOwnRequest,
   async 'form-cancel'(app) {
     await openOwnRequest(app);
-    await app.press('form.cancelReservation');
+    await app.pressButton('form.cancelReservation');
   },
   reservations: (app) => app.openTab('Reservations'),
   async 'reservations-picker'(app) {
     await app.openTab('Reservations');
-    await app.press('reservations.picker.label');
+    await app.pressButton('reservations.picker.label');
   },
   async 'all-mine'(app) {
     await app.openTab('Reservations');
-    await app.press('reservations.allMine.link');
+    await app.pressButton('reservations.allMine.link');
   },
   async 'reservation-rejected'(app) {
     await app.openTab('Reservations');
-    await app.press('reservations.allMine.link');
-    await app.open(/^Projector/);
+    await app.pressButton('reservations.allMine.link');
+    await app.openItem(/^Projector/);
   },
   async 'reservation-gone'(app) {
     await app.respondWith(/^\/reservations\/\d+$/, 404, createError('not_found'));
     await app.respondWith('/notifications/read', 200, { unreadCount: 0 });
     await app.openTab('Inbox');
-    await app.open(app.t('inbox.titles.rejected', { count: 1, resourceName: 'Projector' }));
+    await app.openItem(app.t('inbox.titles.rejected', { count: 1, resourceName: 'Projector' }));
   },
   thread: (app) => openThread(app),
   async 'thread-send-failed'(app) {
     await openThread(app);
     await app.waitForIdle();
-    await app.fill('messages.label', 'I will charge it tonight.');
+    await app.fillField('messages.label', 'I will charge it tonight.');
     await app.respondWith('/messages', 500, createError('internal_error'));
-    await app.press('messages.send');
+    await app.pressButton('messages.send');
   },
   inbox: (app) => app.openTab('Inbox'),
   settings: (app) => app.openTab('Settings'),
@@ -122,7 +122,7 @@ const memberScenes = {
     const feedPath = '/calendar/J0hVq7mXc2LrT9wYb4NfKs8uDe1PaZ6g.ics';
     await app.respondWith('/me/calendar-feed', 200, { feedPath });
     await openSetting(app, 'settings.calendar');
-    await app.press('settings.calendarCreate');
+    await app.pressButton('settings.calendarCreate');
   },
   'settings-password': (app) => openSetting(app, 'settings.changePassword'),
 };
@@ -131,49 +131,49 @@ const administratorScenes = {
   approvals: (app) => app.openTab('Approvals'),
   async 'approvals-reject'(app) {
     await app.openTab('Approvals');
-    await app.press('approvals.reject', { count: 1 });
+    await app.pressButton('approvals.reject', { count: 1 });
   },
   async 'approvals-conflict'(app) {
     await app.respondWith(/\/approve$/, 409, createError('approved_conflict'));
     await app.openTab('Approvals');
-    await app.press('approvals.approve', { count: 1 });
+    await app.pressButton('approvals.approve', { count: 1 });
   },
   async series(app) {
     await app.openTab('Approvals');
-    await app.press('approvals.reviewDates');
+    await app.pressButton('approvals.reviewDates');
   },
   async blackouts(app) {
-    await app.open('Dacia Spring');
-    await app.press('blackouts.title');
+    await app.openItem('Dacia Spring');
+    await app.pressButton('blackouts.title');
   },
   async 'blackout-form'(app) {
     await administratorScenes.blackouts(app);
-    await app.press('blackouts.add');
+    await app.pressButton('blackouts.add');
   },
   async photo(app) {
-    await app.open('Dacia Spring');
-    await app.press('resources.photo.title');
+    await app.openItem('Dacia Spring');
+    await app.pressButton('resources.photo.title');
   },
 };
 
 const longTextScenes = {
-  'long-resources': (app) => app.fill('resources.search', 'sala'),
-  'long-resource-detail': (app) => app.open(LONG_RESOURCE_NAME),
+  'long-resources': (app) => app.fillField('resources.search', 'sala'),
+  'long-resource-detail': (app) => app.openItem(LONG_RESOURCE_NAME),
   async 'long-crowded-day'(app) {
-    await app.open(LONG_RESOURCE_NAME);
+    await app.openItem(LONG_RESOURCE_NAME);
     await app.waitForIdle();
     await app.page.getByText('13', { exact: true }).first().click();
   },
   async 'long-approvals'(app) {
     await app.openTab('Approvals');
     await app.waitForIdle();
-    await app.scroll(300);
+    await app.scrollDown(300);
   },
   'long-inbox': (app) => app.openTab('Inbox'),
   async 'long-reservation'(app) {
     await app.respondWith('/notifications/read', 200, { unreadCount: 112 });
     await app.openTab('Inbox');
-    await app.open(LONG_RESOURCE_NAME);
+    await app.openItem(LONG_RESOURCE_NAME);
   },
   'long-thread': (app) => openThread(app, LONG_RESOURCE_NAME),
   'long-settings': (app) => app.openTab('Settings'),

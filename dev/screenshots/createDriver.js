@@ -36,14 +36,14 @@ function createDriver(page, language) {
     waitForIdle: () => page.waitForTimeout(IDLE_DELAY_MS),
     t,
     openTab: (name) => findControl('tab', t(`common.tabs.${name}`)).click(),
-    press: (key, values) => findControl('button', t(key, values), true).click(),
-    choose: (key, values) => findControl('radio', t(key, values), true).click(),
-    open: (text) => findControl('button', text).click(),
-    fill: (key, text) => findControl('textbox', t(key), true).fill(text),
-    pick: (key, value) => setPickerValue(page, t(key), value),
+    pressButton: (key, values) => findControl('button', t(key, values), true).click(),
+    selectRadio: (key, values) => findControl('radio', t(key, values), true).click(),
+    openItem: (text) => findControl('button', text).click(),
+    fillField: (key, text) => findControl('textbox', t(key), true).fill(text),
+    setPickerValue: (key, value) => setPickerValue(page, t(key), value),
     goOffline: () => page.context().setOffline(true),
 
-    async scroll(distance) {
+    async scrollDown(distance) {
       const { width, height } = page.viewportSize();
       await page.mouse.move(width / 2, height / 2);
       await page.mouse.wheel(0, distance);

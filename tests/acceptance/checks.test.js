@@ -60,8 +60,8 @@ test('check 3: Maximum length', async () => {
 });
 
 test('check 4: Approved overlap', async () => {
-  const { ana, radu, reserve } = await createTeam(server);
-  await reserve({ user: radu, status: 'approved' });
+  const { ana, radu, createReservation } = await createTeam(server);
+  await createReservation({ user: radu, status: 'approved' });
   const app = await launchApp({ server, user: ana });
   await openNewForm();
 
@@ -73,8 +73,8 @@ test('check 4: Approved overlap', async () => {
 });
 
 test('check 5: Edit while pending', async () => {
-  const { ana, reserve } = await createTeam(server);
-  await reserve();
+  const { ana, createReservation } = await createTeam(server);
+  await createReservation();
   await launchApp({ server, user: ana });
   await openReservation();
 
@@ -87,8 +87,8 @@ test('check 5: Edit while pending', async () => {
 });
 
 test('check 6: No edit after review', async () => {
-  const { ana, reserve } = await createTeam(server);
-  await reserve({ status: 'approved' });
+  const { ana, createReservation } = await createTeam(server);
+  await createReservation({ status: 'approved' });
   await launchApp({ server, user: ana });
 
   await openReservation();
@@ -98,10 +98,12 @@ test('check 6: No edit after review', async () => {
 });
 
 test('check 7: Administrator scope', async () => {
-  const { mihai, reserve } = await createTeam(server);
+  const { mihai, createReservation } = await createTeam(server);
   const administrators = [await server.createAdministrator()];
-  await reserve();
-  await reserve({ resource: await server.createResource({ name: 'Projector', administrators }) });
+  await createReservation();
+  await createReservation({
+    resource: await server.createResource({ name: 'Projector', administrators }),
+  });
 
   await launchOnTab('Approvals', { server, user: mihai });
 
@@ -110,8 +112,8 @@ test('check 7: Administrator scope', async () => {
 });
 
 test('check 8: Rejection notice', async () => {
-  const { ana, resource, reserve } = await createTeam(server);
-  const reservation = await reserve();
+  const { ana, resource, createReservation } = await createTeam(server);
+  const reservation = await createReservation();
   const app = await launchOnTab('Inbox', { server, user: ana });
   await screen.findByText('No notifications yet');
   await findInboxTab(0);
@@ -127,9 +129,9 @@ test('check 8: Rejection notice', async () => {
 });
 
 test('check 9: Message marking', async () => {
-  const { ana, radu, reserve } = await createTeam(server);
-  await reserve({ user: ana });
-  await reserve({ user: radu });
+  const { ana, radu, createReservation } = await createTeam(server);
+  await createReservation({ user: ana });
+  await createReservation({ user: radu });
 
   await launchApp({ server, user: ana });
   await openThread();
@@ -148,10 +150,10 @@ test('check 9: Message marking', async () => {
 });
 
 test('check 10: Filters', async () => {
-  const { ana, radu, reserve } = await createTeam(server);
-  await reserve({ date: '2027-01-25' });
-  await reserve({ date: '2027-01-25', user: radu });
-  await reserve({ date: '2027-02-15' });
+  const { ana, radu, createReservation } = await createTeam(server);
+  await createReservation({ date: '2027-01-25' });
+  await createReservation({ date: '2027-01-25', user: radu });
+  await createReservation({ date: '2027-02-15' });
   const app = await launchOnTab('Reservations', { server, user: ana });
   await press('3 months', 'radio');
   await waitFor(() => expect(listRowNames()).toHaveLength(3));
@@ -173,8 +175,8 @@ test('check 11: Language persists', async () => {
 });
 
 test('check 12: Offline', async () => {
-  const { ana, reserve } = await createTeam(server);
-  await reserve();
+  const { ana, createReservation } = await createTeam(server);
+  await createReservation();
   const app = await launchOnTab('Reservations', { server, user: ana });
   await openTab('Settings');
 

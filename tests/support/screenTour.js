@@ -7,11 +7,12 @@ const goBack = () => press('Back');
 
 /** An administrator with a request to review, a series, a blackout, a message and notifications. */
 export async function createTourData(server) {
-  const { mihai, resource, reserve, reserveSeries, postMessage } = await createTeam(server);
+  const { mihai, resource, createReservation, createSeries, postMessage } =
+    await createTeam(server);
   const getInterval = (hour) => ({ start: `2027-01-12T${hour}:00`, end: `2027-01-12T${hour}:45` });
-  await reserve({ ...getInterval(10), status: 'approved' });
-  await reserve({ ...getInterval(12), user: mihai });
-  await reserveSeries({ frequency: 'weekly', occurrenceCount: 2 }, getInterval(14));
+  await createReservation({ ...getInterval(10), status: 'approved' });
+  await createReservation({ ...getInterval(12), user: mihai });
+  await createSeries({ frequency: 'weekly', occurrenceCount: 2 }, getInterval(14));
   await server.createBlackout({ ...getInterval(18), resource, reason: 'Painting' });
   await postMessage('Key is at reception');
   return mihai;

@@ -27,9 +27,9 @@ export async function createTeam(server, resourceValues) {
     radu,
     resource,
     /** Ana's request for the Boardroom from 10:00 to 11:00 on `date` (tomorrow by default). */
-    reserve: (values) => server.createReservation(addDefaults(values)),
+    createReservation: (values) => server.createReservation(addDefaults(values)),
     /** The same request, repeated by `recurrence`. */
-    reserveSeries: (recurrence, values) =>
+    createSeries: (recurrence, values) =>
       server.createSeries({ ...addDefaults(values), recurrence }),
     /** Radu's message, which notifies Mihai and everyone with a reservation. */
     postMessage: (body) => server.createMessage({ user: radu, resource, body }),

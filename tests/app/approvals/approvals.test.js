@@ -9,7 +9,7 @@ const server = setUpServer();
 /** Opens Mihai's queue with Ana's request for 12 January, 10:00 to 11:00. */
 async function launchWithRequest() {
   const team = await createTeam(server);
-  const request = await team.reserve();
+  const request = await team.createReservation();
   const app = await launchOnTab('Approvals', { server, user: team.mihai });
   await screen.findByText('Boardroom · 10:00 – 11:00');
 
@@ -49,8 +49,8 @@ test('Approve and Reject are disabled offline', async () => {
 
 describe('flags', () => {
   test('a blackout is named with its reason', async () => {
-    const { mihai, resource, reserve } = await createTeam(server);
-    const { start, end } = await reserve();
+    const { mihai, resource, createReservation } = await createTeam(server);
+    const { start, end } = await createReservation();
     await server.createBlackout({ resource, start, end, reason: 'Painting' });
 
     await launchOnTab('Approvals', { server, user: mihai });
@@ -59,10 +59,10 @@ describe('flags', () => {
   });
 
   test('a request inside the buffer of an approved reservation is too close', async () => {
-    const { mihai, reserve } = await createTeam(server);
+    const { mihai, createReservation } = await createTeam(server);
     const resource = await server.createResource({ bufferMinutes: 15, administrators: [mihai] });
-    await reserve({ resource, start: '2027-01-12T11:05', end: '2027-01-12T12:00' });
-    await reserve({ resource, status: 'approved' });
+    await createReservation({ resource, start: '2027-01-12T11:05', end: '2027-01-12T12:00' });
+    await createReservation({ resource, status: 'approved' });
 
     await launchOnTab('Approvals', { server, user: mihai });
 
@@ -82,9 +82,9 @@ describe('approving', () => {
   });
 
   test('a double tap does not approve the next request', async () => {
-    const { mihai, reserve } = await createTeam(server);
-    await reserve();
-    await reserve({ date: '2027-01-13' });
+    const { mihai, createReservation } = await createTeam(server);
+    await createReservation();
+    await createReservation({ date: '2027-01-13' });
     const app = await launchOnTab('Approvals', { server, user: mihai });
 
     for (const button of await screen.findAllByRole('button', { name: 'Approve' })) {
@@ -96,9 +96,9 @@ describe('approving', () => {
   });
 
   test('the other of two overlapping requests is then flagged as a conflict', async () => {
-    const { mihai, radu, reserve } = await createTeam(server);
-    await reserve();
-    await reserve({ user: radu });
+    const { mihai, radu, createReservation } = await createTeam(server);
+    await createReservation();
+    await createReservation({ user: radu });
     await launchOnTab('Approvals', { server, user: mihai });
     expect(await screen.findAllByText('Overlaps 1 other request')).toHaveLength(2);
 

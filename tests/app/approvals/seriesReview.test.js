@@ -14,7 +14,7 @@ const server = setUpServer();
 /** Ana's weekly request for 12, 19 and 26 January. */
 async function createTeamWithSeries() {
   const team = await createTeam(server);
-  const { seriesId, items } = await team.reserveSeries({ frequency: 'weekly', occurrenceCount: 3 });
+  const { seriesId, items } = await team.createSeries({ frequency: 'weekly', occurrenceCount: 3 });
   async function fetchValues(name) {
     const series = await team.ana.api.get(`/reservations/series/${seriesId}`);
     return series.items.map((item) => item[name]);
@@ -37,8 +37,8 @@ test('a series is one card that approves every date', async () => {
 });
 
 test('a partly refused approval gives the result of each date', async () => {
-  const { mihai, radu, reserve } = await createTeamWithSeries();
-  await reserve({ date: '2027-01-19', user: radu, status: 'approved' });
+  const { mihai, radu, createReservation } = await createTeamWithSeries();
+  await createReservation({ date: '2027-01-19', user: radu, status: 'approved' });
   await launchOnTab('Approvals', { server, user: mihai });
   await screen.findByText('1 date can’t be approved');
 

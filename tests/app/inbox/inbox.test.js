@@ -32,7 +32,7 @@ function insertNotifications(count) {
 }
 
 test('tapping a review opens the reservation and marks it read', async () => {
-  await team.reserve({ status: 'approved', description: 'Demo day' });
+  await team.createReservation({ status: 'approved', description: 'Demo day' });
   await launchInbox();
 
   await press(/Unread, Boardroom: request approved/);
@@ -53,7 +53,7 @@ test('tapping a message opens its thread', async () => {
 });
 
 test('a series is one row that opens the series', async () => {
-  await team.reserveSeries({ frequency: 'weekly', occurrenceCount: 3 });
+  await team.createSeries({ frequency: 'weekly', occurrenceCount: 3 });
   await launchInbox({ user: team.mihai });
 
   await press(/Boardroom: 3 new requests, Ana Pop, Series from Tue 12 Jan/);
@@ -86,7 +86,7 @@ test('Mark all read clears the dots and both badges, older pages included', asyn
 
 test('Mark all read dismisses the presented notifications', async () => {
   const app = await launchInbox();
-  await team.reserve({ status: 'approved' });
+  await team.createReservation({ status: 'approved' });
   await screen.findByText('Boardroom: request approved');
   expect(app.notifications.presented).toHaveLength(1);
 
@@ -96,7 +96,7 @@ test('Mark all read dismisses the presented notifications', async () => {
 });
 
 test('a poll shows what was read on another device', async () => {
-  await team.reserve({ status: 'approved' });
+  await team.createReservation({ status: 'approved' });
   const app = await launchInbox();
   await findInboxTab(1);
   const { items } = await team.ana.api.get('/notifications');
@@ -108,7 +108,7 @@ test('a poll shows what was read on another device', async () => {
 });
 
 test('offline after a restart, the rows and the badge stay and Mark all read is disabled', async () => {
-  await team.reserve({ status: 'approved' });
+  await team.createReservation({ status: 'approved' });
   const app = await launchInbox();
 
   await app.setConnected(false);
@@ -130,7 +130,7 @@ test('the permission card asks for the permission and is then removed', async ()
 });
 
 test('a rejection follows the language of its reader and keeps the reason verbatim', async () => {
-  await team.reserve({ status: 'rejected', reason: 'The lamp is broken' });
+  await team.createReservation({ status: 'rejected', reason: 'The lamp is broken' });
   await launchInbox({ deviceLanguage: 'ro' });
   expect(await screen.findByText('Boardroom: cerere respinsă')).toBeOnTheScreen();
   expect(screen.getByText('„The lamp is broken”')).toBeOnTheScreen();
@@ -143,8 +143,8 @@ test('a rejection follows the language of its reader and keeps the reason verbat
 });
 
 test('after a 401 the next user sees their own older item and nothing of the previous one', async () => {
-  await team.reserve({ user: team.radu, status: 'rejected', reason: 'For Radu' });
-  await team.reserve({ user: team.ana, status: 'rejected', reason: 'For Ana' });
+  await team.createReservation({ user: team.radu, status: 'rejected', reason: 'For Radu' });
+  await team.createReservation({ user: team.ana, status: 'rejected', reason: 'For Ana' });
   const app = await launchInbox({ user: team.ana });
   await screen.findByText('“For Ana”');
   await team.ana.api.post('/logout');

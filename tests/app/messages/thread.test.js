@@ -190,7 +190,7 @@ test('the thread of a deactivated resource says that it is gone', async () => {
 });
 
 test('a message in the thread on screen is marked read and raises nothing', async () => {
-  await team.reserve();
+  await team.createReservation();
   const app = await launchThread();
 
   await team.postMessage('Seen at once');

@@ -105,7 +105,9 @@ test('a description over 500 characters blocks Save', async () => {
 });
 
 test('an overlap with a pending request is noted before saving', async () => {
-  await launchNewForm({ createData: ({ reserve, radu }) => reserve({ user: radu }) });
+  await launchNewForm({
+    createData: ({ createReservation, radu }) => createReservation({ user: radu }),
+  });
 
   await setTimes('2027-01-12', '10:30', '11:30');
 
@@ -115,7 +117,8 @@ test('an overlap with a pending request is noted before saving', async () => {
 describe('after the server refuses an overlap', () => {
   async function launchRefusedForm() {
     const context = await launchNewForm({
-      createData: ({ reserve, radu }) => reserve({ user: radu, status: 'approved' }),
+      createData: ({ createReservation, radu }) =>
+        createReservation({ user: radu, status: 'approved' }),
     });
     await setTimes('2027-01-12', '10:30', '11:30');
     ScrollView.prototype.scrollTo.mockClear();

@@ -16,7 +16,7 @@ const OTHER_TIMES = { start: '2027-01-12T12:00:00Z', end: '2027-01-12T13:00:00Z'
 
 async function launchEditForm() {
   const team = await createTeam(server);
-  const reservation = await team.reserve();
+  const reservation = await team.createReservation();
   const app = await launchApp({ server, user: team.ana });
   await openReservation();
   await screen.findByRole('heading', { name: 'Edit reservation' });
@@ -25,16 +25,16 @@ async function launchEditForm() {
   return {
     app,
     ...team,
-    approve: () => team.mihai.api.post(`/reservations/${reservation.id}/approve`, {}),
+    approveReservation: () => team.mihai.api.post(`/reservations/${reservation.id}/approve`, {}),
     editElsewhere: () => team.ana.api.put(`/reservations/${reservation.id}`, OTHER_TIMES),
   };
 }
 
 test('saving after a review says so, changes nothing and shows the reviewed reservation', async () => {
-  const { app, ana, approve } = await launchEditForm();
+  const { app, ana, approveReservation } = await launchEditForm();
   await app.blockSocket();
   await setPickerValue('End', '11:45');
-  await approve();
+  await approveReservation();
 
   await press('Save');
 
@@ -44,9 +44,9 @@ test('saving after a review says so, changes nothing and shows the reviewed rese
 });
 
 test('an untouched form becomes the read-only view when its review arrives', async () => {
-  const { app, approve } = await launchEditForm();
+  const { app, approveReservation } = await launchEditForm();
 
-  await approve();
+  await approveReservation();
   await app.resume();
   await app.waitForRequests();
 
@@ -147,10 +147,10 @@ describe('Cancel reservation', () => {
   });
 
   test('shows the reviewed reservation when a review came first', async () => {
-    const { app, approve } = await launchEditForm();
+    const { app, approveReservation } = await launchEditForm();
     await app.blockSocket();
     await press('Cancel reservation');
-    await approve();
+    await approveReservation();
 
     await press('Yes, cancel it');
 

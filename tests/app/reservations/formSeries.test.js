@@ -65,8 +65,8 @@ test('a weekly series keeps its local time across a DST change', async () => {
 });
 
 test('the preview gives the reason for an unavailable date, which can be skipped', async () => {
-  const { ana, radu, reserve } = await launchRepeatSheet();
-  await reserve({ user: radu, ...SECOND_TUESDAY });
+  const { ana, radu, createReservation } = await launchRepeatSheet();
+  await createReservation({ user: radu, ...SECOND_TUESDAY });
   await openPreview();
   expect(screen.getByText('Overlaps an approved reservation')).toBeOnTheScreen();
 
@@ -81,9 +81,9 @@ test('the preview gives the reason for an unavailable date, which can be skipped
 });
 
 test('a date that is taken after the preview saves nothing and updates the preview', async () => {
-  const { ana, radu, reserve } = await launchRepeatSheet();
+  const { ana, radu, createReservation } = await launchRepeatSheet();
   await openPreview();
-  await reserve({ user: radu, ...SECOND_TUESDAY });
+  await createReservation({ user: radu, ...SECOND_TUESDAY });
 
   await press('Request 4 dates');
 
@@ -109,8 +109,8 @@ test.each([
   ['Cancel this date only', 'Reservation cancelled', ['approved', 'cancelled', 'pending']],
   ['Cancel all 2 pending dates', '2 dates cancelled', ['approved', 'cancelled', 'cancelled']],
 ])('"%s" cancels exactly that', async (buttonName, expectedToast, expectedStatuses) => {
-  const { ana, resource, reserveSeries } = await createTeam(server);
-  const { items } = await reserveSeries({ frequency: 'daily', occurrenceCount: 3 });
+  const { ana, resource, createSeries } = await createTeam(server);
+  const { items } = await createSeries({ frequency: 'daily', occurrenceCount: 3 });
   await server.changeStatus(items[0], { resource, status: 'approved' });
   await launchApp({ server, user: ana });
   await openReservation(/Wed 13 Jan/);

@@ -14,7 +14,7 @@ const server = setUpServer();
 
 async function launchDetail(reservationValues) {
   const team = await createTeam(server);
-  await team.reserve(reservationValues);
+  await team.createReservation(reservationValues);
   const app = await launchApp({ server, user: team.ana });
   await openReservation();
   return { app, ...team };
@@ -33,8 +33,8 @@ test('a rejected reservation shows the reason', async () => {
 });
 
 test('a cancellation by the operator shows the reason', async () => {
-  const { ana, reserve } = await createTeam(server);
-  const { id } = await reserve({ status: 'approved' });
+  const { ana, createReservation } = await createTeam(server);
+  const { id } = await createReservation({ status: 'approved' });
   await server.runCommand('reservation', 'cancel', String(id), '--reason', 'Water leak');
   await launchApp({ server, user: ana });
 
@@ -59,11 +59,11 @@ test('"Messages" opens the thread of the resource', async () => {
 });
 
 test('"Book again" requests the first free time from the previous start, with the description', async () => {
-  const { app, ana, radu, reserve } = await launchDetail({
+  const { app, ana, radu, createReservation } = await launchDetail({
     status: 'rejected',
     description: 'Interview',
   });
-  await reserve({ user: radu, status: 'approved' });
+  await createReservation({ user: radu, status: 'approved' });
 
   await press('Book again');
   await screen.findByRole('button', { name: 'Start', value: { text: '11:00' } });
@@ -81,8 +81,8 @@ test.each([
   ['another member', 'member'],
   ['an administrator of other resources', 'admin'],
 ])('a pending request has no actions for %s', async (_, role) => {
-  const { reserve } = await createTeam(server);
-  await reserve();
+  const { createReservation } = await createTeam(server);
+  await createReservation();
   const user = await server.createUser({ role });
   await server.createResource({ administrators: role === 'admin' ? [user] : [] });
   await launchApp({ server, user });
@@ -94,8 +94,8 @@ test.each([
 });
 
 test('a reservation that was only listed opens offline', async () => {
-  const { ana, reserve } = await createTeam(server);
-  await reserve({ status: 'approved', description: 'Interview' });
+  const { ana, createReservation } = await createTeam(server);
+  await createReservation({ status: 'approved', description: 'Interview' });
   const app = await launchApp({ server, user: ana });
   await openTab('Reservations');
   await screen.findByRole('button', { name: /^Boardroom, / });
@@ -109,8 +109,8 @@ test('a reservation that was only listed opens offline', async () => {
 });
 
 test('a reservation that the user may no longer see is shown as gone', async () => {
-  const { radu, resource, reserve } = await createTeam(server);
-  const reservation = await reserve();
+  const { radu, resource, createReservation } = await createTeam(server);
+  const reservation = await createReservation();
   await launchApp({ server, user: radu });
   await openTab('Reservations');
   await screen.findByRole('button', { name: /^Boardroom, / });
@@ -123,8 +123,8 @@ test('a reservation that the user may no longer see is shown as gone', async () 
 
 describe('from a notification', () => {
   test('the administrator can approve the request', async () => {
-    const { mihai, ana, reserve } = await createTeam(server);
-    await reserve();
+    const { mihai, ana, createReservation } = await createTeam(server);
+    await createReservation();
     await openNotification(mihai);
 
     await press('Approve');
@@ -134,8 +134,8 @@ describe('from a notification', () => {
   });
 
   test("the user's own pending request opens in the form", async () => {
-    const { mihai, reserve } = await createTeam(server);
-    await reserve({ user: mihai });
+    const { mihai, createReservation } = await createTeam(server);
+    await createReservation({ user: mihai });
 
     await openNotification(mihai);
 

@@ -20,9 +20,9 @@ const expectRows = (...texts) =>
 describe('filters', () => {
   test('one month from 31 January hides a reservation on 2 March', async () => {
     await server.setTime('2027-01-31T10:00');
-    const { ana, reserve } = await createTeam(server);
-    await reserve({ date: '2027-02-27' });
-    await reserve({ date: '2027-03-02' });
+    const { ana, createReservation } = await createTeam(server);
+    await createReservation({ date: '2027-02-27' });
+    await createReservation({ date: '2027-03-02' });
 
     await launchOnTab('Reservations', { server, user: ana });
 
@@ -31,9 +31,9 @@ describe('filters', () => {
   });
 
   test('a longer window shows later rows without a request', async () => {
-    const { ana, reserve } = await createTeam(server);
-    await reserve({ date: '2027-02-15' });
-    await reserve({ date: '2027-03-15' });
+    const { ana, createReservation } = await createTeam(server);
+    await createReservation({ date: '2027-02-15' });
+    await createReservation({ date: '2027-03-15' });
     const app = await launchOnTab('Reservations', { server, user: ana });
     const requestCount = app.requests.length;
 
@@ -44,11 +44,11 @@ describe('filters', () => {
   });
 
   test('a resource found without diacritics combines with Mine', async () => {
-    const { ana, radu, reserve } = await createTeam(server);
+    const { ana, radu, createReservation } = await createTeam(server);
     const van = await server.createResource({ name: 'Mașina 1', type: 'Vehicle' });
-    await reserve();
-    await reserve({ date: '2027-01-13', resource: van });
-    await reserve({ date: '2027-01-14', resource: van, user: radu });
+    await createReservation();
+    await createReservation({ date: '2027-01-13', resource: van });
+    await createReservation({ date: '2027-01-14', resource: van, user: radu });
     const app = await launchOnTab('Reservations', { server, user: ana });
 
     await press('Mine', 'checkbox');
@@ -62,8 +62,8 @@ describe('filters', () => {
   });
 
   test('Clear filters leaves the no-match state', async () => {
-    const { ana, radu, reserve } = await createTeam(server);
-    await reserve({ user: radu });
+    const { ana, radu, createReservation } = await createTeam(server);
+    await createReservation({ user: radu });
     await launchOnTab('Reservations', { server, user: ana });
     await press('Mine', 'checkbox');
     await screen.findByText('No reservations match these filters');
@@ -81,8 +81,8 @@ test('an empty period says so', async () => {
 });
 
 test('a reservation in progress since yesterday is listed under today', async () => {
-  const { ana, reserve } = await createTeam(server, { maxBookingMinutes: 1440 });
-  await reserve({ start: '2027-01-11T22:00', end: '2027-01-12T12:00' });
+  const { ana, createReservation } = await createTeam(server, { maxBookingMinutes: 1440 });
+  await createReservation({ start: '2027-01-11T22:00', end: '2027-01-12T12:00' });
   await server.setTime('2027-01-12T09:00');
 
   await launchOnTab('Reservations', { server, user: ana });
@@ -99,9 +99,9 @@ describe('offline after a restart', () => {
   }
 
   test('filters that were never loaded work on the saved rows', async () => {
-    const { ana, radu, reserve } = await createTeam(server);
-    await reserve({ user: radu });
-    await reserve({ date: '2027-03-15' });
+    const { ana, radu, createReservation } = await createTeam(server);
+    await createReservation({ user: radu });
+    await createReservation({ date: '2027-03-15' });
     await relaunchOffline(await launchOnTab('Reservations', { server, user: ana }));
 
     await press('Mine', 'checkbox');
@@ -112,9 +112,9 @@ describe('offline after a restart', () => {
   });
 
   test('rows that have ended drop out', async () => {
-    const { ana, reserve } = await createTeam(server);
-    await reserve();
-    await reserve({ date: '2027-01-13' });
+    const { ana, createReservation } = await createTeam(server);
+    await createReservation();
+    await createReservation({ date: '2027-01-13' });
     const app = await launchOnTab('Reservations', { server, user: ana });
     await server.setTime('2027-01-12T11:00');
 
@@ -141,9 +141,9 @@ describe('after a save', () => {
   }
 
   test('Mine is on and the window holds the saved row', async () => {
-    const { ana, radu, reserve } = await createTeam(server);
-    await reserve({ user: radu });
-    await reserve({ date: '2027-02-15' });
+    const { ana, radu, createReservation } = await createTeam(server);
+    await createReservation({ user: radu });
+    await createReservation({ date: '2027-02-15' });
     await launchOnTab('Reservations', { server, user: ana });
     await press('All mine');
 
@@ -155,8 +155,8 @@ describe('after a save', () => {
   });
 
   test('a row beyond three months opens in All mine', async () => {
-    const { ana, reserve } = await createTeam(server);
-    await reserve({ date: '2027-06-01' });
+    const { ana, createReservation } = await createTeam(server);
+    await createReservation({ date: '2027-06-01' });
     await launchOnTab('Reservations', { server, user: ana });
     await press('All mine');
 
@@ -168,8 +168,8 @@ describe('after a save', () => {
 });
 
 test('Past lists the reservations that ended, newest first', async () => {
-  const { ana, reserve } = await createTeam(server);
-  for (const date of ['2027-01-12', '2027-01-13', '2027-01-14']) await reserve({ date });
+  const { ana, createReservation } = await createTeam(server);
+  for (const date of ['2027-01-12', '2027-01-13', '2027-01-14']) await createReservation({ date });
   await server.setTime('2027-01-14T10:30');
   await launchOnTab('Reservations', { server, user: ana });
 
@@ -180,8 +180,8 @@ test('Past lists the reservations that ended, newest first', async () => {
 });
 
 test('scrolling to the end appends the next page', async () => {
-  const { ana, reserveSeries } = await createTeam(server);
-  const { items } = await reserveSeries({ frequency: 'daily', occurrenceCount: 104 });
+  const { ana, createSeries } = await createTeam(server);
+  const { items } = await createSeries({ frequency: 'daily', occurrenceCount: 104 });
   const app = await launchOnTab('Reservations', { server, user: ana });
   await press('All mine');
   await app.waitForRequests();

@@ -66,7 +66,7 @@ test('a blackout needs a reason', async () => {
 });
 
 test('an affected request shows its new status after a rejection', async () => {
-  await team.reserve({ date: '2027-01-11' });
+  await team.createReservation({ date: '2027-01-11' });
   await launchBlackouts();
   await addBlackout('Repainting');
 
@@ -80,7 +80,7 @@ test('an affected request shows its new status after a rejection', async () => {
 });
 
 test('an affected reservation is listed after adding, and opens', async () => {
-  await team.reserve({ date: '2027-01-11', status: 'approved' });
+  await team.createReservation({ date: '2027-01-11', status: 'approved' });
   await launchBlackouts();
 
   await addBlackout('Repainting');

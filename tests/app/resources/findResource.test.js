@@ -19,7 +19,7 @@ beforeEach(async () => {
   await server.createResource({ name: 'Dacia Spring', type: 'Vehicle' });
 });
 
-const reserveRoom = (status) => team.reserve({ ...DEFAULT_INTERVAL, status });
+const reserveRoom = (status) => team.createReservation({ ...DEFAULT_INTERVAL, status });
 
 async function openSearch() {
   const app = await launchApp({ server, user: team.ana });

@@ -21,7 +21,7 @@ async function openRoom(user) {
 
 test('the resource, a free gap and Save request a slot within the maximum', async () => {
   const team = await createTeam(server, { maxBookingMinutes: 45 });
-  await team.reserve({
+  await team.createReservation({
     user: team.mihai,
     start: '2027-01-11T10:30',
     end: '2027-01-11T11:00',
@@ -72,7 +72,7 @@ test('the reviewers and every rule that is on are shown', async () => {
 test('an overnight reservation is listed under both of its days', async () => {
   await server.setTime('2027-02-05T09:00');
   const team = await createTeam(server, { maxBookingMinutes: 600 });
-  await team.reserve({
+  await team.createReservation({
     user: team.mihai,
     start: '2027-02-05T22:00',
     end: '2027-02-06T06:00',
@@ -112,7 +112,7 @@ test('Reserve opens the form on the selected day', async () => {
 
 test('paging past the loaded days loads the following weeks', async () => {
   const team = await createTeam(server);
-  await team.reserve({ date: '2027-02-09' });
+  await team.createReservation({ date: '2027-02-09' });
   await openRoom(team.ana);
 
   for (let weekIndex = 0; weekIndex < 4; weekIndex += 1) await press('Next week');

@@ -45,10 +45,10 @@ test('every card gets its current status from one availability request', async (
   await server.setSetting('time_zone', 'Europe/Bucharest');
   await createResource({ name: 'Projector' });
   await createResource({ name: 'Studio', openingHours: [{ opensAt: '12:00', closesAt: '18:00' }] });
-  const approve = (resource, start, end) =>
+  const createApprovedReservation = (resource, start, end) =>
     server.createReservation({ user: member, resource, start, end, status: 'approved' });
-  await approve(room, '2027-01-11T11:00', '2027-01-11T12:00');
-  await approve(vehicle, '2027-01-11T09:45', '2027-01-11T10:30');
+  await createApprovedReservation(room, '2027-01-11T11:00', '2027-01-11T12:00');
+  await createApprovedReservation(vehicle, '2027-01-11T09:45', '2027-01-11T10:30');
   await server.setTime('2027-01-11T10:00');
 
   const app = await launchApp({ server, user: member });

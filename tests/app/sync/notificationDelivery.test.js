@@ -20,14 +20,14 @@ describe('in the foreground', () => {
   test('a review is raised at once in the language of the app', async () => {
     const app = await launchAs(team.ana, { deviceLanguage: 'ro' });
 
-    await team.reserve({ status: 'approved' });
+    await team.createReservation({ status: 'approved' });
 
     await waitForPresented(app, 1);
     expect(app.notifications.presented[0].title).toBe('Boardroom: cerere aprobată');
   });
 
   test('a review refreshes the list on screen', async () => {
-    const reservation = await team.reserve();
+    const reservation = await team.createReservation();
     await launchAs(team.ana);
     await openTab('Reservations');
     await screen.findByText('Pending');

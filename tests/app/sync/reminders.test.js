@@ -14,24 +14,24 @@ const waitForReminders = (app, expected) =>
   waitFor(() => expect(app.notifications.scheduled).toMatchObject(expected));
 
 async function launchWithReminder() {
-  await team.reserve({ status: 'approved', description: 'Demo day' });
+  await team.createReservation({ status: 'approved', description: 'Demo day' });
   const app = await launchApp({ server, user: team.ana });
   await waitForReminders(app, [{ title: 'Boardroom in 15 minutes' }]);
   return app;
 }
 
 test('an approval schedules a reminder for that reservation only', async () => {
-  await team.reserve({ date: '2027-01-13' });
-  await team.reserve({ date: '2027-01-14', user: team.radu, status: 'approved' });
+  await team.createReservation({ date: '2027-01-13' });
+  await team.createReservation({ date: '2027-01-14', user: team.radu, status: 'approved' });
   const app = await launchApp({ server, user: team.ana });
 
-  await team.reserve({ status: 'approved' });
+  await team.createReservation({ status: 'approved' });
 
   await waitForReminders(app, [{ date: new Date('2027-01-12T09:45') }]);
 });
 
 test('granting the permission schedules the reminders', async () => {
-  await team.reserve({ status: 'approved' });
+  await team.createReservation({ status: 'approved' });
   const app = await launchApp({ server, user: team.ana, permission: 'undetermined' });
 
   await openTab('Inbox');
@@ -63,7 +63,7 @@ test('turning reminders off in Settings cancels them', async () => {
 test('a reminder from the background task survives an offline launch', async () => {
   const app = await launchApp({ server, user: team.ana });
   app.quit();
-  await team.reserve({ status: 'approved' });
+  await team.createReservation({ status: 'approved' });
 
   await pollInBackground(app.services);
   await app.setConnected(false);

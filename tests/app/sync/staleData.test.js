@@ -6,8 +6,8 @@ import { createTeam, launchApp, launchOnTab, openTab, setUpServer } from '../../
 const server = setUpServer();
 
 test('a request that its owner cancels leaves the open queue within a minute', async () => {
-  const { mihai, ana, reserve } = await createTeam(server);
-  const request = await reserve();
+  const { mihai, ana, createReservation } = await createTeam(server);
+  const request = await createReservation();
   const app = await launchOnTab('Approvals', { server, user: mihai });
   await ana.api.post(`/reservations/${request.id}/cancel`, {});
 
@@ -17,8 +17,8 @@ test('a request that its owner cancels leaves the open queue within a minute', a
 });
 
 test('a tab opens offline before its first visit', async () => {
-  const { mihai, reserve } = await createTeam(server);
-  await reserve();
+  const { mihai, createReservation } = await createTeam(server);
+  await createReservation();
   const app = await launchApp({ server, user: mihai });
   await app.setConnected(false);
 
@@ -42,20 +42,20 @@ test('"No resources assigned" is removed once the operator assigns one', async (
 });
 
 test('a promoted member gets the Approvals tab with the first request', async () => {
-  const { radu, resource, reserve } = await createTeam(server);
+  const { radu, resource, createReservation } = await createTeam(server);
   await launchApp({ server, user: radu });
   await server.query("UPDATE users SET role = 'admin' WHERE id = $1", [radu.id]);
   await server.assignAdministrator(resource, radu);
 
-  await reserve();
+  await createReservation();
 
   expect(await screen.findByRole(TAB_ROLE, { name: 'Approvals' })).toBeOnTheScreen();
 });
 
 test('the Inbox moves its rows to Yesterday at midnight', async () => {
   await server.setTime('2027-01-11T23:59');
-  const { mihai, reserve } = await createTeam(server);
-  await reserve();
+  const { mihai, createReservation } = await createTeam(server);
+  await createReservation();
   const app = await launchOnTab('Inbox', { server, user: mihai });
   await screen.findByRole('heading', { name: 'Today' });
 
