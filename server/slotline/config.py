@@ -25,7 +25,7 @@ class DatabaseSettings(BaseSettings):
     @classmethod
     def check_database_scheme(cls, url: str) -> str:
         if not url.startswith(("postgresql://", "postgres://")):
-            raise ValueError("DATABASE_URL must start with postgresql://")
+            raise ValueError("must start with postgresql://")
         return url
 
 

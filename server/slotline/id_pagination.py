@@ -20,7 +20,7 @@ class IdPageQuery(PageQuery):
     def is_ascending(self) -> bool:
         return self.after_id is not None
 
-    def build_params(self) -> dict[str, int]:
+    def build_parameters(self) -> dict[str, int]:
         """Return the parameters of a statement from `paginate_by_id`."""
         if self.cursor is not None:
             boundary_id = decode_cursor(self.cursor, _CURSOR_KEY)

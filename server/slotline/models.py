@@ -1,6 +1,7 @@
 """Imports every models module, so that `metadata` describes the whole schema."""
 
 import slotline.accounts.models
+import slotline.blackouts.models
 import slotline.idempotency.models
 import slotline.mail.models
 import slotline.messages.models

@@ -39,7 +39,7 @@ class Base(DeclarativeBase):
     )
 
 
-def check_text(column: str, max_length: int) -> CheckConstraint:
+def build_text_constraint(column: str, max_length: int) -> CheckConstraint:
     """Require trimmed, non-empty text. NULL passes."""
     return CheckConstraint(
         f"{column} = btrim({column}) AND char_length({column}) BETWEEN 1 AND {max_length}",
@@ -47,12 +47,12 @@ def check_text(column: str, max_length: int) -> CheckConstraint:
     )
 
 
-def check_choice(column: str, choices: tuple[str, ...]) -> CheckConstraint:
+def build_choice_constraint(column: str, choices: tuple[str, ...]) -> CheckConstraint:
     quoted_choices = ", ".join(f"'{choice}'" for choice in choices)
     return CheckConstraint(f"{column} IN ({quoted_choices})", name=column)
 
 
-def check_interval() -> tuple[CheckConstraint, ...]:
+def build_interval_constraints() -> tuple[CheckConstraint, ...]:
     """Require start_at and end_at to be ordered whole minutes in the range that the API takes."""
     return (
         CheckConstraint("start_at < end_at", name="end_after_start"),

@@ -5,7 +5,13 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, false, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from slotline.orm import Base, DefaultNow, PrimaryKey, check_choice, check_text
+from slotline.orm import (
+    Base,
+    DefaultNow,
+    PrimaryKey,
+    build_choice_constraint,
+    build_text_constraint,
+)
 
 Role = Literal["member", "admin"]
 Language = Literal["en", "ro"]
@@ -19,10 +25,10 @@ class UserRow(Base):
     __tablename__ = "users"
     __table_args__ = (
         Index("uq_users_username", text("lower(username)"), unique=True),
-        check_text("username", MAX_USERNAME_LENGTH),
-        check_text("display_name", MAX_DISPLAY_NAME_LENGTH),
-        check_choice("role", get_args(Role)),
-        check_choice("language", get_args(Language)),
+        build_text_constraint("username", MAX_USERNAME_LENGTH),
+        build_text_constraint("display_name", MAX_DISPLAY_NAME_LENGTH),
+        build_choice_constraint("role", get_args(Role)),
+        build_choice_constraint("language", get_args(Language)),
         CheckConstraint(
             rf"email ~ '^[^@\s]+@[^@\s]+$' AND char_length(email) <= {MAX_EMAIL_LENGTH}",
             name="email",

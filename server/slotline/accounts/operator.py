@@ -25,7 +25,7 @@ from slotline.accounts.throttle import clear_attempts
 from slotline.database import fetch_dicts
 from slotline.errors import ApiError, ErrorCode
 from slotline.operator_fields import SINGLE_LINE
-from slotline.operator_lookup import match_name
+from slotline.operator_lookup import filter_by_name
 from slotline.schema_types import ApiModel, constrain_text
 
 # These separate the usernames in a spreadsheet's `admins` cell.
@@ -101,7 +101,7 @@ async def list_users(connection: AsyncConnection) -> list[dict[str, Any]]:
 
 
 async def find_user(connection: AsyncConnection, username: str) -> dict[str, Any] | None:
-    has_username = match_name(UserRow.username, username)
+    has_username = filter_by_name(UserRow.username, username)
     users = fetch_dicts(await connection.execute(_SELECT_USERS.where(has_username)))
     return users[0] if users else None
 

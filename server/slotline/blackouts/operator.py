@@ -7,9 +7,12 @@ from typing import NamedTuple
 from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.blackouts.models import BlackoutRow
 from slotline.blackouts.schemas import BlackoutCreate
+from slotline.blackouts.service import validate_blackout
+from slotline.booking.policies import lock_resources
 from slotline.errors import ApiError, ErrorCode
-from slotline.resources.models import BlackoutRow, ResourceRow
+from slotline.resources.models import ResourceRow
 
 
 class ListedBlackout(NamedTuple):
@@ -26,17 +29,9 @@ async def add_blackouts(
     fields: BlackoutCreate,
     now: datetime,
 ) -> None:
-    if fields.end <= max(fields.start, now):
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED, "The end must be after the start and in the future"
-        )
+    validate_blackout(fields, now)
     # With the lock, a concurrent request is either refused or visible to the caller's listing.
-    await connection.execute(
-        select(ResourceRow.id)
-        .where(ResourceRow.id.in_(resource_ids))
-        .order_by(ResourceRow.id)
-        .with_for_update(key_share=True)
-    )
+    await lock_resources(connection, resource_ids)
     columns = {"start_at": fields.start, "end_at": fields.end, "reason": fields.reason}
     rows = [columns | {"resource_id": resource_id} for resource_id in sorted(resource_ids)]
     if rows:

@@ -1,9 +1,9 @@
 from datetime import datetime
 from typing import Annotated
 
+from slotline.blackouts.models import MAX_REASON_LENGTH
 from slotline.pagination import Page
 from slotline.reservations.schemas import IntervalRequest, Reservation
-from slotline.resources.models import MAX_BLACKOUT_REASON_LENGTH
 from slotline.schema_types import ApiModel, constrain_text
 
 
@@ -20,7 +20,7 @@ class BlackoutPage(Page[Blackout]):
 
 
 class BlackoutCreate(IntervalRequest):
-    reason: Annotated[str, constrain_text(min_length=1, max_length=MAX_BLACKOUT_REASON_LENGTH)]
+    reason: Annotated[str, constrain_text(min_length=1, max_length=MAX_REASON_LENGTH)]
 
 
 class CreatedBlackout(Blackout):

@@ -1,5 +1,8 @@
+from datetime import datetime
+
 from sqlalchemy import BigInteger, bindparam, delete, insert, select
 
+from slotline.blackouts.models import BlackoutRow
 from slotline.blackouts.schemas import Blackout, BlackoutCreate, CreatedBlackout
 from slotline.booking.policies import load_active_policy, lock_policy
 from slotline.booking.rules import check_order
@@ -10,7 +13,6 @@ from slotline.reservations.models import IS_PENDING_OR_APPROVED, ReservationRow
 from slotline.reservations.statements import SELECT_RESERVATIONS, fetch_reservations
 from slotline.reservations.windows import WINDOW_END, WINDOW_START, filter_ends_after
 from slotline.resources.access import require_administrator
-from slotline.resources.models import BlackoutRow
 
 _RESOURCE_ID = bindparam("resource_id", type_=BigInteger)
 _COLUMNS = (
@@ -47,10 +49,7 @@ async def create_blackout(
 ) -> CreatedBlackout:
     """Add a blackout and list the reservations in it, unchanged. Call inside a transaction."""
     await require_administrator(context, resource_id)
-    if violation := check_order(request.interval):
-        raise violation.build_exception()
-    if request.end <= context.now:
-        raise InvalidFieldError("end", FieldErrorCode.IN_PAST, "The end is in the past")
+    validate_blackout(request, context.now)
 
     # With the lock, a concurrent request is either listed below or refused.
     await lock_policy(context.connection, resource_id)
@@ -76,6 +75,13 @@ async def create_blackout(
     return CreatedBlackout(
         **inserted.mappings().one(), affected_reservations=fetch_reservations(affected)
     )
+
+
+def validate_blackout(request: BlackoutCreate, now: datetime) -> None:
+    if violation := check_order(request.interval):
+        raise violation.build_exception()
+    if request.end <= now:
+        raise InvalidFieldError("end", FieldErrorCode.IN_PAST, "The end is in the past")
 
 
 async def delete_blackout(context: RequestContext, resource_id: int, blackout_id: int) -> None:

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Mapping
 from typing import Any
 
-from sqlalchemy import BigInteger, any_, bindparam, func, select
+from sqlalchemy import BigInteger, Select, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -61,6 +61,18 @@ async def lock_policy(connection: AsyncConnection, resource_id: int) -> BookingP
     """
     result = await connection.execute(_LOCK_POLICY, {"resource_id": resource_id})
     return _build_single_policy(fetch_dicts(result))
+
+
+async def lock_resources(
+    connection: AsyncConnection, resource_ids: Collection[int] | Select[int]
+) -> None:
+    """Take the lock of lock_policy on several resources, in id order."""
+    await connection.execute(
+        select(ResourceRow.id)
+        .where(ResourceRow.id.in_(resource_ids))
+        .order_by(ResourceRow.id)
+        .with_for_update(key_share=True, of=ResourceRow)
+    )
 
 
 async def load_policy(connection: AsyncConnection, resource_id: int) -> BookingPolicy:

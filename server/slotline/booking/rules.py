@@ -53,7 +53,9 @@ def find_approval_conflict(
 def check_order(interval: Interval) -> Violation | None:
     if interval.end > interval.start:
         return None
-    return _refuse("end", FieldErrorCode.NOT_AFTER_START, "The end must be after the start")
+    return _build_violation(
+        "end", FieldErrorCode.NOT_AFTER_START, "The end must be after the start"
+    )
 
 
 def check_duration(policy: BookingPolicy, interval: Interval) -> Violation | None:
@@ -62,17 +64,21 @@ def check_duration(policy: BookingPolicy, interval: Interval) -> Violation | Non
     minimum, maximum = policy.organisation.min_minutes, policy.max_booking_minutes
     if interval.minutes < minimum:
         message = f"A reservation lasts at least {minimum} minutes"
-        return _refuse("end", FieldErrorCode.DURATION_BELOW_MINIMUM, message, minMinutes=minimum)
+        return _build_violation(
+            "end", FieldErrorCode.DURATION_BELOW_MINIMUM, message, minMinutes=minimum
+        )
     if interval.minutes > maximum:
         message = f"This resource can be reserved for at most {maximum} minutes"
-        return _refuse("end", FieldErrorCode.DURATION_ABOVE_MAXIMUM, message, maxMinutes=maximum)
+        return _build_violation(
+            "end", FieldErrorCode.DURATION_ABOVE_MAXIMUM, message, maxMinutes=maximum
+        )
     return None
 
 
 def check_not_past(interval: Interval, now: datetime) -> Violation | None:
     if interval.start >= floor_to_minute(now):
         return None
-    return _refuse("start", FieldErrorCode.IN_PAST, "The start is in the past")
+    return _build_violation("start", FieldErrorCode.IN_PAST, "The start is in the past")
 
 
 def _check_advance_limit(
@@ -83,7 +89,7 @@ def _check_advance_limit(
         return None
     days = policy.max_advance_days
     message = f"This resource can be reserved at most {days} days ahead"
-    return _refuse("start", FieldErrorCode.TOO_FAR_AHEAD, message, maxAdvanceDays=days)
+    return _build_violation("start", FieldErrorCode.TOO_FAR_AHEAD, message, maxAdvanceDays=days)
 
 
 def _check_opening_hours(policy: BookingPolicy, interval: Interval) -> Violation | None:
@@ -96,7 +102,7 @@ def _check_opening_hours(policy: BookingPolicy, interval: Interval) -> Violation
         period.format_hours() for period in policy.opening_periods if period.weekday == weekday
     ]
     hours_text = ", ".join(f"{item.opens_at}–{item.closes_at}" for item in hours)
-    return _refuse(
+    return _build_violation(
         "start",
         FieldErrorCode.OUTSIDE_OPENING_HOURS,
         f"Outside opening hours ({hours_text or 'closed all day'}, {zone.key})",
@@ -109,7 +115,7 @@ def _check_blackouts(schedule: Schedule, interval: Interval) -> Violation | None
     blackout = next(filter(interval.overlaps, schedule.blackouts), None)
     if blackout is None:
         return None
-    return _refuse(
+    return _build_violation(
         "start",
         FieldErrorCode.IN_BLACKOUT,
         f"The resource is closed at this time: {blackout.reason}",
@@ -122,7 +128,9 @@ def _check_blackouts(schedule: Schedule, interval: Interval) -> Violation | None
 def _check_approved_overlap(schedule: Schedule, interval: Interval) -> Violation | None:
     if not any(map(interval.overlaps, schedule.approved)):
         return None
-    return _refuse("start", FieldErrorCode.OVERLAPS_APPROVED, "Overlaps an approved reservation")
+    return _build_violation(
+        "start", FieldErrorCode.OVERLAPS_APPROVED, "Overlaps an approved reservation"
+    )
 
 
 def _check_pending_overlap(
@@ -130,7 +138,9 @@ def _check_pending_overlap(
 ) -> Violation | None:
     if policy.organisation.allow_overlap_pending or not schedule.count_pending_overlaps(interval):
         return None
-    return _refuse("start", FieldErrorCode.OVERLAPS_PENDING, "Overlaps a pending reservation")
+    return _build_violation(
+        "start", FieldErrorCode.OVERLAPS_PENDING, "Overlaps a pending reservation"
+    )
 
 
 def _check_buffer(
@@ -140,7 +150,7 @@ def _check_buffer(
     if minutes == 0 or not any(map(interval.pad(policy.buffer).overlaps, bookings)):
         return None
     message = f"This resource needs {minutes} minutes between reservations"
-    return _refuse("start", FieldErrorCode.BUFFER_CONFLICT, message, bufferMinutes=minutes)
+    return _build_violation("start", FieldErrorCode.BUFFER_CONFLICT, message, bufferMinutes=minutes)
 
 
 def _check_quota(
@@ -155,7 +165,7 @@ def _check_quota(
     for week in list_weeks(policy.organisation.time_zone, interval):
         remaining = max(0, quota - sum(map(week.count_shared_minutes, own_bookings)))
         if week.count_shared_minutes(interval) > remaining:
-            return _refuse(
+            return _build_violation(
                 "end",
                 FieldErrorCode.QUOTA_EXCEEDED,
                 f"The weekly quota is {quota} minutes, and {remaining} remain in that week",
@@ -165,6 +175,6 @@ def _check_quota(
     return None
 
 
-def _refuse(field: str, code: FieldErrorCode, message: str, **params: Any) -> Violation:
+def _build_violation(field: str, code: FieldErrorCode, message: str, **params: Any) -> Violation:
     json_params = to_jsonable_python(params)
     return Violation(field, FieldError(code=code, message=message, params=json_params))

@@ -31,7 +31,7 @@ class BookingPolicy:
         return floor_to_minute(now) + timedelta(days=self.max_advance_days)
 
     def get_rule_window(self, interval: Interval) -> Interval:
-        """Return the period whose schedule the rules read to judge a request in `interval`."""
+        """Return the period whose schedule the rules read to check a request in `interval`."""
         window = interval.pad(self.buffer)
         if self.weekly_quota_minutes is not None:
             for week in list_weeks(self.organisation.time_zone, interval):
@@ -48,9 +48,7 @@ class Booking(Interval):
 
 
 @dataclass(frozen=True, slots=True)
-class Closure(Interval):
-    """A blackout."""
-
+class BlackoutInterval(Interval):
     reason: str
 
 
@@ -60,7 +58,7 @@ class Schedule:
 
     approved: list[Booking] = field(default_factory=list)
     pending: list[Booking] = field(default_factory=list)
-    blackouts: list[Closure] = field(default_factory=list)
+    blackouts: list[BlackoutInterval] = field(default_factory=list)
 
     def list_blocking(self, policy: BookingPolicy) -> list[Booking]:
         """Return the bookings that a new request may not overlap."""

@@ -16,13 +16,13 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.blackouts.models import BlackoutRow
 from slotline.booking.intervals import Interval
 from slotline.booking.rules import check_duration
-from slotline.booking.schedule import Booking, BookingPolicy, Closure, Schedule
+from slotline.booking.schedule import BlackoutInterval, Booking, BookingPolicy, Schedule
 from slotline.orm import bind_array
 from slotline.reservations.models import IS_PENDING_OR_APPROVED, ReservationRow
 from slotline.reservations.windows import filter_ends_after
-from slotline.resources.models import BlackoutRow
 
 _TIMESTAMP = DateTime(timezone=True)
 
@@ -98,7 +98,7 @@ async def load_schedules(
         elif kind == "pending":
             schedule.pending.append(Booking(start, end, row_id, user_id))
         else:
-            schedule.blackouts.append(Closure(start, end, reason))
+            schedule.blackouts.append(BlackoutInterval(start, end, reason))
     return schedules
 
 

@@ -1,0 +1,1 @@
+"""A user's reservations as a private iCalendar feed."""

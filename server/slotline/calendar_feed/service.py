@@ -50,8 +50,8 @@ async def list_feed_reservations(
     user_id = await connection.scalar(_SELECT_OWNER_ID, {"feed_hash": _hash_secret(secret)})
     if user_id is None:
         raise ApiError(ErrorCode.NOT_FOUND)
-    params = {"user_id": user_id, "window_start": now - HISTORY_PERIOD}
-    return fetch_dicts(await connection.execute(_SELECT_RESERVATIONS, params))
+    parameters = {"user_id": user_id, "window_start": now - HISTORY_PERIOD}
+    return fetch_dicts(await connection.execute(_SELECT_RESERVATIONS, parameters))
 
 
 async def _store_feed_hash(context: RequestContext, feed_hash: str | None) -> None:

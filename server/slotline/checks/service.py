@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from slotline.accounts.models import UserRow
 from slotline.config import Settings
 from slotline.database import Database, DatabaseUnavailableError
-from slotline.mail.outbox import get_outbox_backlog
-from slotline.mail.probe import MailServerError, probe_mail_server
+from slotline.mail.outbox import load_outbox_backlog
+from slotline.mail.smtp import MailServerError, probe_mail_server
 from slotline.migrations.revisions import (
     get_head_revision,
     is_schema_current,
@@ -30,14 +30,11 @@ class CheckResult(NamedTuple):
 
 
 async def run_checks(settings: Settings, now: datetime) -> list[CheckResult]:
-    database = Database(settings.database_url, pool_size=1)
     try:
-        async with database.connect() as connection:
+        async with Database(settings.database_url) as database, database.connect() as connection:
             results = await _check_database(connection, settings, now)
     except DatabaseUnavailableError as error:
         results = [CheckResult("database", "error", error.cause_text)]
-    finally:
-        await database.close()
     return [*results, await _check_mail(settings)]
 
 
@@ -58,7 +55,7 @@ async def _check_database(
         await _check_administrators(connection),
         await _check_waiting_requests(connection, now),
         await _check_photos(connection, settings),
-        await _check_worker(connection, now),
+        await _check_worker(connection, settings, now),
     ]
 
 
@@ -113,16 +110,18 @@ async def _check_photos(connection: AsyncConnection, settings: Settings) -> Chec
     return CheckResult("photos", "ok", f"stored in {directory}")
 
 
-async def _check_worker(connection: AsyncConnection, now: datetime) -> CheckResult:
-    backlog = await get_outbox_backlog(connection, now)
+async def _check_worker(
+    connection: AsyncConnection, settings: Settings, now: datetime
+) -> CheckResult:
+    backlog = await load_outbox_backlog(connection, now)
     if not backlog.overdue_count:
         return CheckResult("worker", "ok", "no overdue mail")
-    cause = (
-        f"last error: {backlog.last_error}"
-        if backlog.last_error
-        else "is `slotline worker` running?"
-    )
-    return CheckResult("worker", "error", f"overdue mail: {backlog.overdue_count}; {cause}")
+    summary = f"overdue mail: {backlog.overdue_count} since {backlog.oldest_queued_at:%F %R} UTC"
+    if not settings.mail_enabled:
+        return CheckResult("worker", "warning", f"{summary}; SLOTLINE_SMTP_HOST is not set")
+    if backlog.last_error:
+        return CheckResult("worker", "error", f"{summary}; last error: {backlog.last_error}")
+    return CheckResult("worker", "error", f"{summary}; is `slotline worker` running?")
 
 
 async def _check_mail(settings: Settings) -> CheckResult:

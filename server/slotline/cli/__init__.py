@@ -12,7 +12,7 @@ from slotline.errors import ApiError
 from slotline.operator_fields import describe_field_error
 
 # Each command's module and summary. The module defines the command under its own name, and is
-# imported only when that command runs, so that none pays for another's libraries.
+# imported only when that command runs, so that it does not load the others' libraries.
 COMMANDS = {
     "blackout": ("blackout", "Close resources for maintenance or holidays."),
     "check": ("check", "Report the state of the installation."),

@@ -6,12 +6,12 @@ from dateutil.tz import datetime_ambiguous, datetime_exists
 
 from slotline.blackouts import operator
 from slotline.blackouts.schemas import BlackoutCreate
+from slotline.booking.intervals import Interval
 from slotline.cli.formatting import format_table
 from slotline.cli.reservation_table import format_remaining_reservations
 from slotline.cli.transaction import CommandContext, run_in_transaction
 from slotline.organisation.service import load_organisation_settings
 from slotline.reports.listings import list_pending_or_approved
-from slotline.reports.period import Period
 from slotline.resources.operator import get_resource, list_resources
 from slotline.schema_types import MAX_ID
 
@@ -56,9 +56,8 @@ async def add_blackouts(
         reason=reason,
     )
     await operator.add_blackouts(connection, resource_ids, fields, context.now)
-    affected = await list_pending_or_approved(
-        connection, resource_ids, Period(fields.start, fields.end)
-    )
+    remaining_period = Interval(max(fields.start, context.now), fields.end)
+    affected = await list_pending_or_approved(connection, resource_ids, remaining_period)
     listing = await format_remaining_reservations(connection, "Affected reservations", affected)
     return f"Blackouts added: {len(resource_ids)}\n{listing}"
 

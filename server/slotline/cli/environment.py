@@ -8,10 +8,10 @@ from pydantic_core import ErrorDetails
 
 from slotline.config import DatabaseSettings
 
-SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 
-def load_settings(settings_type: type[SettingsType]) -> SettingsType:
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
     """Return the settings, or fail with the name of each bad variable but never its value."""
     try:
         return settings_type()

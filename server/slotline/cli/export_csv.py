@@ -2,10 +2,10 @@ from datetime import date
 
 import click
 
+from slotline.cli.csv_output import open_csv_output
 from slotline.cli.options import (
     first_day_option,
     last_day_option,
-    open_csv_output,
     output_encoding_option,
 )
 from slotline.cli.transaction import CommandContext, run_in_transaction

@@ -4,7 +4,8 @@ from typing import Any, BinaryIO
 import click
 from pydantic.alias_generators import to_camel
 
-from slotline.cli.options import create_encoding_option, open_csv_output
+from slotline.cli.csv_output import open_csv_output
+from slotline.cli.options import create_encoding_option
 from slotline.cli.transaction import CommandContext, run_in_transaction
 from slotline.spreadsheets import resources, users
 from slotline.spreadsheets.plan import ImportPlan
@@ -93,7 +94,7 @@ def _summarize_plan(plan: ImportPlan[Any]) -> str:
 
 
 def _describe_plan(plan: ImportPlan[Any]) -> str:
-    lines = [f"Create: {_format_values(dict(fields))}" for fields in plan.creations.values()]
+    lines = [f"Create: {_format_values(dict(fields))}" for fields in plan.creations]
     lines += [f"Update {row.name}: {_format_values(row.changes)}" for row in plan.updates]
     return "\n".join([*lines, f"Dry run, nothing was saved: {_summarize_plan(plan)}"])
 

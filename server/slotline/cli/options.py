@@ -1,11 +1,8 @@
 """Options that several commands share."""
 
-import io
-import sys
-from collections.abc import Callable, Iterator
-from contextlib import contextmanager, suppress
+from collections.abc import Callable
 from datetime import date, datetime
-from typing import Any, TextIO
+from typing import Any
 
 import click
 
@@ -45,20 +42,9 @@ first_day_option = _create_day_option("--from", "first_day", "First day, in the 
 last_day_option = _create_day_option("--to", "last_day", "Last day, included.")
 
 
-@contextmanager
-def open_csv_output(encoding: str = "utf-8") -> Iterator[TextIO]:
-    """Yield standard output in `encoding`, whatever the locale, and flush it afterwards."""
-    output = io.TextIOWrapper(sys.stdout.buffer, encoding, newline="")
-    try:
-        yield output
-        output.flush()
-    except UnicodeEncodeError as error:
-        raise click.ClickException(f"Choose another --encoding: {error}") from error
-    except BrokenPipeError:
-        raise  # click exits quietly with status 1.
-    except OSError as error:
-        raise click.ClickException(f"Cannot write to standard output: {error}") from error
-    finally:
-        # Otherwise the wrapper would close standard output when it is collected.
-        with suppress(OSError):
-            output.detach()
+def select_given_options(options: dict[str, Any]) -> dict[str, Any]:
+    """Return the options of an update command that were given; at least one must be."""
+    given_options = {name: value for name, value in options.items() if value is not None}
+    if not given_options:
+        raise click.UsageError("Give at least one option to change.")
+    return given_options

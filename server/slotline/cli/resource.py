@@ -3,7 +3,8 @@ from typing import Any
 import click
 
 from slotline.cli.formatting import format_table
-from slotline.cli.transaction import CommandContext, run_in_transaction, select_given_options
+from slotline.cli.options import select_given_options
+from slotline.cli.transaction import CommandContext, run_in_transaction
 from slotline.resources import operator
 
 

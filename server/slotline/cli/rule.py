@@ -1,9 +1,11 @@
 import click
 
 from slotline.cli.formatting import format_table
-from slotline.cli.transaction import CommandContext, run_in_transaction, select_given_options
+from slotline.cli.options import select_given_options
+from slotline.cli.transaction import CommandContext, run_in_transaction
 from slotline.organisation.service import load_organisation_settings
 from slotline.resources import operator_rules
+from slotline.resources.opening_hours_text import format_opening_hours, parse_opening_hours
 from slotline.resources.operator import list_resources
 
 
@@ -40,7 +42,7 @@ async def set_opening_hours(
     """
     if bool(hours) == always_open:
         raise click.UsageError("Give either HOURS or --always-open.")
-    periods = operator_rules.parse_opening_hours(hours)
+    periods = parse_opening_hours(hours)
     await operator_rules.set_opening_hours(context.connection, name, periods)
     if always_open:
         return f"{name} is always open."
@@ -52,7 +54,6 @@ async def set_opening_hours(
 @run_in_transaction
 async def list_rules(context: CommandContext) -> str:
     """Show every resource's rules."""
-    opening_hours = await operator_rules.load_opening_hours(context.connection)
     return format_table(
         ["name", "bufferMinutes", "maxAdvanceDays", "weeklyQuotaMinutes", "openingHours"],
         (
@@ -61,7 +62,7 @@ async def list_rules(context: CommandContext) -> str:
                 resource["buffer_minutes"] or None,
                 resource["max_advance_days"],
                 resource["weekly_quota_minutes"],
-                operator_rules.format_opening_hours(opening_hours.get(resource["id"], [])),
+                format_opening_hours(resource["opening_periods"]),
             ]
             for resource in await list_resources(context.connection)
         ),

@@ -29,7 +29,7 @@ _PEM_FILE = click.Path(exists=True, dir_okay=False, path_type=Path)
     multiple=True,
     default=("127.0.0.1", "::1"),
     show_default=True,
-    help="Address or network whose X-Forwarded-For is believed behind a proxy. Repeatable.",
+    help="Address or network whose X-Forwarded-For is trusted behind a proxy. Repeatable.",
 )
 @click.option("--access-log", is_flag=True, help="Log every request.")
 def serve(

@@ -35,20 +35,19 @@ def report_database_errors() -> Iterator[None]:
         raise click.ClickException(f"Database error: {error.orig}") from error
 
 
+async def require_current_schema(connection: AsyncConnection) -> None:
+    if not await is_schema_current(connection):
+        raise click.ClickException("The database is not migrated. Run: slotline db upgrade")
+
+
 def run_in_transaction(command: Callable[..., Awaitable[str | None]]) -> Callable[..., None]:
     """Pass `command` a CommandContext, and print the text that it returns after the commit."""
 
     async def run_command(clock: Clock, parameters: dict[str, Any]) -> str | None:
-        database = Database(load_settings(DatabaseSettings).database_url, pool_size=1)
-        try:
-            async with database.begin() as connection:
-                if not await is_schema_current(connection):
-                    raise click.ClickException(
-                        "The database is not migrated. Run: slotline db upgrade"
-                    )
-                return await command(CommandContext(connection, clock()), **parameters)
-        finally:
-            await database.close()
+        database_url = load_settings(DatabaseSettings).database_url
+        async with Database(database_url) as database, database.begin() as connection:
+            await require_current_schema(connection)
+            return await command(CommandContext(connection, clock()), **parameters)
 
     @wraps(command)
     def invoke_command(**parameters: Any) -> None:
@@ -58,11 +57,3 @@ def run_in_transaction(command: Callable[..., Awaitable[str | None]]) -> Callabl
             click.echo(output)
 
     return invoke_command
-
-
-def select_given_options(options: dict[str, Any]) -> dict[str, Any]:
-    """Return the options of an update command that were given; at least one must be."""
-    given_options = {name: value for name, value in options.items() if value is not None}
-    if not given_options:
-        raise click.UsageError("Give at least one option to change.")
-    return given_options

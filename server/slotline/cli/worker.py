@@ -1,8 +1,14 @@
+import asyncio
+
 import click
 
 from slotline.cli.environment import load_settings
-from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.cli.transaction import (
+    report_database_errors,
+    require_current_schema,
+)
 from slotline.config import Settings
+from slotline.database import Database
 from slotline.jobs.worker import run_worker
 from slotline.mail.smtp import MailServerError, build_smtp_config
 
@@ -17,10 +23,11 @@ def worker(click_context: click.Context) -> None:
             build_smtp_config(settings)
         except MailServerError as error:
             raise click.ClickException(str(error)) from error
-    _require_migrated_database()
+    with report_database_errors():
+        asyncio.run(_check_database(settings.database_url))
     click_context.exit(run_worker(settings, click_context.obj))
 
 
-@run_in_transaction
-async def _require_migrated_database(_context: CommandContext) -> None:
-    """The decorator reports a database that is unreachable or not migrated."""
+async def _check_database(database_url: str) -> None:
+    async with Database(database_url) as database, database.connect() as connection:
+        await require_current_schema(connection)

@@ -2,7 +2,6 @@
 
 from collections.abc import AsyncIterator
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import Depends, Header
 from fastapi.requests import HTTPConnection
@@ -18,25 +17,31 @@ async def get_app_context(request: HTTPConnection) -> AppContext:
     return app_context
 
 
+async def authenticate_token(app: AppContext, token: str) -> SessionUser:
+    """Return the token's user, and hold no connection afterwards."""
+    session_id = decode_session_id(token, app.settings)
+    async with app.database.connect() as connection:
+        return await load_session_user(connection, session_id, app.clock())
+
+
 class _BearerDependency(HTTPBearer):
     """A subclass declares the scheme in OpenAPI without the cost of solving a sub-dependency."""
 
     def __init__(self) -> None:
         super().__init__(scheme_name="HTTPBearer", auto_error=False)
 
-    async def read_session_id(self, request: HTTPConnection, app: AppContext) -> UUID:
+    async def read_token(self, request: HTTPConnection) -> str:
         credentials = await super().__call__(request)
         if credentials is None:
             raise ApiError(ErrorCode.INVALID_TOKEN)
-        return decode_session_id(credentials.credentials, app.settings)
+        return credentials.credentials
 
 
 class _UserDependency(_BearerDependency):
     async def __call__(self, request: HTTPConnection) -> SessionUser:  # type: ignore[override]
-        app = await get_app_context(request)
-        session_id = await self.read_session_id(request, app)
-        async with app.database.connect() as connection:
-            return await load_session_user(connection, session_id, app.clock())
+        return await authenticate_token(
+            await get_app_context(request), await self.read_token(request)
+        )
 
 
 class _ContextDependency(_BearerDependency):
@@ -48,7 +53,7 @@ class _ContextDependency(_BearerDependency):
         self, request: HTTPConnection
     ) -> AsyncIterator[RequestContext]:
         app = await get_app_context(request)
-        session_id = await self.read_session_id(request, app)
+        session_id = decode_session_id(await self.read_token(request), app.settings)
         async with app.database.connect() as connection:
             now = app.clock()
             user = await load_session_user(connection, session_id, now)
@@ -67,7 +72,7 @@ Context = Annotated[
     RequestContext,
     Depends(_ContextDependency(is_account_route=False), scope="function"),
 ]
-# For the routes that a user can reach before replacing a temporary password. They have no write
+# For the routes that a user can reach before replacing a one-time password. They have no write
 # limit, so that a flood from a stolen token cannot keep its owner from revoking it.
 AccountContext = Annotated[
     RequestContext,

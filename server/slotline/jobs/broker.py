@@ -29,14 +29,14 @@ def build_database_broker_config(database_url: str) -> dict[str, Any]:
         "broker_url": "sqla+postgresql+psycopg://",
         "broker_transport_options": {
             # psycopg parses the URL itself, as libpq would, and Celery cannot log its password.
-            "creator": lambda: _connect(database_url),
+            "creator": lambda: _open_connection(database_url),
             "pool_pre_ping": True,
             "execution_options": {"schema_translate_map": {None: BROKER_SCHEMA}},
         },
     }
 
 
-def _connect(database_url: str) -> psycopg.Connection[Any]:
+def _open_connection(database_url: str) -> psycopg.Connection[Any]:
     try:
         return psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS)
     except psycopg.OperationalError:

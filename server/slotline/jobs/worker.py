@@ -79,11 +79,8 @@ def _schedule_job(
 ) -> None:
     async def run_job() -> None:
         # A pool belongs to one event loop, and each run has its own loop.
-        database = Database(settings.database_url, pool_size=1)
-        try:
+        async with Database(settings.database_url, pool_size=1) as database:
             await job(AppContext(settings, clock, database))
-        finally:
-            await database.close()
 
     @celery.task(name=job.__name__, shared=False)
     def run_task() -> None:

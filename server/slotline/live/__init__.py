@@ -1,0 +1,1 @@
+"""The WebSocket, and the events that it relays between processes."""

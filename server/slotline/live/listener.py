@@ -21,14 +21,14 @@ async def relay_events(database_url: str, hub: SocketHub) -> None:
     """Listen on a connection outside the pool, and reconnect until cancelled."""
     while True:
         try:
-            await _listen(database_url, hub)
+            await _listen_for_events(database_url, hub)
         # No error may end this task: the sockets would stay open and silent.
         except Exception as error:
             logger.warning("The event listener is disconnected and will retry: %r", error)
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
-async def _listen(database_url: str, hub: SocketHub) -> None:
+async def _listen_for_events(database_url: str, hub: SocketHub) -> None:
     connection = await asyncpg.connect(
         database_url,
         timeout=CONNECT_TIMEOUT_SECONDS,
@@ -37,7 +37,7 @@ async def _listen(database_url: str, hub: SocketHub) -> None:
     )
     try:
         await connection.add_listener(
-            CHANNEL, lambda _connection, _pid, _channel, payload: _dispatch(hub, str(payload))
+            CHANNEL, lambda _connection, _pid, _channel, payload: _dispatch_event(hub, str(payload))
         )
         # Events that were published while nothing listened are lost.
         hub.send_to_all(RESYNC_EVENT)
@@ -49,7 +49,7 @@ async def _listen(database_url: str, hub: SocketHub) -> None:
         connection.terminate()
 
 
-def _dispatch(hub: SocketHub, payload: str) -> None:
+def _dispatch_event(hub: SocketHub, payload: str) -> None:
     event = json.loads(payload)
     recipient_id = event.pop(RECIPIENT_KEY, None)
     if recipient_id is None:

@@ -3,11 +3,9 @@ from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
-from slotline.accounts.sessions import SessionUser, decode_session_id, load_session_user
-from slotline.context import AppContext
 from slotline.database import DatabaseUnavailableError
 from slotline.errors import ApiError
-from slotline.http.dependencies import App
+from slotline.http.dependencies import App, authenticate_token
 from slotline.live.hub import MAX_SOCKETS_PER_USER, CloseCode, SocketHub, Subscription
 
 router = APIRouter()
@@ -17,15 +15,15 @@ router = APIRouter()
 async def stream_events(websocket: WebSocket, app: App, token: str = "") -> None:
     hub: SocketHub = websocket.app.state.socket_hub
     try:
-        user = await _authenticate(app, token)
+        user = await authenticate_token(app, token)
     except DatabaseUnavailableError:
-        return await _refuse(websocket, CloseCode.TRY_AGAIN_LATER)
+        return await _refuse_socket(websocket, CloseCode.TRY_AGAIN_LATER)
     except ApiError:
-        return await _refuse(websocket, CloseCode.SESSION_ENDED)
+        return await _refuse_socket(websocket, CloseCode.SESSION_ENDED)
     if user.must_change_password:
-        return await _refuse(websocket, CloseCode.PASSWORD_CHANGE_REQUIRED)
+        return await _refuse_socket(websocket, CloseCode.PASSWORD_CHANGE_REQUIRED)
     if hub.count_user_sockets(user.id) >= MAX_SOCKETS_PER_USER:
-        return await _refuse(websocket, CloseCode.TOO_MANY_SOCKETS)
+        return await _refuse_socket(websocket, CloseCode.TOO_MANY_SOCKETS)
 
     # Subscribed before the client sees the socket open, so its refetch on open leaves no gap.
     with hub.subscribe(user.id, user.session_id) as subscription:
@@ -36,13 +34,7 @@ async def stream_events(websocket: WebSocket, app: App, token: str = "") -> None
             sender.cancel()
 
 
-async def _authenticate(app: AppContext, token: str) -> SessionUser:
-    session_id = decode_session_id(token, app.settings)
-    async with app.database.connect() as connection:
-        return await load_session_user(connection, session_id, app.clock())
-
-
-async def _refuse(websocket: WebSocket, code: CloseCode) -> None:
+async def _refuse_socket(websocket: WebSocket, code: CloseCode) -> None:
     # A client can read a close code only after a completed handshake.
     with suppress(WebSocketDisconnect):
         await websocket.accept()

@@ -38,9 +38,9 @@ async def _close_ended_sessions(app: AppContext, hub: SocketHub) -> None:
     subscriptions = hub.list_subscriptions()
     if not subscriptions:
         return
-    params = {"session_ids": [item.session_id for item in subscriptions], "now": app.clock()}
+    parameters = {"session_ids": [item.session_id for item in subscriptions], "now": app.clock()}
     async with app.database.connect() as connection:
-        valid_ids = set(await connection.scalars(_SELECT_VALID_SESSION_IDS, params))
+        valid_ids = set(await connection.scalars(_SELECT_VALID_SESSION_IDS, parameters))
     for subscription in subscriptions:
         if subscription.session_id not in valid_ids:
             subscription.queue.put_nowait(CloseCode.SESSION_ENDED)

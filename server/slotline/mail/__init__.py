@@ -1,0 +1,1 @@
+"""Email for unread notifications."""

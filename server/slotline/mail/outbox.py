@@ -43,7 +43,7 @@ async def list_due_user_ids(
 ) -> list[int]:
     statement = (
         _ENTRIES.with_only_columns(UserRow.id)
-        .where(_build_due_condition(now, delay))
+        .where(_filter_due(now, delay))
         .group_by(UserRow.id)
         # Users whose mail failed come last, so that one such mail cannot hold up the others.
         .order_by(func.max(OutboxRow.postponed_until).nulls_first(), UserRow.id)
@@ -57,7 +57,7 @@ async def lock_due_notifications(
     """Lock the user's due entries, except those that another worker is sending."""
     statement = (
         _ENTRIES.with_only_columns(NotificationRow.__table__)
-        .where(UserRow.id == user_id, _build_due_condition(now, delay))
+        .where(UserRow.id == user_id, _filter_due(now, delay))
         .order_by(NotificationRow.id)
         .with_for_update(of=OutboxRow, skip_locked=True)
     )
@@ -92,7 +92,7 @@ async def postpone_user_entries(connection: AsyncConnection, user_id: int, until
     )
 
 
-async def get_outbox_backlog(connection: AsyncConnection, now: datetime) -> OutboxBacklog:
+async def load_outbox_backlog(connection: AsyncConnection, now: datetime) -> OutboxBacklog:
     """Summarise the entries that failed, or that a running worker would have sent by now."""
     statement = _ENTRIES.with_only_columns(
         func.count(), func.min(NotificationRow.created_at), func.max(OutboxRow.last_error)
@@ -103,7 +103,7 @@ async def get_outbox_backlog(connection: AsyncConnection, now: datetime) -> Outb
     return OutboxBacklog(*(await connection.execute(statement)).one())
 
 
-def _build_due_condition(now: datetime, delay: timedelta) -> ColumnElement[bool]:
+def _filter_due(now: datetime, delay: timedelta) -> ColumnElement[bool]:
     return (
         _IS_DELIVERABLE
         & (NotificationRow.created_at <= now - delay)

@@ -71,3 +71,12 @@ async def send_mail(config: SmtpConfig, *, address: str, subject: str, body: str
         raise MailRefusedError(str(error)) from error
     except (ConnectionErrors, SMTPException, OSError) as error:
         raise MailServerError(str(error)) from error
+
+
+async def probe_mail_server(settings: Settings) -> None:
+    """Connect and log in as the worker does, and send nothing. Raises MailServerError."""
+    try:
+        async with Connection(build_smtp_config(settings)):
+            pass
+    except (ConnectionErrors, SMTPException) as error:
+        raise MailServerError(str(error)) from error

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from slotline.http.dependencies import Context, IdempotencyKey
 from slotline.idempotency.service import run_idempotent
 from slotline.messages import service
-from slotline.messages.schemas import Message, MessagePage, MessageQuery, SendMessageBody
+from slotline.messages.schemas import Message, MessageCreate, MessagePage, MessageQuery
 
 router = APIRouter(tags=["messages"])
 
@@ -18,7 +18,7 @@ async def list_messages(context: Context, query: Annotated[MessageQuery, Query()
 
 @router.post("/messages", status_code=201)
 async def send_message(
-    context: Context, body: SendMessageBody, idempotency_key: IdempotencyKey = None
+    context: Context, body: MessageCreate, idempotency_key: IdempotencyKey = None
 ) -> Message:
     return await run_idempotent(
         context, idempotency_key, body, Message, lambda: service.send_message(context, body)

@@ -25,6 +25,6 @@ class MessageQuery(IdPageQuery):
     resource_id: Id
 
 
-class SendMessageBody(ApiModel):
+class MessageCreate(ApiModel):
     resource_id: BodyId
     body: Annotated[str, constrain_text(min_length=1, max_length=MAX_BODY_LENGTH)]

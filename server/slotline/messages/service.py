@@ -8,7 +8,7 @@ from slotline.errors import ApiError, ErrorCode
 from slotline.id_pagination import paginate_by_id
 from slotline.live.events import build_notify_call
 from slotline.messages.models import MessageRow
-from slotline.messages.schemas import Message, MessagePage, MessageQuery, SendMessageBody
+from slotline.messages.schemas import Message, MessageCreate, MessagePage, MessageQuery
 from slotline.notifications.events import notify_message_sent
 from slotline.notifications.recipients import IS_ADMINISTRATOR
 from slotline.pagination import split_page
@@ -39,16 +39,16 @@ _INSERT_AND_PUBLISH = insert(MessageRow).returning(
 
 
 async def list_messages(context: RequestContext, query: MessageQuery) -> MessagePage:
-    params = {"resource_id": query.resource_id, **query.build_params()}
-    if await context.connection.scalar(_SELECT_RESOURCE_NAME, params) is None:
+    parameters = {"resource_id": query.resource_id, **query.build_parameters()}
+    if await context.connection.scalar(_SELECT_RESOURCE_NAME, parameters) is None:
         raise ApiError(ErrorCode.NOT_FOUND)
     statement = _SELECT_ASCENDING_PAGE if query.is_ascending else _SELECT_DESCENDING_PAGE
-    rows = fetch_dicts(await context.connection.execute(statement, params))
+    rows = fetch_dicts(await context.connection.execute(statement, parameters))
     items, next_cursor = split_page(rows, query.limit, lambda row: row["id"])
     return MessagePage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
-async def send_message(context: RequestContext, body: SendMessageBody) -> Message:
+async def send_message(context: RequestContext, body: MessageCreate) -> Message:
     """Store a message and notify its recipients. The caller provides the transaction."""
     connection = context.connection
     # The lock makes a thread's ids visible in ascending order, so `afterId` cannot skip one.
@@ -73,5 +73,7 @@ async def send_message(context: RequestContext, body: SendMessageBody) -> Messag
 
 
 async def _load_message(connection: AsyncConnection, resource_id: int, message_id: int) -> Message:
-    params = {"resource_id": resource_id, "message_id": message_id}
-    return Message.model_validate(fetch_dicts(await connection.execute(_SELECT_MESSAGE, params))[0])
+    parameters = {"resource_id": resource_id, "message_id": message_id}
+    return Message.model_validate(
+        fetch_dicts(await connection.execute(_SELECT_MESSAGE, parameters))[0]
+    )

@@ -18,12 +18,8 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def migrate_database(url: str) -> None:
-    database = Database(url)
-    try:
-        async with database.begin() as connection:
-            await connection.run_sync(run_migrations)
-    finally:
-        await database.close()
+    async with Database(url) as database, database.begin() as connection:
+        await connection.run_sync(run_migrations)
 
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url

@@ -13,7 +13,8 @@ from slotline.mail.models import OutboxRow
 from slotline.messages.schemas import Message
 from slotline.notifications import recipients
 from slotline.notifications.models import NotificationRow, NotificationType
-from slotline.notifications.schemas import NotificationParams, ReviewStatus
+from slotline.notifications.schemas import NotificationParams
+from slotline.reservations.models import FinalStatus
 
 MAX_PREVIEW_LENGTH = 140
 
@@ -100,7 +101,7 @@ async def notify_reservation_reviewed(
     summary: ReservationSummary,
     *,
     owner_id: int,
-    status: ReviewStatus,
+    status: FinalStatus,
     actor_display_name: str | None,
     reason: str | None,
     now: datetime,

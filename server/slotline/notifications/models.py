@@ -5,7 +5,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from slotline.orm import Base, DefaultNow, PrimaryKey, check_choice
+from slotline.orm import Base, DefaultNow, PrimaryKey, build_choice_constraint
 
 NotificationType = Literal["reservation_new", "reservation_reviewed", "message_new"]
 
@@ -15,7 +15,7 @@ class NotificationRow(Base):
     __table_args__ = (
         Index(None, "user_id", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
-        check_choice("type", get_args(NotificationType)),
+        build_choice_constraint("type", get_args(NotificationType)),
         CheckConstraint("jsonb_typeof(params) = 'object'", name="params"),
     )
 

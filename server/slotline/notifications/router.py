@@ -4,7 +4,7 @@ from slotline.http.dependencies import Context
 from slotline.http.query_models import describe_query, parse_query
 from slotline.id_pagination import IdPageQuery
 from slotline.notifications import service
-from slotline.notifications.schemas import MarkReadBody, NotificationPage, UnreadCount
+from slotline.notifications.schemas import NotificationPage, NotificationSelection, UnreadCount
 
 router = APIRouter(tags=["notifications"])
 
@@ -17,9 +17,9 @@ async def list_notifications(context: Context, request: Request) -> Notification
 
 @router.get("/notifications/unread-count")
 async def get_unread_count(context: Context) -> UnreadCount:
-    return await service.count_unread(context)
+    return await service.count_unread_notifications(context)
 
 
 @router.post("/notifications/read")
-async def mark_notifications_read(context: Context, body: MarkReadBody) -> UnreadCount:
-    return await service.mark_read(context, body)
+async def mark_notifications_read(context: Context, body: NotificationSelection) -> UnreadCount:
+    return await service.mark_notifications_read(context, body)

@@ -1,13 +1,12 @@
 from datetime import datetime
-from typing import Annotated, Literal, Self
+from typing import Annotated, Self
 
 from pydantic import Field, model_validator
 
 from slotline.notifications.models import NotificationType
 from slotline.pagination import MAX_PAGE_SIZE, Page
+from slotline.reservations.models import FinalStatus
 from slotline.schema_types import MAX_ID, ApiModel, BodyId
-
-ReviewStatus = Literal["approved", "rejected", "cancelled"]
 
 
 class NotificationParams(ApiModel):
@@ -17,7 +16,7 @@ class NotificationParams(ApiModel):
     actor_display_name: str | None = None
     start: datetime | None = None
     end: datetime | None = None
-    status: ReviewStatus | None = None
+    status: FinalStatus | None = None
     reason: str | None = None
     preview: str | None = None
     series_id: int | None = None
@@ -44,7 +43,7 @@ class UnreadCount(ApiModel):
     unread_count: int
 
 
-class MarkReadBody(ApiModel):
+class NotificationSelection(ApiModel):
     ids: Annotated[list[BodyId], Field(max_length=MAX_PAGE_SIZE)] | None = None
     max_id: Annotated[int, Field(strict=True, ge=0, le=MAX_ID)] | None = None
 

@@ -4,7 +4,7 @@ from slotline.context import RequestContext
 from slotline.database import fetch_dicts
 from slotline.id_pagination import IdPageQuery, paginate_by_id
 from slotline.notifications.models import NotificationRow
-from slotline.notifications.schemas import MarkReadBody, NotificationPage, UnreadCount
+from slotline.notifications.schemas import NotificationPage, NotificationSelection, UnreadCount
 from slotline.pagination import split_page
 
 _IS_OWN = NotificationRow.user_id == bindparam("recipient_id")
@@ -30,8 +30,8 @@ _SELECT_DESCENDING_PAGE = _build_page_statement(ascending=False)
 
 async def list_notifications(context: RequestContext, query: IdPageQuery) -> NotificationPage:
     statement = _SELECT_ASCENDING_PAGE if query.is_ascending else _SELECT_DESCENDING_PAGE
-    params = {"recipient_id": context.user.id, **query.build_params()}
-    rows = fetch_dicts(await context.connection.execute(statement, params))
+    parameters = {"recipient_id": context.user.id, **query.build_parameters()}
+    rows = fetch_dicts(await context.connection.execute(statement, parameters))
     items, next_cursor = split_page(
         [row for row in rows if row["id"] is not None], query.limit, lambda row: row["id"]
     )
@@ -40,13 +40,15 @@ async def list_notifications(context: RequestContext, query: IdPageQuery) -> Not
     )
 
 
-async def count_unread(context: RequestContext) -> UnreadCount:
-    params = {"recipient_id": context.user.id}
-    result = await context.connection.execute(_SELECT_UNREAD_COUNT, params)
+async def count_unread_notifications(context: RequestContext) -> UnreadCount:
+    parameters = {"recipient_id": context.user.id}
+    result = await context.connection.execute(_SELECT_UNREAD_COUNT, parameters)
     return UnreadCount(unread_count=result.scalar_one())
 
 
-async def mark_read(context: RequestContext, body: MarkReadBody) -> UnreadCount:
+async def mark_notifications_read(
+    context: RequestContext, body: NotificationSelection
+) -> UnreadCount:
     """Mark the selected notifications. Ids of other users' notifications are ignored."""
     is_selected = (
         NotificationRow.id <= body.max_id if body.ids is None else NotificationRow.id.in_(body.ids)
@@ -64,4 +66,4 @@ async def mark_read(context: RequestContext, body: MarkReadBody) -> UnreadCount:
         .values(read_at=context.now),
         {"recipient_id": context.user.id},
     )
-    return await count_unread(context)
+    return await count_unread_notifications(context)

@@ -8,7 +8,8 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.accounts.models import UserRow
-from slotline.reports.period import Period
+from slotline.booking.intervals import Interval
+from slotline.reports.period import filter_overlaps
 from slotline.reservations.models import IS_APPROVED, IS_PENDING_OR_APPROVED, ReservationRow
 from slotline.resources.models import ResourceRow
 
@@ -31,13 +32,13 @@ async def list_approved_ahead(
 
 
 async def list_pending_or_approved(
-    connection: AsyncConnection, resource_ids: Collection[int], period: Period
+    connection: AsyncConnection, resource_ids: Collection[int], period: Interval
 ) -> list[ListedReservation]:
     return await _list_reservations(
         connection,
         IS_PENDING_OR_APPROVED,
         ReservationRow.resource_id.in_(resource_ids),
-        period.build_overlap_condition(),
+        filter_overlaps(period),
     )
 
 

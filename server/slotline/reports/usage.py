@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import InstrumentedAttribute
 
 from slotline.accounts.models import UserRow
-from slotline.reports.period import Period
+from slotline.booking.intervals import Interval
+from slotline.reports.period import filter_overlaps
 from slotline.reservations.models import IS_APPROVED, ReservationRow
 from slotline.resources.models import ResourceRow
 
@@ -21,7 +22,7 @@ class Usage(NamedTuple):
     approved_hours: Decimal
 
 
-async def load_usage(connection: AsyncConnection, period: Period) -> dict[str, list[Usage]]:
+async def load_usage(connection: AsyncConnection, period: Interval) -> dict[str, list[Usage]]:
     """Return the usage of each resource and each member that has any, highest first."""
     return {
         "resource": await _sum_usage(connection, period, ResourceRow.name),
@@ -30,7 +31,7 @@ async def load_usage(connection: AsyncConnection, period: Period) -> dict[str, l
 
 
 async def _sum_usage(
-    connection: AsyncConnection, period: Period, name: InstrumentedAttribute[str]
+    connection: AsyncConnection, period: Interval, name: InstrumentedAttribute[str]
 ) -> list[Usage]:
     # Only the part inside the period counts, so that consecutive periods add up.
     duration = func.least(ReservationRow.end_at, period.end) - func.greatest(
@@ -43,7 +44,7 @@ async def _sum_usage(
         .select_from(ReservationRow)
         .join(ResourceRow)
         .join(UserRow, UserRow.id == ReservationRow.user_id)
-        .where(IS_APPROVED, period.build_overlap_condition())
+        .where(IS_APPROVED, filter_overlaps(period))
         .group_by(name)
         .order_by(hours.desc(), name)
     )

@@ -5,7 +5,14 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Text, litera
 from sqlalchemy.dialects.postgresql import JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from slotline.orm import Base, DefaultNow, PrimaryKey, check_choice, check_interval, check_text
+from slotline.orm import (
+    Base,
+    DefaultNow,
+    PrimaryKey,
+    build_choice_constraint,
+    build_interval_constraints,
+    build_text_constraint,
+)
 
 ReservationStatus = Literal["pending", "approved", "rejected", "cancelled"]
 FinalStatus = Literal["approved", "rejected", "cancelled"]
@@ -45,10 +52,10 @@ class ReservationRow(Base):
             where=text("status = 'approved'"),
             name="ex_reservations_approved_overlap",
         ),
-        *check_interval(),
-        check_choice("status", get_args(ReservationStatus)),
-        check_text("description", MAX_DESCRIPTION_LENGTH),
-        check_text("reject_reason", MAX_REASON_LENGTH),
+        *build_interval_constraints(),
+        build_choice_constraint("status", get_args(ReservationStatus)),
+        build_text_constraint("description", MAX_DESCRIPTION_LENGTH),
+        build_text_constraint("reject_reason", MAX_REASON_LENGTH),
         CheckConstraint(
             "reject_reason IS NULL OR status = 'rejected'", name="reason_only_if_rejected"
         ),
@@ -80,8 +87,8 @@ class ReservationEventRow(Base):
 
     __tablename__ = "reservation_events"
     __table_args__ = (
-        check_choice("type", get_args(EventType)),
-        check_text("reason", MAX_REASON_LENGTH),
+        build_choice_constraint("type", get_args(EventType)),
+        build_text_constraint("reason", MAX_REASON_LENGTH),
     )
 
     id: Mapped[PrimaryKey]

@@ -1,18 +1,24 @@
 """Cancellations by the server operator, who is not a user. Call inside a transaction."""
 
 from datetime import datetime
+from typing import Annotated
 
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
+from slotline.booking.policies import lock_resources
+from slotline.errors import ApiError, ErrorCode
 from slotline.notifications.events import notify_reservation_reviewed
 from slotline.reservations.models import IS_PENDING, MAX_REASON_LENGTH, ReservationRow
-from slotline.reservations.notices import summarize_reservations
-from slotline.reservations.schemas import Reason, Reservation
+from slotline.reservations.notifications import summarize_reservations
+from slotline.reservations.schemas import Reservation
 from slotline.reservations.statements import set_status
-from slotline.resources.models import ResourceRow
+from slotline.schema_types import constrain_text
+
+_REQUIRED_REASON: TypeAdapter[str] = TypeAdapter(
+    Annotated[str, constrain_text(min_length=1, max_length=MAX_REASON_LENGTH)]
+)
 
 
 async def cancel_reservation_as_operator(
@@ -61,12 +67,7 @@ async def _lock_statuses(
     connection: AsyncConnection, is_target: ColumnElement[bool]
 ) -> dict[int, str]:
     """Lock the targets' resources and then the targets, and return each target's status."""
-    await connection.execute(
-        select(ResourceRow.id)
-        .where(ResourceRow.id.in_(select(ReservationRow.resource_id).where(is_target)))
-        .order_by(ResourceRow.id)
-        .with_for_update(key_share=True, of=ResourceRow)
-    )
+    await lock_resources(connection, select(ReservationRow.resource_id).where(is_target))
     result = await connection.execute(
         select(ReservationRow.id, ReservationRow.status)
         .where(is_target)
@@ -76,15 +77,9 @@ async def _lock_statuses(
 
 
 def _parse_reason(text: str) -> str:
-    error = InvalidFieldError(
-        "reason",
-        FieldErrorCode.INVALID,
-        f"The reason must have 1 to {MAX_REASON_LENGTH} characters",
-    )
     try:
-        reason: str | None = TypeAdapter(Reason).validate_python(text)
-    except ValidationError:
-        raise error from None
-    if reason is None:
-        raise error
-    return reason
+        return _REQUIRED_REASON.validate_python(text)
+    except ValidationError as error:
+        raise ApiError(
+            ErrorCode.VALIDATION_FAILED, f"The reason must have 1 to {MAX_REASON_LENGTH} characters"
+        ) from error

@@ -36,10 +36,14 @@ async def list_reservations(context: Context, request: Request) -> Response:
 
 @router.post("/reservations", status_code=201)
 async def create_reservation(
-    context: Context, body: ReservationCreate, key: IdempotencyKey = None
+    context: Context, body: ReservationCreate, idempotency_key: IdempotencyKey = None
 ) -> Reservation:
     return await run_idempotent(
-        context, key, body, Reservation, lambda: service.create_reservation(context, body)
+        context,
+        idempotency_key,
+        body,
+        Reservation,
+        lambda: service.create_reservation(context, body),
     )
 
 

@@ -7,7 +7,7 @@ from slotline.booking.schedule import BookingPolicy
 from slotline.booking.schedule_queries import load_request_schedules
 from slotline.context import RequestContext
 from slotline.reservations.locking import find_state_error, lock_reservation
-from slotline.reservations.notices import notify_administrators
+from slotline.reservations.notifications import notify_administrators
 from slotline.reservations.schemas import Reservation, ReservationCreate, ReservationUpdate
 from slotline.reservations.statements import insert_reservations, update_reservation
 

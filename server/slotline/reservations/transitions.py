@@ -19,7 +19,7 @@ from slotline.reservations.locking import (
     lock_reservation,
 )
 from slotline.reservations.models import FinalStatus
-from slotline.reservations.notices import summarize_reservations
+from slotline.reservations.notifications import summarize_reservations
 from slotline.reservations.schemas import Reservation
 from slotline.reservations.statements import set_status
 

@@ -10,10 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.accounts.models import UserRow
 from slotline.accounts.operator import get_user
+from slotline.booking.policies import OPENING_PERIODS
 from slotline.database import fetch_dicts
 from slotline.errors import ApiError, ErrorCode
 from slotline.operator_fields import SINGLE_LINE
-from slotline.operator_lookup import match_name
+from slotline.operator_lookup import filter_by_name
 from slotline.resources.models import (
     MAX_BOOKING_MINUTES,
     MAX_DESCRIPTION_LENGTH,
@@ -42,18 +43,18 @@ _ADMIN_USERNAMES = func.array(
     .order_by(func.lower(UserRow.username))
     .scalar_subquery()
 )
-_SELECT_RESOURCES = select(*ResourceRow.__table__.c, _ADMIN_USERNAMES.label("admins")).order_by(
-    func.lower(ResourceRow.name)
-)
+_SELECT_RESOURCES = select(
+    ResourceRow.__table__, _ADMIN_USERNAMES.label("admins"), OPENING_PERIODS
+).order_by(func.lower(ResourceRow.name))
 
 
 async def list_resources(connection: AsyncConnection) -> list[dict[str, Any]]:
-    """Return each resource's columns and its administrators' usernames as `admins`, by name."""
+    """Return each resource's columns, `admins` (usernames) and `opening_periods`, by name."""
     return fetch_dicts(await connection.execute(_SELECT_RESOURCES))
 
 
 async def find_resource(connection: AsyncConnection, name: str) -> dict[str, Any] | None:
-    has_name = match_name(ResourceRow.name, name)
+    has_name = filter_by_name(ResourceRow.name, name)
     resources = fetch_dicts(await connection.execute(_SELECT_RESOURCES.where(has_name)))
     return resources[0] if resources else None
 

@@ -20,10 +20,10 @@ router = APIRouter(prefix="/reservations/series", tags=["series"])
 
 @router.post("", status_code=201)
 async def create_series(
-    context: Context, body: SeriesCreate, key: IdempotencyKey = None
+    context: Context, body: SeriesCreate, idempotency_key: IdempotencyKey = None
 ) -> CreatedSeries:
     return await run_idempotent(
-        context, key, body, CreatedSeries, lambda: service.create_series(context, body)
+        context, idempotency_key, body, CreatedSeries, lambda: service.create_series(context, body)
     )
 
 

@@ -11,7 +11,7 @@ from slotline.context import RequestContext
 from slotline.errors import ApiError, ErrorCode, FieldError, FieldErrorCode, InvalidFieldError
 from slotline.reservations.locking import lock_series
 from slotline.reservations.models import FinalStatus, ReservationRow, SeriesRow
-from slotline.reservations.notices import notify_administrators
+from slotline.reservations.notifications import notify_administrators
 from slotline.reservations.statements import (
     IS_VISIBLE,
     SELECT_RESERVATIONS,
@@ -121,7 +121,7 @@ async def change_series_status(
 async def _check_occurrences(
     context: RequestContext, policy: BookingPolicy, request: SeriesCreate
 ) -> list[Occurrence]:
-    """Judge each occurrence as if the bookable ones before it were already saved."""
+    """Check each occurrence as if the bookable ones before it were already saved."""
     require_active(policy)
     if violation := check_duration(policy, request.interval):
         raise violation.build_exception()

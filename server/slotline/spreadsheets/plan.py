@@ -13,8 +13,8 @@ from slotline.spreadsheets.reader import InvalidFileError, Row, RowError, Table
 
 PROGRESS_INTERVAL_ROWS = 250
 
-Fields = TypeVar("Fields", bound=ApiModel)
-Item = TypeVar("Item")
+FieldsT = TypeVar("FieldsT", bound=ApiModel)
+ItemT = TypeVar("ItemT")
 ProgressCallback = Callable[[int, int], None]
 
 
@@ -26,8 +26,8 @@ class RowUpdate:
 
 
 @dataclass
-class ImportPlan(Generic[Fields]):
-    creations: dict[str, Fields] = field(default_factory=dict)
+class ImportPlan(Generic[FieldsT]):
+    creations: list[FieldsT] = field(default_factory=list)
     updates: list[RowUpdate] = field(default_factory=list)
     unchanged_count: int = 0
 
@@ -38,15 +38,15 @@ def build_name_key(name: str) -> str:
 
 def plan_import(
     table: Table,
-    fields_type: type[Fields],
+    fields_type: type[FieldsT],
     key_field: str,
     stored_rows: list[dict[str, Any]],
     validation_context: object = None,
-) -> ImportPlan[Fields]:
+) -> ImportPlan[FieldsT]:
     """Match rows to `stored_rows` by `key_field`, or raise InvalidFileError with every error."""
     stored_rows_by_key = {build_name_key(row[key_field]): row for row in stored_rows}
     key_column = to_camel(key_field)
-    plan: ImportPlan[Fields] = ImportPlan()
+    plan: ImportPlan[FieldsT] = ImportPlan()
     errors = list(table.errors)
     first_row_numbers: dict[str, int] = {}
 
@@ -69,7 +69,7 @@ def plan_import(
 
         stored_row = stored_rows_by_key.get(key)
         if stored_row is None:
-            plan.creations[name] = fields
+            plan.creations.append(fields)
         elif changes := _find_changes(fields, stored_row, key_field):
             plan.updates.append(RowUpdate(stored_row["id"], name, changes))
         else:
@@ -82,7 +82,7 @@ def plan_import(
     return plan
 
 
-def track_progress(items: Sequence[Item], report_progress: ProgressCallback) -> Iterator[Item]:
+def track_progress(items: Sequence[ItemT], report_progress: ProgressCallback) -> Iterator[ItemT]:
     for done_count, item in enumerate(items, start=1):
         yield item
         if done_count % PROGRESS_INTERVAL_ROWS == 0:

@@ -7,7 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
 
 from slotline.accounts.models import UserRow
-from slotline.reports.period import Period
+from slotline.booking.intervals import Interval
+from slotline.reports.period import filter_overlaps
 from slotline.reservations.models import ReservationRow
 from slotline.resources.models import ResourceRow
 from slotline.spreadsheets.writer import CsvWriter
@@ -32,7 +33,9 @@ _COLUMNS = {
 }
 
 
-async def export_reservations(connection: AsyncConnection, period: Period, output: TextIO) -> None:
+async def export_reservations(
+    connection: AsyncConnection, period: Interval, output: TextIO
+) -> None:
     """Write the reservations that overlap `period`, holding one batch in memory at a time."""
     statement = (
         select(*_COLUMNS.values())
@@ -40,7 +43,7 @@ async def export_reservations(connection: AsyncConnection, period: Period, outpu
         .join(ResourceRow)
         .join(UserRow, UserRow.id == ReservationRow.user_id)
         .outerjoin(_Reviewer, _Reviewer.id == ReservationRow.reviewed_by)
-        .where(period.build_overlap_condition())
+        .where(filter_overlaps(period))
         .order_by(ReservationRow.start_at, ReservationRow.id)
         .execution_options(yield_per=BATCH_ROW_COUNT)
     )

@@ -77,7 +77,7 @@ async def apply_resource_import(
         user_ids = [admin_ids[key] for key in keys]
         await operator.replace_administrators(connection, resource_id, user_ids)
 
-    for fields in track_progress(list(plan.creations.values()), report_progress):
+    for fields in track_progress(plan.creations, report_progress):
         await save_admins(await operator.create_resource(connection, fields), fields.admins)
     for update in track_progress(plan.updates, report_progress):
         columns = dict(update.changes)

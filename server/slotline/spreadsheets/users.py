@@ -39,7 +39,7 @@ async def apply_user_import(
     # Hashing takes longest, so it is done before any row is locked.
     created_users = [
         (fields, await operator.create_credential(None))
-        for fields in track_progress(list(plan.creations.values()), report_progress)
+        for fields in track_progress(plan.creations, report_progress)
     ]
     await operator.insert_users(connection, created_users)
     deactivated_ids = {item.row_id for item in plan.updates if item.changes.get("active") is False}

@@ -83,7 +83,7 @@ async def test_invalid_password_change_returns_422(client, member, current, new,
     assert get_field_codes(await change_password(client, member, current, new)) == expected
 
 
-async def test_temporary_password_blocks_other_routes(client, factory):
+async def test_one_time_password_blocks_other_routes(client, factory):
     user = await factory.create_user(must_change_password=True)
 
     response = await client.get("/resources", headers=user.headers)
@@ -92,7 +92,7 @@ async def test_temporary_password_blocks_other_routes(client, factory):
 
 
 @pytest.mark.parametrize("path", ["/me", "/config"])
-async def test_temporary_password_allows_account_routes(client, factory, path):
+async def test_one_time_password_allows_account_routes(client, factory, path):
     user = await factory.create_user(must_change_password=True)
 
     assert (await client.get(path, headers=user.headers)).status_code == 200

@@ -1,6 +1,6 @@
 import pytest
 
-from slotline.resources.models import BlackoutRow
+from slotline.blackouts.models import BlackoutRow
 from tests.support.clock import format_time
 
 BLACKOUT_OPTIONS = "--start '2027-02-02 12:00' --end '2027-02-02 14:00' --reason Painting"

@@ -11,12 +11,12 @@ CALLERS = (
     "other_administrator",
     "assigned_administrator",
     "deactivated",
-    "temporary_password",
+    "one_time_password",
 )
 
 # fmt: off
 ACCESS_TABLE = {
-    #                           anon. memb. owner other assig. deact. temp.
+    #                           anon. memb. owner other assig. deact. one-time
     "get_health":              (200,  200,  200,  200,  200,  200,  200),
     "get_readiness":           (200,  200,  200,  200,  200,  200,  200),
     "log_in":                  (401,  200,  200,  200,  200,  401,  200),

@@ -7,6 +7,7 @@ from hypothesis import event
 from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, precondition, rule
 
+from slotline.booking.local_time import OpeningPeriod
 from slotline.organisation.service import save_setting
 from slotline.resources import operator_rules
 from tests.guarantees.booking_driver import format_interval, get_error_code
@@ -145,8 +146,7 @@ class BookingMachine(RuleBasedStateMachine):
         changes = operator_rules.LimitChanges.model_validate(rules)
         open_minutes = resource.open_minutes
         periods = [
-            operator_rules.WeeklyPeriod(weekday, open_minutes.start, open_minutes.stop)
-            for weekday in range(1, 8)
+            OpeningPeriod(weekday, open_minutes.start, open_minutes.stop) for weekday in range(1, 8)
         ]
         self.driver.run_as_operator(operator_rules.set_limits, resource.name, changes)
         self.driver.run_as_operator(operator_rules.set_opening_hours, resource.name, periods)

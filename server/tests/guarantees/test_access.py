@@ -24,10 +24,10 @@ USER_VALUES = {
     "other_administrator": {"role": "admin"},
     "assigned_administrator": {"role": "admin"},
     "deactivated": {"role": "admin", "active": False},
-    "temporary_password": {"role": "admin", "must_change_password": True},
+    "one_time_password": {"role": "admin", "must_change_password": True},
 }
-OWNERS = ("owner", "deactivated", "temporary_password")
-ADMINISTRATORS = ("assigned_administrator", "deactivated", "temporary_password")
+OWNERS = ("owner", "deactivated", "one_time_password")
+ADMINISTRATORS = ("assigned_administrator", "deactivated", "one_time_password")
 
 
 def get_column(table, caller_name):

@@ -80,7 +80,7 @@ async def test_invalid_token_closes_with_4401(open_socket, token):
     assert await wait_for_close_code(await open_socket(token)) == 4401
 
 
-async def test_temporary_password_closes_with_4403(factory, open_socket):
+async def test_one_time_password_closes_with_4403(factory, open_socket):
     user = await factory.create_user(must_change_password=True)
 
     assert await wait_for_close_code(await open_socket(user.token)) == 4403

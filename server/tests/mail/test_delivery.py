@@ -6,7 +6,7 @@ from slotline.accounts.models import UserRow
 from slotline.context import AppContext
 from slotline.mail.delivery import drain_outbox
 from slotline.mail.models import OutboxRow
-from slotline.mail.outbox import get_outbox_backlog
+from slotline.mail.outbox import load_outbox_backlog
 from slotline.notifications.models import NotificationRow
 from tests.support.notifications import create_notification, post_message
 from tests.support.smtp import SmtpServer, read_body
@@ -47,7 +47,7 @@ def drain_after(settings, clock, database):
 
 async def load_backlog(database, clock):
     async with database.connect() as connection:
-        return await get_outbox_backlog(connection, clock())
+        return await load_outbox_backlog(connection, clock())
 
 
 async def test_unread_message_is_emailed_after_the_delay(

@@ -6,7 +6,7 @@ import subprocess
 import pytest
 
 from slotline.context import RequestContext
-from slotline.messages.schemas import SendMessageBody
+from slotline.messages.schemas import MessageCreate
 from slotline.messages.service import send_message
 from slotline.schema_types import MAX_ID
 from tests.support.notifications import (
@@ -59,7 +59,7 @@ async def test_poll_skips_no_message_when_the_earlier_write_commits_late(
 ):
     async with database.begin() as slow_connection:
         context = RequestContext(slow_connection, member, clock(), settings)
-        await send_message(context, SendMessageBody(resource_id=resource.id, body="First"))
+        await send_message(context, MessageCreate(resource_id=resource.id, body="First"))
         later_write = await start_and_wait_until_done_or_blocked(
             factory, post_message(client, member, resource)
         )

@@ -8,10 +8,11 @@ from sqlalchemy import delete, func, insert, select, text, update
 
 from slotline.accounts.models import UserRow
 from slotline.accounts.sessions import create_session
+from slotline.blackouts.models import BlackoutRow
 from slotline.models import metadata
 from slotline.organisation.service import save_setting
 from slotline.reservations.models import ReservationRow
-from slotline.resources.models import BlackoutRow, OpeningPeriodRow, ResourceAdminRow, ResourceRow
+from slotline.resources.models import OpeningPeriodRow, ResourceAdminRow, ResourceRow
 from tests.support.clock import parse_time
 
 PASSWORD = "correct horse battery"
