@@ -1,13 +1,13 @@
-import httpx
 import pytest
 
-from slotline.app import create_app
 from slotline.config import Settings
 from slotline.database import Database
 from slotline.migrations.upgrade import upgrade_database
+from tests.support.application import create_client, open_app
 from tests.support.clock import FakeClock
 from tests.support.databases import create_temporary_database
 from tests.support.factory import Factory, delete_all_rows
+from tests.support.smtp import SmtpServer
 
 
 @pytest.fixture(scope="session")
@@ -21,15 +21,18 @@ def database_url():
 @pytest.fixture
 async def database(database_url):
     """A pool of the test's own, with every table emptied."""
-    database = Database(database_url)
-    await delete_all_rows(database)
-    yield database
-    await database.close()
+    async with Database(database_url) as database:
+        await delete_all_rows(database)
+        yield database
 
 
 @pytest.fixture
-def settings(database_url):
-    return Settings(database_url=database_url, secret_key="test-secret-key-" * 4)
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-" * 4,
+        media_directory=tmp_path / "media",
+    )
 
 
 @pytest.fixture
@@ -39,17 +42,20 @@ def clock():
 
 @pytest.fixture
 async def app(settings, clock, database):
-    """The application. Its lifespan is not run, so it starts no background task."""
-    app = create_app(settings, clock)
-    yield app
-    await app.state.context.database.close()
+    async with open_app(settings, clock) as app:
+        yield app
 
 
 @pytest.fixture
 async def client(app):
-    transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url="https://slotline.test") as client:
+    async with create_client(app) as client:
         yield client
+
+
+@pytest.fixture
+async def smtp():
+    async with SmtpServer() as server:
+        yield server
 
 
 @pytest.fixture
@@ -76,3 +82,15 @@ async def other_member(factory):
 async def admin(factory, resource):
     """The administrator of `resource`."""
     return await factory.create_admin(resource, username="admin1", display_name="Andrei Admin")
+
+
+@pytest.fixture
+async def reservation(factory, resource, member):
+    """The member's pending request for 10:00 to 11:00."""
+    return await factory.create_reservation(resource, member)
+
+
+@pytest.fixture
+async def approved_reservation(factory, resource, member):
+    """The member's approved reservation of 10:00 to 11:00."""
+    return await factory.create_reservation(resource, member, status="approved")

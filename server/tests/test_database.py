@@ -17,7 +17,7 @@ def test_migrations_match_the_models(database_url):
     command.check(build_alembic_config(database_url))
 
 
-def test_head_revision_is_alembics(database_url):
+def test_head_revision_matches_alembic(database_url):
     scripts = ScriptDirectory.from_config(build_alembic_config(database_url))
 
     assert get_head_revision() == scripts.get_current_head()

@@ -1,6 +1,4 @@
-import httpx
-
-from slotline.app import create_app
+from tests.support.application import create_client, open_app
 from tests.support.databases import (
     SERVER_URL,
     create_temporary_database,
@@ -9,11 +7,9 @@ from tests.support.databases import (
 
 
 async def request_readiness(settings, database_url):
-    app = create_app(settings.model_copy(update={"database_url": database_url}))
-    async with httpx.AsyncClient(transport=httpx.ASGITransport(app)) as client:
-        response = await client.get("https://slotline.test/health/ready")
-    await app.state.context.database.close()
-    return response
+    settings = settings.model_copy(update={"database_url": database_url})
+    async with open_app(settings) as app, create_client(app) as client:
+        return await client.get("/health/ready")
 
 
 async def test_health_identifies_the_server(client):

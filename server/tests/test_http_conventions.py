@@ -1,16 +1,14 @@
-from pathlib import Path
-
-import httpx
 import pytest
 
 from slotline.openapi import render_openapi_document
 from tests.support.api import get_error, get_field_codes
+from tests.support.application import OPENAPI_PATH, create_client
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
 def test_openapi_file_is_current():
-    committed = (Path(__file__).parents[1] / "openapi.json").read_text(encoding="utf-8")
+    committed = OPENAPI_PATH.read_text(encoding="utf-8")
 
     is_current = committed == render_openapi_document()
 
@@ -82,8 +80,7 @@ async def test_unexpected_exception_returns_500_without_detail(app):
     async def raise_error():
         raise RuntimeError("internal detail")
 
-    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
-    async with httpx.AsyncClient(transport=transport) as client:
-        response = await client.get("https://slotline.test/failing")
+    async with create_client(app, raise_app_exceptions=False) as client:
+        response = await client.get("/failing")
 
     assert (response.status_code, response.json()["message"]) == (500, "Internal server error")

@@ -2,18 +2,16 @@
 
 import asyncio
 import json
-from pathlib import Path
 
-import httpx
 from sqlalchemy import event
 
 from benchmarks.dataset import Dataset, generate_data
 from benchmarks.route_cases import CASE_NAMES, RouteCases
 from benchmarks.scenario import LARGE_INPUT, SMALL_INPUT
 from benchmarks.servers import SECRET_KEY
-from slotline.app import create_app
 from slotline.config import Settings
 from slotline.migrations.upgrade import upgrade_database
+from tests.support.application import OPENAPI_PATH, create_client, open_app
 from tests.support.databases import create_temporary_database
 
 FEW_ROWS = Dataset(
@@ -37,23 +35,21 @@ MANY_ROWS = Dataset(
 async def count_statements(settings, dataset, size):
     """Return the statement count of each case. An executemany counts once for each row."""
     await generate_data(settings.database_url, dataset)
-    app = create_app(settings)
-    database = app.state.context.database
     executions = []
 
-    @event.listens_for(database.engine.sync_engine, "before_cursor_execute", named=True)
     def record_execution(parameters, executemany, **_):
         executions.append(len(parameters) if executemany else 1)
 
     counts = {}
-    async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://a") as client:
+    async with open_app(settings) as app, create_client(app) as client:
+        engine = app.state.context.database.engine.sync_engine
+        event.listen(engine, "before_cursor_execute", record_execution, named=True)
         cases = RouteCases(client, settings.database_url, dataset, size)
         for name in CASE_NAMES:
             request = await getattr(cases, name)()
             executions.clear()
             (await client.send(request)).raise_for_status()
             counts[name] = sum(executions)
-    await database.close()
     return counts
 
 
@@ -76,7 +72,7 @@ def test_statement_counts_do_not_grow_with_row_counts(tmp_path):
 
 
 def test_every_route_has_a_case():
-    paths = json.loads((Path(__file__).parents[1] / "openapi.json").read_text())["paths"]
+    paths = json.loads(OPENAPI_PATH.read_text())["paths"]
     operation_ids = {item["operationId"] for path in paths.values() for item in path.values()}
 
     assert operation_ids - set(CASE_NAMES) == set()

@@ -45,7 +45,7 @@ async def list_due_user_ids(
         _ENTRIES.with_only_columns(UserRow.id)
         .where(_filter_due(now, delay))
         .group_by(UserRow.id)
-        # Users whose mail failed come last, so that one such mail cannot hold up the others.
+        # Users whose mail failed come last, so that one such mail cannot delay the others.
         .order_by(func.max(OutboxRow.postponed_until).nulls_first(), UserRow.id)
     )
     return list(await connection.scalars(statement))

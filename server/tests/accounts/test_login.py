@@ -3,25 +3,17 @@ import pytest
 
 from slotline.accounts.models import UserRow
 from slotline.accounts.passwords import hash_password
-from tests.support.api import get_error, get_json
+from tests.support.api import get_error, get_json, get_with_token, log_in
 from tests.support.factory import PASSWORD
 
 INVALID_TOKEN = (401, "invalid_token")
 INVALID_CREDENTIALS = (401, "invalid_credentials")
 
 
-async def log_in(client, username="member1", password=PASSWORD):
-    return await client.post("/login", json={"username": username, "password": password})
-
-
-async def request_me(client, token):
-    return await client.get("/me", headers={"Authorization": f"Bearer {token}"})
-
-
 async def test_login_returns_a_working_token(client, member):
     session = (await log_in(client)).json()
 
-    assert (await request_me(client, session["token"])).json()["id"] == member.id
+    assert (await get_with_token(client, session["token"])).json()["id"] == member.id
 
 
 async def test_session_lasts_30_days(client, member):
@@ -69,21 +61,21 @@ async def test_token_signed_with_another_key_returns_401(client, member):
     claims = jwt.decode(member.token, options={"verify_signature": False})
     token = jwt.encode(claims, jwt.Key.from_secret("another-key-" * 4, "HS256"), "HS256")
 
-    assert get_error(await request_me(client, token)) == INVALID_TOKEN
+    assert get_error(await get_with_token(client, token)) == INVALID_TOKEN
 
 
 async def test_expired_token_returns_401(client, clock, member):
     await get_json(client, member, "/me")
     clock.advance(days=30)
 
-    assert get_error(await request_me(client, member.token)) == INVALID_TOKEN
+    assert get_error(await get_with_token(client, member.token)) == INVALID_TOKEN
 
 
 async def test_deactivation_ends_the_session(client, factory, member):
     await get_json(client, member, "/me")
     await factory.update_row(UserRow, member.id, active=False)
 
-    assert get_error(await request_me(client, member.token)) == INVALID_TOKEN
+    assert get_error(await get_with_token(client, member.token)) == INVALID_TOKEN
 
 
 async def test_logout_revokes_only_its_token(client, factory, member):
@@ -91,5 +83,5 @@ async def test_logout_revokes_only_its_token(client, factory, member):
 
     await client.post("/logout", headers=member.headers)
 
-    assert get_error(await request_me(client, member.token)) == INVALID_TOKEN
-    assert (await request_me(client, other_token)).status_code == 200
+    assert get_error(await get_with_token(client, member.token)) == INVALID_TOKEN
+    assert (await get_with_token(client, other_token)).status_code == 200

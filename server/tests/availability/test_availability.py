@@ -6,14 +6,14 @@ from tests.support.clock import format_time
 DAY = {"from": "2027-02-02T00:00:00Z", "to": "2027-02-03T00:00:00Z"}
 
 
-async def get_day(client, user, resource):
+async def get_day_availability(client, user, resource):
     [item] = await list_items(client, user, "/availability", resourceId=resource.id, **DAY)
     return item
 
 
-async def list_closed(client, user, resource):
+async def list_closed_intervals(client, user, resource):
     """Return each closed interval as ("HH:MM", "HH:MM", kind)."""
-    closed = (await get_day(client, user, resource))["closed"]
+    closed = (await get_day_availability(client, user, resource))["closed"]
     return [(item["start"][11:16], item["end"][11:16], item["kind"]) for item in closed]
 
 
@@ -34,7 +34,7 @@ async def test_reservations_are_listed_by_status_and_unclipped(client, factory, 
     pending = await factory.create_reservation(resource, member)
     await factory.create_reservation(resource, member, status="rejected")
 
-    assert await get_day(client, member, resource) == {
+    assert await get_day_availability(client, member, resource) == {
         "resourceId": resource.id,
         "approved": [{"reservationId": approved.id, "start": evening, "end": format_time("06:00")}],
         "pending": [
@@ -51,7 +51,7 @@ async def test_reservations_are_listed_by_status_and_unclipped(client, factory, 
 async def test_hours_outside_opening_are_closed(client, factory, member, resource):
     await factory.create_opening_hours(resource, 8, 18)
 
-    assert await list_closed(client, member, resource) == [
+    assert await list_closed_intervals(client, member, resource) == [
         ("00:00", "08:00", "hours"),
         ("18:00", "00:00", "hours"),
     ]
@@ -63,19 +63,21 @@ async def test_buffer_of_a_booking_before_the_range_is_closed(client, factory, m
         resource, member, "2027-02-01T23:00:00Z", "00:00", status="approved"
     )
 
-    assert await list_closed(client, member, resource) == [("00:00", "00:30", "buffer")]
+    assert await list_closed_intervals(client, member, resource) == [("00:00", "00:30", "buffer")]
 
 
 async def test_time_after_the_advance_limit_is_closed(client, factory, member):
     resource = await factory.create_resource(max_advance_days=1)
 
-    assert await list_closed(client, member, resource) == [("08:00", "00:00", "advance_limit")]
+    assert await list_closed_intervals(client, member, resource) == [
+        ("08:00", "00:00", "advance_limit")
+    ]
 
 
 async def test_blackout_is_closed_with_its_reason(client, factory, member, resource):
     await factory.create_blackout(resource, reason="Painting")
 
-    [closed] = (await get_day(client, member, resource))["closed"]
+    [closed] = (await get_day_availability(client, member, resource))["closed"]
 
     assert (closed["kind"], closed["reason"]) == ("blackout", "Painting")
 

@@ -114,7 +114,9 @@ async def test_overlap_with_pending_is_refused_when_turned_off(client, factory, 
 
 
 @pytest.mark.parametrize("status", ["rejected", "cancelled"])
-async def test_closed_reservation_does_not_block(client, factory, member, resource, status):
+async def test_rejected_or_cancelled_reservation_does_not_block(
+    client, factory, member, resource, status
+):
     await factory.set_setting("allow_overlap_pending", "false")
     await factory.create_reservation(resource, member, status=status)
 

@@ -79,12 +79,23 @@ async def test_unreachable_mail_server_is_an_error(run_command, mail_variables):
     assert (result.exit_code, get_check_line(result, "mail").split()[0]) == (1, "error")
 
 
-async def test_overdue_mail_is_an_error(run_command, factory, clock, resource, mail_variables):
+@pytest.fixture
+async def overdue_mail(run_command, factory, clock, resource, mail_variables):
     owner = await factory.create_user(email="ana@example.org")
     reservation = await factory.create_reservation(resource, owner, status="approved")
     await run_command(f"reservation cancel {reservation.id} --reason Flooded", **mail_variables)
     clock.advance(hours=2)
 
+
+async def test_overdue_mail_is_an_error(run_command, mail_variables, overdue_mail):
     result = await run_command("check", **mail_variables)
 
-    assert get_check_line(result, "worker").startswith("error overdue mail: 1")
+    assert get_check_line(result, "worker").startswith(
+        "error overdue mail: 1 since 2027-02-01 08:00 UTC"
+    )
+
+
+async def test_overdue_mail_is_a_warning_once_mail_is_off(run_command, overdue_mail):
+    result = await run_command("check")
+
+    assert (result.exit_code, get_check_line(result, "worker").split()[0]) == (0, "warning")

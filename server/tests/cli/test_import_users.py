@@ -5,6 +5,7 @@ import pytest
 
 from slotline.accounts.models import UserRow
 from slotline.reservations.models import ReservationRow
+from tests.support.api import get_with_token, log_in
 
 HEADER = "username,displayName,role,email\n"
 USERS_CSV = HEADER + "ana,Ana Țurcanu,Admin,ana@example.org\nbob,Bob,,\n"
@@ -20,12 +21,12 @@ async def test_imported_users_are_exported(run_command):
     ]
 
 
-async def test_one_time_password_opens_only_the_password_change(run_command, sign_in, client):
+async def test_one_time_password_opens_only_the_password_change(run_command, client):
     result = await run_command("import users -", stdin=USERS_CSV)
     first_row = next(csv.DictReader(io.StringIO(result.stdout)))
 
-    token = (await sign_in("ana", first_row["oneTimePassword"])).json()["token"]
-    response = await client.get("/resources", headers={"Authorization": f"Bearer {token}"})
+    token = (await log_in(client, "ana", first_row["oneTimePassword"])).json()["token"]
+    response = await get_with_token(client, token, "/resources")
 
     assert response.json()["code"] == "password_change_required"
 

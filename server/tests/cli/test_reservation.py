@@ -1,29 +1,25 @@
-import pytest
-
 from slotline.reservations.models import ReservationRow
+from tests.support.api import list_items
 
 
-@pytest.fixture
-async def approved(factory, resource, member):
-    return await factory.create_reservation(resource, member, status="approved")
+async def test_cancel_releases_an_approved_reservation(run_command, factory, approved_reservation):
+    await run_command(f"reservation cancel {approved_reservation.id} --reason Flooded")
+
+    assert (await factory.load_row(ReservationRow, approved_reservation.id)).status == "cancelled"
 
 
-async def test_cancel_releases_an_approved_reservation(run_command, factory, approved):
-    await run_command(f"reservation cancel {approved.id} --reason Flooded")
+async def test_cancel_notifies_the_owner_with_the_reason(
+    run_command, client, member, approved_reservation
+):
+    await run_command(f"reservation cancel {approved_reservation.id} --reason Flooded")
 
-    assert (await factory.load_row(ReservationRow, approved.id)).status == "cancelled"
-
-
-async def test_cancel_notifies_the_owner_with_the_reason(run_command, client, member, approved):
-    await run_command(f"reservation cancel {approved.id} --reason Flooded")
-
-    [notification] = (await client.get("/notifications", headers=member.headers)).json()["items"]
+    [notification] = await list_items(client, member, "/notifications")
 
     assert notification["params"]["reason"] == "Flooded"
 
 
-async def test_cancel_requires_a_reason(run_command, factory, approved):
-    result = await run_command(f"reservation cancel {approved.id} --reason ''")
+async def test_cancel_requires_a_reason(run_command, factory, approved_reservation):
+    result = await run_command(f"reservation cancel {approved_reservation.id} --reason ''")
 
     assert "The reason must have 1 to 200 characters" in result.stderr
-    assert (await factory.load_row(ReservationRow, approved.id)).status == "approved"
+    assert (await factory.load_row(ReservationRow, approved_reservation.id)).status == "approved"

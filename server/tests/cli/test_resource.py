@@ -1,12 +1,13 @@
 import pytest
 
 from slotline.resources.models import ResourceAdminRow, ResourceRow
+from tests.support.api import list_items
 
 
 async def test_created_resource_is_served(run_command, client, member):
     await run_command("resource create ' Van ' --type vehicle --max-booking-minutes 600")
 
-    [van] = (await client.get("/resources", headers=member.headers)).json()["items"]
+    [van] = await list_items(client, member, "/resources")
 
     assert (van["name"], van["type"], van["maxBookingMinutes"]) == ("Van", "vehicle", 600)
 

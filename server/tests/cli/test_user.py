@@ -2,22 +2,23 @@ import pytest
 
 from slotline.accounts.models import UserRow
 from slotline.reservations.models import ReservationRow
+from tests.support.api import get_with_token, log_in
 from tests.support.factory import PASSWORD
 
 CREATE_ANA = "user create ana --display-name 'Ana Pop' --role member"
 
 
-async def test_password_from_stdin_keeps_its_spaces(run_command, sign_in):
+async def test_password_from_stdin_keeps_its_spaces(run_command, client):
     await run_command(f"{CREATE_ANA} --password-stdin", stdin=" long password \n")
 
-    assert (await sign_in("ana", " long password ")).status_code == 200
+    assert (await log_in(client, "ana", " long password ")).status_code == 200
 
 
-async def test_generated_password_must_be_changed_at_first_sign_in(run_command, sign_in, client):
+async def test_generated_password_must_be_changed_at_first_sign_in(run_command, client):
     result = await run_command(CREATE_ANA)
 
-    token = (await sign_in("ana", result.stdout.split()[-1])).json()["token"]
-    response = await client.get("/me", headers={"Authorization": f"Bearer {token}"})
+    token = (await log_in(client, "ana", result.stdout.split()[-1])).json()["token"]
+    response = await get_with_token(client, token, "/me")
 
     assert response.json()["mustChangePassword"] is True
 
@@ -83,12 +84,12 @@ async def test_activation_does_not_revive_a_session(run_command, client, member)
     assert (await client.get("/me", headers=member.headers)).status_code == 401
 
 
-async def test_activated_user_signs_in(run_command, factory, sign_in):
+async def test_activated_user_signs_in(run_command, factory, client):
     await factory.create_user(username="ana", active=False)
 
     await run_command("user activate ana")
 
-    assert (await sign_in("ana", PASSWORD)).status_code == 200
+    assert (await log_in(client, "ana", PASSWORD)).status_code == 200
 
 
 async def test_deactivate_cancels_only_pending_requests(run_command, factory, resource, member):

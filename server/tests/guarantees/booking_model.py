@@ -31,7 +31,7 @@ class ReservationModel:
     version: int = 1
 
 
-def share_minute(first, second, margin=0):
+def has_shared_minute(first, second, margin=0):
     return not set(range(first.start - margin, first.stop + margin)).isdisjoint(second)
 
 
@@ -145,11 +145,13 @@ class BookingModel:
         ]
 
     def _overlaps(self, reservation, others, margin=0):
-        return any(share_minute(reservation.minutes, other.minutes, margin) for other in others)
+        return any(
+            has_shared_minute(reservation.minutes, other.minutes, margin) for other in others
+        )
 
     def _is_in_blackout(self, reservation):
         blackouts = self.resources[reservation.resource_id].blackouts.values()
-        return any(share_minute(reservation.minutes, blackout) for blackout in blackouts)
+        return any(has_shared_minute(reservation.minutes, blackout) for blackout in blackouts)
 
     def _exceeds_quota(self, request, others):
         quota = self.resources[request.resource_id].weekly_quota_minutes

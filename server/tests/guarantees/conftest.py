@@ -5,9 +5,9 @@ import pytest
 
 
 @pytest.fixture
-def settings(settings, tmp_path):
+def settings(settings):
     """The clock stands still, so every write of a test falls in the same minute."""
-    return settings.model_copy(update={"media_directory": tmp_path, "max_writes_per_minute": 10**9})
+    return settings.model_copy(update={"max_writes_per_minute": 10**9})
 
 
 @pytest.fixture

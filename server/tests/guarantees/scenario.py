@@ -1,13 +1,9 @@
 """One row of every kind, and a valid request to each route that uses every parameter."""
 
 import hashlib
-import io
 import secrets
-from pathlib import Path
 from types import SimpleNamespace
 from typing import NamedTuple
-
-from PIL import Image
 
 from slotline.photos.images import PhotoSize
 from slotline.photos.storage import build_photo_path
@@ -15,8 +11,8 @@ from slotline.reservations.models import SeriesRow
 from slotline.resources.models import ResourceAdminRow
 from tests.support.api import build_times
 from tests.support.factory import PASSWORD
+from tests.support.images import create_png
 
-OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 RECURRENCE = {"frequency": "weekly", "interval": 1, "weekdays": [2], "occurrenceCount": 2}
 
 
@@ -40,6 +36,7 @@ async def create_scenario(factory, owner, administrator):
     resource = await factory.create_resource(
         photo_id=secrets.token_hex(), buffer_minutes=5, weekly_quota_minutes=6000
     )
+    factory.settings.media_directory.mkdir(exist_ok=True)
     build_photo_path(factory.settings.media_directory, resource.photo_id, PhotoSize.CARD).touch()
     await factory.insert_row(ResourceAdminRow, resource_id=resource.id, user_id=administrator.id)
     await factory.create_opening_hours(resource, 0, 24, weekdays=[2])
@@ -101,11 +98,5 @@ def build_request_data(operation_id, scenario, caller):
         "cancel_series": occurrences,
         "create_blackout": times | reason,
     }
-    files = {"file": ("photo.png", _create_png())} if operation_id == "set_photo" else None
+    files = {"file": ("photo.png", create_png(8, 8))} if operation_id == "set_photo" else None
     return RequestData(queries.get(operation_id), bodies.get(operation_id), files)
-
-
-def _create_png():
-    output = io.BytesIO()
-    Image.new("RGB", (8, 8)).save(output, "PNG")
-    return output.getvalue()

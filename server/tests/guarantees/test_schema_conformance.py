@@ -15,14 +15,14 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from tests.guarantees.hostile_values import generate_variants
+from tests.guarantees.boundary_values import generate_variants
 from tests.guarantees.scenario import (
-    OPENAPI_PATH,
     build_path_parameters,
     build_request_data,
     create_scenario,
     create_user,
 )
+from tests.support.application import OPENAPI_PATH
 from tests.support.server import run_server
 
 EXAMPLE_COUNT = 5
@@ -123,9 +123,10 @@ async def test_generated_requests_get_conforming_responses(
             )
 
 
-async def test_hostile_values_get_conforming_responses(factory, operations, check_case):
+async def test_boundary_values_get_conforming_responses(factory, operations, check_case):
     for operation in operations:
         caller, attributes = await create_valid_request(factory, operation)
+        # By index, because a successful write replaces `attributes` with those of new rows.
         for index in range(len(list(generate_variants(attributes)))):
             case = build_case(operation, list(generate_variants(attributes))[index])
             response = await asyncio.to_thread(check_case, case, caller)

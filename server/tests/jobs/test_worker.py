@@ -10,16 +10,9 @@ import pytest
 
 from slotline.clock import get_utc_now
 from tests.support.notifications import create_notification
-from tests.support.smtp import SmtpServer
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 COMMAND = [Path(sys.executable).with_name("slotline"), "worker"]
-
-
-@pytest.fixture
-async def smtp():
-    async with SmtpServer() as server:
-        yield server
 
 
 @pytest.fixture

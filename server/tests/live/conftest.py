@@ -5,27 +5,20 @@ from websockets.asyncio.client import connect
 
 from slotline.app import create_app
 from tests.support.server import run_server
-from tests.support.waiting import wait_until
+from tests.support.waiting import wait_for_connections
 
-COUNT_LISTENERS = """
-    SELECT count(*) FROM pg_stat_activity
-    WHERE datname = current_database() AND application_name = 'slotline-listener'
-        AND state = 'idle' AND query <> ''
-"""
+IS_LISTENING = "application_name = 'slotline-listener' AND state = 'idle' AND query <> ''"
 
 
 @pytest.fixture
 async def servers(settings, clock, factory):
     """Two uvicorn servers that share only the database, with each other and with `client`."""
 
-    async def are_listening():
-        return (await factory.execute(COUNT_LISTENERS)).scalar_one() == 2
-
     async with (
         run_server(create_app(settings, clock)) as first,
         run_server(create_app(settings, clock)) as second,
     ):
-        await wait_until(are_listening)
+        await wait_for_connections(factory, IS_LISTENING, 2)
         yield first, second
 
 

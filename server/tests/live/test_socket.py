@@ -6,7 +6,8 @@ import pytest
 from websockets.asyncio.client import connect
 
 from slotline.live.hub import MAX_SOCKETS_PER_USER
-from tests.support.notifications import create_notification, notify_owner, post_message
+from tests.support.api import post_message
+from tests.support.notifications import create_notification, notify_owner
 from tests.support.outage import take_database_offline
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 

@@ -3,60 +3,21 @@ import asyncio
 import pytest
 
 from slotline.accounts.models import UserRow
-from slotline.context import AppContext
-from slotline.mail.delivery import drain_outbox
 from slotline.mail.models import OutboxRow
-from slotline.mail.outbox import load_outbox_backlog
 from slotline.notifications.models import NotificationRow
-from tests.support.notifications import create_notification, post_message
-from tests.support.smtp import SmtpServer, read_body
+from tests.support.api import post_message
+from tests.support.notifications import create_notification
+from tests.support.smtp import read_body
 from tests.support.waiting import wait_until
 
 
-@pytest.fixture
-async def smtp():
-    async with SmtpServer() as server:
-        yield server
-
-
-@pytest.fixture
-def settings(settings, smtp):
-    return settings.model_copy(update=smtp.get_settings())
-
-
-@pytest.fixture
-async def maria(factory):
-    return await factory.create_user(display_name="Maria", email="maria@example.test")
-
-
-@pytest.fixture
-def queue_mail(factory, resource):
-    return lambda user, **values: create_notification(
-        factory, resource, user, mail_enabled=True, **values
-    )
-
-
-@pytest.fixture
-def drain_after(settings, clock, database):
-    async def drain_after(**duration):
-        clock.advance(**duration)
-        await drain_outbox(AppContext(settings, clock, database))
-
-    return drain_after
-
-
-async def load_backlog(database, clock):
-    async with database.connect() as connection:
-        return await load_outbox_backlog(connection, clock())
-
-
 async def test_unread_message_is_emailed_after_the_delay(
-    client, factory, smtp, drain_after, resource, member, maria
+    client, factory, smtp, drain_outbox_after, resource, member, maria
 ):
     await factory.create_reservation(resource, maria)
     await post_message(client, member, resource, "Key is at reception")
 
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     [mail] = smtp.mails
     assert mail["To"] == "maria@example.test"
@@ -65,44 +26,44 @@ async def test_unread_message_is_emailed_after_the_delay(
     assert "Key is at reception" in read_body(mail)
 
 
-async def test_mail_is_well_formed_mime(smtp, queue_mail, drain_after, maria):
+async def test_mail_is_well_formed_mime(smtp, queue_mail, drain_outbox_after, maria):
     await queue_mail(maria)
 
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     assert [part.defects for part in smtp.mails[0].walk()] == [[], []]
 
 
-async def test_nothing_is_emailed_before_the_delay(smtp, queue_mail, drain_after, maria):
+async def test_nothing_is_emailed_before_the_delay(smtp, queue_mail, drain_outbox_after, maria):
     await queue_mail(maria)
 
-    await drain_after(minutes=4)
+    await drain_outbox_after(minutes=4)
 
     assert smtp.mails == []
 
 
-async def test_notification_is_emailed_once(smtp, queue_mail, drain_after, maria):
+async def test_notification_is_emailed_once(smtp, queue_mail, drain_outbox_after, maria):
     await queue_mail(maria)
 
-    await drain_after(minutes=5)
-    await drain_after(hours=1)
+    await drain_outbox_after(minutes=5)
+    await drain_outbox_after(hours=1)
 
     assert len(smtp.mails) == 1
 
 
-async def test_several_notifications_share_one_mail(smtp, queue_mail, drain_after, maria):
+async def test_several_notifications_share_one_mail(smtp, queue_mail, drain_outbox_after, maria):
     for _ in range(3):
         await queue_mail(maria)
 
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     assert [mail["Subject"] for mail in smtp.mails] == ["3 unread notifications in Slotline"]
 
 
-async def test_user_gets_at_most_one_mail_per_delay(smtp, queue_mail, drain_after, maria):
+async def test_user_gets_at_most_one_mail_per_delay(smtp, queue_mail, drain_outbox_after, maria):
     for _ in range(10):
         await queue_mail(maria)
-        await drain_after(minutes=1)
+        await drain_outbox_after(minutes=1)
 
     assert [mail["Subject"] for mail in smtp.mails] == [
         "Your reservation of Boardroom was approved",
@@ -111,23 +72,25 @@ async def test_user_gets_at_most_one_mail_per_delay(smtp, queue_mail, drain_afte
 
 
 async def test_mail_uses_the_users_language_and_the_organisations_time_zone(
-    factory, smtp, queue_mail, drain_after, maria
+    factory, smtp, queue_mail, drain_outbox_after, maria
 ):
     await factory.set_setting("time_zone", "Europe/Bucharest")
     await factory.update_row(UserRow, maria.id, language="ro")
     await queue_mail(maria, status="rejected")
 
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     [mail] = smtp.mails
     assert mail["Subject"] == "Rezervarea ta pentru Boardroom a fost respinsă"
     assert "2 feb. 2027, 12:00 – 13:00" in read_body(mail)
 
 
-async def test_read_notification_is_discarded(factory, clock, smtp, queue_mail, drain_after, maria):
+async def test_read_notification_is_discarded(
+    factory, clock, smtp, queue_mail, drain_outbox_after, maria
+):
     await factory.update_row(NotificationRow, await queue_mail(maria), read_at=clock())
 
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     assert (smtp.mails, await factory.count_rows(OutboxRow)) == ([], 0)
 
@@ -136,12 +99,12 @@ async def test_read_notification_is_discarded(factory, clock, smtp, queue_mail, 
     "change", [{"email_notifications": False}, {"email": None}, {"active": False}]
 )
 async def test_account_change_discards_queued_mail(
-    factory, smtp, queue_mail, drain_after, maria, change
+    factory, smtp, queue_mail, drain_outbox_after, maria, change
 ):
     await queue_mail(maria)
     await factory.update_row(UserRow, maria.id, **change)
 
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     assert (smtp.mails, await factory.count_rows(OutboxRow)) == ([], 0)
 
@@ -156,106 +119,83 @@ async def test_nothing_is_queued_for_a_user_without_mail(factory, queue_mail, ma
 
 
 async def test_notification_from_before_mail_was_configured_is_not_emailed(
-    factory, smtp, drain_after, resource, maria
+    factory, smtp, drain_outbox_after, resource, maria
 ):
     await create_notification(factory, resource, maria, mail_enabled=False)
 
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     assert smtp.mails == []
 
 
-async def test_mail_is_sent_after_a_long_outage(smtp, queue_mail, drain_after, maria):
+async def test_mail_is_sent_after_a_long_outage(smtp, queue_mail, drain_outbox_after, maria):
     await queue_mail(maria)
     smtp.stop()
-    await drain_after(days=30)
+    await drain_outbox_after(days=30)
 
     await smtp.start()
-    await drain_after(minutes=1)
+    await drain_outbox_after(minutes=1)
 
     assert smtp.list_recipients() == [maria.email]
 
 
-async def test_refused_address_does_not_hold_up_other_users(
-    factory, smtp, queue_mail, drain_after, maria
+async def test_refused_address_does_not_delay_other_users(
+    factory, smtp, queue_mail, drain_outbox_after, maria
 ):
     smtp.refused_addresses.add(maria.email)
     await queue_mail(maria)
     await queue_mail(await factory.create_user(email="ioana@example.local"))
 
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     assert smtp.list_recipients() == ["ioana@example.local"]
 
 
-async def test_address_that_cannot_be_encoded_does_not_hold_up_other_users(
-    factory, smtp, queue_mail, drain_after
+async def test_address_that_cannot_be_encoded_does_not_delay_other_users(
+    factory, smtp, queue_mail, drain_outbox_after
 ):
     await queue_mail(await factory.create_user(email="ștefan@example.test"))
     await queue_mail(await factory.create_user(email="ioana@example.test"))
 
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     assert smtp.list_recipients() == ["ioana@example.test"]
 
 
 async def test_refused_mail_goes_to_the_corrected_address(
-    factory, smtp, queue_mail, drain_after, maria
+    factory, smtp, queue_mail, drain_outbox_after, maria
 ):
     smtp.refused_addresses.add(maria.email)
     await queue_mail(maria)
-    await drain_after(minutes=5)
+    await drain_outbox_after(minutes=5)
 
     await factory.update_row(UserRow, maria.id, email="maria.pop@example.test")
-    await drain_after(minutes=15)
+    await drain_outbox_after(minutes=15)
 
     assert smtp.list_recipients() == ["maria.pop@example.test"]
 
 
 async def test_mail_still_refused_after_a_week_is_discarded(
-    factory, smtp, queue_mail, drain_after, maria
+    factory, smtp, queue_mail, drain_outbox_after, maria
 ):
     smtp.refused_addresses.add(maria.email)
     await queue_mail(maria)
 
-    await drain_after(days=8)
+    await drain_outbox_after(days=8)
 
     assert await factory.count_rows(OutboxRow) == 0
 
 
-async def test_second_worker_skips_a_mail_that_is_being_sent(smtp, queue_mail, drain_after, maria):
+async def test_second_worker_skips_a_mail_that_is_being_sent(
+    smtp, queue_mail, drain_outbox_after, maria
+):
     await queue_mail(maria)
     smtp.is_responding.clear()
-    first_drain = asyncio.create_task(drain_after(minutes=5))
+    first_drain = asyncio.create_task(drain_outbox_after(minutes=5))
     await wait_until(lambda: smtp.has_stalled_transfer)
 
-    await asyncio.wait_for(drain_after(minutes=0), timeout=20)
+    await asyncio.wait_for(drain_outbox_after(minutes=0), timeout=20)
 
     assert not first_drain.done()
     smtp.is_responding.set()
     await first_drain
-
-
-async def test_backlog_omits_mail_that_waits_for_its_delay(database, clock, queue_mail, maria):
-    await queue_mail(maria)
-
-    assert (await load_backlog(database, clock)).overdue_count == 0
-
-
-async def test_backlog_counts_mail_that_no_worker_took(database, clock, queue_mail, maria):
-    queued_at = clock()
-    await queue_mail(maria)
-
-    clock.advance(hours=1)
-
-    backlog = await load_backlog(database, clock)
-    assert (backlog.overdue_count, backlog.oldest_queued_at) == (1, queued_at)
-
-
-async def test_backlog_names_the_last_error(database, clock, smtp, queue_mail, drain_after, maria):
-    smtp.refused_addresses.add(maria.email)
-    await queue_mail(maria)
-
-    await drain_after(minutes=5)
-
-    assert "No such mailbox" in (await load_backlog(database, clock)).last_error

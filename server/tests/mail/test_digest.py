@@ -15,7 +15,7 @@ def build_notification(notification_type="reservation_new", **params):
     return SimpleNamespace(type=notification_type, params=NotificationParams(**defaults | params))
 
 
-def render(notifications, language="en"):
+def render_mail(notifications, language="en"):
     return render_digest(
         notifications, display_name="Ana", language=language, time_zone=ZoneInfo("Europe/Bucharest")
     )
@@ -29,7 +29,7 @@ ONE_OF_EACH_TYPE = [
 
 
 def test_english_body_lists_each_notification():
-    assert render(ONE_OF_EACH_TYPE).body.splitlines() == [
+    assert render_mail(ONE_OF_EACH_TYPE).body.splitlines() == [
         "Hello Ana,",
         "",
         "Ion requested Boardroom",
@@ -49,7 +49,7 @@ def test_english_body_lists_each_notification():
 
 
 def test_romanian_body_lists_each_notification():
-    assert render(ONE_OF_EACH_TYPE, "ro").body.splitlines() == [
+    assert render_mail(ONE_OF_EACH_TYPE, "ro").body.splitlines() == [
         "Bună, Ana,",
         "",
         "Ion a cerut o rezervare pentru Boardroom",
@@ -72,7 +72,7 @@ def test_romanian_body_lists_each_notification():
     ("count", "expected"), [(19, "19"), (20, "20 de"), (100, "100 de"), (101, "101")]
 )
 def test_romanian_subject_follows_the_plural_rule(count, expected):
-    subject = render([build_notification()] * count, "ro").subject
+    subject = render_mail([build_notification()] * count, "ro").subject
 
     assert subject == f"{expected} notificări necitite în Slotline"
 
@@ -80,11 +80,11 @@ def test_romanian_subject_follows_the_plural_rule(count, expected):
 def test_interval_across_local_midnight_names_both_days():
     notification = build_notification(start=parse_time("20:00"), end=parse_time("23:00"))
 
-    assert "Tue 2 Feb 2027, 22:00 – Wed 3 Feb 2027, 01:00" in render([notification]).body
+    assert "Tue 2 Feb 2027, 22:00 – Wed 3 Feb 2027, 01:00" in render_mail([notification]).body
 
 
 def test_long_list_is_shortened_with_a_count():
-    body = render([build_notification()] * 23).body
+    body = render_mail([build_notification()] * 23).body
 
     assert body.count("Ion requested") == 20
     assert "Your Inbox has 3 more." in body
@@ -93,4 +93,4 @@ def test_long_list_is_shortened_with_a_count():
 def test_line_break_in_a_name_stays_inside_the_subject():
     notification = build_notification(resource_name="Van\r\nBcc: someone@example.test")
 
-    assert render([notification]).subject == "Ion requested Van Bcc: someone@example.test"
+    assert render_mail([notification]).subject == "Ion requested Van Bcc: someone@example.test"

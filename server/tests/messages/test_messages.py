@@ -6,13 +6,12 @@ from sqlalchemy import event
 
 from slotline.messages.models import MessageRow
 from slotline.resources.models import ResourceRow
-from tests.support.notifications import get_item_ids, list_recipient_ids, post_message
-
-IDEMPOTENCY_HEADER = {"Idempotency-Key": "first-attempt"}
+from tests.support.api import get_field_codes, get_item_ids, list_items, post_message
+from tests.support.notifications import list_recipient_ids
 
 
 @pytest.fixture
-async def ids(client, resource, member):
+async def message_ids(client, resource, member):
     """The ids of three messages about `resource`, oldest first."""
     return [(await post_message(client, member, resource)).json()["id"] for _ in range(3)]
 
@@ -54,18 +53,26 @@ async def test_only_that_resources_administrator_is_marked(client, factory, reso
     assert [item["senderIsAdministrator"] for item in items] == [True, False]
 
 
-async def test_thread_pages_from_newest_to_oldest(client, resource, member, ids):
+async def test_thread_pages_from_newest_to_oldest(client, resource, member, message_ids):
     first = await get_thread(client, member, resource, limit=2)
     second = await get_thread(client, member, resource, cursor=first.json()["nextCursor"])
 
-    assert (get_item_ids(first), get_item_ids(second)) == ([ids[2], ids[1]], [ids[0]])
+    assert (get_item_ids(first), get_item_ids(second)) == (
+        [message_ids[2], message_ids[1]],
+        [message_ids[0]],
+    )
 
 
-async def test_after_id_returns_later_messages_in_ascending_order(client, resource, member, ids):
-    assert get_item_ids(await get_thread(client, member, resource, afterId=ids[0])) == ids[1:]
+async def test_after_id_returns_later_messages_in_ascending_order(
+    client, resource, member, message_ids
+):
+    assert (
+        get_item_ids(await get_thread(client, member, resource, afterId=message_ids[0]))
+        == message_ids[1:]
+    )
 
 
-async def test_thread_omits_messages_about_other_resources(client, factory, member, ids):
+async def test_thread_omits_messages_about_other_resources(client, factory, member, message_ids):
     assert get_item_ids(await get_thread(client, member, await factory.create_resource())) == []
 
 
@@ -93,13 +100,13 @@ async def test_body_length_counts_code_points(client, resource, admin, member):
 async def test_invalid_body_returns_422(client, resource, member, body, expected_code):
     response = await post_message(client, member, resource, body)
 
-    assert response.json()["fieldErrors"]["body"]["code"] == expected_code
+    assert get_field_codes(response) == {"body": expected_code}
 
 
 async def test_notification_refers_to_the_message(client, resource, admin, member):
     message = (await post_message(client, member, resource)).json()
 
-    [item] = (await client.get("/notifications", headers=admin.headers)).json()["items"]
+    [item] = await list_items(client, admin, "/notifications")
 
     assert (item["type"], item["refId"]) == ("message_new", message["id"])
 
@@ -107,7 +114,7 @@ async def test_notification_refers_to_the_message(client, resource, admin, membe
 async def test_preview_is_one_shortened_line(client, resource, admin, member):
     await post_message(client, member, resource, "Hello\n\n" + "x" * 200)
 
-    [item] = (await client.get("/notifications", headers=admin.headers)).json()["items"]
+    [item] = await list_items(client, admin, "/notifications")
 
     assert item["params"]["preview"] == "Hello " + "x" * 133 + "…"
 
@@ -116,7 +123,7 @@ async def test_simultaneous_repeats_store_one_message_and_one_notification(
     client, factory, resource, admin, member
 ):
     first, second = await asyncio.gather(
-        *(post_message(client, member, resource, headers=IDEMPOTENCY_HEADER) for _ in range(2))
+        *(post_message(client, member, resource, key="a") for _ in range(2))
     )
 
     assert (first.status_code, second.status_code, first.json()) == (201, 201, second.json())
@@ -125,11 +132,11 @@ async def test_simultaneous_repeats_store_one_message_and_one_notification(
 
 
 async def test_key_reused_with_another_body_returns_422(client, resource, member):
-    await post_message(client, member, resource, "First", IDEMPOTENCY_HEADER)
+    await post_message(client, member, resource, "First", key="a")
 
-    response = await post_message(client, member, resource, "Second", IDEMPOTENCY_HEADER)
+    response = await post_message(client, member, resource, "Second", key="a")
 
-    assert response.json()["fieldErrors"]["Idempotency-Key"]["code"] == "idempotency_key_reused"
+    assert get_field_codes(response) == {"Idempotency-Key": "idempotency_key_reused"}
 
 
 async def test_statement_count_is_the_same_for_1_and_200_recipients(

@@ -9,25 +9,16 @@ from slotline.context import RequestContext
 from slotline.messages.schemas import MessageCreate
 from slotline.messages.service import send_message
 from slotline.schema_types import MAX_ID
-from tests.support.notifications import (
-    create_notification,
-    get_item_ids,
-    notify_owner,
-    post_message,
-)
-from tests.support.waiting import wait_until
-
-COUNT_BLOCKED = """
-    SELECT count(*) FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-"""
+from tests.support.api import get_item_ids, post_message
+from tests.support.notifications import create_notification, notify_owner
+from tests.support.waiting import IS_BLOCKED, count_connections, wait_until
 
 
 async def start_and_wait_until_done_or_blocked(factory, coroutine):
     task = asyncio.create_task(coroutine)
 
     async def is_done_or_blocked():
-        return task.done() or (await factory.execute(COUNT_BLOCKED)).scalar_one() > 0
+        return task.done() or await count_connections(factory, IS_BLOCKED) > 0
 
     await wait_until(is_done_or_blocked)
     return task

@@ -4,12 +4,12 @@ import pytest
 
 from slotline.accounts.models import UserRow
 from slotline.notifications.events import notify_reservation_requested
+from tests.support.api import post_message
 from tests.support.notifications import (
     build_summary,
     create_notification,
     list_recipient_ids,
     notify_owner,
-    post_message,
 )
 
 

@@ -9,12 +9,7 @@ from slotline.photos.images import (
     PhotoSize,
     render_photo_sizes,
 )
-
-
-def encode_image(image, image_format, **options):
-    output = io.BytesIO()
-    image.save(output, image_format, **options)
-    return output.getvalue()
+from tests.support.images import encode_image
 
 
 def render_photo(content, size=PhotoSize.DETAIL):

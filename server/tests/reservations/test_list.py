@@ -81,14 +81,16 @@ async def test_invalid_query_is_refused(client, member, params, expected):
 
 
 @pytest.mark.parametrize("status", ["pending", "approved"])
-async def test_everyone_sees_live_rows(client, factory, member, other_member, resource, status):
+async def test_everyone_sees_pending_and_approved_rows(
+    client, factory, member, other_member, resource, status
+):
     row = await factory.create_reservation(resource, member, status=status)
 
     assert await list_ids(client, other_member, "/reservations") == [row.id]
 
 
 @pytest.mark.parametrize("status", ["rejected", "cancelled"])
-async def test_only_owner_and_administrator_list_closed_rows(
+async def test_only_owner_and_administrator_list_rejected_and_cancelled_rows(
     client, factory, member, other_member, admin, resource, status
 ):
     row = await factory.create_reservation(resource, member, status=status)

@@ -10,11 +10,6 @@ from tests.support.api import get_json, post_reservation
 
 
 @pytest.fixture
-async def approved(factory, resource, member):
-    return await factory.create_reservation(resource, member, status="approved")
-
-
-@pytest.fixture
 def cancel_as_operator(database, clock):
     async def cancel_reservation(reservation, reason="Flooded"):
         async with database.begin() as connection:
@@ -26,44 +21,48 @@ def cancel_as_operator(database, clock):
 
 
 async def test_cancellation_releases_the_slot(
-    client, member, resource, approved, cancel_as_operator
+    client, member, resource, approved_reservation, cancel_as_operator
 ):
-    await cancel_as_operator(approved)
+    await cancel_as_operator(approved_reservation)
 
     assert (await post_reservation(client, member, resource)).status_code == 201
 
 
 async def test_cancellation_is_recorded_without_an_actor(
-    client, member, approved, cancel_as_operator
+    client, member, approved_reservation, cancel_as_operator
 ):
-    await cancel_as_operator(approved)
+    await cancel_as_operator(approved_reservation)
 
-    [event] = (await get_json(client, member, f"/reservations/{approved.id}"))["history"]
+    [event] = (await get_json(client, member, f"/reservations/{approved_reservation.id}"))[
+        "history"
+    ]
 
     assert (event["type"], event["actorId"], event["reason"]) == ("cancelled", None, "Flooded")
 
 
-async def test_cancellation_notifies_the_owner(factory, member, approved, cancel_as_operator):
-    await cancel_as_operator(approved)
+async def test_cancellation_notifies_the_owner(
+    factory, member, approved_reservation, cancel_as_operator
+):
+    await cancel_as_operator(approved_reservation)
 
     assert await factory.count_rows(NotificationRow, NotificationRow.user_id == member.id) == 1
 
 
-async def test_second_cancellation_is_refused(approved, cancel_as_operator):
-    await cancel_as_operator(approved)
+async def test_second_cancellation_is_refused(approved_reservation, cancel_as_operator):
+    await cancel_as_operator(approved_reservation)
 
     with pytest.raises(ApiError, match="already cancelled"):
-        await cancel_as_operator(approved)
+        await cancel_as_operator(approved_reservation)
 
 
 @pytest.mark.parametrize("reason", [" ", "x" * 201])
-async def test_invalid_reason_is_refused(approved, cancel_as_operator, reason):
+async def test_invalid_reason_is_refused(approved_reservation, cancel_as_operator, reason):
     with pytest.raises(ApiError, match="1 to 200 characters"):
-        await cancel_as_operator(approved, reason)
+        await cancel_as_operator(approved_reservation, reason)
 
 
 async def test_only_the_users_pending_requests_are_cancelled(
-    database, factory, clock, member, other_member, resource, reservation, approved
+    database, factory, clock, member, other_member, resource, reservation, approved_reservation
 ):
     await factory.create_reservation(resource, other_member)
 

@@ -24,21 +24,11 @@ from tests.support.api import (
     post_series,
     put_reservation,
 )
-from tests.support.waiting import wait_until
-
-COUNT_WAITING_CONNECTIONS = """
-    SELECT count(*) FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-"""
+from tests.support.waiting import IS_BLOCKED, wait_for_connections
 
 
 @pytest.fixture
 def run_race(database, factory):
-    async def wait_for_blocked_connections(count):
-        async def are_blocked():
-            return (await factory.execute(COUNT_WAITING_CONNECTIONS)).scalar_one() == count
-
-        await wait_until(are_blocked)
 
     async def run_requests(*requests):
         """Start the requests in order, release them together, and return their responses."""
@@ -47,7 +37,7 @@ def run_race(database, factory):
             await barrier.execute(text("LOCK TABLE reservations IN SHARE MODE"))
             for request in requests:
                 tasks.append(asyncio.create_task(request))
-                await wait_for_blocked_connections(len(tasks))
+                await wait_for_connections(factory, IS_BLOCKED, len(tasks))
         return await asyncio.gather(*tasks)
 
     return run_requests
@@ -161,13 +151,10 @@ async def test_import_locks_no_user_while_it_waits_for_a_resource(
         async with database.begin() as connection:
             await apply_user_import(connection, ImportPlan(updates=updates), clock(), print)
 
-    async def is_import_blocked():
-        return (await factory.execute(COUNT_WAITING_CONNECTIONS)).scalar_one() == 1
-
     async with database.begin() as connection:
         await lock_policy(connection, resource.id)
         importing = asyncio.create_task(run_import())
-        await wait_until(is_import_blocked)
+        await wait_for_connections(factory, IS_BLOCKED, 1)
         lock_free_users = select(UserRow.id).with_for_update(key_share=True, skip_locked=True)
         unlocked_ids = set(await connection.scalars(lock_free_users))
     await importing

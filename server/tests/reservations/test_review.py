@@ -113,7 +113,10 @@ async def test_history_lists_each_event_with_its_times(client, member, admin, re
 
     history = (await get_json(client, member, path))["history"]
 
-    assert [(e["type"], e["actorDisplayName"], e["end"], e["reason"]) for e in history] == [
+    assert [
+        (event["type"], event["actorDisplayName"], event["end"], event["reason"])
+        for event in history
+    ] == [
         ("requested", "Maria Member", "2027-02-02T11:00:00Z", None),
         ("edited", "Maria Member", "2027-02-02T11:30:00Z", None),
         ("rejected", "Andrei Admin", "2027-02-02T11:30:00Z", "Painting"),

@@ -1,14 +1,26 @@
-"""Requests to the booking routes. Times are "10:00" on the day after now, or RFC 3339."""
+"""API requests and response readers. Times are "10:00" on the day after now, or RFC 3339."""
 
 from tests.support.clock import format_time
+from tests.support.factory import PASSWORD
 
-
-def expand_time(value):
-    return value if "T" in value else format_time(value)
+NEW_PASSWORD = "a new passphrase"
 
 
 def build_times(start, end):
-    return {"start": expand_time(start), "end": expand_time(end)}
+    return {"start": format_time(start), "end": format_time(end)}
+
+
+async def log_in(client, username="member1", password=PASSWORD):
+    return await client.post("/login", json={"username": username, "password": password})
+
+
+async def change_password(client, user, current_password=PASSWORD, new_password=NEW_PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": new_password}
+    return await client.post("/me/password", json=body, headers=user.headers)
+
+
+async def get_with_token(client, token, path="/me"):
+    return await client.get(path, headers={"Authorization": f"Bearer {token}"})
 
 
 async def post_reservation(client, user, resource, start="10:00", end="11:00", key=None, **fields):
@@ -41,6 +53,11 @@ async def post_series(
     return await client.post(path, json=body, headers=build_headers(user, key))
 
 
+async def post_message(client, user, resource, text="Key is at reception", key=None):
+    body = {"resourceId": resource.id, "body": text}
+    return await client.post("/messages", json=body, headers=build_headers(user, key))
+
+
 async def get_json(client, user, path, **params):
     response = await client.get(path, params=params, headers=user.headers)
     assert response.status_code == 200, response.text
@@ -57,6 +74,10 @@ async def list_ids(client, user, path, **params):
 
 def build_headers(user, idempotency_key):
     return user.headers | ({"Idempotency-Key": idempotency_key} if idempotency_key else {})
+
+
+def get_item_ids(response):
+    return [item["id"] for item in response.json()["items"]]
 
 
 def get_error(response):

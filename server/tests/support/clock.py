@@ -15,13 +15,11 @@ class FakeClock:
         self.now += timedelta(**duration)
 
 
-def format_time(time, date="2027-02-02"):
-    """Return `time` ("10:00") in UTC as the API writes it, by default on the day after now."""
-    return f"{date}T{time}:00Z"
+def format_time(value):
+    """Expand "10:00" to that time in UTC on the day after now. An RFC 3339 string is kept."""
+    return value if "T" in value else f"2027-02-02T{value}:00Z"
 
 
 def parse_time(value):
-    """Accept a datetime, an RFC 3339 string, or "10:00" on the day after now."""
-    if isinstance(value, datetime):
-        return value
-    return datetime.fromisoformat(value if "T" in value else format_time(value))
+    """Accept a datetime, or a string for format_time."""
+    return value if isinstance(value, datetime) else datetime.fromisoformat(format_time(value))

@@ -42,15 +42,3 @@ async def create_notification(factory, resource, owner, **values):
 async def list_recipient_ids(factory):
     statement = select(NotificationRow.user_id).order_by(NotificationRow.user_id)
     return list((await factory.execute(statement)).scalars())
-
-
-async def post_message(client, sender, resource, body="Key is at reception", headers=None):
-    return await client.post(
-        "/messages",
-        json={"resourceId": resource.id, "body": body},
-        headers=sender.headers | (headers or {}),
-    )
-
-
-def get_item_ids(response):
-    return [item["id"] for item in response.json()["items"]]

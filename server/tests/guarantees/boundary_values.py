@@ -36,7 +36,7 @@ CURSORS = [
 
 
 def generate_variants(value, name=None):
-    """Yield copies of the JSON `value`, each with one field or one interval made hostile."""
+    """Yield copies of the JSON `value`, each with a boundary value in one field or interval."""
     if isinstance(value, dict):
         for key, item in value.items():
             yield from ({**value, key: variant} for variant in generate_variants(item, key))

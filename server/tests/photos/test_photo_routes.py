@@ -4,17 +4,7 @@ import pytest
 from PIL import Image
 
 from slotline.resources.models import ResourceRow
-
-
-def create_png(width=1000, height=500, mode="RGB"):
-    output = io.BytesIO()
-    Image.new(mode, (width, height)).save(output, "PNG")
-    return output.getvalue()
-
-
-@pytest.fixture
-def settings(settings, tmp_path):
-    return settings.model_copy(update={"media_directory": tmp_path / "media"})
+from tests.support.images import create_png
 
 
 @pytest.fixture
