@@ -50,7 +50,8 @@ def _parse_timestamp(value: object) -> datetime:
     if isinstance(value, datetime):
         return value
     if isinstance(value, str):
-        return datetime.fromisoformat(value)
+        # RFC 3339 also allows a lower-case "t" and "z".
+        return datetime.fromisoformat(value.upper())
     raise ValueError("expected an RFC 3339 timestamp")
 
 

@@ -13,7 +13,7 @@ from slotline.cli.transaction import CommandContext, run_in_transaction
 from slotline.organisation.service import load_organisation_settings
 from slotline.reports.listings import list_pending_or_approved
 from slotline.resources.operator import get_resource, list_resources
-from slotline.schema_types import MAX_ID
+from slotline.schema_types import MAX_ID, MAX_TIME, MIN_TIME
 
 
 @click.group()
@@ -85,6 +85,8 @@ async def remove_blackouts(context: CommandContext, ids: tuple[int, ...]) -> str
 def _apply_time_zone(moment: datetime, time_zone: ZoneInfo) -> datetime:
     if moment.tzinfo:
         return moment
+    if not MIN_TIME.year <= moment.year < MAX_TIME.year:
+        raise click.ClickException(f"The year must be from {MIN_TIME.year} to {MAX_TIME.year - 1}.")
     if not datetime_exists(moment, time_zone):
         raise click.ClickException(f"{moment:%Y-%m-%d %H:%M} does not exist in {time_zone}.")
     if datetime_ambiguous(moment, time_zone):

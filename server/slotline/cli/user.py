@@ -112,9 +112,14 @@ async def revoke_sessions(context: CommandContext, username: str) -> str:
 
 
 async def _read_credential(password_stdin: bool) -> operator.Credential:
+    if not password_stdin:
+        return await operator.create_credential(None)
+    try:
+        line = sys.stdin.buffer.readline().decode()
+    except UnicodeDecodeError:
+        raise click.ClickException("The password on standard input must be UTF-8.") from None
     # Only the line ending is removed: spaces are part of a password.
-    password = sys.stdin.readline().rstrip("\r\n") if password_stdin else None
-    return await operator.create_credential(password)
+    return await operator.create_credential(line.rstrip("\r\n"))
 
 
 def _format_one_time_password(credential: operator.Credential) -> str:

@@ -26,6 +26,14 @@ async def test_blackout_refuses_a_local_time_that_does_not_exist(run_command, fa
     assert "2027-03-28 03:30 does not exist" in result.stderr
 
 
+async def test_blackout_refuses_an_unsupported_year(run_command, resource):
+    result = await run_command(
+        "blackout add Boardroom --start 0001-01-01 --end 2027-03-29 --reason Painting"
+    )
+
+    assert "The year must be from 1970 to 2199" in result.stderr
+
+
 async def test_blackout_lists_the_affected_reservations(run_command, factory, resource, member):
     await factory.create_reservation(resource, member, "11:00", "13:00", status="approved")
     await factory.create_reservation(resource, member, "14:00", "15:00", status="approved")

@@ -23,6 +23,13 @@ async def test_missing_database_url_is_named(run_command):
     assert (result.exit_code, result.stderr) == (1, "Error: DATABASE_URL is not set\n")
 
 
+async def test_malformed_database_url_is_refused_without_printing_it(run_command):
+    result = await run_command("user list", DATABASE_URL="postgresql://ana:hunter2/x@localhost/db")
+
+    assert "DATABASE_URL: the host or port is invalid" in result.stderr
+    assert "hunter2" not in result.output
+
+
 async def test_unavailable_database_is_reported_with_its_cause(run_command, database_url):
     url = replace_database_name(database_url, "slotline_absent")
 

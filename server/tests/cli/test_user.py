@@ -14,6 +14,14 @@ async def test_password_from_stdin_keeps_its_spaces(run_command, client):
     assert (await log_in(client, "ana", " long password ")).status_code == 200
 
 
+async def test_password_in_another_encoding_is_refused(run_command):
+    result = await run_command(
+        f"{CREATE_ANA} --password-stdin", stdin="parolă nouă".encode("cp1250")
+    )
+
+    assert "must be UTF-8" in result.stderr
+
+
 async def test_generated_password_must_be_changed_at_first_sign_in(run_command, client):
     result = await run_command(CREATE_ANA)
 

@@ -42,6 +42,12 @@ async def test_time_with_an_offset_is_stored_in_utc(client, member, resource):
     assert response.json()["start"] == "2027-03-29T06:00:00Z"
 
 
+async def test_time_with_a_lower_case_z_is_accepted(client, member, resource):
+    response = await post_reservation(client, member, resource, "2027-02-02T10:00:00z")
+
+    assert response.json()["start"] == "2027-02-02T10:00:00Z"
+
+
 @pytest.mark.parametrize(
     ("start", "expected_code"),
     [
