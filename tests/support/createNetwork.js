@@ -1,5 +1,8 @@
 import { createTransport } from '../../src/services/createTransport';
 
+// React takes several turns of the event loop to render a response and run the effects that follow.
+const IDLE_TURN_COUNT = 20;
+
 /**
  * The phone's network: the app's real transport over Node's clients, with a connectivity switch.
  * `requests` records each attempt as `{method, url, headers, body}`; a socket has method "WS".
@@ -66,12 +69,16 @@ export function createNetwork(clients) {
     sockets.forEach((socket) => socket.terminate());
   }
 
+  /** Waits for the pending requests, and for those that the app sends on their responses. */
   async function waitForRequests() {
-    do {
+    let idleTurnCount = 0;
+    while (idleTurnCount < IDLE_TURN_COUNT) {
+      const requestCount = requests.length;
+      const isIdle = pendingRequests.size === 0;
       await Promise.allSettled(pendingRequests.values());
-      // Lets the app handle the responses and start the requests that follow from them.
       await new Promise(setImmediate);
-    } while (pendingRequests.size > 0);
+      idleTurnCount = isIdle && requests.length === requestCount ? idleTurnCount + 1 : 0;
+    }
   }
 
   return {
