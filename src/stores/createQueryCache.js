@@ -25,6 +25,11 @@ export function isInGroup(id, group) {
   return JSON.parse(id)[0] === group;
 }
 
+/** Whether a query's `error` means that the user may no longer see its data, or a copy of it. */
+export function isAccessLost(error) {
+  return error?.status === 403 || error?.status === 404;
+}
+
 /** The query results of one account, in a zustand store that maps query ids to entries. */
 export function createQueryCache(persistence) {
   const store = createStore(() => ({}));
@@ -59,8 +64,7 @@ export function createQueryCache(persistence) {
 
     const outcome = await load(data).then(
       (result) => ({ data: result, error: null, updatedAt: Date.now(), isStale: false }),
-      // Data that the user may no longer see is removed.
-      (error) => ([403, 404].includes(error.status) ? { error, data: undefined } : { error }),
+      (error) => (isAccessLost(error) ? { error, data: undefined } : { error }),
     );
     if (getEntry(id).revision === revision) patchEntry(id, { ...outcome, isFetching: false });
   }

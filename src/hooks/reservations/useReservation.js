@@ -1,4 +1,5 @@
 import { fetchReservation } from '../../api/reservations';
+import { isAccessLost } from '../../stores/createQueryCache';
 import { queryGroups } from '../../stores/queryGroups';
 import { useCachedQuery } from '../useCachedQuery';
 import { useCachedReservation } from './useCachedReservation';
@@ -12,7 +13,7 @@ export function useReservation(reservationId) {
     key: [queryGroups.reservation, reservationId],
     load: (http) => fetchReservation(http, reservationId),
   });
-  const needsCachedRow = !query.data && query.error?.code !== 'not_found';
+  const needsCachedRow = !query.data && !isAccessLost(query.error);
   const cachedRow = useCachedReservation(needsCachedRow ? reservationId : undefined);
 
   return { ...query, data: query.data ?? cachedRow };

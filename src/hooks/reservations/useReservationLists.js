@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { fetchReservations } from '../../api/reservations';
+import { isAccessLost } from '../../stores/createQueryCache';
 import { queryGroups } from '../../stores/queryGroups';
 import { readCachedLists, selectListEntries } from '../../stores/reservationCache';
 import { createUpcomingQuery, RESERVATIONS_PAGE_SIZE, UPCOMING } from '../../sync/listQueries';
@@ -56,7 +57,7 @@ export function useUpcomingReservations({
   const userId = isMine ? session.userId : null;
   const query = usePagedQuery({ ...createUpcomingQuery({ resourceId, userId }), isPolled: true });
   const isCurrent = Boolean(query.data) && !query.isStale && !query.isOffline;
-  const merged = useMergedLists(!isCurrent);
+  const merged = useMergedLists(!isCurrent && !isAccessLost(query.error));
   const rows = isCurrent ? query.items : merged?.rows;
   const savedRow = useCachedReservation(savedReservation?.id) ?? savedReservation;
   const isComplete = isCurrent && !query.hasMore;
