@@ -1,6 +1,6 @@
 """The connection pool and its transactions."""
 
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any, Self, cast
 
@@ -98,6 +98,8 @@ class Database:
         async with self.connect() as connection:
             await connection.execution_options(isolation_level="READ COMMITTED")
             async with connection.begin():
+                # SQLAlchemy defers BEGIN to its first statement, which a CompiledStatement is not.
+                await connection.exec_driver_sql("SELECT 1")
                 yield connection
 
     async def __aenter__(self) -> Self:
@@ -110,23 +112,25 @@ class Database:
         await self.engine.dispose()
 
 
+async def get_driver_connection(connection: AsyncConnection) -> "asyncpg.Connection[Any]":
+    pooled_connection = await connection.get_raw_connection()
+    return cast("asyncpg.Connection[Any]", pooled_connection.driver_connection)
+
+
 @asynccontextmanager
 async def begin_transaction(connection: AsyncConnection) -> AsyncIterator[None]:
     """Run a block in a transaction on a request's autocommit connection.
 
     `connection.begin()` sends nothing in autocommit mode, so this uses the driver's transaction.
     """
-    pooled_connection = await connection.get_raw_connection()
-    driver_connection = cast("asyncpg.Connection[Any]", pooled_connection.driver_connection)
+    driver_connection = await get_driver_connection(connection)
     async with driver_connection.transaction(isolation="read_committed"):
         yield
 
 
-def fetch_dicts(
-    result: Result[*tuple[Any, ...]], keys: Iterable[str] | None = None
-) -> list[dict[str, Any]]:
+def fetch_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
     """Return rows as dicts, which Pydantic validates much faster than Row or RowMapping."""
-    keys = tuple(keys or result.keys())
+    keys = tuple(result.keys())
     return [dict(zip(keys, row, strict=True)) for row in result.all()]
 
 

@@ -3,8 +3,6 @@
 import asyncio
 import json
 
-from sqlalchemy import event
-
 from benchmarks.dataset import Dataset, generate_data
 from benchmarks.route_cases import CASE_NAMES, RouteCases
 from benchmarks.scenario import LARGE_INPUT, SMALL_INPUT
@@ -13,6 +11,7 @@ from slotline.config import Settings
 from slotline.migrations.upgrade import upgrade_database
 from tests.support.application import OPENAPI_PATH, create_client, open_app
 from tests.support.databases import create_temporary_database
+from tests.support.statements import StatementCounter
 
 FEW_ROWS = Dataset(
     resource_count=1,
@@ -33,23 +32,18 @@ MANY_ROWS = Dataset(
 
 
 async def count_statements(settings, dataset, size):
-    """Return the statement count of each case. An executemany counts once for each row."""
+    """Return the statement count of each case."""
     await generate_data(settings.database_url, dataset)
-    executions = []
-
-    def record_execution(parameters, executemany, **_):
-        executions.append(len(parameters) if executemany else 1)
 
     counts = {}
     async with open_app(settings) as app, create_client(app) as client:
-        engine = app.state.context.database.engine.sync_engine
-        event.listen(engine, "before_cursor_execute", record_execution, named=True)
+        counter = StatementCounter(app.state.context.database)
         cases = RouteCases(client, settings.database_url, dataset, size)
         for name in CASE_NAMES:
             request = await getattr(cases, name)()
-            executions.clear()
+            await counter.take_count()
             (await client.send(request)).raise_for_status()
-            counts[name] = sum(executions)
+            counts[name] = await counter.take_count()
     return counts
 
 

@@ -10,6 +10,7 @@ from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.accounts.models import Role, SessionRow, UserRow
+from slotline.compiled_statement import CompiledStatement
 from slotline.config import Settings
 from slotline.errors import ApiError, ErrorCode
 
@@ -31,7 +32,7 @@ class IssuedToken(NamedTuple):
 
 IS_SESSION_VALID = UserRow.active & (SessionRow.expires_at > bindparam("now"))
 
-_SELECT_SESSION_USER = (
+_SELECT_SESSION_USER = CompiledStatement(
     select(
         UserRow.id, UserRow.display_name, UserRow.role, UserRow.must_change_password, SessionRow.id
     )
@@ -61,11 +62,10 @@ def decode_session_id(token: str, settings: Settings) -> UUID:
 async def load_session_user(
     connection: AsyncConnection, session_id: UUID, now: datetime
 ) -> SessionUser:
-    result = await connection.execute(_SELECT_SESSION_USER, {"session_id": session_id, "now": now})
-    row = result.first()
-    if row is None:
+    rows = await _SELECT_SESSION_USER.fetch_rows(connection, {"session_id": session_id, "now": now})
+    if not rows:
         raise ApiError(ErrorCode.INVALID_TOKEN)
-    return SessionUser(*row)
+    return SessionUser(*rows[0])
 
 
 async def revoke_session(connection: AsyncConnection, session_id: UUID) -> None:

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.local_time import OpeningPeriod
 from slotline.booking.schedule import BookingPolicy
+from slotline.compiled_statement import CompiledStatement
 from slotline.database import fetch_dicts
 from slotline.errors import ApiError, ErrorCode
 from slotline.organisation.service import (
@@ -50,7 +51,7 @@ _SELECT_POLICY = _SELECT_POLICIES.add_columns(SETTINGS_JSON.label("settings")).w
     ResourceRow.id == bindparam("resource_id")
 )
 # FOR NO KEY UPDATE: a plain FOR UPDATE would deadlock with foreign key checks.
-_LOCK_POLICY = _SELECT_POLICY.with_for_update(key_share=True, of=ResourceRow)
+_LOCK_POLICY = CompiledStatement(_SELECT_POLICY.with_for_update(key_share=True, of=ResourceRow))
 
 
 async def lock_policy(connection: AsyncConnection, resource_id: int) -> BookingPolicy:
@@ -59,8 +60,8 @@ async def lock_policy(connection: AsyncConnection, resource_id: int) -> BookingP
     Writes lock the resource, then its reservations, then the users to notify. A schedule
     loaded after this call cannot change before the commit.
     """
-    result = await connection.execute(_LOCK_POLICY, {"resource_id": resource_id})
-    return _build_single_policy(fetch_dicts(result))
+    rows = await _LOCK_POLICY.fetch_rows(connection, {"resource_id": resource_id})
+    return _build_single_policy([dict(row) for row in rows])
 
 
 async def lock_resources(

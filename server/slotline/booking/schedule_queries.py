@@ -20,6 +20,7 @@ from slotline.blackouts.models import BlackoutRow
 from slotline.booking.intervals import Interval
 from slotline.booking.rules import check_duration
 from slotline.booking.schedule import BlackoutInterval, Booking, BookingPolicy, Schedule
+from slotline.compiled_statement import CompiledStatement
 from slotline.orm import bind_array
 from slotline.reservations.models import IS_PENDING_OR_APPROVED, ReservationRow
 from slotline.reservations.windows import filter_ends_after
@@ -75,15 +76,17 @@ _BLACKOUTS = (
 )
 # The ORDER BY also makes PostgreSQL run the subquery for each window, on the indexes.
 _ENTRIES = union_all(_BOOKINGS, _BLACKOUTS).order_by("start_at", "id").lateral("entries")
-_SELECT_ENTRIES = select(_WINDOWS.c.number, _ENTRIES).join_from(_WINDOWS, _ENTRIES, true())
+_SELECT_ENTRIES = CompiledStatement(
+    select(_WINDOWS.c.number, _ENTRIES).join_from(_WINDOWS, _ENTRIES, true())
+)
 
 
 async def load_schedules(
     connection: AsyncConnection, windows: Sequence[tuple[int, Interval]]
 ) -> list[Schedule]:
     """Return one schedule for each (resource id, window), in the same order."""
-    result = await connection.execute(
-        _SELECT_ENTRIES,
+    rows = await _SELECT_ENTRIES.fetch_rows(
+        connection,
         {
             "resource_ids": [resource_id for resource_id, _ in windows],
             "starts": [window.start for _, window in windows],
@@ -91,7 +94,7 @@ async def load_schedules(
         },
     )
     schedules = [Schedule() for _ in windows]
-    for number, kind, start, end, row_id, user_id, reason in result.all():
+    for number, kind, start, end, row_id, user_id, reason in rows:
         schedule = schedules[number - 1]
         if kind == "approved":
             schedule.approved.append(Booking(start, end, row_id, user_id))

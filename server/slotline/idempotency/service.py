@@ -5,6 +5,7 @@ from typing import TypeVar
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
+from slotline.compiled_statement import CompiledStatement
 from slotline.context import RequestContext
 from slotline.database import begin_transaction
 from slotline.errors import ApiError, FieldErrorCode, InvalidFieldError
@@ -13,7 +14,9 @@ from slotline.schema_types import ApiModel
 
 ResponseT = TypeVar("ResponseT", bound=ApiModel)
 
-_INSERT_KEY = insert(IdempotencyKeyRow).on_conflict_do_nothing()
+_INSERT_KEY = CompiledStatement(
+    insert(IdempotencyKeyRow).on_conflict_do_nothing().returning(IdempotencyKeyRow.key)
+)
 _SELECT_KEY = select(IdempotencyKeyRow.request_hash, IdempotencyKeyRow.response_json).where(
     IdempotencyKeyRow.user_id == bindparam("user_id"), IdempotencyKeyRow.key == bindparam("key")
 )
@@ -47,7 +50,7 @@ async def run_idempotent(
                 "response_json": response.model_dump_json(),
                 "created_at": context.now,
             }
-            if (await connection.execute(_INSERT_KEY, row)).rowcount == 0:
+            if not await _INSERT_KEY.fetch_rows(connection, row):
                 raise _build_reuse_error()
             return response
     except ApiError:

@@ -4,10 +4,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Boolean, ColumnElement, Executable, bindparam, insert, literal, select
+from sqlalchemy import Boolean, ColumnElement, bindparam, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.accounts.models import UserRow
+from slotline.compiled_statement import CompiledStatement
 from slotline.live.events import RECIPIENT_KEY, build_notify_call
 from slotline.mail.models import OutboxRow
 from slotline.messages.schemas import Message
@@ -32,7 +33,9 @@ class ReservationSummary:
     occurrence_count: int | None = None
 
 
-def _build_statement(type_: NotificationType, is_recipient: ColumnElement[bool]) -> Executable:
+def _build_statement(
+    type_: NotificationType, is_recipient: ColumnElement[bool]
+) -> CompiledStatement:
     """Build the one statement that locks, inserts, queues mail and publishes the socket events.
 
     A user's row stays locked from before an id is drawn until the commit. That user's ids
@@ -69,7 +72,7 @@ def _build_statement(type_: NotificationType, is_recipient: ColumnElement[bool])
         ),
     )
     notify_call = build_notify_call("notification_new", **{RECIPIENT_KEY: inserted.c.user_id})
-    return select(notify_call).add_cte(queued.cte("queued"))
+    return CompiledStatement(select(notify_call).add_cte(queued.cte("queued")))
 
 
 _NOTIFY_ADMINISTRATORS = _build_statement("reservation_new", recipients.IS_ADMINISTRATOR)
@@ -85,8 +88,8 @@ async def notify_reservation_requested(
     now: datetime,
     mail_enabled: bool,
 ) -> None:
-    await connection.execute(
-        _NOTIFY_ADMINISTRATORS,
+    await _NOTIFY_ADMINISTRATORS.fetch_rows(
+        connection,
         {
             **_build_reservation_values(summary, actor_display_name=actor_display_name),
             "title": f"{actor_display_name} requested {summary.resource_name}",
@@ -108,8 +111,8 @@ async def notify_reservation_reviewed(
     mail_enabled: bool,
 ) -> None:
     """`actor_display_name` is None when the operator cancelled the reservation."""
-    await connection.execute(
-        _NOTIFY_OWNER,
+    await _NOTIFY_OWNER.fetch_rows(
+        connection,
         {
             **_build_reservation_values(
                 summary, actor_display_name=actor_display_name, status=status, reason=reason
@@ -130,8 +133,8 @@ async def notify_message_sent(
         actor_display_name=message.sender_display_name,
         preview=_build_preview(message.body),
     )
-    await connection.execute(
-        _NOTIFY_THREAD,
+    await _NOTIFY_THREAD.fetch_rows(
+        connection,
         {
             "ref_id": message.id,
             "resource_id": message.resource_id,

@@ -1,7 +1,7 @@
-from sqlalchemy import Executable, bindparam, func, select, true, update
+from sqlalchemy import bindparam, func, select, true, update
 
+from slotline.compiled_statement import CompiledStatement
 from slotline.context import RequestContext
-from slotline.database import fetch_dicts
 from slotline.id_pagination import IdPageQuery, paginate_by_id
 from slotline.notifications.models import NotificationRow
 from slotline.notifications.schemas import NotificationPage, NotificationSelection, UnreadCount
@@ -12,12 +12,12 @@ _IS_UNREAD = NotificationRow.read_at.is_(None)
 _SELECT_UNREAD_COUNT = select(func.count().label("unread_count")).where(_IS_OWN, _IS_UNREAD)
 
 
-def _build_page_statement(*, ascending: bool) -> Executable:
+def _build_page_statement(*, ascending: bool) -> CompiledStatement:
     """Select a page and the unread count from one snapshot. An empty page is one row of NULLs."""
     own_rows = select(NotificationRow.__table__).where(_IS_OWN)
     page = paginate_by_id(own_rows, NotificationRow.id, ascending=ascending).subquery()
     unread = _SELECT_UNREAD_COUNT.subquery()
-    return (
+    return CompiledStatement(
         select(unread, page)
         .outerjoin_from(unread, page, true())
         .order_by(page.c.id if ascending else page.c.id.desc())
@@ -31,9 +31,9 @@ _SELECT_DESCENDING_PAGE = _build_page_statement(ascending=False)
 async def list_notifications(context: RequestContext, query: IdPageQuery) -> NotificationPage:
     statement = _SELECT_ASCENDING_PAGE if query.is_ascending else _SELECT_DESCENDING_PAGE
     parameters = {"recipient_id": context.user.id, **query.build_parameters()}
-    rows = fetch_dicts(await context.connection.execute(statement, parameters))
+    rows = await statement.fetch_rows(context.connection, parameters)
     items, next_cursor = split_page(
-        [row for row in rows if row["id"] is not None], query.limit, lambda row: row["id"]
+        [dict(row) for row in rows if row["id"] is not None], query.limit, lambda row: row["id"]
     )
     return NotificationPage.model_validate(
         {"items": items, "next_cursor": next_cursor, "unread_count": rows[0]["unread_count"]}

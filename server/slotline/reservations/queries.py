@@ -9,6 +9,7 @@ from sqlalchemy import BigInteger, DateTime, Text, any_, bindparam, select, tupl
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from slotline.accounts.models import UserRow
+from slotline.compiled_statement import CompiledStatement
 from slotline.context import RequestContext
 from slotline.database import fetch_dicts
 from slotline.errors import ApiError, ErrorCode
@@ -18,8 +19,7 @@ from slotline.reservations.schemas import ReservationDetail, ReservationQuery
 from slotline.reservations.statements import (
     IS_VISIBLE,
     SELECT_RESERVATIONS,
-    AnySelect,
-    fetch_reservations_as_json,
+    convert_to_json_objects,
 )
 from slotline.reservations.windows import WINDOW_END, WINDOW_START, filter_ends_after
 from slotline.resources.access import build_caller_parameters
@@ -70,12 +70,13 @@ async def list_reservations(context: RequestContext, query: ReservationQuery) ->
         **build_cursor_parameters(query.cursor),
     }
     filter_names = frozenset(name for name, value in filters.items() if value is not None)
-    result = await context.connection.execute(
-        _build_list_statement(filter_names, descending=query.order == "desc"),
+    statement = _build_list_statement(filter_names, descending=query.order == "desc")
+    rows = await statement.fetch_rows(
+        context.connection,
         {**filters, **build_caller_parameters(context.user), "limit": query.limit + 1},
     )
     items, next_cursor = split_page(
-        fetch_reservations_as_json(result), query.limit, lambda item: (item["start"], item["id"])
+        convert_to_json_objects(rows), query.limit, lambda item: (item["start"], item["id"])
     )
     return {"items": items, "nextCursor": next_cursor}
 
@@ -89,7 +90,7 @@ def build_cursor_parameters(cursor: str | None) -> dict[str, Any]:
 
 
 @lru_cache(maxsize=256)
-def _build_list_statement(filter_names: frozenset[str], *, descending: bool) -> AnySelect:
+def _build_list_statement(filter_names: frozenset[str], *, descending: bool) -> CompiledStatement:
     """Build one statement for each combination of filters, so that each has its own plan."""
     resource_id = bindparam("resource_id", type_=BigInteger)
     sort_columns = (ReservationRow.start_at, ReservationRow.id)
@@ -104,7 +105,7 @@ def _build_list_statement(filter_names: frozenset[str], *, descending: bool) -> 
         "statuses": ReservationRow.status == any_(bindparam("statuses", type_=ARRAY(Text))),
         "cursor_id": sort_key < CURSOR_KEY if descending else sort_key > CURSOR_KEY,
     }
-    return (
+    return CompiledStatement(
         _SELECT_VISIBLE.where(*(conditions[name] for name in conditions if name in filter_names))
         .order_by(*(column.desc() if descending else column for column in sort_columns))
         .limit(bindparam("limit"))

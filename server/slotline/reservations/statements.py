@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
+from asyncpg import Record
 from pydantic import TypeAdapter
 from sqlalchemy import (
     BigInteger,
@@ -27,6 +28,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.accounts.models import UserRow
 from slotline.booking.intervals import Interval
+from slotline.compiled_statement import CompiledStatement
 from slotline.context import RequestContext
 from slotline.database import fetch_dicts
 from slotline.orm import bind_array
@@ -100,8 +102,10 @@ _NEW_VALUES = {
     "created_at": _NOW,
     "updated_at": _NOW,
 }
-_INSERT = _record_event(
-    insert(ReservationRow).from_select(list(_NEW_VALUES), select(*_NEW_VALUES.values()))
+_INSERT = CompiledStatement(
+    _record_event(
+        insert(ReservationRow).from_select(list(_NEW_VALUES), select(*_NEW_VALUES.values()))
+    )
 )
 
 _UPDATE = (
@@ -128,8 +132,8 @@ def fetch_reservations(result: Result[*tuple[Any, ...]]) -> list[Reservation]:
     return _RESERVATION_LIST.validate_python(fetch_dicts(result), by_alias=False, by_name=True)
 
 
-def fetch_reservations_as_json(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
-    return fetch_dicts(result, _JSON_KEYS)
+def convert_to_json_objects(rows: list[Record]) -> list[dict[str, Any]]:
+    return [dict(zip(_JSON_KEYS, row, strict=True)) for row in rows]
 
 
 async def insert_reservations(
@@ -146,7 +150,8 @@ async def insert_reservations(
         "ends": [interval.end for interval in intervals],
         **_build_event_parameters("requested", context.user.id, context.now),
     }
-    return fetch_reservations(await context.connection.execute(_INSERT, parameters))
+    rows = await _INSERT.fetch_rows(context.connection, parameters)
+    return [Reservation.model_validate(dict(row), by_alias=False, by_name=True) for row in rows]
 
 
 async def update_reservation(

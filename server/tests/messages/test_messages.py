@@ -2,12 +2,12 @@ import asyncio
 from unittest.mock import ANY
 
 import pytest
-from sqlalchemy import event
 
 from slotline.messages.models import MessageRow
 from slotline.resources.models import ResourceRow
 from tests.support.api import get_field_codes, get_item_ids, list_items, post_message
 from tests.support.notifications import list_recipient_ids
+from tests.support.statements import StatementCounter
 
 
 @pytest.fixture
@@ -142,16 +142,14 @@ async def test_key_reused_with_another_body_returns_422(client, resource, member
 async def test_statement_count_is_the_same_for_1_and_200_recipients(
     app, client, factory, resource, admin, member
 ):
-    statements = []
-    engine = app.state.context.database.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", lambda *arguments: statements.append(arguments))
+    counter = StatementCounter(app.state.context.database)
     await post_message(client, member, resource)
-    count_for_one_recipient = len(statements)
+    count_for_one_recipient = await counter.take_count()
     for _ in range(199):
         await factory.create_admin(resource)
-    statements.clear()
+    await counter.take_count()
 
     await post_message(client, member, resource)
 
     assert len(await list_recipient_ids(factory)) == 1 + 200
-    assert len(statements) == count_for_one_recipient
+    assert await counter.take_count() == count_for_one_recipient
