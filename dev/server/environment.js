@@ -8,7 +8,7 @@ const SLOTLINE_PATH = path.join(PROJECT_ROOT, 'server/.venv/bin/slotline');
 /** The environment of a development or test server. Its secret key protects nothing. */
 function createServerEnvironment({ databaseUrl, mediaDirectory }) {
   if (!fs.existsSync(SLOTLINE_PATH)) {
-    throw new Error('The server’s packages are missing: run `poetry -C server install --compile`.');
+    throw new Error('The server’s packages are missing: run `poetry install --compile` in server/.');
   }
   return {
     ...process.env,
