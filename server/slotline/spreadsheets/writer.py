@@ -14,7 +14,13 @@ class CsvWriter:
         self._writer.writerow(columns)
 
     def write_row(self, values: Iterable[object]) -> None:
-        self._writer.writerow([escape_formulas(format_value(value)) for value in values])
+        self._writer.writerow(map(_format_cell, values))
+
+
+def _format_cell(value: object) -> str:
+    text = format_value(value)
+    # Most cells of a long export are empty, ids or times, none of which can be a formula.
+    return text if value is None or isinstance(value, int | datetime) else escape_formulas(text)
 
 
 def format_value(value: object) -> str:
