@@ -26,6 +26,7 @@ from slotline.log_redaction import install_log_redaction
 from slotline.messages.router import router as messages_router
 from slotline.notifications.router import router as notifications_router
 from slotline.organisation.router import router as organisation_router
+from slotline.photos.router import UPLOAD_LIMITS
 from slotline.photos.router import router as photos_router
 from slotline.reservations.router import router as reservations_router
 from slotline.resources.router import router as resources_router
@@ -83,7 +84,7 @@ def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
     )
     app.state.context = context
     app.state.socket_hub = socket_hub
-    app.add_middleware(BodyLimitsMiddleware)
+    app.add_middleware(BodyLimitsMiddleware, upload_limits=UPLOAD_LIMITS)
     app.add_middleware(ResponseHeadersMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

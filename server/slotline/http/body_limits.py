@@ -1,13 +1,12 @@
 """Limits the size and the JSON nesting of a request body while a route reads it.
 
-FastAPI's application-wide `max_body_size` is not used: on a route that reads no body, it runs the
-route and then replaces the response with a plain-text 413.
+FastAPI's `max_body_size` is not used: it replaces the API's error body with a plain-text 413.
 """
 
 import json
+from collections.abc import Mapping
 
 from starlette.exceptions import HTTPException
-from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from slotline.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
@@ -26,29 +25,38 @@ class BodyLimitError(HTTPException):
 
 
 class BodyLimitsMiddleware:
-    def __init__(self, app: ASGIApp) -> None:
+    def __init__(self, app: ASGIApp, upload_limits: Mapping[object, int]) -> None:
+        """`upload_limits` maps the function of each upload route to its largest body, in bytes."""
         self.app = app
+        self.upload_limits = upload_limits
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        body = bytearray()
+        json_body = bytearray()
+        byte_count = 0
 
         async def receive_within_limits() -> Message:
+            nonlocal byte_count
             message = await receive()
-            # An upload route declares its own `max_body_size`.
-            if message["type"] == "http.request" and MAX_BODY_SIZE_SCOPE_KEY not in scope:
-                body.extend(message.get("body", b""))
-                _check_size(body)
+            if message["type"] != "http.request":
+                return message
+            chunk = message.get("body", b"")
+            byte_count += len(chunk)
+            # The router has set the endpoint by the time that it reads the body.
+            upload_limit = self.upload_limits.get(scope.get("endpoint"))
+            _check_size(byte_count, upload_limit or MAX_BODY_BYTES)
+            if upload_limit is None:
+                json_body.extend(chunk)
                 if not message.get("more_body"):
-                    _check_depth(body)
+                    _check_depth(json_body)
             return message
 
         await self.app(scope, receive_within_limits, send)
 
 
-def _check_size(body: bytearray) -> None:
-    if len(body) > MAX_BODY_BYTES:
-        message = f"The request body may have at most {MAX_BODY_BYTES} bytes"
-        params = {"maxBytes": MAX_BODY_BYTES}
+def _check_size(byte_count: int, max_bytes: int) -> None:
+    if byte_count > max_bytes:
+        message = f"The request body may have at most {max_bytes} bytes"
+        params = {"maxBytes": max_bytes}
         raise BodyLimitError(ApiError(ErrorCode.BODY_TOO_LARGE, message, params=params))
 
 

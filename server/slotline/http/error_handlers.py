@@ -17,7 +17,6 @@ logger = logging.getLogger(__name__)
 _CODE_BY_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
-    413: ErrorCode.BODY_TOO_LARGE,
 }
 _FIELD_CODE_BY_PYDANTIC_TYPE = {
     "missing": FieldErrorCode.REQUIRED,

@@ -23,9 +23,7 @@ async def get_photo(
     return Response(await service.get_photo(context, resource_id, size), media_type="image/jpeg")
 
 
-@router.put(
-    "/resources/{resource_id}/photo", max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
-)
+@router.put("/resources/{resource_id}/photo")
 async def set_photo(context: Context, resource_id: Id, file: UploadFile) -> Resource:
     """Replace the photo with a JPEG, PNG or WebP image of at most 10 MB."""
     return await service.set_photo(context, resource_id, file.file)
@@ -34,3 +32,6 @@ async def set_photo(context: Context, resource_id: Id, file: UploadFile) -> Reso
 @router.delete("/resources/{resource_id}/photo", status_code=204)
 async def remove_photo(context: Context, resource_id: Id) -> None:
     await service.remove_photo(context, resource_id)
+
+
+UPLOAD_LIMITS: dict[object, int] = {set_photo: MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES}

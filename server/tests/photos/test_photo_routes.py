@@ -4,6 +4,7 @@ import pytest
 from PIL import Image
 
 from slotline.resources.models import ResourceRow
+from tests.support.api import get_error
 from tests.support.images import create_png
 
 
@@ -106,3 +107,9 @@ async def test_upload_is_limited_to_10_megabytes(upload_photo, megabytes, expect
     response = await upload_photo(create_png().ljust(megabytes * 1024 * 1024, b"\0"))
 
     assert response.status_code == expected_status
+
+
+async def test_oversized_upload_gets_the_api_error_body(upload_photo):
+    response = await upload_photo(bytes(11 * 1024 * 1024))
+
+    assert get_error(response) == (413, "body_too_large")
