@@ -94,7 +94,9 @@ test('check 6: No edit after review', async () => {
   await openReservation();
 
   expect(await screen.findByText('Request approved')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^(Save|Start|End|Edit|Cancel)/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^(Save|Start|End|Edit|Cancel)/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test('check 7: Administrator scope', async () => {
@@ -108,7 +110,7 @@ test('check 7: Administrator scope', async () => {
   await launchOnTab('Approvals', { server, user: mihai });
 
   expect(await screen.findByText(/^Boardroom · /)).toBeOnTheScreen();
-  expect(screen.queryByText(/Projector/)).toBeNull();
+  expect(screen.queryByText(/Projector/)).not.toBeOnTheScreen();
 });
 
 test('check 8: Rejection notice', async () => {
@@ -146,7 +148,7 @@ test('check 9: Message marking', async () => {
   const receivedMessage = await screen.findByRole('article', { name: /Key is at reception/ });
   expect(receivedMessage).toHaveStyle({ justifyContent: 'flex-start' });
   expect(within(receivedMessage).getByText('Ana Pop')).toBeOnTheScreen();
-  expect(within(receivedMessage).queryByText('Sent')).toBeNull();
+  expect(within(receivedMessage).queryByText('Sent')).not.toBeOnTheScreen();
 });
 
 test('check 10: Filters', async () => {

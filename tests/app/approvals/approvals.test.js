@@ -29,7 +29,7 @@ test('a member has no Approvals tab', async () => {
   await launchApp({ server, user: await server.createUser() });
 
   await screen.findByRole(TAB_ROLE, { name: 'Reservations' });
-  expect(screen.queryByRole(TAB_ROLE, { name: 'Approvals' })).toBeNull();
+  expect(screen.queryByRole(TAB_ROLE, { name: 'Approvals' })).not.toBeOnTheScreen();
 });
 
 test('an administrator without resources sees "No resources assigned"', async () => {

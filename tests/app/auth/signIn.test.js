@@ -56,7 +56,7 @@ test('editing the address removes the result of the test', async () => {
 
   await fillField('Server address', `${server.url}/other`);
 
-  expect(screen.queryByText(/^Connected/)).toBeNull();
+  expect(screen.queryByText(/^Connected/)).not.toBeOnTheScreen();
 });
 
 test('signing in opens Resources, whatever the case and spaces of the username', async () => {

@@ -48,7 +48,7 @@ test('a failed availability request leaves the cards without a status', async ()
 
   expect(await screen.findByText(SERVER_ERROR.message)).toBeOnTheScreen();
   expect(await screen.findByText('Boardroom')).toBeOnTheScreen();
-  expect(screen.queryByText('Free today')).toBeNull();
+  expect(screen.queryByText('Free today')).not.toBeOnTheScreen();
 });
 
 test('a resource opened over a dropped connection names it and shows no free day', async () => {
@@ -58,7 +58,7 @@ test('a resource opened over a dropped connection names it and shows no free day
   await press('Boardroom');
 
   expect(await screen.findAllByText('The server is unreachable')).not.toHaveLength(0);
-  expect(screen.queryByText('Free all day')).toBeNull();
+  expect(screen.queryByText('Free all day')).not.toBeOnTheScreen();
 });
 
 test('no second page of availability is loaded while the reservations are missing', async () => {

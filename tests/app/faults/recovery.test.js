@@ -48,7 +48,7 @@ describe('once the server answers again', () => {
     expect(
       screen.getByText('The last attempt got no answer. You can try again.'),
     ).toBeOnTheScreen();
-    expect(screen.queryByText('The server is unreachable')).toBeNull();
+    expect(screen.queryByText('The server is unreachable')).not.toBeOnTheScreen();
   });
 });
 

@@ -120,7 +120,7 @@ describe.each(SCREENS)('$name', ({ route, open, content }) => {
     await reloadWithFault(FORBIDDEN.fault);
 
     expect(await screen.findByText(FORBIDDEN.message)).toBeOnTheScreen();
-    expect(screen.queryByText(content)).toBeNull();
+    expect(screen.queryByText(content)).not.toBeOnTheScreen();
   });
 
   test('returns to sign-in after a 401', async () => {

@@ -116,6 +116,6 @@ describe('a launch with saved data', () => {
     server.clearFaults();
     await app.advanceTime(15_000);
 
-    await waitFor(() => expect(screen.queryByText(OFFLINE_BANNER)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(OFFLINE_BANNER)).not.toBeOnTheScreen());
   });
 });

@@ -40,7 +40,7 @@ test('tapping a review opens the reservation and marks it read', async () => {
   expect(await screen.findByText('Demo day')).toBeOnTheScreen();
   await press('Back');
   expect(await findInboxTab(0)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Unread/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Unread/ })).not.toBeOnTheScreen();
 });
 
 test('tapping a message opens its thread', async () => {
@@ -80,7 +80,7 @@ test('Mark all read clears the dots and both badges, older pages included', asyn
   await press('Mark all read');
 
   expect(await findInboxTab(0)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Unread/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Unread/ })).not.toBeOnTheScreen();
   await waitFor(() => expect(app.notifications.badgeCount).toBe(0));
 });
 
@@ -125,7 +125,7 @@ test('the permission card asks for the permission and is then removed', async ()
 
   await press('Turn on notifications');
 
-  await waitFor(() => expect(screen.queryByText('Turn on notifications')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Turn on notifications')).not.toBeOnTheScreen());
   expect(app.notifications.permission).toBe('granted');
 });
 
@@ -154,6 +154,6 @@ test('after a 401 the next user sees their own older item and nothing of the pre
   await openTab('Inbox, 1 unread');
 
   expect(await screen.findByText('“For Radu”')).toBeOnTheScreen();
-  expect(screen.queryByText('“For Ana”')).toBeNull();
+  expect(screen.queryByText('“For Ana”')).not.toBeOnTheScreen();
   expect(app.notifications.badgeCount).toBe(1);
 });

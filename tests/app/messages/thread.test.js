@@ -186,7 +186,7 @@ test('the thread of a deactivated resource says that it is gone', async () => {
   await sendMessage('Hello');
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Message')).toBeNull();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 });
 
 test('a message in the thread on screen is marked read and raises nothing', async () => {

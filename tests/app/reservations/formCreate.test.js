@@ -230,7 +230,7 @@ describe('going back', () => {
 
     await press('Back');
 
-    await waitFor(() => expect(screen.queryByText('New reservation')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('New reservation')).not.toBeOnTheScreen());
   });
 
   test('asks before discarding a description', async () => {

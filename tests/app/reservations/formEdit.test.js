@@ -110,7 +110,7 @@ test('saving again after a lost response succeeds without a second edit', async 
 test('the reservation is not noted as overlapping itself', async () => {
   await launchEditForm();
 
-  expect(screen.queryByText('Overlaps a pending request')).toBeNull();
+  expect(screen.queryByText('Overlaps a pending request')).not.toBeOnTheScreen();
 });
 
 test('a reservation can be extended when pending requests may not overlap', async () => {

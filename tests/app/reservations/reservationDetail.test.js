@@ -90,7 +90,9 @@ test.each([
   await openReservation();
 
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^(Save|Cancel|Approve|Book again)/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^(Save|Cancel|Approve|Book again)/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test('a reservation that was only listed opens offline', async () => {
@@ -105,7 +107,7 @@ test('a reservation that was only listed opens offline', async () => {
 
   expect(await screen.findByText('Interview')).toBeOnTheScreen();
   expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
-  expect(screen.queryByText(/Invalid Date/i)).toBeNull();
+  expect(screen.queryByText(/Invalid Date/i)).not.toBeOnTheScreen();
 });
 
 test('a reservation that the user may no longer see is shown as gone', async () => {

@@ -54,7 +54,7 @@ describe('filters', () => {
     await press('Mine', 'checkbox');
     await press('Resource');
     await fillField('Search resources', 'masina');
-    expect(screen.queryByRole('radio', { name: 'Boardroom' })).toBeNull();
+    expect(screen.queryByRole('radio', { name: 'Boardroom' })).not.toBeOnTheScreen();
     await press('Mașina 1', 'radio');
     await app.waitForRequests();
 

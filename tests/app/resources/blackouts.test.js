@@ -35,7 +35,7 @@ test('an administrator of another resource has no blackout or photo controls', a
   await press('Boardroom');
   await screen.findByRole('heading', { name: 'Tomorrow' });
 
-  expect(screen.queryByRole('button', { name: /^(Blackouts|Photo)$/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Blackouts|Photo)$/ })).not.toBeOnTheScreen();
 });
 
 test('an added blackout is in the list', async () => {

@@ -31,7 +31,7 @@ async function openSearch() {
 test('a resource with an approved reservation at that time is not a result', async () => {
   await reserveRoom('approved');
   await openSearch();
-  expect(screen.queryByRole('button', { name: 'Reserve Boardroom' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Reserve Boardroom' })).not.toBeOnTheScreen();
 });
 
 test('a result with a competing request is marked', async () => {
@@ -73,7 +73,7 @@ test('a start in the past is explained instead of giving results', async () => {
   await setPickerValue('Start', '08:00');
 
   expect(await screen.findByText('The start is in the past')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Reserve Dacia Spring' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Reserve Dacia Spring' })).not.toBeOnTheScreen();
 });
 
 test('offline, results cannot be reserved', async () => {

@@ -58,7 +58,7 @@ test('a removed photo is gone from the screen and the server', async () => {
   await press('Remove photo');
 
   await screen.findByText('Photo removed');
-  expect(screen.queryByLabelText(PHOTO_LABEL)).toBeNull();
+  expect(screen.queryByLabelText(PHOTO_LABEL)).not.toBeOnTheScreen();
   expect((await team.mihai.api.get(`/resources/${team.resource.id}`)).photoId).toBeNull();
 });
 

@@ -94,7 +94,7 @@ test('a blackout shows its reason and leaves no gap', async () => {
   await openRoom(team.ana);
 
   expect(screen.getByText('Repainting')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Tomorrow, Free/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Tomorrow, Free/ })).not.toBeOnTheScreen();
 });
 
 test('Reserve opens the form on the selected day', async () => {
@@ -147,7 +147,7 @@ test('offline, days that were never loaded are not shown as free', async () => {
   await press('Boardroom');
 
   expect(await screen.findByText(/^Nothing is saved for this screen yet/)).toBeOnTheScreen();
-  expect(screen.queryByText('Free all day')).toBeNull();
+  expect(screen.queryByText('Free all day')).not.toBeOnTheScreen();
 });
 
 test('a resource that was deactivated says that it is gone', async () => {

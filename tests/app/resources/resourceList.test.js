@@ -68,7 +68,7 @@ test('the search ignores case and diacritics', async () => {
 
   await fillField('Search by name', 'SEDINTE');
 
-  await waitFor(() => expect(screen.queryByText('Dacia Spring')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Dacia Spring')).not.toBeOnTheScreen());
   expect(screen.getByText('Sala de Ședințe')).toBeOnTheScreen();
 });
 
@@ -79,7 +79,7 @@ test('a type chip hides the other types', async () => {
   await press('Vehicle', 'radio');
 
   expect(screen.getByText('Dacia Spring')).toBeOnTheScreen();
-  expect(screen.queryByText('Sala de Ședințe')).toBeNull();
+  expect(screen.queryByText('Sala de Ședințe')).not.toBeOnTheScreen();
 });
 
 test('a search without a match offers to show all resources', async () => {
@@ -104,5 +104,5 @@ test("offline on a later day, saved cards do not show an earlier day's status", 
 
   expect(await screen.findByText('Offline — showing saved data')).toBeOnTheScreen();
   expect(screen.getByText('Boardroom')).toBeOnTheScreen();
-  expect(screen.queryByText('Free today')).toBeNull();
+  expect(screen.queryByText('Free today')).not.toBeOnTheScreen();
 });

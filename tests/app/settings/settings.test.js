@@ -62,7 +62,7 @@ test('a one-time password must be changed before the tabs open', async () => {
   const user = await server.createUser({ mustChangePassword: true });
   await launchApp({ server, user });
   await screen.findByText('Choose your password');
-  expect(screen.queryByRole(TAB_ROLE, { name: 'Settings' })).toBeNull();
+  expect(screen.queryByRole(TAB_ROLE, { name: 'Settings' })).not.toBeOnTheScreen();
 
   await savePassword(user.password);
 

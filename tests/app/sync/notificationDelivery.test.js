@@ -114,7 +114,7 @@ describe('in the foreground', () => {
     app.notifications.tap(app.notifications.presented[0].id);
 
     await screen.findByRole('article', { name: /Who has the remote/ });
-    expect(screen.queryByText('Off', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText('Off', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
   test('an item of an unknown type from the scripted source leads to the Inbox', async () => {
