@@ -13,7 +13,6 @@ export function Chip({
   role = 'radio',
   isSelected = false,
   isHalfWidth = false,
-  isStretched = false,
   ...props
 }) {
   const styles = useStyles();
@@ -23,15 +22,11 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={[styles.touchTarget, isHalfWidth && styles.halfWidth, isStretched && styles.stretched]}
+      style={[styles.touchTarget, isHalfWidth && styles.halfWidth]}
       {...props}
     >
       <View
-        style={[
-          styles.chip,
-          (isHalfWidth || isStretched) && styles.narrowPadding,
-          isSelected && styles.selected,
-        ]}
+        style={[styles.chip, isHalfWidth && styles.narrowPadding, isSelected && styles.selected]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
@@ -69,7 +64,6 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   halfWidth: { flexGrow: 1, minWidth: '45%' },
-  stretched: { flexGrow: 1 },
   narrowPadding: { paddingHorizontal: spacing.sm },
   selected: { borderColor: palette.barApproved, backgroundColor: palette.brand },
   label: { flexShrink: 1 },

@@ -106,6 +106,7 @@ export function ResourcePicker({ resources, value, onChange, variant = 'field', 
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '100%' },
+  // A long name leaves the neighbouring filter in view.
+  chip: { maxWidth: 220 },
   name: { flex: 1, paddingVertical: spacing.sm },
 });

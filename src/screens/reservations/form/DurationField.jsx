@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
 import { clampDuration, listDurationOptions } from '../../../utils/reservations/durationLimits';
@@ -10,6 +11,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../utils/time/timeUnits
 /** The current duration beside the maximum, and chips that set it. `minutes` may be null. */
 export function DurationField({ minutes, limits, onChange }) {
   const { t, formatDuration } = useFormatters();
+  const isNarrow = useIsNarrow();
   const { maxMinutes } = limits;
   const isMaximumInHours = maxMinutes >= MINUTES_PER_HOUR && maxMinutes < MINUTES_PER_DAY;
 
@@ -34,11 +36,11 @@ export function DurationField({ minutes, limits, onChange }) {
           </Text>
         )}
       </View>
-      <ChipGroup style={styles.options} role="radiogroup" aria-label={t('form.duration')}>
+      <ChipGroup role="radiogroup" aria-label={t('form.duration')}>
         {listDurationOptions(limits).map((option) => (
           <Chip
             key={option}
-            isStretched
+            isHalfWidth={isNarrow}
             label={formatDuration(option)}
             isSelected={option === minutes}
             onPress={() => onChange(option)}
@@ -51,7 +53,6 @@ export function DurationField({ minutes, limits, onChange }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  options: { columnGap: spacing.xs },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

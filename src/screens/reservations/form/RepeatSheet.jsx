@@ -5,6 +5,7 @@ import { Divider } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import {
   FREQUENCIES,
@@ -69,6 +70,7 @@ function RecurrenceFields({ recurrence, startDate, onChange }) {
 /** Edits a recurrence in place. `onChange` receives the changed properties. */
 export function RepeatSheet({ recurrence, startDate, onChange, onClose }) {
   const { t } = useFormatters();
+  const isNarrow = useIsNarrow();
   return (
     <Sheet
       title={t('form.repeat')}
@@ -79,6 +81,7 @@ export function RepeatSheet({ recurrence, startDate, onChange, onClose }) {
         {[null, ...FREQUENCIES].map((frequency) => (
           <Chip
             key={frequency}
+            isHalfWidth={isNarrow}
             label={t(`form.frequency.${frequency ?? 'never'}`)}
             isSelected={frequency === recurrence.frequency}
             onPress={() => onChange({ frequency })}
