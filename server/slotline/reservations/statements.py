@@ -129,7 +129,11 @@ _SET_STATUS = {
 
 
 def fetch_reservations(result: Result[*tuple[Any, ...]]) -> list[Reservation]:
-    return _RESERVATION_LIST.validate_python(fetch_dicts(result), by_alias=False, by_name=True)
+    return _convert_to_reservations(fetch_dicts(result))
+
+
+def _convert_to_reservations(rows: list[dict[str, Any]]) -> list[Reservation]:
+    return _RESERVATION_LIST.validate_python(rows, by_alias=False, by_name=True)
 
 
 def convert_to_json_objects(rows: list[Record]) -> list[dict[str, Any]]:
@@ -151,7 +155,7 @@ async def insert_reservations(
         **_build_event_parameters("requested", context.user.id, context.now),
     }
     rows = await _INSERT.fetch_rows(context.connection, parameters)
-    return [Reservation.model_validate(dict(row), by_alias=False, by_name=True) for row in rows]
+    return _convert_to_reservations([dict(row) for row in rows])
 
 
 async def update_reservation(
