@@ -4,17 +4,22 @@ const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.{js,jsx}', 'tests/**'];
 
+const USER_INTERFACE = ['navigation', 'screens', 'components', 'hooks'];
+
 /** For each directory of src/, the directories of src/ that it must not import. */
 const FORBIDDEN_DEPENDENCIES = {
   navigation: ['api', 'services'],
-  screens: ['navigation', 'sync', 'stores', 'api', 'services'],
-  components: ['navigation', 'screens', 'hooks', 'sync', 'stores', 'api', 'services'],
+  screens: ['navigation', 'services'],
+  // A screen directory reaches data through hooks, which may lie beside it.
+  'screens/**/!(use*).{js,jsx}': ['sync', 'queries', 'stores', 'api'],
+  components: ['navigation', 'screens', 'hooks', 'sync', 'queries', 'stores', 'api', 'services'],
   hooks: ['navigation', 'screens', 'services'],
-  sync: ['navigation', 'screens', 'components', 'hooks', 'services'],
-  stores: ['navigation', 'screens', 'components', 'hooks', 'sync', 'services'],
-  api: ['navigation', 'screens', 'components', 'hooks', 'sync', 'stores', 'services'],
-  services: ['navigation', 'screens', 'hooks', 'stores', 'api'],
-  utils: ['navigation', 'screens', 'components', 'hooks', 'sync', 'stores', 'api', 'services'],
+  sync: [...USER_INTERFACE, 'services'],
+  queries: [...USER_INTERFACE, 'sync', 'services'],
+  stores: [...USER_INTERFACE, 'sync', 'queries', 'services'],
+  api: [...USER_INTERFACE, 'sync', 'queries', 'stores', 'services'],
+  services: ['navigation', 'screens', 'hooks', 'queries', 'stores', 'api'],
+  utils: [...USER_INTERFACE, 'sync', 'queries', 'stores', 'api', 'services'],
 };
 
 const LAYER_ZONES = Object.entries(FORBIDDEN_DEPENDENCIES).map(([layer, dependencies]) => ({

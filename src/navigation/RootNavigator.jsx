@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
 import { AccountContext } from '../hooks/account/useAccount';
-import { useConnectionRecovery } from '../hooks/account/useConnectionRecovery';
 import { ProfileContext, useProfileQuery } from '../hooks/account/useProfile';
 import { useSession } from '../hooks/account/useSession';
 import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
@@ -10,6 +9,7 @@ import { useSchemeName } from '../theme';
 import { palettes } from '../theme/palette';
 import { StackNavigator } from './StackNavigator';
 import { SyncHost } from './SyncHost';
+import { useConnectionRecovery } from './useConnectionRecovery';
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palettes.light.screen } },

@@ -1,16 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useProfile } from '../hooks/account/useProfile';
+import { AffectedReservationsScreen } from '../screens/blackouts/AffectedReservationsScreen';
+import { BlackoutFormScreen } from '../screens/blackouts/BlackoutFormScreen';
+import { BlackoutsScreen } from '../screens/blackouts/BlackoutsScreen';
 import { ThreadScreen } from '../screens/messages/ThreadScreen';
 import { ReservationDetailScreen } from '../screens/reservations/detail/ReservationDetailScreen';
 import { ReservationFormScreen } from '../screens/reservations/form/ReservationFormScreen';
 import { MyReservationsScreen } from '../screens/reservations/list/MyReservationsScreen';
 import { SeriesScreen } from '../screens/reservations/series/SeriesScreen';
-import { AffectedReservationsScreen } from '../screens/resources/AffectedReservationsScreen';
-import { BlackoutFormScreen } from '../screens/resources/BlackoutFormScreen';
-import { BlackoutsScreen } from '../screens/resources/BlackoutsScreen';
-import { FindResourceScreen } from '../screens/resources/FindResourceScreen';
-import { ResourceDetailScreen } from '../screens/resources/ResourceDetailScreen';
+import { ResourceDetailScreen } from '../screens/resources/detail/ResourceDetailScreen';
+import { FindResourceScreen } from '../screens/resources/find/FindResourceScreen';
 import { CalendarFeedScreen } from '../screens/settings/CalendarFeedScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { TabNavigator } from './TabNavigator';

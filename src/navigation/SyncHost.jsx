@@ -1,7 +1,7 @@
-import { useListPrefetch } from '../hooks/account/useListPrefetch';
-import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery';
-import { useReminders } from '../hooks/notifications/useReminders';
+import { useListPrefetch } from './useListPrefetch';
+import { useNotificationDelivery } from './useNotificationDelivery';
 import { useNotificationLinks } from './useNotificationLinks';
+import { useReminders } from './useReminders';
 
 /** Runs the work that belongs to no screen. It follows the navigator, which a cold-start tap needs. */
 export function SyncHost() {

@@ -1,11 +1,11 @@
 import { createHttpClient } from '../api/createHttpClient';
+import { queryGroups } from '../queries/queryGroups';
 import { createAccountStorage } from '../stores/accountStorage';
 import { createCachePersistence } from '../stores/createCachePersistence';
 import { createConnectionStore } from '../stores/createConnectionStore';
 import { createDeliveryStore } from '../stores/createDeliveryStore';
 import { createDraftStore } from '../stores/createDraftStore';
 import { createQueryCache } from '../stores/createQueryCache';
-import { queryGroups } from '../stores/queryGroups';
 
 /**
  * Everything that belongs to one session. `close()` aborts its requests and storage writes,

@@ -1,8 +1,8 @@
+import { getCachedUser } from '../queries/profile';
+import { queryGroups, scheduleGroups } from '../queries/queryGroups';
 import { subscribeToPollRequests } from '../stores/createDeliveryStore';
 import { getQueryId } from '../stores/createQueryCache';
-import { queryGroups, scheduleGroups } from '../stores/queryGroups';
 import { raiseNotifications, readCursor } from './localNotifications';
-import { getCachedUser } from './profileQuery';
 import { markViewed } from './readState';
 
 const INBOX_GROUPS = [queryGroups.notifications, queryGroups.unreadCount];

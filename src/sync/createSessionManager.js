@@ -2,10 +2,10 @@ import { createStore } from 'zustand';
 
 import { checkServer, logIn, logOut } from '../api/account';
 import { createHttpClient } from '../api/createHttpClient';
+import { getCachedUser, profileQuery } from '../queries/profile';
 import { removeAccountData } from '../stores/accountStorage';
 import { getQueryId } from '../stores/createQueryCache';
 import { createAccount } from './createAccount';
-import { getCachedUser, profileQuery } from './profileQuery';
 
 const SESSION_KEY = 'slotline.session';
 

@@ -1,8 +1,9 @@
 import { fetchNewNotifications } from '../api/notifications';
+import { remindersQuery } from '../queries/reminders';
 import { getQueryId } from '../stores/createQueryCache';
 import { createRuntime } from './createRuntime';
 import { raiseNotifications, readCursor } from './localNotifications';
-import { reconcileReminders, remindersQuery } from './reminders';
+import { reconcileReminders } from './reminders';
 
 /** One run of the background task: raises new notifications, and updates badge and reminders. */
 export async function pollInBackground(services) {

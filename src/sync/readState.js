@@ -1,5 +1,5 @@
 import { markNotificationsRead } from '../api/notifications';
-import { queryGroups } from '../stores/queryGroups';
+import { queryGroups } from '../queries/queryGroups';
 import { dismissNotifications } from './localNotifications';
 
 /**

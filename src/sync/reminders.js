@@ -1,26 +1,11 @@
-import { fetchReservations } from '../api/reservations';
-import { queryGroups } from '../stores/queryGroups';
+import { MAX_REMINDER_COUNT } from '../queries/reminders';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { MINUTE_MS } from '../utils/time/timeUnits';
 
 const ID_PREFIX = 'reminder-';
-// iOS keeps at most 64 scheduled notifications for an app.
-export const MAX_REMINDER_COUNT = 60;
 
 // At module level, because the app and the background poll can run in one process.
 const enqueueTask = createTaskQueue();
-
-/** The user's next approved reservations, by start. The limit allows for those in progress. */
-export const remindersQuery = {
-  key: [queryGroups.reminders],
-  load: (http) =>
-    fetchReservations(http, {
-      mine: true,
-      status: 'approved',
-      from: new Date().toISOString(),
-      limit: 2 * MAX_REMINDER_COUNT,
-    }),
-};
 
 function buildReminders(reservations, reminderMinutes, { t, formatInterval }) {
   if (reminderMinutes === null) return [];

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 
 import { createSyncContext } from '../../tests/support/createSyncContext';
-import { MAX_REMINDER_COUNT, reconcileReminders } from './reminders';
+import { MAX_REMINDER_COUNT } from '../queries/reminders';
+import { reconcileReminders } from './reminders';
 
 function buildReservation(id, start) {
   const end = dayjs(start).add(1, 'hour').toISOString();

@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 
 import { createSocketClient } from '../api/createSocketClient';
+import { queryGroups } from '../queries/queryGroups';
 import { hasNetworkReturned } from '../stores/createConnectionStore';
 import { requestPoll } from '../stores/createDeliveryStore';
-import { queryGroups } from '../stores/queryGroups';
 import { createNotificationDelivery } from './createNotificationDelivery';
 
 function createAccountSocket(transport, { session, cache, deliveryStore }) {

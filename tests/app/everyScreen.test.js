@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createConnectivity } from '../../src/services/createConnectivity';
 import { launchApp, setUpServer, signIn } from '../support';
-import { createTourData, visitEveryList, visitEveryScreen } from '../support/screenTour';
+import { createScreenData, visitEveryList, visitEveryScreen } from '../support/visitScreens';
 
 // Only the native half is replaced, so the journey runs NetInfo's own reachability logic.
 jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeInterface', () => ({
@@ -16,8 +16,8 @@ jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeInterface
 
 const server = setUpServer();
 
-async function launchTour() {
-  return launchApp({ server, user: await createTourData(server) });
+async function launchWithScreenData() {
+  return launchApp({ server, user: await createScreenData(server) });
 }
 
 /** The pressable and editable native elements that are mounted. */
@@ -38,7 +38,7 @@ function hasRoleAndName(element) {
 
 test('a journey from sign-in through every screen contacts only the chosen server', async () => {
   const globalFetch = jest.spyOn(global, 'fetch').mockRejectedValue(new Error('Unexpected fetch'));
-  const user = await createTourData(server);
+  const user = await createScreenData(server);
   const app = await launchApp({ server, services: { connectivity: createConnectivity() } });
 
   await signIn(server, user);
@@ -50,7 +50,7 @@ test('a journey from sign-in through every screen contacts only the chosen serve
 });
 
 test('every control has a role and a name', async () => {
-  const app = await launchTour();
+  const app = await launchWithScreenData();
 
   await visitEveryScreen(app, (name) => {
     const controls = listControls();
@@ -61,7 +61,7 @@ test('every control has a role and a name', async () => {
 });
 
 test('opening a screen costs at most two requests', async () => {
-  const app = await launchTour();
+  const app = await launchWithScreenData();
 
   await visitEveryScreen(app, (name, requests) => {
     const surplusUrls = requests.slice(2).map(({ url }) => url);
@@ -70,7 +70,7 @@ test('opening a screen costs at most two requests', async () => {
 });
 
 test('every list opens under the banner after a restart without a connection', async () => {
-  const app = await launchTour();
+  const app = await launchWithScreenData();
   await visitEveryList(app);
   await app.setConnected(false);
 

@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect } from 'react';
 
 import { updatePreferences } from '../../api/account';
-import { profileQuery, updateCachedUser } from '../../sync/profileQuery';
+import { profileQuery, updateCachedUser } from '../../queries/profile';
 import { useActiveQuery } from '../useCachedQuery';
 import { usePreference } from '../useRuntime';
 import { useAccount } from './useAccount';

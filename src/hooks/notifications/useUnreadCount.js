@@ -1,9 +1,8 @@
-import { fetchUnreadCount } from '../../api/notifications';
-import { queryGroups } from '../../stores/queryGroups';
+import { unreadCountQuery } from '../../queries/notifications';
 import { useActiveQuery } from '../useCachedQuery';
 
 export function useUnreadCountQuery(options) {
-  return useActiveQuery({ ...options, key: [queryGroups.unreadCount], load: fetchUnreadCount });
+  return useActiveQuery({ ...unreadCountQuery, ...options });
 }
 
 /** The server's count of unread notifications, which `useNotificationDelivery` keeps current. */

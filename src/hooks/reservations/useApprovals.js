@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { approvalsQuery } from '../../sync/listQueries';
-import { profileQuery } from '../../sync/profileQuery';
+import { approvalsQuery } from '../../queries/approvals';
+import { profileQuery } from '../../queries/profile';
 import { groupIntoRequests } from '../../utils/reservations/approvalRequests';
 import { isAdministratorOf, useProfile } from '../account/useProfile';
 import { useCachedQuery } from '../useCachedQuery';

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { findCachedReservation } from '../../stores/reservationCache';
+import { findCachedReservation } from '../../queries/reservationCopies';
 import { useAccount } from '../account/useAccount';
 
 /** The latest copy of a reservation in any cached result, or undefined. It makes no request. */

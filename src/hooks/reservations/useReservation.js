@@ -1,6 +1,5 @@
-import { fetchReservation } from '../../api/reservations';
+import { createReservationQuery } from '../../queries/reservations';
 import { isAccessLost } from '../../stores/createQueryCache';
-import { queryGroups } from '../../stores/queryGroups';
 import { useCachedQuery } from '../useCachedQuery';
 import { useCachedReservation } from './useCachedReservation';
 
@@ -9,10 +8,7 @@ import { useCachedReservation } from './useCachedReservation';
  * no `history`, so the reservation also opens offline.
  */
 export function useReservation(reservationId) {
-  const query = useCachedQuery({
-    key: [queryGroups.reservation, reservationId],
-    load: (http) => fetchReservation(http, reservationId),
-  });
+  const query = useCachedQuery(createReservationQuery(reservationId));
   const needsCachedRow = !query.data && !isAccessLost(query.error);
   const cachedRow = useCachedReservation(needsCachedRow ? reservationId : undefined);
 

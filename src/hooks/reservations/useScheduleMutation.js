@@ -1,4 +1,4 @@
-import { queryGroups, scheduleGroups } from '../../stores/queryGroups';
+import { queryGroups, scheduleGroups } from '../../queries/queryGroups';
 import { useAccount } from '../account/useAccount';
 import { useMutation } from '../useMutation';
 

@@ -1,11 +1,7 @@
-import { fetchSeries } from '../../api/series';
-import { queryGroups } from '../../stores/queryGroups';
+import { createSeriesQuery } from '../../queries/series';
 import { useCachedQuery } from '../useCachedQuery';
 
 /** `data` holds the series' `recurrence`, and in `items` the occurrences that the user may see. */
 export function useSeries(seriesId) {
-  return useCachedQuery({
-    key: [queryGroups.series, seriesId],
-    load: (http) => fetchSeries(http, seriesId),
-  });
+  return useCachedQuery(createSeriesQuery(seriesId));
 }

@@ -1,6 +1,6 @@
 import { changeReservationStatus } from '../../api/reservations';
 import { changeSeriesStatus } from '../../api/series';
-import { applyReservations } from '../../stores/reservationCache';
+import { applyReservations } from '../../queries/reservationCopies';
 import { useScheduleMutation } from './useScheduleMutation';
 
 async function sendStatusChange(http, reservations, action, reason) {

@@ -1,4 +1,4 @@
-import { queryGroups } from '../../stores/queryGroups';
+import { queryGroups } from '../../queries/queryGroups';
 import { useAccount } from '../account/useAccount';
 import { useMutation } from '../useMutation';
 

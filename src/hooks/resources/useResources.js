@@ -1,17 +1,10 @@
-import dayjs from 'dayjs';
-
-import { fetchAvailability, fetchResources } from '../../api/resources';
-import { queryGroups } from '../../stores/queryGroups';
-import { addDays } from '../../utils/time/wallClock';
+import { createAvailabilityQuery } from '../../queries/availability';
+import { resourcesQuery } from '../../queries/resources';
 import { useCachedQuery } from '../useCachedQuery';
 
 /** `data.items` holds every active resource. */
 export function useResources(options) {
-  return useCachedQuery({
-    ...options,
-    key: [queryGroups.resources],
-    load: (http) => fetchResources(http),
-  });
+  return useCachedQuery({ ...resourcesQuery, ...options });
 }
 
 /**
@@ -34,15 +27,6 @@ export function useResource(resourceId) {
 }
 
 /** `data.items` holds the availability of one resource, or of all, for `dayCount` local days. */
-export function useAvailability({ date, dayCount = 1, resourceId, ...options }) {
-  return useCachedQuery({
-    ...options,
-    key: [queryGroups.availability, resourceId ?? null, date, dayCount],
-    load: (http) =>
-      fetchAvailability(http, {
-        from: dayjs(date).toISOString(),
-        to: dayjs(addDays(date, dayCount)).toISOString(),
-        resourceId,
-      }),
-  });
+export function useAvailability({ date, dayCount, resourceId, ...options }) {
+  return useCachedQuery({ ...createAvailabilityQuery({ date, dayCount, resourceId }), ...options });
 }

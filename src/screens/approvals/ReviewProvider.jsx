@@ -2,10 +2,10 @@ import { createContext, useContext, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { OccurrenceResults } from '../../components/reservations/OccurrenceResults';
 import { Sheet } from '../../components/Sheet';
 import { useStatusChange } from '../../hooks/reservations/useStatusChange';
 import { useToast } from '../../hooks/useToast';
+import { OccurrenceResults } from './OccurrenceResults';
 import { RejectForm } from './RejectForm';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;

@@ -6,10 +6,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormPasswordField, FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
-import { useSignIn } from '../../hooks/account/useSignIn';
 import { usePreference } from '../../hooks/useRuntime';
 import { useFormatters } from '../../i18n/useFormatters';
 import { parseServerUrl } from '../../utils/parseServerUrl';
+import { useSignIn } from './useSignIn';
 
 const signInSchema = z.object({
   address: z.string().superRefine((address, context) => {

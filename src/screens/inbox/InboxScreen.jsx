@@ -4,24 +4,20 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { IconButton } from '../../components/IconButton';
-import { NotificationRow } from '../../components/inbox/NotificationRow';
-import { PermissionCard } from '../../components/inbox/PermissionCard';
 import { QueryBanner } from '../../components/QueryBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { GroupedListSkeleton } from '../../components/Skeleton';
 import { TitleBar } from '../../components/TitleBar';
 import { useIsNarrow } from '../../components/useIsNarrow';
-import {
-  useMarkAllRead,
-  useNotifications,
-  useOpenNotification,
-} from '../../hooks/notifications/useInbox';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useUnreadCount } from '../../hooks/notifications/useUnreadCount';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { groupByDate } from '../../utils/time/groupByDate';
+import { NotificationRow } from './NotificationRow';
+import { PermissionCard } from './PermissionCard';
+import { useMarkAllRead, useNotifications, useOpenNotification } from './useInbox';
 
 function MarkAllReadButton({ newestId, isDisabled }) {
   const { t, formatError } = useFormatters();

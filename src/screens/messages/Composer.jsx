@@ -9,12 +9,12 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useIsOffline } from '../../hooks/account/useAccount';
-import { useDraft, useSendMessage } from '../../hooks/messages/useThread';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useFormatters } from '../../i18n/useFormatters';
 import { sizes, spacing } from '../../theme';
-import { MAX_MESSAGE_LENGTH, messageSchema } from '../../utils/messages/messageDraft';
 import { countCodePoints } from '../../utils/text';
+import { MAX_MESSAGE_LENGTH, messageSchema } from './messageDraft';
+import { useDraft, useSendMessage } from './useThread';
 
 const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH - 200;
 

@@ -4,17 +4,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '../../components/EmptyState';
-import { MessageList } from '../../components/messages/MessageList';
-import { ThreadSkeleton } from '../../components/messages/ThreadSkeleton';
 import { NavigationBar } from '../../components/NavigationBar';
 import { QueryBanner } from '../../components/QueryBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen, useBottomMargin } from '../../components/Screen';
 import { useProfile } from '../../hooks/account/useProfile';
-import { useThread } from '../../hooks/messages/useThread';
 import { useResource } from '../../hooks/resources/useResources';
 import { spacing } from '../../theme';
 import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { ThreadSkeleton } from './ThreadSkeleton';
+import { useThread } from './useThread';
 
 function ThreadPlaceholder({ query }) {
   const { t } = useTranslation();

@@ -12,11 +12,11 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { WriteNotice } from '../../components/WriteNotice';
 import { useIsOffline } from '../../hooks/account/useAccount';
-import { useCalendarFeed } from '../../hooks/account/useAccountSettings';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { CalendarLinkCard } from './CalendarLinkCard';
+import { useCalendarFeed } from './useAccountSettings';
 
 export function CalendarFeedScreen({ navigation }) {
   const { t } = useFormatters();

@@ -13,11 +13,11 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { WriteNotice } from '../../components/WriteNotice';
 import { useIsOffline } from '../../hooks/account/useAccount';
-import { usePasswordChange } from '../../hooks/account/useAccountSettings';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useSession } from '../../hooks/account/useSession';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
+import { usePasswordChange } from './useAccountSettings';
 
 const MIN_PASSWORD_LENGTH = 8;
 

@@ -4,10 +4,10 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useIsOffline } from '../../hooks/account/useAccount';
-import { useEmailPreferenceChange } from '../../hooks/account/useAccountSettings';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing, usePalette } from '../../theme';
+import { useEmailPreferenceChange } from './useAccountSettings';
 
 export function EmailSetting() {
   const { t, formatWriteError } = useFormatters();

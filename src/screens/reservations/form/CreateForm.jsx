@@ -4,19 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
 import { ResourcePicker } from '../../../components/resources/ResourcePicker';
-import {
-  useCreateReservation,
-  useCreateSeries,
-  usePreviewSeries,
-} from '../../../hooks/reservations/useSaveReservation';
 import { getDefaultInterval, getPreferredSlot } from '../../../utils/reservations/defaultInterval';
-import { DEFAULT_RECURRENCE, toApiRecurrence } from '../../../utils/reservations/recurrence';
 import { toReservationBody } from '../../../utils/reservations/reservationInput';
 import { FormLayout } from './FormLayout';
+import { DEFAULT_RECURRENCE, toApiRecurrence } from './recurrence';
 import { RepeatField } from './RepeatField';
 import { SeriesPreviewSheet } from './SeriesPreviewSheet';
 import { useDefaultInterval } from './useDefaultInterval';
 import { useDurationLimits, useReservationForm } from './useReservationForm';
+import { useCreateReservation, useCreateSeries, usePreviewSeries } from './useSaveReservation';
 
 function ResourceField({ control, resources, onChange }) {
   const { t } = useTranslation();

@@ -7,7 +7,6 @@ import { LinkRow } from '../../../components/LinkRow';
 import { Notice } from '../../../components/Notice';
 import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useProfile } from '../../../hooks/account/useProfile';
-import { useUpdateReservation } from '../../../hooks/reservations/useSaveReservation';
 import { useResource } from '../../../hooks/resources/useResources';
 import { useFormatters } from '../../../i18n/useFormatters';
 import {
@@ -20,6 +19,7 @@ import { toIntervalInput } from '../../../utils/time/intervalInput';
 import { CancelSheet } from './CancelSheet';
 import { FormLayout } from './FormLayout';
 import { useDurationLimits, useReservationForm } from './useReservationForm';
+import { useUpdateReservation } from './useSaveReservation';
 
 function toFormValues({ resourceId, version, start, end, description }) {
   return {

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { Divider } from '../../../components/Card';
 import { LinkRow } from '../../../components/LinkRow';
 import { formatRecurrence } from '../../../i18n/formatRecurrence';
-import { toApiRecurrence } from '../../../utils/reservations/recurrence';
+import { toApiRecurrence } from './recurrence';
 import { RepeatSheet } from './RepeatSheet';
 
 /** A row that summarises the recurrence and opens its sheet. */

@@ -13,7 +13,7 @@ import {
   MAX_INTERVAL,
   MAX_OCCURRENCE_COUNT,
   MIN_OCCURRENCE_COUNT,
-} from '../../../utils/reservations/recurrence';
+} from './recurrence';
 import { Stepper } from './Stepper';
 import { WeekdayPicker } from './WeekdayPicker';
 

@@ -4,8 +4,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes } from '../../../theme';
-import { toggleWeekday } from '../../../utils/reservations/recurrence';
 import { ISO_WEEKDAYS } from '../../../utils/time/timeUnits';
+import { toggleWeekday } from './recurrence';
 
 const CIRCLE_SIZE = 38;
 const MAX_LABEL_SCALE = 1.3;

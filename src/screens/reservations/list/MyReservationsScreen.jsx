@@ -7,14 +7,11 @@ import { NavigationBar } from '../../../components/NavigationBar';
 import { QueryBanner } from '../../../components/QueryBanner';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import {
-  usePastReservations,
-  useUpcomingReservations,
-} from '../../../hooks/reservations/useReservationLists';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { spacing } from '../../../theme';
 import { ReservationList } from './ReservationList';
 import { ReserveButton } from './ReserveButton';
+import { usePastReservations, useUpcomingReservations } from './useReservationLists';
 
 const PERIODS = ['upcoming', 'past'];
 

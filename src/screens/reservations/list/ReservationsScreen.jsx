@@ -6,7 +6,6 @@ import { QueryBanner } from '../../../components/QueryBanner';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
 import { useProfile } from '../../../hooks/account/useProfile';
-import { useUpcomingReservations } from '../../../hooks/reservations/useReservationLists';
 import { useResources } from '../../../hooks/resources/useResources';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -19,6 +18,7 @@ import {
 import { FilterBar } from './FilterBar';
 import { ReservationList } from './ReservationList';
 import { ReserveButton } from './ReserveButton';
+import { useUpcomingReservations } from './useReservationLists';
 
 /** The filters, widened once for each `savedReservation`, before the first frame that shows it. */
 function useFilters(resources, savedReservation, now) {

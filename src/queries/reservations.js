@@ -1,0 +1,59 @@
+import dayjs from 'dayjs';
+
+import { MAX_PAGE_SIZE } from '../api/createHttpClient';
+import { fetchReservation, fetchReservations } from '../api/reservations';
+import { queryGroups } from './queryGroups';
+
+export const UPCOMING = 'upcoming';
+const PAGE_SIZE = 100;
+
+/** One reservation with its history. */
+export function createReservationQuery(reservationId) {
+  return {
+    key: [queryGroups.reservation, reservationId],
+    load: (http) => fetchReservation(http, reservationId),
+  };
+}
+
+/** The reservations that have not ended. `userId` is the signed-in user's, or null for everyone's. */
+export function createUpcomingQuery({ resourceId = null, userId = null } = {}) {
+  return {
+    key: [queryGroups.reservations, UPCOMING, { resourceId, userId }],
+    loadPage: (http, cursor) =>
+      fetchReservations(http, {
+        from: new Date().toISOString(),
+        resourceId: resourceId ?? undefined,
+        mine: userId ? true : undefined,
+        limit: PAGE_SIZE,
+        cursor,
+      }),
+  };
+}
+
+/** The user's reservations that have started, newest first. */
+export const pastReservationsQuery = {
+  key: [queryGroups.reservations, 'past'],
+  loadPage: (http, cursor) =>
+    fetchReservations(http, {
+      to: new Date().toISOString(),
+      mine: true,
+      order: 'desc',
+      limit: PAGE_SIZE,
+      cursor,
+    }),
+};
+
+/** One resource's pending and approved reservations, from the start of today. */
+export function createResourceReservationsQuery(resourceId) {
+  return {
+    key: [queryGroups.reservations, 'resourceDays', resourceId],
+    loadPage: (http, cursor) =>
+      fetchReservations(http, {
+        resourceId,
+        from: dayjs().startOf('day').toISOString(),
+        status: ['pending', 'approved'],
+        limit: MAX_PAGE_SIZE,
+        cursor,
+      }),
+  };
+}

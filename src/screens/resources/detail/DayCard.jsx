@@ -1,0 +1,99 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { DayBar } from '../../../components/DayBar';
+import { Notice } from '../../../components/Notice';
+import { ReservationRow } from '../../../components/reservations/ReservationRow';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
+import { getDayRange } from '../../../utils/time/timeRanges';
+import { toDateString } from '../../../utils/time/wallClock';
+import { GapRow } from './GapRow';
+import { getEmptyDayReason, listDayEntries } from '../../../utils/resources/resourceDays';
+
+function formatClosure(blackout, date, { t, formatTime, formatTimeRange }) {
+  const day = getDayRange(date);
+  const isFromDayStart = blackout.start <= day.start;
+  const isUntilDayEnd = blackout.end >= day.end;
+  if (isFromDayStart && isUntilDayEnd) return t('resources.closure.allDay');
+  if (isFromDayStart) return t('resources.closure.until', { time: formatTime(blackout.end) });
+  if (isUntilDayEnd) return t('resources.closure.from', { time: formatTime(blackout.start) });
+  return t('resources.closure.between', { range: formatTimeRange(blackout.start, blackout.end) });
+}
+
+/** One day from `listLoadedDays`: its bar, then its reservations, blackouts and free gaps. */
+export const DayCard = memo(function DayCard({
+  day,
+  limits,
+  now,
+  userId,
+  isOffline,
+  onReserve,
+  onOpenReservation,
+}) {
+  const formatters = useFormatters();
+  const { t, formatDay } = formatters;
+  const { date } = day;
+  const entries = listDayEntries(day, limits, now);
+
+  const entryRenderers = {
+    reservation: ({ key, item }) => (
+      <ReservationRow
+        key={key}
+        reservation={item}
+        date={date}
+        title={item.userId === userId ? t('common.you') : item.userDisplayName}
+        subtitle={item.description}
+        onPress={onOpenReservation}
+      />
+    ),
+    blackout: (entry) => (
+      <Notice
+        key={entry.key}
+        tone="neutral"
+        icon="calendar-remove-outline"
+        message={formatClosure(entry, date, formatters)}
+        detail={entry.item.reason}
+        style={styles.blackout}
+      />
+    ),
+    gap: ({ key, item }) => (
+      <GapRow
+        key={key}
+        gap={item}
+        isToday={date === toDateString(now)}
+        isDisabled={isOffline}
+        onPress={() => onReserve(item.slot)}
+      />
+    ),
+  };
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="heading">
+        {formatDay(date)}
+      </Text>
+      <DayBar date={date} availability={day.availability} now={now} />
+      {entries.length > 0 ? (
+        <View>{entries.map((entry) => entryRenderers[entry.type](entry))}</View>
+      ) : (
+        <Text color="secondaryText" style={styles.emptyText}>
+          {t(`resources.emptyDay.${getEmptyDayReason(day)}`)}
+        </Text>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.xl,
+    marginBottom: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  blackout: { marginVertical: spacing.xs },
+  emptyText: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,140 @@
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { NavigationBar } from '../../../components/NavigationBar';
+import { QueryBanner } from '../../../components/QueryBanner';
+import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { DayListSkeleton } from '../../../components/resources/ResourceSkeletons';
+import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { useProfile } from '../../../hooks/account/useProfile';
+import { useOpenReservation } from '../../../hooks/reservations/useOpenReservation';
+import { useResource } from '../../../hooks/resources/useResources';
+import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
+import { toInterval } from '../../../utils/time/timeRanges';
+import { toDateString } from '../../../utils/time/wallClock';
+import { DayCard } from './DayCard';
+import { DayList } from './DayList';
+import { getSlotLimits } from '../../../utils/resources/freeGaps';
+import { chooseSlot } from '../../../utils/resources/resourceDays';
+import { ResourceOverview } from './ResourceOverview';
+import { useResourceDays } from './useResourceDays';
+
+// The scroll offset from which the navigation bar repeats the resource's name.
+const TITLE_SCROLL_OFFSET = 100;
+
+function ResourceSchedule({ resource, resourceQuery, daysQuery, now, navigation }) {
+  const { t } = useFormatters();
+  const { user, config } = useProfile();
+  const openReservation = useOpenReservation();
+  const resourceId = resource.id;
+  const today = toDateString(now);
+  const [chosenDate, setChosenDate] = useState(today);
+  const selectedDate = chosenDate < today ? today : chosenDate;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const limits = useMemo(() => getSlotLimits(resource, config.minMinutes), [resource, config]);
+
+  const { days, isOffline } = daysQuery;
+  const selectedDay = days.find(({ date }) => date === selectedDate);
+  const loadMoreDays = useEffectEvent(daysQuery.loadMore);
+  useEffect(() => {
+    if (!selectedDay) loadMoreDays();
+  }, [selectedDay, days]);
+
+  const reserveSlot = useCallback(
+    (slot) => navigation.navigate('ReservationForm', { resourceId, ...(slot && toInterval(slot)) }),
+    [navigation, resourceId],
+  );
+
+  return (
+    <Screen>
+      <NavigationBar title={isScrolled && resource.name} onBack={navigation.goBack} />
+      <QueryBanner query={daysQuery.data ? daysQuery : { ...resourceQuery, error: null }} />
+      <DayList
+        query={{
+          ...daysQuery,
+          refresh: () => Promise.all([daysQuery.refresh(), resourceQuery.refresh()]),
+        }}
+        today={today}
+        selectedDate={selectedDate}
+        onSelect={setChosenDate}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+        }
+        header={<ResourceOverview resource={resource} />}
+        renderDay={(day) => (
+          <DayCard
+            day={day}
+            limits={limits}
+            now={now}
+            userId={user.id}
+            isOffline={isOffline}
+            onReserve={reserveSlot}
+            onOpenReservation={openReservation}
+          />
+        )}
+      />
+      <ActionBar>
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            icon="message-outline"
+            label={t('common.messages')}
+            onPress={() => navigation.navigate('Thread', { resourceId })}
+            style={styles.messagesButton}
+          />
+          <Button
+            label={t('common.reserve')}
+            isDisabled={isOffline}
+            onPress={() =>
+              reserveSlot(chooseSlot({ date: selectedDate, day: selectedDay, limits, now }))
+            }
+            style={styles.reserveButton}
+          />
+        </View>
+      </ActionBar>
+    </Screen>
+  );
+}
+
+export function ResourceDetailScreen({ navigation, route }) {
+  const { resourceId } = route.params;
+  const now = useCurrentMinute();
+  const resourceQuery = useResource(resourceId);
+  const daysQuery = useResourceDays(resourceId, toDateString(now));
+  const isGone = daysQuery.error?.code === 'not_found';
+
+  if (!resourceQuery.data || isGone) {
+    return (
+      <Screen>
+        <NavigationBar onBack={navigation.goBack} />
+        <ScrollContent>
+          <QueryPlaceholder
+            query={isGone ? daysQuery : resourceQuery}
+            skeleton={<DayListSkeleton />}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <ResourceSchedule
+      key={resourceId}
+      resource={resourceQuery.data}
+      resourceQuery={resourceQuery}
+      daysQuery={daysQuery}
+      now={now}
+      navigation={navigation}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  messagesButton: { flexGrow: 1 },
+  reserveButton: { flexGrow: 6 },
+});

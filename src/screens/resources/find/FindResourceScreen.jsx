@@ -1,0 +1,124 @@
+import { useCallback, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { IntervalFields } from '../../../components/IntervalFields';
+import { NavigationBar } from '../../../components/NavigationBar';
+import { QueryBanner } from '../../../components/QueryBanner';
+import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { ResourceListSkeleton } from '../../../components/resources/ResourceSkeletons';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useListProps } from '../../../components/useListProps';
+import { useProfile } from '../../../hooks/account/useProfile';
+import { useResources } from '../../../hooks/resources/useResources';
+import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
+import { createDaytimeInput } from '../../../utils/reservations/defaultSlot';
+import { resolveIntervalInput } from '../../../utils/time/intervalInput';
+import { toInterval } from '../../../utils/time/timeRanges';
+import { toDateString } from '../../../utils/time/wallClock';
+import { filterResources, listResourceTypes } from '../resourceFilters';
+import { TypeChips } from '../TypeChips';
+import { useResourcePhoto } from '../useResourcePhoto';
+import { FreeResourceCard } from './FreeResourceCard';
+import { validateSearchInput } from './searchInput';
+import { useFreeResources } from './useFreeResources';
+
+function ResultItem(props) {
+  return <FreeResourceCard photoUri={useResourcePhoto(props.resource)} {...props} />;
+}
+
+export function FindResourceScreen({ navigation }) {
+  const { t } = useFormatters();
+  const { minMinutes } = useProfile().config;
+  const now = useCurrentMinute();
+  const [typeKey, setTypeKey] = useState(null);
+  const [input, setInput] = useState(() => createDaytimeInput(now, { minMinutes }));
+
+  const errors = validateSearchInput(input, { minMinutes, now });
+  const isValid = !errors.start && !errors.end;
+  const interval = useMemo(
+    () => (isValid ? toInterval(resolveIntervalInput(input)) : null),
+    [isValid, input],
+  );
+  const query = useFreeResources(interval);
+  const resourceList = useResources({ isEnabled: false }).data;
+  const types = useMemo(() => listResourceTypes(resourceList?.items ?? []), [resourceList]);
+  const freeResources = query.data?.items ?? [];
+  const results = filterResources(freeResources, { typeKey }).sort(
+    (a, b) => a.pendingOverlapCount - b.pendingOverlapCount,
+  );
+
+  const reserveResource = useCallback(
+    ({ id }) => navigation.navigate('ReservationForm', { resourceId: id, ...interval }),
+    [navigation, interval],
+  );
+
+  function renderEmptyState() {
+    if (!interval) {
+      return <EmptyState icon="clock-edit-outline" title={t('search.invalidInterval')} />;
+    }
+    if (!query.data) return <QueryPlaceholder query={query} skeleton={<ResourceListSkeleton />} />;
+    const hasOtherTypes = freeResources.length > 0;
+    return (
+      <EmptyState
+        icon="calendar-search"
+        title={t(hasOtherTypes ? 'search.noneOfType' : 'search.none')}
+        message={t('search.noneHint')}
+      >
+        {hasOtherTypes && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('search.showAllTypes')}
+            onPress={() => setTypeKey(null)}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Card>
+        <IntervalFields
+          value={input}
+          errors={errors}
+          minimumDate={toDateString(now)}
+          onChange={setInput}
+        />
+      </Card>
+      <TypeChips types={types} value={typeKey} onChange={setTypeKey} />
+      {results.length > 0 && (
+        <Text role="heading" variant="heading">
+          {t('search.resultCount', { count: results.length })}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <NavigationBar title={t('search.title')} onBack={navigation.goBack} />
+      <QueryBanner query={query} />
+      <FlatList
+        {...useListProps(query)}
+        data={results}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => (
+          <ResultItem resource={item} onPress={reserveResource} isDisabled={query.isOffline} />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderEmptyState()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, marginBottom: spacing.md },
+});

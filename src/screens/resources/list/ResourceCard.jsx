@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { DayBar } from '../../../components/DayBar';
+import { DayBarSkeleton } from '../../../components/resources/ResourceSkeletons';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
+import { toDateString } from '../../../utils/time/wallClock';
+import { formatResourceSummary } from '../formatResourceSummary';
+import { ResourceHeading } from '../ResourceHeading';
+import { getCurrentStatus } from './currentStatus';
+import { CurrentStatusTag, formatCurrentStatus } from './CurrentStatusTag';
+
+/** Without today's `availability`, the card has no bar and no status: it never guesses "free". */
+export const ResourceCard = memo(function ResourceCard({
+  resource,
+  photoUri,
+  availability,
+  isLoadingBar,
+  now,
+  onPress,
+}) {
+  const formatters = useFormatters();
+  const status = availability && getCurrentStatus(availability, now);
+  const details = [
+    status && formatCurrentStatus(status, now, formatters),
+    formatResourceSummary(resource, formatters),
+    resource.description,
+  ];
+
+  return (
+    <Card
+      aria-label={resource.name}
+      aria-valuetext={details.filter(Boolean).join(', ')}
+      onPress={() => onPress(resource)}
+      style={styles.card}
+    >
+      <ResourceHeading resource={resource} photoUri={photoUri}>
+        {status && <CurrentStatusTag status={status} now={now} />}
+      </ResourceHeading>
+      {resource.description ? (
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {resource.description}
+        </Text>
+      ) : null}
+      {availability && <DayBar date={toDateString(now)} availability={availability} now={now} />}
+      {isLoadingBar && <DayBarSkeleton />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, marginBottom: spacing.md },
+});
