@@ -16,13 +16,13 @@ import uvicorn
 from passlib.hash import bcrypt_sha256
 from sqlalchemy import delete
 
-from slotline.accounts.sessions import create_session
 from slotline.app import create_app
-from slotline.clock import get_utc_now
-from slotline.config import Settings
-from slotline.context import AppContext
+from slotline.core.clock import get_utc_now
+from slotline.core.config import Settings
+from slotline.domains.accounts.sessions import create_session
+from slotline.domains.context import AppContext
 from slotline.migrations.upgrade import upgrade_database
-from slotline.models import metadata
+from slotline.models.metadata import metadata
 
 MINIMUM_BCRYPT_ROUNDS = 4
 

@@ -6,31 +6,31 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
-from slotline import health
-from slotline.accounts.router import router as accounts_router
-from slotline.availability.router import router as availability_router
-from slotline.blackouts.router import router as blackouts_router
-from slotline.calendar_feed.router import router as calendar_feed_router
-from slotline.clock import Clock, get_utc_now
-from slotline.config import Settings
-from slotline.context import AppContext
-from slotline.database import Database
-from slotline.errors import Error
-from slotline.http.body_limits import BodyLimitsMiddleware
-from slotline.http.error_handlers import add_error_handlers
-from slotline.http.headers import ResponseHeadersMiddleware
-from slotline.live.hub import SocketHub
-from slotline.live.lifespan import run_socket_tasks
-from slotline.live.router import router as live_router
-from slotline.log_redaction import install_log_redaction
-from slotline.messages.router import router as messages_router
-from slotline.notifications.router import router as notifications_router
-from slotline.organisation.router import router as organisation_router
-from slotline.photos.router import UPLOAD_LIMITS
-from slotline.photos.router import router as photos_router
-from slotline.reservations.router import router as reservations_router
-from slotline.resources.router import router as resources_router
-from slotline.series.router import router as series_router
+from slotline.api import health
+from slotline.api.accounts import router as accounts_router
+from slotline.api.availability import router as availability_router
+from slotline.api.blackouts import router as blackouts_router
+from slotline.api.calendar_feed import router as calendar_feed_router
+from slotline.api.error_handlers import add_error_handlers
+from slotline.api.live.hub import SocketHub
+from slotline.api.live.lifespan import run_socket_tasks
+from slotline.api.live.router import router as live_router
+from slotline.api.messages import router as messages_router
+from slotline.api.notifications import router as notifications_router
+from slotline.api.organisation import router as organisation_router
+from slotline.api.photos import UPLOAD_LIMITS
+from slotline.api.photos import router as photos_router
+from slotline.api.reservations import router as reservations_router
+from slotline.api.resources import router as resources_router
+from slotline.api.series import router as series_router
+from slotline.core.clock import Clock, get_utc_now
+from slotline.core.config import Settings
+from slotline.core.database import Database
+from slotline.core.errors import Error
+from slotline.domains.context import AppContext
+from slotline.web.body_limits import BodyLimitsMiddleware
+from slotline.web.headers import ResponseHeadersMiddleware
+from slotline.web.log_redaction import install_log_redaction
 
 GC_ALLOCATION_THRESHOLD = 20_000
 

@@ -8,7 +8,7 @@ from pathlib import Path
 from pydantic import SecretStr
 
 from slotline.app import create_app
-from slotline.config import Settings
+from slotline.core.config import Settings
 
 
 def render_openapi_document() -> str:

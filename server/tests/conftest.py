@@ -1,7 +1,7 @@
 import pytest
 
-from slotline.config import Settings
-from slotline.database import Database
+from slotline.core.config import Settings
+from slotline.core.database import Database
 from slotline.migrations.upgrade import upgrade_database
 from tests.support.application import create_client, open_app
 from tests.support.clock import FakeClock

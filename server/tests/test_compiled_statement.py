@@ -3,9 +3,9 @@ from sqlalchemy import Text, bindparam, func, insert, literal, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.exc import InvalidRequestError
 
-from slotline.compiled_statement import CompiledStatement
-from slotline.database import DatabaseUnavailableError
-from slotline.organisation.models import SettingRow
+from slotline.core.compiled_statement import CompiledStatement
+from slotline.core.database import DatabaseUnavailableError
+from slotline.models.organisation import SettingRow
 
 SELECT_TEXT = CompiledStatement(select(literal("constant"), bindparam("value", type_=Text)))
 

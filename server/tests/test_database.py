@@ -4,10 +4,10 @@ from alembic.script import ScriptDirectory
 from sqlalchemy import insert, text
 from sqlalchemy.exc import DBAPIError
 
-from slotline.database import DatabaseUnavailableError, begin_transaction
-from slotline.migrations.revisions import get_head_revision
+from slotline.core.database import DatabaseUnavailableError, begin_transaction
+from slotline.core.revisions import get_head_revision
 from slotline.migrations.upgrade import build_alembic_config
-from slotline.organisation.models import SettingRow
+from slotline.models.organisation import SettingRow
 
 INSERT_SETTING = insert(SettingRow).values(key="min_minutes", value="5")
 

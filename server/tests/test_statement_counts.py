@@ -7,7 +7,7 @@ from benchmarks.dataset import Dataset, generate_data
 from benchmarks.route_cases import CASE_NAMES, RouteCases
 from benchmarks.scenario import LARGE_INPUT, SMALL_INPUT
 from benchmarks.servers import SECRET_KEY
-from slotline.config import Settings
+from slotline.core.config import Settings
 from slotline.migrations.upgrade import upgrade_database
 from tests.support.application import OPENAPI_PATH, create_client, open_app
 from tests.support.databases import create_temporary_database

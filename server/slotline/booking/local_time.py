@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 from dateutil.tz import datetime_exists
 
 from slotline.booking.intervals import MINUTE, Interval, list_gaps
-from slotline.schema_types import ApiModel
+from slotline.core.schema_types import ApiModel
 
 WEEK = timedelta(weeks=1)
 

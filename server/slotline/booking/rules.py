@@ -9,8 +9,8 @@ from pydantic_core import to_jsonable_python
 from slotline.booking.intervals import Interval
 from slotline.booking.local_time import list_closed_hours, list_weeks
 from slotline.booking.schedule import Booking, BookingPolicy, Schedule
-from slotline.clock import floor_to_minute
-from slotline.errors import FieldError, FieldErrorCode, InvalidFieldError
+from slotline.core.clock import floor_to_minute
+from slotline.core.errors import FieldError, FieldErrorCode, InvalidFieldError
 
 
 class Violation(NamedTuple):

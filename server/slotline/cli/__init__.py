@@ -7,9 +7,9 @@ import click
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 
-from slotline.clock import get_utc_now
-from slotline.errors import ApiError
-from slotline.operator_fields import describe_field_error
+from slotline.core.clock import get_utc_now
+from slotline.core.errors import ApiError
+from slotline.core.operator_fields import describe_field_error
 
 # Each command's module and summary. The module defines the command under its own name, and is
 # imported only when that command runs, so that it does not load the others' libraries.

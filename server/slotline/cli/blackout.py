@@ -4,16 +4,16 @@ from zoneinfo import ZoneInfo
 import click
 from dateutil.tz import datetime_ambiguous, datetime_exists
 
-from slotline.blackouts import operator
-from slotline.blackouts.schemas import BlackoutCreate
 from slotline.booking.intervals import Interval
 from slotline.cli.formatting import format_table
 from slotline.cli.reservation_table import format_remaining_reservations
 from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.organisation.service import load_organisation_settings
-from slotline.reports.listings import list_pending_or_approved
-from slotline.resources.operator import get_resource, list_resources
-from slotline.schema_types import MAX_ID, MAX_TIME, MIN_TIME
+from slotline.core.schema_types import MAX_ID, MAX_TIME, MIN_TIME
+from slotline.domains.blackouts import operator
+from slotline.domains.blackouts.schemas import BlackoutCreate
+from slotline.domains.organisation.service import load_organisation_settings
+from slotline.domains.reports.listings import list_pending_or_approved
+from slotline.domains.resources.operator import get_resource, list_resources
 
 
 @click.group()

@@ -2,12 +2,12 @@ import asyncio
 
 import click
 
-from slotline.checks.service import run_checks
 from slotline.cli.environment import load_settings
 from slotline.cli.formatting import format_table
 from slotline.cli.transaction import report_database_errors
-from slotline.clock import Clock
-from slotline.config import Settings
+from slotline.core.clock import Clock
+from slotline.core.config import Settings
+from slotline.domains.checks.service import run_checks
 
 
 @click.command()

@@ -3,8 +3,8 @@ from alembic.util import CommandError
 
 from slotline.cli.environment import load_settings
 from slotline.cli.transaction import report_database_errors
-from slotline.config import DatabaseSettings
-from slotline.migrations.revisions import get_head_revision
+from slotline.core.config import DatabaseSettings
+from slotline.core.revisions import get_head_revision
 from slotline.migrations.upgrade import upgrade_database
 
 

@@ -6,7 +6,7 @@ import click
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 
-from slotline.config import DatabaseSettings
+from slotline.core.config import DatabaseSettings
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 

@@ -9,8 +9,8 @@ from slotline.cli.options import (
     output_encoding_option,
 )
 from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.reports.period import load_period
-from slotline.spreadsheets import reservations, resources, users
+from slotline.domains.reports.period import load_period
+from slotline.domains.spreadsheets import reservations, resources, users
 
 
 @click.group("export")

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime, tzinfo
 
-from slotline.spreadsheets.writer import format_value
+from slotline.domains.spreadsheets.writer import format_value
 
 
 def format_table(

@@ -7,10 +7,10 @@ from pydantic.alias_generators import to_camel
 from slotline.cli.csv_output import open_csv_output
 from slotline.cli.options import create_encoding_option
 from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.spreadsheets import resources, users
-from slotline.spreadsheets.plan import ImportPlan
-from slotline.spreadsheets.reader import Table, decode_file, read_table
-from slotline.spreadsheets.writer import format_value
+from slotline.domains.spreadsheets import resources, users
+from slotline.domains.spreadsheets.plan import ImportPlan
+from slotline.domains.spreadsheets.reader import Table, decode_file, read_table
+from slotline.domains.spreadsheets.writer import format_value
 
 _file_argument = click.argument("file", type=click.File("rb"))
 _dry_run_option = click.option("--dry-run", is_flag=True, help="Only show what would change.")

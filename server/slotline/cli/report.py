@@ -10,9 +10,9 @@ from slotline.cli.options import (
     output_encoding_option,
 )
 from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.reports.period import load_period
-from slotline.reports.usage import load_usage
-from slotline.spreadsheets.writer import CsvWriter
+from slotline.domains.reports.period import load_period
+from slotline.domains.reports.usage import load_usage
+from slotline.domains.spreadsheets.writer import CsvWriter
 
 _TOTAL_COLUMNS = ("reservationCount", "approvedHours")
 

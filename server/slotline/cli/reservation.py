@@ -2,9 +2,9 @@ import click
 
 from slotline.cli.environment import load_settings
 from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.config import Settings
-from slotline.reservations.operator import cancel_reservation_as_operator
-from slotline.schema_types import MAX_ID
+from slotline.core.config import Settings
+from slotline.core.schema_types import MAX_ID
+from slotline.domains.reservations.operator import cancel_reservation_as_operator
 
 
 @click.group()

@@ -3,8 +3,8 @@
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.cli.formatting import format_table
-from slotline.organisation.service import load_organisation_settings
-from slotline.reports.listings import ListedReservation
+from slotline.domains.organisation.service import load_organisation_settings
+from slotline.domains.reports.listings import ListedReservation
 
 
 async def format_remaining_reservations(

@@ -5,7 +5,7 @@ import click
 from slotline.cli.formatting import format_table
 from slotline.cli.options import select_given_options
 from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.resources import operator
+from slotline.domains.resources import operator
 
 
 @click.group()

@@ -3,10 +3,10 @@ import click
 from slotline.cli.formatting import format_table
 from slotline.cli.options import select_given_options
 from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.organisation.service import load_organisation_settings
-from slotline.resources import operator_rules
-from slotline.resources.opening_hours_text import format_opening_hours, parse_opening_hours
-from slotline.resources.operator import list_resources
+from slotline.domains.organisation.service import load_organisation_settings
+from slotline.domains.resources import operator_rules
+from slotline.domains.resources.opening_hours_text import format_opening_hours, parse_opening_hours
+from slotline.domains.resources.operator import list_resources
 
 
 @click.group()

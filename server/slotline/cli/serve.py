@@ -6,8 +6,8 @@ import click
 import uvicorn
 
 from slotline.cli.environment import load_settings
-from slotline.config import Settings
-from slotline.live.server_options import UVICORN_SOCKET_OPTIONS
+from slotline.core.config import Settings
+from slotline.core.server_options import UVICORN_SOCKET_OPTIONS
 
 # Longer than the app's 60 s poll, so that a phone keeps its connection.
 KEEP_ALIVE_SECONDS = 75

@@ -2,7 +2,7 @@ import click
 
 from slotline.cli.formatting import format_table
 from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.organisation.service import (
+from slotline.domains.organisation.service import (
     OrganisationSettings,
     load_organisation_settings,
     save_setting,

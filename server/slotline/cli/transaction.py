@@ -13,10 +13,10 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.cli.environment import load_settings
-from slotline.clock import Clock
-from slotline.config import DatabaseSettings
-from slotline.database import Database, DatabaseUnavailableError
-from slotline.migrations.revisions import is_schema_current
+from slotline.core.clock import Clock
+from slotline.core.config import DatabaseSettings
+from slotline.core.database import Database, DatabaseUnavailableError
+from slotline.core.revisions import is_schema_current
 
 
 @dataclass(frozen=True)

@@ -3,14 +3,14 @@ from typing import Any, get_args
 
 import click
 
-from slotline.accounts import deactivation, operator
-from slotline.accounts.models import Role
-from slotline.accounts.sessions import revoke_user_sessions
 from slotline.cli.formatting import format_table
 from slotline.cli.options import select_given_options
 from slotline.cli.reservation_table import format_remaining_reservations
 from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.reports.listings import list_approved_ahead
+from slotline.domains.accounts import deactivation, operator
+from slotline.domains.accounts.sessions import revoke_user_sessions
+from slotline.domains.reports.listings import list_approved_ahead
+from slotline.models.accounts import Role
 
 _ROLE = click.Choice(get_args(Role))
 

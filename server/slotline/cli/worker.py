@@ -7,10 +7,10 @@ from slotline.cli.transaction import (
     report_database_errors,
     require_current_schema,
 )
-from slotline.config import Settings
-from slotline.database import Database
+from slotline.core.config import Settings
+from slotline.core.database import Database
+from slotline.domains.mail.smtp import MailServerError, build_smtp_config
 from slotline.jobs.worker import run_worker
-from slotline.mail.smtp import MailServerError, build_smtp_config
 
 
 @click.command()

@@ -6,7 +6,7 @@ from typing import Any
 import psycopg
 from celery.beat import ScheduleEntry, Scheduler
 
-from slotline.database import CONNECT_TIMEOUT_SECONDS
+from slotline.core.database import CONNECT_TIMEOUT_SECONDS
 
 # Celery creates its tables here, apart from the tables that migrations manage.
 BROKER_SCHEMA = "celery"

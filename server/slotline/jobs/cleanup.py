@@ -2,10 +2,10 @@ from datetime import timedelta
 
 from sqlalchemy import delete, text
 
-from slotline.accounts.models import PasswordAttemptRow, SessionRow
-from slotline.context import AppContext
-from slotline.idempotency.models import IdempotencyKeyRow
+from slotline.domains.context import AppContext
 from slotline.jobs.broker import BROKER_SCHEMA
+from slotline.models.accounts import PasswordAttemptRow, SessionRow
+from slotline.models.idempotency import IdempotencyKeyRow
 
 IDEMPOTENCY_KEY_LIFETIME = timedelta(days=7)
 

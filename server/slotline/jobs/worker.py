@@ -13,13 +13,13 @@ from typing import Any
 from celery import Celery, signals
 from celery.beat import Service
 
-from slotline.clock import Clock
-from slotline.config import Settings
-from slotline.context import AppContext
-from slotline.database import Database
+from slotline.core.clock import Clock
+from slotline.core.config import Settings
+from slotline.core.database import Database
+from slotline.domains.context import AppContext
+from slotline.domains.mail.delivery import drain_outbox
 from slotline.jobs.broker import ReconnectingScheduler, build_database_broker_config
 from slotline.jobs.cleanup import delete_consumed_tasks, delete_expired_rows
-from slotline.mail.delivery import drain_outbox
 
 Job = Callable[[AppContext], Awaitable[None]]
 

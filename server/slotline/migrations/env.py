@@ -5,9 +5,9 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection, text
 
-from slotline.config import DatabaseSettings
-from slotline.database import Database
-from slotline.models import metadata
+from slotline.core.config import DatabaseSettings
+from slotline.core.database import Database
+from slotline.models.metadata import metadata
 
 
 def run_migrations(connection: Connection) -> None:

@@ -1,6 +1,6 @@
 import pytest
 
-from slotline.http.client_address import normalize_address
+from slotline.web.client_address import normalize_address
 
 
 @pytest.mark.parametrize(

@@ -1,8 +1,8 @@
 import jwt
 import pytest
 
-from slotline.accounts.models import UserRow
-from slotline.accounts.passwords import hash_password
+from slotline.domains.accounts.passwords import hash_password
+from slotline.models.accounts import UserRow
 from tests.support.api import get_error, get_json, get_with_token, log_in
 from tests.support.factory import PASSWORD
 

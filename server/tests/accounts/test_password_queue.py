@@ -3,12 +3,12 @@ from contextlib import asynccontextmanager
 
 import pytest
 
-from slotline.accounts.password_queue import (
+from slotline.core.errors import RateLimitError
+from slotline.core.password_queue import (
     MAX_QUEUE_LENGTH,
     MAX_QUEUE_LENGTH_PER_ADDRESS,
     PasswordQueue,
 )
-from slotline.errors import RateLimitError
 from tests.support.api import get_error, log_in
 
 RATE_LIMITED = (429, "rate_limited")

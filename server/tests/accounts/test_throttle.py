@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from slotline.accounts.operator import Credential, set_password
+from slotline.domains.accounts.operator import Credential, set_password
 from tests.support.api import change_password, get_error, get_field_codes, log_in
 from tests.support.application import create_client, open_app
 from tests.support.factory import PASSWORD, PASSWORD_HASH

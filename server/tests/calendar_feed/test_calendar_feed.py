@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 from icalendar import Calendar
 
-from slotline.accounts.models import UserRow
-from slotline.reservations.models import ReservationRow
+from slotline.models.accounts import UserRow
+from slotline.models.reservations import ReservationRow
 from tests.support.clock import parse_time
 
 

@@ -1,4 +1,4 @@
-from slotline.blackouts.models import BlackoutRow
+from slotline.models.blackouts import BlackoutRow
 from tests.support.clock import format_time
 
 BLACKOUT_OPTIONS = "--start '2027-02-02 12:00' --end '2027-02-02 14:00' --reason Painting"

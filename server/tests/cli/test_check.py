@@ -2,8 +2,8 @@ import socket
 
 import pytest
 
-from slotline.accounts.models import UserRow
-from slotline.resources.models import ResourceRow
+from slotline.models.accounts import UserRow
+from slotline.models.resources import ResourceRow
 from tests.support.databases import replace_database_name
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from slotline.resources.models import ResourceAdminRow, ResourceRow
+from slotline.models.resources import ResourceAdminRow, ResourceRow
 
 HEADER = "name;type;maxBookingMinutes;admins\r\n"
 UNCHANGED_SUMMARY = "0 new, 0 updated, 1 unchanged.\n"

@@ -3,8 +3,8 @@ import io
 
 import pytest
 
-from slotline.accounts.models import UserRow
-from slotline.reservations.models import ReservationRow
+from slotline.models.accounts import UserRow
+from slotline.models.reservations import ReservationRow
 from tests.support.api import get_with_token, log_in
 
 HEADER = "username,displayName,role,email\n"

@@ -1,4 +1,4 @@
-from slotline.reservations.models import ReservationRow
+from slotline.models.reservations import ReservationRow
 from tests.support.api import list_items
 
 

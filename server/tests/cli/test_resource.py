@@ -1,6 +1,6 @@
 import pytest
 
-from slotline.resources.models import ResourceAdminRow, ResourceRow
+from slotline.models.resources import ResourceAdminRow, ResourceRow
 from tests.support.api import list_items
 
 

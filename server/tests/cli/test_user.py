@@ -1,7 +1,7 @@
 import pytest
 
-from slotline.accounts.models import UserRow
-from slotline.reservations.models import ReservationRow
+from slotline.models.accounts import UserRow
+from slotline.models.reservations import ReservationRow
 from tests.support.api import get_with_token, log_in
 from tests.support.factory import PASSWORD
 

@@ -8,8 +8,8 @@ from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, precondition, rule
 
 from slotline.booking.local_time import OpeningPeriod
-from slotline.organisation.service import save_setting
-from slotline.resources import operator_rules
+from slotline.domains.organisation.service import save_setting
+from slotline.domains.resources import operator_rules
 from tests.guarantees.booking_driver import format_interval, get_error_code
 from tests.guarantees.booking_model import DAY, WEEK, ReservationModel
 from tests.guarantees.booking_strategies import (

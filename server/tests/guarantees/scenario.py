@@ -5,10 +5,10 @@ import secrets
 from types import SimpleNamespace
 from typing import NamedTuple
 
-from slotline.photos.images import PhotoSize
-from slotline.photos.storage import build_photo_path
-from slotline.reservations.models import SeriesRow
-from slotline.resources.models import ResourceAdminRow
+from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.storage import build_photo_path
+from slotline.models.reservations import SeriesRow
+from slotline.models.resources import ResourceAdminRow
 from tests.support.api import build_times
 from tests.support.factory import PASSWORD
 from tests.support.images import create_png

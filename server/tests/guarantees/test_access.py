@@ -5,9 +5,9 @@ import pytest
 from fastapi.routing import iter_route_contexts
 from sqlalchemy import select
 
-from slotline.models import metadata
-from slotline.reservations.models import ReservationRow
-from slotline.resources.models import ResourceAdminRow
+from slotline.models.metadata import metadata
+from slotline.models.reservations import ReservationRow
+from slotline.models.resources import ResourceAdminRow
 from tests.guarantees.access_table import ACCESS_TABLE, CALLERS, REJECTED_ACCESS_TABLE
 from tests.guarantees.scenario import (
     build_path_parameters,

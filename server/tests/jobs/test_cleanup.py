@@ -2,10 +2,10 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from slotline.accounts.models import PasswordAttemptRow, SessionRow
-from slotline.context import AppContext
-from slotline.idempotency.models import IdempotencyKeyRow
+from slotline.domains.context import AppContext
 from slotline.jobs.cleanup import delete_expired_rows
+from slotline.models.accounts import PasswordAttemptRow, SessionRow
+from slotline.models.idempotency import IdempotencyKeyRow
 
 
 async def test_only_expired_sessions_are_deleted(settings, clock, database, factory, member):

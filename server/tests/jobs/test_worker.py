@@ -8,7 +8,7 @@ from pathlib import Path
 
 import pytest
 
-from slotline.clock import get_utc_now
+from slotline.core.clock import get_utc_now
 from tests.support.notifications import create_notification
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 

@@ -3,8 +3,8 @@ import json
 
 import pytest
 
-from slotline.http.body_limits import MAX_BODY_BYTES, MAX_JSON_DEPTH
-from slotline.messages.models import MAX_BODY_LENGTH
+from slotline.models.messages import MAX_BODY_LENGTH
+from slotline.web.body_limits import MAX_BODY_BYTES, MAX_JSON_DEPTH
 from tests.support.api import get_error, get_field_params, post_message
 
 

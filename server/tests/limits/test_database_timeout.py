@@ -1,8 +1,8 @@
 import pytest
 from sqlalchemy import text
 
-from slotline.booking.policies import lock_policy
-from slotline.database import DatabaseUnavailableError, begin_transaction
+from slotline.core.database import DatabaseUnavailableError, begin_transaction
+from slotline.domains.schedules.policies import lock_policy
 from tests.support.api import get_error, post_reservation
 from tests.support.waiting import wait_for_connections
 

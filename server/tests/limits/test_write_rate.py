@@ -1,6 +1,6 @@
 import pytest
 
-from slotline.reservations.models import ReservationRow
+from slotline.models.reservations import ReservationRow
 from tests.support.api import get_error, post_message, post_reservation
 
 MAX_WRITES_PER_MINUTE = 2

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from slotline.live.hub import MAX_QUEUED_EVENTS, RESYNC_EVENT, Subscription
+from slotline.api.live.hub import MAX_QUEUED_EVENTS, RESYNC_EVENT, Subscription
 
 
 def test_overflowing_events_are_replaced_by_one_resync():

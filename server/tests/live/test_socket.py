@@ -5,7 +5,7 @@ import httpx
 import pytest
 from websockets.asyncio.client import connect
 
-from slotline.live.hub import MAX_SOCKETS_PER_USER
+from slotline.api.live.hub import MAX_SOCKETS_PER_USER
 from tests.support.api import post_message
 from tests.support.notifications import create_notification, notify_owner
 from tests.support.outage import take_database_offline

@@ -1,7 +1,7 @@
 import pytest
 
-from slotline.context import AppContext
-from slotline.mail.delivery import drain_outbox
+from slotline.domains.context import AppContext
+from slotline.domains.mail.delivery import drain_outbox
 from tests.support.notifications import create_notification
 
 

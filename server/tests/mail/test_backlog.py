@@ -1,4 +1,4 @@
-from slotline.mail.outbox import load_outbox_backlog
+from slotline.domains.mail.outbox import load_outbox_backlog
 
 
 async def load_backlog(database, clock):

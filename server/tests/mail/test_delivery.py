@@ -2,9 +2,9 @@ import asyncio
 
 import pytest
 
-from slotline.accounts.models import UserRow
-from slotline.mail.models import OutboxRow
-from slotline.notifications.models import NotificationRow
+from slotline.models.accounts import UserRow
+from slotline.models.mail import OutboxRow
+from slotline.models.notifications import NotificationRow
 from tests.support.api import post_message
 from tests.support.notifications import create_notification
 from tests.support.smtp import read_body

@@ -3,8 +3,8 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from slotline.mail.digest import render_digest
-from slotline.notifications.schemas import NotificationParams
+from slotline.domains.mail.digest import render_digest
+from slotline.domains.notifications.schemas import NotificationParams
 from tests.support.clock import parse_time
 
 TIMES = {"start": parse_time("10:00"), "end": parse_time("11:00")}

@@ -5,7 +5,7 @@ import trustme
 from aiosmtpd.smtp import AuthResult
 from pydantic import SecretStr
 
-from slotline.mail.smtp import MailServerError, probe_mail_server
+from slotline.domains.mail.smtp import MailServerError, probe_mail_server
 from tests.support.smtp import SmtpServer
 
 CREDENTIALS = {"smtp_username": "slotline", "smtp_password": SecretStr("smtp password")}

@@ -3,8 +3,8 @@ from unittest.mock import ANY
 
 import pytest
 
-from slotline.messages.models import MessageRow
-from slotline.resources.models import ResourceRow
+from slotline.models.messages import MessageRow
+from slotline.models.resources import ResourceRow
 from tests.support.api import get_field_codes, get_item_ids, list_items, post_message
 from tests.support.notifications import list_recipient_ids
 from tests.support.statements import StatementCounter

@@ -5,10 +5,10 @@ import subprocess
 
 import pytest
 
-from slotline.context import RequestContext
-from slotline.messages.schemas import MessageCreate
-from slotline.messages.service import send_message
-from slotline.schema_types import MAX_ID
+from slotline.core.schema_types import MAX_ID
+from slotline.domains.context import RequestContext
+from slotline.domains.messages.schemas import MessageCreate
+from slotline.domains.messages.service import send_message
 from tests.support.api import get_item_ids, post_message
 from tests.support.notifications import create_notification, notify_owner
 from tests.support.waiting import IS_BLOCKED, count_connections, wait_until

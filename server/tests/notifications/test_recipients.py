@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from slotline.accounts.models import UserRow
-from slotline.notifications.events import notify_reservation_requested
+from slotline.domains.notifications.events import notify_reservation_requested
+from slotline.models.accounts import UserRow
 from tests.support.api import post_message
 from tests.support.notifications import (
     build_summary,

@@ -3,7 +3,7 @@ import io
 import pytest
 from PIL import ExifTags, Image
 
-from slotline.photos.images import (
+from slotline.domains.photos.images import (
     ImageTooLargeError,
     InvalidImageError,
     PhotoSize,

@@ -3,7 +3,7 @@ import io
 import pytest
 from PIL import Image
 
-from slotline.resources.models import ResourceRow
+from slotline.models.resources import ResourceRow
 from tests.support.api import get_error
 from tests.support.images import create_png
 

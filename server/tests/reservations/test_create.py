@@ -1,6 +1,6 @@
 import pytest
 
-from slotline.notifications.models import NotificationRow
+from slotline.models.notifications import NotificationRow
 from tests.support.api import get_error, get_field_codes, post_reservation
 
 

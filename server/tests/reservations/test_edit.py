@@ -1,4 +1,4 @@
-from slotline.reservations.models import ReservationRow
+from slotline.models.reservations import ReservationRow
 from tests.support.api import get_error, get_field_codes, post_action, put_reservation
 
 

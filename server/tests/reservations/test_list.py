@@ -1,6 +1,6 @@
 import pytest
 
-from slotline.resources.models import ResourceRow
+from slotline.models.resources import ResourceRow
 from tests.support.api import get_error, get_field_codes, get_json, list_ids
 from tests.support.clock import format_time
 

@@ -1,11 +1,11 @@
 import pytest
 
-from slotline.errors import ApiError
-from slotline.notifications.models import NotificationRow
-from slotline.reservations.operator import (
+from slotline.core.errors import ApiError
+from slotline.domains.reservations.operator import (
     cancel_pending_reservations_of_user,
     cancel_reservation_as_operator,
 )
+from slotline.models.notifications import NotificationRow
 from tests.support.api import get_json, post_reservation
 
 

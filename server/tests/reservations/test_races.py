@@ -9,13 +9,13 @@ import asyncio
 import pytest
 from sqlalchemy import select, text
 
-from slotline.accounts.models import UserRow
-from slotline.booking.policies import lock_policy
-from slotline.notifications.models import NotificationRow
-from slotline.reservations.models import ReservationRow
-from slotline.resources.models import ResourceRow
-from slotline.spreadsheets.plan import ImportPlan, RowUpdate
-from slotline.spreadsheets.users import apply_user_import
+from slotline.domains.schedules.policies import lock_policy
+from slotline.domains.spreadsheets.plan import ImportPlan, RowUpdate
+from slotline.domains.spreadsheets.users import apply_user_import
+from slotline.models.accounts import UserRow
+from slotline.models.notifications import NotificationRow
+from slotline.models.reservations import ReservationRow
+from slotline.models.resources import ResourceRow
 from tests.support.api import (
     get_error,
     get_field_codes,

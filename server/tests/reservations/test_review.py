@@ -1,8 +1,8 @@
 import pytest
 
-from slotline.accounts.models import UserRow
-from slotline.notifications.models import NotificationRow
-from slotline.resources.models import ResourceRow
+from slotline.models.accounts import UserRow
+from slotline.models.notifications import NotificationRow
+from slotline.models.resources import ResourceRow
 from tests.support.api import get_error, get_json, post_action, post_reservation, put_reservation
 
 

@@ -4,9 +4,9 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from slotline.booking.intervals import Interval
-from slotline.errors import InvalidFieldError
-from slotline.series.recurrence import expand_recurrence
-from slotline.series.schemas import Recurrence
+from slotline.core.errors import InvalidFieldError
+from slotline.domains.series.recurrence import expand_recurrence
+from slotline.domains.series.schemas import Recurrence
 
 
 def expand_series(start, frequency, count, **fields):

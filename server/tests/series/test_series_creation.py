@@ -1,7 +1,7 @@
 import pytest
 
-from slotline.notifications.models import NotificationRow
-from slotline.reservations.models import ReservationRow
+from slotline.models.notifications import NotificationRow
+from slotline.models.reservations import ReservationRow
 from tests.support.api import get_field_codes, get_field_params, post_series
 
 

@@ -2,8 +2,8 @@ import io
 
 import pytest
 
-from slotline.spreadsheets.reader import InvalidFileError, decode_file, read_table
-from slotline.spreadsheets.writer import CsvWriter
+from slotline.domains.spreadsheets.reader import InvalidFileError, decode_file, read_table
+from slotline.domains.spreadsheets.writer import CsvWriter
 
 COLUMNS = ["name", "maxBookingMinutes", "description"]
 REQUIRED_COLUMNS = ["name", "maxBookingMinutes"]

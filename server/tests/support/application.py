@@ -6,7 +6,7 @@ from pathlib import Path
 import httpx
 
 from slotline.app import create_app
-from slotline.clock import get_utc_now
+from slotline.core.clock import get_utc_now
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 

@@ -6,13 +6,13 @@ from types import SimpleNamespace
 from passlib.hash import bcrypt_sha256
 from sqlalchemy import delete, func, insert, select, text, update
 
-from slotline.accounts.models import UserRow
-from slotline.accounts.sessions import create_session
-from slotline.blackouts.models import BlackoutRow
-from slotline.models import metadata
-from slotline.organisation.service import save_setting
-from slotline.reservations.models import ReservationRow
-from slotline.resources.models import OpeningPeriodRow, ResourceAdminRow, ResourceRow
+from slotline.domains.accounts.sessions import create_session
+from slotline.domains.organisation.service import save_setting
+from slotline.models.accounts import UserRow
+from slotline.models.blackouts import BlackoutRow
+from slotline.models.metadata import metadata
+from slotline.models.reservations import ReservationRow
+from slotline.models.resources import OpeningPeriodRow, ResourceAdminRow, ResourceRow
 from tests.support.clock import parse_time
 
 PASSWORD = "correct horse battery"

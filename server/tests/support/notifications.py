@@ -2,8 +2,8 @@
 
 from sqlalchemy import select
 
-from slotline.notifications.events import ReservationSummary, notify_reservation_reviewed
-from slotline.notifications.models import NotificationRow
+from slotline.domains.notifications.events import ReservationSummary, notify_reservation_reviewed
+from slotline.models.notifications import NotificationRow
 from tests.support.clock import DEFAULT_NOW, parse_time
 
 

@@ -5,7 +5,7 @@ from types import SimpleNamespace
 
 import uvicorn
 
-from slotline.live.server_options import UVICORN_SOCKET_OPTIONS
+from slotline.core.server_options import UVICORN_SOCKET_OPTIONS
 from tests.support.waiting import wait_until
 
 

@@ -1,0 +1,42 @@
+from fastapi import APIRouter
+
+from slotline.api.dependencies import AccountContext, AccountUser, App
+from slotline.domains.accounts import service
+from slotline.domains.accounts.schemas import (
+    LoginRequest,
+    Me,
+    PasswordChange,
+    PreferencesUpdate,
+    Session,
+)
+from slotline.domains.accounts.sessions import revoke_session
+from slotline.web.client_address import ClientAddress
+
+router = APIRouter(tags=["account"])
+
+
+@router.post("/login")
+async def log_in(app: App, address: ClientAddress, body: LoginRequest) -> Session:
+    return await service.log_in(app, address, body)
+
+
+@router.post("/logout", status_code=204)
+async def log_out(context: AccountContext) -> None:
+    await revoke_session(context.connection, context.user.session_id)
+
+
+@router.get("/me")
+async def get_me(context: AccountContext) -> Me:
+    return await service.get_me(context)
+
+
+@router.patch("/me/preferences")
+async def update_preferences(context: AccountContext, body: PreferencesUpdate) -> Me:
+    return await service.update_preferences(context, body)
+
+
+@router.post("/me/password", status_code=204)
+async def change_password(
+    app: App, address: ClientAddress, user: AccountUser, body: PasswordChange
+) -> None:
+    await service.change_password(app, address, user, body)

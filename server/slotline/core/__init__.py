@@ -1,0 +1,1 @@
+"""Configuration, the clock, errors, the database and pagination."""

@@ -1,0 +1,101 @@
+"""Bearer tokens. Each is a signed reference to a session row, which can be revoked."""
+
+from datetime import datetime, timedelta
+from functools import lru_cache
+from typing import NamedTuple
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, insert, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from slotline.core.compiled_statement import CompiledStatement
+from slotline.core.config import Settings
+from slotline.core.errors import ApiError, ErrorCode
+from slotline.models.accounts import Role, SessionRow, UserRow
+
+_ALGORITHM = "HS256"
+
+
+class SessionUser(NamedTuple):
+    id: int
+    display_name: str
+    role: Role
+    must_change_password: bool
+    session_id: UUID
+
+
+class IssuedToken(NamedTuple):
+    token: str
+    expires_at: datetime
+
+
+IS_SESSION_VALID = UserRow.active & (SessionRow.expires_at > bindparam("now"))
+
+_SELECT_SESSION_USER = CompiledStatement(
+    select(
+        UserRow.id, UserRow.display_name, UserRow.role, UserRow.must_change_password, SessionRow.id
+    )
+    .join_from(SessionRow, UserRow)
+    .where(SessionRow.id == bindparam("session_id"), IS_SESSION_VALID)
+)
+
+
+async def create_session(
+    connection: AsyncConnection, user_id: int, *, now: datetime, settings: Settings
+) -> IssuedToken:
+    session_id = uuid4()
+    expires_at = (now + timedelta(days=settings.session_days)).replace(microsecond=0)
+    await connection.execute(
+        insert(SessionRow),
+        {"id": session_id, "user_id": user_id, "created_at": now, "expires_at": expires_at},
+    )
+    claims = {"sub": str(user_id), "jti": str(session_id), "exp": expires_at}
+    token = jwt.encode(claims, _load_key(settings.secret_key.get_secret_value()), _ALGORITHM)
+    return IssuedToken(token, expires_at)
+
+
+def decode_session_id(token: str, settings: Settings) -> UUID:
+    return _verify_token(token, settings.secret_key.get_secret_value())
+
+
+async def load_session_user(
+    connection: AsyncConnection, session_id: UUID, now: datetime
+) -> SessionUser:
+    rows = await _SELECT_SESSION_USER.fetch_rows(connection, {"session_id": session_id, "now": now})
+    if not rows:
+        raise ApiError(ErrorCode.INVALID_TOKEN)
+    return SessionUser(*rows[0])
+
+
+async def revoke_session(connection: AsyncConnection, session_id: UUID) -> None:
+    await connection.execute(delete(SessionRow).where(SessionRow.id == session_id))
+
+
+async def revoke_user_sessions(
+    connection: AsyncConnection, user_id: int, *, except_session_id: UUID | None = None
+) -> int:
+    """Revoke the user's sessions and return their count."""
+    statement = delete(SessionRow).where(
+        SessionRow.user_id == user_id, SessionRow.id.is_distinct_from(except_session_id)
+    )
+    return (await connection.execute(statement)).rowcount
+
+
+def _load_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key, _ALGORITHM)
+
+
+@lru_cache(maxsize=4096)
+def _verify_token(token: str, secret_key: str) -> UUID:
+    # The session row decides expiry and revocation, so this result never changes.
+    try:
+        claims = jwt.decode(
+            token,
+            _load_key(secret_key),
+            [_ALGORITHM],
+            options={"verify_exp": False, "require": ["jti"]},
+        )
+        return UUID(claims["jti"])
+    except (jwt.InvalidTokenError, ValueError) as error:
+        raise ApiError(ErrorCode.INVALID_TOKEN) from error

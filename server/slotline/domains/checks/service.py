@@ -1,0 +1,134 @@
+import os
+from datetime import datetime, timedelta
+from typing import Literal, NamedTuple
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from slotline.core.config import Settings
+from slotline.core.database import Database, DatabaseUnavailableError
+from slotline.core.revisions import (
+    get_head_revision,
+    is_schema_current,
+    load_current_revision,
+)
+from slotline.domains.mail.outbox import load_outbox_backlog
+from slotline.domains.mail.smtp import MailServerError, probe_mail_server
+from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.storage import build_photo_path
+from slotline.models.accounts import UserRow
+from slotline.models.reservations import IS_PENDING, ReservationRow
+from slotline.models.resources import ResourceAdminRow, ResourceRow
+
+LONG_WAIT_HOURS = 48
+
+
+class CheckResult(NamedTuple):
+    name: str
+    status: Literal["ok", "warning", "error"]
+    detail: str
+
+
+async def run_checks(settings: Settings, now: datetime) -> list[CheckResult]:
+    try:
+        async with Database(settings.database_url) as database, database.connect() as connection:
+            results = await _check_database(connection, settings, now)
+    except DatabaseUnavailableError as error:
+        results = [CheckResult("database", "error", error.cause_text)]
+    return [*results, await _check_mail(settings)]
+
+
+async def _check_database(
+    connection: AsyncConnection, settings: Settings, now: datetime
+) -> list[CheckResult]:
+    version = await connection.scalar(select(func.current_setting("server_version")))
+    reachable = CheckResult("database", "ok", f"PostgreSQL {version}")
+    revision = await load_current_revision(connection)
+    if not await is_schema_current(connection):
+        detail = (
+            f"at {revision or 'none'}, expected {get_head_revision()}; run: slotline db upgrade"
+        )
+        return [reachable, CheckResult("migrations", "error", detail)]
+    return [
+        reachable,
+        CheckResult("migrations", "ok", f"at {revision}"),
+        await _check_administrators(connection),
+        await _check_waiting_requests(connection, now),
+        await _check_photos(connection, settings),
+        await _check_worker(connection, settings, now),
+    ]
+
+
+async def _check_administrators(connection: AsyncConnection) -> CheckResult:
+    has_administrator = exists().where(
+        ResourceAdminRow.resource_id == ResourceRow.id,
+        ResourceAdminRow.user_id == UserRow.id,
+        UserRow.role == "admin",
+        UserRow.active,
+    )
+    statement = select(ResourceRow.name).where(ResourceRow.active, ~has_administrator)
+    if names := sorted(await connection.scalars(statement)):
+        detail = f"no active administrator for: {'; '.join(names)}"
+        return CheckResult("administrators", "warning", detail)
+    return CheckResult("administrators", "ok", "every resource has an active administrator")
+
+
+async def _check_waiting_requests(connection: AsyncConnection, now: datetime) -> CheckResult:
+    statement = (
+        select(ResourceRow.name, func.count())
+        .join(ReservationRow)
+        .where(
+            IS_PENDING,
+            ResourceRow.active,
+            ReservationRow.created_at < now - timedelta(hours=LONG_WAIT_HOURS),
+        )
+        .group_by(ResourceRow.name)
+        .order_by(ResourceRow.name)
+    )
+    counts = [f"{name} ({count})" for name, count in await connection.execute(statement)]
+    if counts:
+        detail = f"pending for more than {LONG_WAIT_HOURS} hours: {'; '.join(counts)}"
+        return CheckResult("requests", "warning", detail)
+    return CheckResult("requests", "ok", f"none pending for more than {LONG_WAIT_HOURS} hours")
+
+
+async def _check_photos(connection: AsyncConnection, settings: Settings) -> CheckResult:
+    directory = settings.media_directory.absolute()
+    # The first upload creates the directory, so its nearest existing ancestor decides.
+    existing_path = next(path for path in (directory, *directory.parents) if os.path.exists(path))
+    if not existing_path.is_dir() or not os.access(existing_path, os.W_OK | os.X_OK):
+        return CheckResult("photos", "error", f"{directory} is not a writable directory")
+
+    statement = select(ResourceRow.name, ResourceRow.photo_id).order_by(ResourceRow.name)
+    names = [
+        name
+        for name, photo_id in await connection.execute(statement)
+        if photo_id and not build_photo_path(directory, photo_id, PhotoSize.CARD).exists()
+    ]
+    if names:
+        return CheckResult("photos", "warning", f"missing from {directory}: {'; '.join(names)}")
+    return CheckResult("photos", "ok", f"stored in {directory}")
+
+
+async def _check_worker(
+    connection: AsyncConnection, settings: Settings, now: datetime
+) -> CheckResult:
+    backlog = await load_outbox_backlog(connection, now)
+    if not backlog.overdue_count:
+        return CheckResult("worker", "ok", "no overdue mail")
+    summary = f"overdue mail: {backlog.overdue_count} since {backlog.oldest_queued_at:%F %R} UTC"
+    if not settings.mail_enabled:
+        return CheckResult("worker", "warning", f"{summary}; SLOTLINE_SMTP_HOST is not set")
+    if backlog.last_error:
+        return CheckResult("worker", "error", f"{summary}; last error: {backlog.last_error}")
+    return CheckResult("worker", "error", f"{summary}; is `slotline worker` running?")
+
+
+async def _check_mail(settings: Settings) -> CheckResult:
+    if not settings.mail_enabled:
+        return CheckResult("mail", "ok", "off: SLOTLINE_SMTP_HOST is not set")
+    try:
+        await probe_mail_server(settings)
+    except MailServerError as error:
+        return CheckResult("mail", "error", str(error))
+    return CheckResult("mail", "ok", f"connected to {settings.smtp_host}")

@@ -1,0 +1,73 @@
+from sqlalchemy import bindparam, func, select, true, update
+
+from slotline.core.compiled_statement import CompiledStatement
+from slotline.core.id_pagination import IdPageQuery, paginate_by_id
+from slotline.core.pagination import split_page
+from slotline.domains.context import RequestContext
+from slotline.domains.notifications.schemas import (
+    NotificationPage,
+    NotificationSelection,
+    UnreadCount,
+)
+from slotline.models.notifications import NotificationRow
+
+_IS_OWN = NotificationRow.user_id == bindparam("recipient_id")
+_IS_UNREAD = NotificationRow.read_at.is_(None)
+_SELECT_UNREAD_COUNT = select(func.count().label("unread_count")).where(_IS_OWN, _IS_UNREAD)
+
+
+def _build_page_statement(*, ascending: bool) -> CompiledStatement:
+    """Select a page and the unread count from one snapshot. An empty page is one row of NULLs."""
+    own_rows = select(NotificationRow.__table__).where(_IS_OWN)
+    page = paginate_by_id(own_rows, NotificationRow.id, ascending=ascending).subquery()
+    unread = _SELECT_UNREAD_COUNT.subquery()
+    return CompiledStatement(
+        select(unread, page)
+        .outerjoin_from(unread, page, true())
+        .order_by(page.c.id if ascending else page.c.id.desc())
+    )
+
+
+_SELECT_ASCENDING_PAGE = _build_page_statement(ascending=True)
+_SELECT_DESCENDING_PAGE = _build_page_statement(ascending=False)
+
+
+async def list_notifications(context: RequestContext, query: IdPageQuery) -> NotificationPage:
+    statement = _SELECT_ASCENDING_PAGE if query.is_ascending else _SELECT_DESCENDING_PAGE
+    parameters = {"recipient_id": context.user.id, **query.build_parameters()}
+    rows = await statement.fetch_rows(context.connection, parameters)
+    items, next_cursor = split_page(
+        [dict(row) for row in rows if row["id"] is not None], query.limit, lambda row: row["id"]
+    )
+    return NotificationPage.model_validate(
+        {"items": items, "next_cursor": next_cursor, "unread_count": rows[0]["unread_count"]}
+    )
+
+
+async def count_unread_notifications(context: RequestContext) -> UnreadCount:
+    parameters = {"recipient_id": context.user.id}
+    result = await context.connection.execute(_SELECT_UNREAD_COUNT, parameters)
+    return UnreadCount(unread_count=result.scalar_one())
+
+
+async def mark_notifications_read(
+    context: RequestContext, body: NotificationSelection
+) -> UnreadCount:
+    """Mark the selected notifications. Ids of other users' notifications are ignored."""
+    is_selected = (
+        NotificationRow.id <= body.max_id if body.ids is None else NotificationRow.id.in_(body.ids)
+    )
+    # Locked in id order, so that two devices of one user cannot deadlock.
+    selected_ids = (
+        select(NotificationRow.id)
+        .where(_IS_OWN, _IS_UNREAD, is_selected)
+        .order_by(NotificationRow.id)
+        .with_for_update(key_share=True)
+    )
+    await context.connection.execute(
+        update(NotificationRow)
+        .where(NotificationRow.id.in_(selected_ids))
+        .values(read_at=context.now),
+        {"recipient_id": context.user.id},
+    )
+    return await count_unread_notifications(context)

@@ -1,0 +1,112 @@
+"""Reading reservations, limited to those that the caller may see."""
+
+from datetime import datetime
+from functools import lru_cache
+from typing import Any
+
+from pydantic import TypeAdapter
+from sqlalchemy import BigInteger, DateTime, Text, any_, bindparam, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from slotline.core.compiled_statement import CompiledStatement
+from slotline.core.database import fetch_dicts
+from slotline.core.errors import ApiError, ErrorCode
+from slotline.core.pagination import decode_cursor, split_page
+from slotline.core.schema_types import Id, Timestamp
+from slotline.domains.context import RequestContext
+from slotline.domains.reservations.schemas import ReservationDetail, ReservationQuery
+from slotline.domains.reservations.statements import (
+    IS_VISIBLE,
+    SELECT_RESERVATIONS,
+    convert_to_json_objects,
+)
+from slotline.domains.resources.access import build_caller_parameters
+from slotline.domains.schedules.windows import WINDOW_END, WINDOW_START, filter_ends_after
+from slotline.models.accounts import UserRow
+from slotline.models.reservations import ReservationEventRow, ReservationRow
+
+# The sort key of both reservation lists is a time and an id.
+CURSOR_KEY = tuple_(
+    bindparam("cursor_time", type_=DateTime(timezone=True)),
+    bindparam("cursor_id", type_=BigInteger),
+)
+_CURSOR_TYPE: TypeAdapter[tuple[datetime, int]] = TypeAdapter(tuple[Timestamp, Id])
+
+_SELECT_VISIBLE = SELECT_RESERVATIONS.where(IS_VISIBLE)
+_SELECT_RESERVATION = _SELECT_VISIBLE.where(ReservationRow.id == bindparam("reservation_id"))
+_SELECT_HISTORY = (
+    select(
+        ReservationEventRow.type,
+        ReservationEventRow.actor_id,
+        UserRow.display_name.label("actor_display_name"),
+        ReservationEventRow.occurred_at,
+        ReservationEventRow.start_at.label("start"),
+        ReservationEventRow.end_at.label("end"),
+        ReservationEventRow.reason,
+    )
+    .outerjoin_from(ReservationEventRow, UserRow)
+    .where(ReservationEventRow.reservation_id == bindparam("reservation_id"))
+    .order_by(ReservationEventRow.id)
+)
+
+
+async def get_reservation(context: RequestContext, reservation_id: int) -> ReservationDetail:
+    parameters = {"reservation_id": reservation_id, **build_caller_parameters(context.user)}
+    rows = fetch_dicts(await context.connection.execute(_SELECT_RESERVATION, parameters))
+    if not rows:
+        raise ApiError(ErrorCode.NOT_FOUND)
+    history = fetch_dicts(await context.connection.execute(_SELECT_HISTORY, parameters))
+    return ReservationDetail.model_validate({**rows[0], "history": history})
+
+
+async def list_reservations(context: RequestContext, query: ReservationQuery) -> dict[str, Any]:
+    """Return the content of a ReservationPage. Building models would double the cost of a row."""
+    filters = {
+        "window_start": query.window_start,
+        "window_end": query.window_end,
+        "resource_id": query.resource_id,
+        "owner_id": context.user.id if query.mine else None,
+        "statuses": query.status or None,
+        **build_cursor_parameters(query.cursor),
+    }
+    filter_names = frozenset(name for name, value in filters.items() if value is not None)
+    statement = _build_list_statement(filter_names, descending=query.order == "desc")
+    rows = await statement.fetch_rows(
+        context.connection,
+        {**filters, **build_caller_parameters(context.user), "limit": query.limit + 1},
+    )
+    items, next_cursor = split_page(
+        convert_to_json_objects(rows), query.limit, lambda item: (item["start"], item["id"])
+    )
+    return {"items": items, "nextCursor": next_cursor}
+
+
+def build_cursor_parameters(cursor: str | None) -> dict[str, Any]:
+    """Return the values of CURSOR_KEY, or nothing for the first page."""
+    if cursor is None:
+        return {}
+    cursor_time, cursor_id = decode_cursor(cursor, _CURSOR_TYPE)
+    return {"cursor_time": cursor_time, "cursor_id": cursor_id}
+
+
+@lru_cache(maxsize=256)
+def _build_list_statement(filter_names: frozenset[str], *, descending: bool) -> CompiledStatement:
+    """Build one statement for each combination of filters, so that each has its own plan."""
+    resource_id = bindparam("resource_id", type_=BigInteger)
+    sort_columns = (ReservationRow.start_at, ReservationRow.id)
+    sort_key = tuple_(*sort_columns)
+    conditions = {
+        "window_start": filter_ends_after(
+            WINDOW_START, resource_id if "resource_id" in filter_names else None
+        ),
+        "window_end": ReservationRow.start_at < WINDOW_END,
+        "resource_id": ReservationRow.resource_id == resource_id,
+        "owner_id": ReservationRow.user_id == bindparam("owner_id"),
+        "statuses": ReservationRow.status == any_(bindparam("statuses", type_=ARRAY(Text))),
+        "cursor_id": sort_key < CURSOR_KEY if descending else sort_key > CURSOR_KEY,
+    }
+    return CompiledStatement(
+        _SELECT_VISIBLE.where(*(conditions[name] for name in conditions if name in filter_names))
+        .order_by(*(column.desc() if descending else column for column in sort_columns))
+        .limit(bindparam("limit"))
+    )

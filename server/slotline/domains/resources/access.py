@@ -1,0 +1,39 @@
+"""Who administers a resource: a user with the admin role and a resource_admins row."""
+
+from typing import Any
+
+from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, bindparam, select
+
+from slotline.core.errors import ApiError, ErrorCode
+from slotline.domains.accounts.sessions import SessionUser
+from slotline.domains.context import RequestContext
+from slotline.models.resources import ResourceAdminRow, ResourceRow
+
+
+def filter_administered(resource_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
+    """Match the caller's resources. Execute the statement with build_caller_parameters."""
+    assigned_ids = select(ResourceAdminRow.resource_id).where(
+        ResourceAdminRow.user_id == bindparam("administrator_id", type_=BigInteger)
+    )
+    return resource_id.in_(assigned_ids)
+
+
+def build_caller_parameters(user: SessionUser) -> dict[str, Any]:
+    return {"caller_id": user.id, "administrator_id": user.id if user.role == "admin" else None}
+
+
+_SELECT_IS_ADMINISTRATOR = select(filter_administered(ResourceRow.id)).where(
+    ResourceRow.id == bindparam("resource_id"), ResourceRow.active
+)
+
+
+async def require_administrator(context: RequestContext, resource_id: int) -> None:
+    """Raise not_found for a missing or inactive resource, and forbidden for another's."""
+    is_administrator = await context.connection.scalar(
+        _SELECT_IS_ADMINISTRATOR,
+        {"resource_id": resource_id, **build_caller_parameters(context.user)},
+    )
+    if is_administrator is None:
+        raise ApiError(ErrorCode.NOT_FOUND)
+    if not is_administrator:
+        raise ApiError(ErrorCode.FORBIDDEN)

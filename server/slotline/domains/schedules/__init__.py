@@ -1,0 +1,1 @@
+"""Loads the policies and schedules that the booking rules read."""

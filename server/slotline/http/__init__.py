@@ -1,1 +1,0 @@
-"""FastAPI code shared by all routers."""
