@@ -47,7 +47,7 @@ class Commands:
         return bcrypt_sha256.using(rounds=MINIMUM_BCRYPT_ROUNDS).hash(password)
 
     async def issue_token(self, user_id: int) -> dict[str, str]:
-        async with self.context.database.connect() as connection:
+        async with self.context.database.begin() as connection:
             issued = await create_session(
                 connection, user_id, now=self.clock(), settings=self.context.settings
             )

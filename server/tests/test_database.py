@@ -1,10 +1,10 @@
 import pytest
 from alembic import command
 from alembic.script import ScriptDirectory
-from sqlalchemy import insert, text
+from sqlalchemy import insert, select, text
 from sqlalchemy.exc import DBAPIError
 
-from slotline.core.database import DatabaseUnavailableError, begin_transaction
+from slotline.core.database import DatabaseUnavailableError
 from slotline.core.revisions import get_head_revision
 from slotline.migrations.upgrade import build_alembic_config
 from slotline.models.organisation import SettingRow
@@ -25,7 +25,7 @@ def test_head_revision_matches_alembic(database_url):
 
 async def test_request_transaction_rolls_back_on_error(database, factory):
     async def insert_and_fail():
-        async with database.connect() as connection, begin_transaction(connection):
+        async with database.begin() as connection:
             await connection.execute(INSERT_SETTING)
             raise RuntimeError
 
@@ -35,9 +35,16 @@ async def test_request_transaction_rolls_back_on_error(database, factory):
     assert await factory.count_rows(SettingRow) == 0
 
 
+@pytest.mark.parametrize("statement", [INSERT_SETTING, select(SettingRow).with_for_update()])
+async def test_read_connection_refuses_to_write_or_lock(database, statement):
+    with pytest.raises(DBAPIError, match="read-only transaction"):
+        async with database.connect() as connection, connection.begin():
+            await connection.execute(statement)
+
+
 async def test_connection_lost_in_a_transaction_is_an_outage(database):
     with pytest.raises(DatabaseUnavailableError):
-        async with database.connect() as connection, begin_transaction(connection):
+        async with database.begin() as connection:
             await connection.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
 
 

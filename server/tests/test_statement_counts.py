@@ -41,9 +41,9 @@ async def count_statements(settings, dataset, size):
         cases = RouteCases(client, settings.database_url, dataset, size)
         for name in CASE_NAMES:
             request = await getattr(cases, name)()
-            await counter.take_count()
+            counter.take_count()
             (await client.send(request)).raise_for_status()
-            counts[name] = await counter.take_count()
+            counts[name] = counter.take_count()
     return counts
 
 

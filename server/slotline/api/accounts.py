@@ -1,6 +1,10 @@
 from fastapi import APIRouter
 
-from slotline.api.dependencies import AccountContext, AccountUser, App
+from slotline.api.dependencies import (
+    AccountCaller,
+    AccountReader,
+    AccountWriter,
+)
 from slotline.domains.accounts import service
 from slotline.domains.accounts.schemas import (
     LoginRequest,
@@ -11,6 +15,7 @@ from slotline.domains.accounts.schemas import (
 )
 from slotline.domains.accounts.sessions import revoke_session
 from slotline.web.client_address import ClientAddress
+from slotline.web.dependencies import App
 
 router = APIRouter(tags=["account"])
 
@@ -21,22 +26,22 @@ async def log_in(app: App, address: ClientAddress, body: LoginRequest) -> Sessio
 
 
 @router.post("/logout", status_code=204)
-async def log_out(context: AccountContext) -> None:
+async def log_out(context: AccountWriter) -> None:
     await revoke_session(context.connection, context.user.session_id)
 
 
 @router.get("/me")
-async def get_me(context: AccountContext) -> Me:
+async def get_me(context: AccountReader) -> Me:
     return await service.get_me(context)
 
 
 @router.patch("/me/preferences")
-async def update_preferences(context: AccountContext, body: PreferencesUpdate) -> Me:
+async def update_preferences(context: AccountWriter, body: PreferencesUpdate) -> Me:
     return await service.update_preferences(context, body)
 
 
 @router.post("/me/password", status_code=204)
 async def change_password(
-    app: App, address: ClientAddress, user: AccountUser, body: PasswordChange
+    app: App, address: ClientAddress, user: AccountCaller, body: PasswordChange
 ) -> None:
     await service.change_password(app, address, user, body)

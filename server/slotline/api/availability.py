@@ -2,7 +2,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from slotline.api.dependencies import Context
+from slotline.api.dependencies import (
+    Reader,
+)
 from slotline.core.schema_types import Id
 from slotline.domains.availability import service
 from slotline.domains.availability.schemas import (
@@ -18,13 +20,13 @@ router = APIRouter(tags=["availability"])
 
 @router.get("/availability")
 async def list_availability(
-    context: Context, query: Annotated[AvailabilityQuery, Query()]
+    context: Reader, query: Annotated[AvailabilityQuery, Query()]
 ) -> AvailabilityPage:
     return AvailabilityPage(items=await service.list_availability(context, query), next_cursor=None)
 
 
 @router.get("/resources/{resource_id}/suggestions")
 async def list_suggestions(
-    context: Context, resource_id: Id, query: Annotated[SuggestionQuery, Query()]
+    context: Reader, resource_id: Id, query: Annotated[SuggestionQuery, Query()]
 ) -> SuggestionPage:
     return SuggestionPage(items=await suggest_slots(context, resource_id, query), next_cursor=None)

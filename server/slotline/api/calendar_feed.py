@@ -1,10 +1,13 @@
 from fastapi import APIRouter, Response
 from fastapi.concurrency import run_in_threadpool
 
-from slotline.api.dependencies import App, Context
+from slotline.api.dependencies import (
+    Writer,
+)
 from slotline.core.schema_types import ApiModel
 from slotline.domains.calendar_feed import service
 from slotline.domains.calendar_feed.ical import render_calendar
+from slotline.web.dependencies import App
 
 router = APIRouter(tags=["calendar"])
 
@@ -14,13 +17,13 @@ class CalendarFeed(ApiModel):
 
 
 @router.post("/me/calendar-feed")
-async def create_calendar_feed(context: Context) -> CalendarFeed:
+async def create_calendar_feed(context: Writer) -> CalendarFeed:
     """Create a secret feed of the caller's reservations, and revoke the previous one."""
     return CalendarFeed(feed_path=f"/calendar/{await service.create_feed_secret(context)}.ics")
 
 
 @router.delete("/me/calendar-feed", status_code=204)
-async def revoke_calendar_feed(context: Context) -> None:
+async def revoke_calendar_feed(context: Writer) -> None:
     await service.revoke_feed_secret(context)
 
 

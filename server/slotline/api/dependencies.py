@@ -1,85 +1,100 @@
-"""The dependencies of routes: the application's services and the authenticated caller."""
+"""The dependencies of API routes: the authenticated caller, with a connection or a transaction."""
 
 from collections.abc import AsyncIterator
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import Depends, Header
-from fastapi.requests import HTTPConnection
+from fastapi import Depends, Header, Request
 from fastapi.security import HTTPBearer
 
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.domains.accounts.sessions import SessionUser, decode_session_id, load_session_user
-from slotline.domains.context import AppContext, RequestContext
-
-
-async def get_app_context(request: HTTPConnection) -> AppContext:
-    app_context: AppContext = request.app.state.context
-    return app_context
+from slotline.domains.accounts.sessions import decode_session_id, load_session_user
+from slotline.domains.context import AppContext, RequestContext, SessionUser, WriteContext
+from slotline.web.dependencies import get_app_context
 
 
 async def authenticate_token(app: AppContext, token: str) -> SessionUser:
     """Return the token's user, and hold no connection afterwards."""
-    session_id = decode_session_id(token, app.settings)
+    return await _load_user(app, decode_session_id(token, app.settings))
+
+
+async def _load_user(app: AppContext, session_id: UUID) -> SessionUser:
     async with app.database.connect() as connection:
         return await load_session_user(connection, session_id, app.clock())
 
 
 class _BearerDependency(HTTPBearer):
-    """A subclass declares the scheme in OpenAPI without the cost of solving a sub-dependency."""
+    """Reads the token, and declares its scheme in OpenAPI.
 
-    def __init__(self) -> None:
+    An account route is open to a user who has yet to replace a one-time password. It has no
+    write limit, so that a flood from a stolen token cannot keep its owner from revoking it.
+    """
+
+    def __init__(self, *, is_account_route: bool = False) -> None:
         super().__init__(scheme_name="HTTPBearer", auto_error=False)
+        self.is_account_route = is_account_route
 
-    async def read_token(self, request: HTTPConnection) -> str:
+    async def read_session_id(self, app: AppContext, request: Request) -> UUID:
         credentials = await super().__call__(request)
         if credentials is None:
             raise ApiError(ErrorCode.INVALID_TOKEN)
-        return credentials.credentials
+        return decode_session_id(credentials.credentials, app.settings)
+
+    def enforce_limits(self, app: AppContext, request: Request, user: SessionUser) -> None:
+        if self.is_account_route:
+            return
+        if user.must_change_password:
+            raise ApiError(ErrorCode.PASSWORD_CHANGE_REQUIRED)
+        if request.method != "GET":
+            app.write_counter.record_write(user.id, app.clock(), app.settings.max_writes_per_minute)
 
 
 class _UserDependency(_BearerDependency):
-    async def __call__(self, request: HTTPConnection) -> SessionUser:  # type: ignore[override]
-        return await authenticate_token(
-            await get_app_context(request), await self.read_token(request)
-        )
+    async def __call__(self, request: Request) -> SessionUser:  # type: ignore[override]
+        app = await get_app_context(request)
+        user = await _load_user(app, await self.read_session_id(app, request))
+        self.enforce_limits(app, request, user)
+        return user
 
 
-class _ContextDependency(_BearerDependency):
-    def __init__(self, *, is_account_route: bool) -> None:
-        super().__init__()
-        self.is_account_route = is_account_route
-
+class _ReadDependency(_BearerDependency):
     async def __call__(  # type: ignore[override]
-        self, request: HTTPConnection
+        self, request: Request
     ) -> AsyncIterator[RequestContext]:
         app = await get_app_context(request)
-        session_id = decode_session_id(await self.read_token(request), app.settings)
+        session_id = await self.read_session_id(app, request)
         async with app.database.connect() as connection:
             now = app.clock()
             user = await load_session_user(connection, session_id, now)
-            if not self.is_account_route:
-                if user.must_change_password:
-                    raise ApiError(ErrorCode.PASSWORD_CHANGE_REQUIRED)
-                if request.scope["method"] != "GET":
-                    app.write_counter.record_write(user.id, now, app.settings.max_writes_per_minute)
+            self.enforce_limits(app, request, user)
             yield RequestContext(connection, user, now, app.settings)
 
 
-App = Annotated[AppContext, Depends(get_app_context)]
+class _WriteDependency(_BearerDependency):
+    async def __call__(  # type: ignore[override]
+        self, request: Request
+    ) -> AsyncIterator[WriteContext]:
+        app = await get_app_context(request)
+        session_id = await self.read_session_id(app, request)
+        async with app.database.begin() as transaction:
+            now = app.clock()
+            user = await load_session_user(transaction, session_id, now)
+            self.enforce_limits(app, request, user)
+            yield WriteContext(transaction, user, now, app.settings)
 
-# scope="function" returns the connection to the pool before the response is sent.
-Context = Annotated[
-    RequestContext,
-    Depends(_ContextDependency(is_account_route=False), scope="function"),
+
+# scope="function" commits, and returns the connection to the pool, before the response is sent.
+Reader = Annotated[RequestContext, Depends(_ReadDependency(), scope="function")]
+Writer = Annotated[WriteContext, Depends(_WriteDependency(), scope="function")]
+AccountReader = Annotated[
+    RequestContext, Depends(_ReadDependency(is_account_route=True), scope="function")
 ]
-# For the routes that a user can reach before replacing a one-time password. They have no write
-# limit, so that a flood from a stolen token cannot keep its owner from revoking it.
-AccountContext = Annotated[
-    RequestContext,
-    Depends(_ContextDependency(is_account_route=True), scope="function"),
+AccountWriter = Annotated[
+    WriteContext, Depends(_WriteDependency(is_account_route=True), scope="function")
 ]
-# Like AccountContext, but holds no connection while the route does slow work.
-AccountUser = Annotated[SessionUser, Depends(_UserDependency())]
+# These hold no connection while the route does slow work.
+Caller = Annotated[SessionUser, Depends(_UserDependency())]
+AccountCaller = Annotated[SessionUser, Depends(_UserDependency(is_account_route=True))]
 
 IdempotencyKey = Annotated[
     str | None, Header(alias="Idempotency-Key", max_length=200, pattern=r"^[ -~]+$")

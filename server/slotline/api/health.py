@@ -5,11 +5,11 @@ from typing import Literal
 
 from fastapi import APIRouter
 
-from slotline.api.dependencies import App
 from slotline.core.database import RETRY_AFTER_SECONDS
 from slotline.core.errors import RETRY_AFTER_PARAM, ApiError, ErrorCode
 from slotline.core.revisions import is_schema_current
 from slotline.core.schema_types import ApiModel
+from slotline.web.dependencies import App
 
 SERVER_VERSION = version("slotline")
 API_VERSION = 1

@@ -1,7 +1,11 @@
-from fastapi import APIRouter, Request
+from typing import Annotated
 
-from slotline.api.dependencies import Context
-from slotline.api.query_models import describe_query, parse_query
+from fastapi import APIRouter, Query
+
+from slotline.api.dependencies import (
+    Reader,
+    Writer,
+)
 from slotline.core.id_pagination import IdPageQuery
 from slotline.domains.notifications import service
 from slotline.domains.notifications.schemas import (
@@ -13,17 +17,19 @@ from slotline.domains.notifications.schemas import (
 router = APIRouter(tags=["notifications"])
 
 
-@router.get("/notifications", openapi_extra=describe_query(IdPageQuery))
-async def list_notifications(context: Context, request: Request) -> NotificationPage:
+@router.get("/notifications")
+async def list_notifications(
+    context: Reader, query: Annotated[IdPageQuery, Query()]
+) -> NotificationPage:
     """The caller's notifications: newest first, or in ascending order with `afterId`."""
-    return await service.list_notifications(context, parse_query(request, IdPageQuery))
+    return await service.list_notifications(context, query)
 
 
 @router.get("/notifications/unread-count")
-async def get_unread_count(context: Context) -> UnreadCount:
+async def get_unread_count(context: Reader) -> UnreadCount:
     return await service.count_unread_notifications(context)
 
 
 @router.post("/notifications/read")
-async def mark_notifications_read(context: Context, body: NotificationSelection) -> UnreadCount:
+async def mark_notifications_read(context: Writer, body: NotificationSelection) -> UnreadCount:
     return await service.mark_notifications_read(context, body)

@@ -1,6 +1,8 @@
 from fastapi import APIRouter
 
-from slotline.api.dependencies import AccountContext
+from slotline.api.dependencies import (
+    AccountReader,
+)
 from slotline.core.schema_types import ApiModel
 from slotline.domains.organisation.service import load_organisation_settings
 
@@ -15,7 +17,7 @@ class Config(ApiModel):
 
 
 @router.get("/config")
-async def get_config(context: AccountContext) -> Config:
+async def get_config(context: AccountReader) -> Config:
     organisation = await load_organisation_settings(context.connection)
     return Config(
         min_minutes=organisation.min_minutes,

@@ -1,7 +1,10 @@
 from fastapi import APIRouter
 
-from slotline.api.dependencies import Context, IdempotencyKey
-from slotline.core.database import begin_transaction
+from slotline.api.dependencies import (
+    IdempotencyKey,
+    Reader,
+    Writer,
+)
 from slotline.core.schema_types import Id
 from slotline.domains.idempotency.service import run_idempotent
 from slotline.domains.series import service
@@ -20,7 +23,7 @@ router = APIRouter(prefix="/reservations/series", tags=["series"])
 
 @router.post("", status_code=201)
 async def create_series(
-    context: Context, body: SeriesCreate, idempotency_key: IdempotencyKey = None
+    context: Writer, body: SeriesCreate, idempotency_key: IdempotencyKey = None
 ) -> CreatedSeries:
     return await run_idempotent(
         context, idempotency_key, body, CreatedSeries, lambda: service.create_series(context, body)
@@ -28,40 +31,37 @@ async def create_series(
 
 
 @router.post("/preview")
-async def preview_series(context: Context, body: SeriesCreate) -> SeriesPreview:
+async def preview_series(context: Reader, body: SeriesCreate) -> SeriesPreview:
     return await service.preview_series(context, body)
 
 
 @router.get("/{series_id}")
-async def get_series(context: Context, series_id: Id) -> Series:
+async def get_series(context: Reader, series_id: Id) -> Series:
     return await service.get_series(context, series_id)
 
 
 @router.post("/{series_id}/cancel")
 async def cancel_series(
-    context: Context, series_id: Id, body: SeriesStatusChange = SeriesStatusChange()
+    context: Writer, series_id: Id, body: SeriesStatusChange = SeriesStatusChange()
 ) -> SeriesResult:
-    async with begin_transaction(context.connection):
-        return await service.change_series_status(
-            context, series_id, "cancelled", occurrences=body.occurrences
-        )
+    return await service.change_series_status(
+        context, series_id, "cancelled", occurrences=body.occurrences
+    )
 
 
 @router.post("/{series_id}/approve")
 async def approve_series(
-    context: Context, series_id: Id, body: SeriesStatusChange = SeriesStatusChange()
+    context: Writer, series_id: Id, body: SeriesStatusChange = SeriesStatusChange()
 ) -> SeriesResult:
-    async with begin_transaction(context.connection):
-        return await service.change_series_status(
-            context, series_id, "approved", occurrences=body.occurrences
-        )
+    return await service.change_series_status(
+        context, series_id, "approved", occurrences=body.occurrences
+    )
 
 
 @router.post("/{series_id}/reject")
 async def reject_series(
-    context: Context, series_id: Id, body: SeriesRejection = SeriesRejection()
+    context: Writer, series_id: Id, body: SeriesRejection = SeriesRejection()
 ) -> SeriesResult:
-    async with begin_transaction(context.connection):
-        return await service.change_series_status(
-            context, series_id, "rejected", occurrences=body.occurrences, reason=body.reason
-        )
+    return await service.change_series_status(
+        context, series_id, "rejected", occurrences=body.occurrences, reason=body.reason
+    )

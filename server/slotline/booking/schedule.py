@@ -5,8 +5,8 @@ from datetime import datetime, timedelta
 
 from slotline.booking.intervals import MINUTE, Interval
 from slotline.booking.local_time import OpeningPeriod, list_weeks
+from slotline.booking.organisation import OrganisationSettings
 from slotline.core.clock import floor_to_minute
-from slotline.domains.organisation.service import OrganisationSettings
 
 
 @dataclass(frozen=True, slots=True)

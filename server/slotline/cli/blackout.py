@@ -7,10 +7,11 @@ from dateutil.tz import datetime_ambiguous, datetime_exists
 from slotline.booking.intervals import Interval
 from slotline.cli.formatting import format_table
 from slotline.cli.reservation_table import format_remaining_reservations
-from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.cli.transaction import run_in_transaction
 from slotline.core.schema_types import MAX_ID, MAX_TIME, MIN_TIME
 from slotline.domains.blackouts import operator
 from slotline.domains.blackouts.schemas import BlackoutCreate
+from slotline.domains.context import OperatorContext
 from slotline.domains.organisation.service import load_organisation_settings
 from slotline.domains.reports.listings import list_pending_or_approved
 from slotline.domains.resources.operator import get_resource, list_resources
@@ -29,7 +30,7 @@ def blackout() -> None:
 @click.option("--reason", required=True, help="Shown to members.")
 @run_in_transaction
 async def add_blackouts(
-    context: CommandContext,
+    context: OperatorContext,
     names: tuple[str, ...],
     all_resources: bool,
     start: datetime,
@@ -64,7 +65,7 @@ async def add_blackouts(
 
 @blackout.command("list")
 @run_in_transaction
-async def list_blackouts(context: CommandContext) -> str:
+async def list_blackouts(context: OperatorContext) -> str:
     """Show current and future blackouts."""
     return format_table(
         ["id", "resource", "start", "end", "reason"],
@@ -76,7 +77,7 @@ async def list_blackouts(context: CommandContext) -> str:
 @blackout.command("remove")
 @click.argument("ids", nargs=-1, type=click.IntRange(1, MAX_ID), required=True)
 @run_in_transaction
-async def remove_blackouts(context: CommandContext, ids: tuple[int, ...]) -> str:
+async def remove_blackouts(context: OperatorContext, ids: tuple[int, ...]) -> str:
     """Remove blackouts by the ids that `blackout list` shows."""
     await operator.remove_blackouts(context.connection, ids)
     return f"Blackouts removed: {len(set(ids))}"

@@ -8,7 +8,8 @@ from slotline.cli.options import (
     last_day_option,
     output_encoding_option,
 )
-from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.cli.transaction import run_in_transaction
+from slotline.domains.context import OperatorContext
 from slotline.domains.reports.period import load_period
 from slotline.domains.spreadsheets import reservations, resources, users
 
@@ -21,7 +22,7 @@ def export_csv() -> None:
 @export_csv.command("users")
 @output_encoding_option
 @run_in_transaction
-async def export_users(context: CommandContext, encoding: str) -> None:
+async def export_users(context: OperatorContext, encoding: str) -> None:
     """Export users in the format that `import users` reads."""
     with open_csv_output(encoding) as output:
         await users.export_users(context.connection, output)
@@ -30,7 +31,7 @@ async def export_users(context: CommandContext, encoding: str) -> None:
 @export_csv.command("resources")
 @output_encoding_option
 @run_in_transaction
-async def export_resources(context: CommandContext, encoding: str) -> None:
+async def export_resources(context: OperatorContext, encoding: str) -> None:
     """Export resources in the format that `import resources` reads."""
     with open_csv_output(encoding) as output:
         await resources.export_resources(context.connection, output)
@@ -42,7 +43,7 @@ async def export_resources(context: CommandContext, encoding: str) -> None:
 @output_encoding_option
 @run_in_transaction
 async def export_reservations(
-    context: CommandContext, first_day: date | None, last_day: date | None, encoding: str
+    context: OperatorContext, first_day: date | None, last_day: date | None, encoding: str
 ) -> None:
     """Export reservations of every status, with times in UTC."""
     period = await load_period(context.connection, first_day, last_day)

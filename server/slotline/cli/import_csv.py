@@ -6,7 +6,8 @@ from pydantic.alias_generators import to_camel
 
 from slotline.cli.csv_output import open_csv_output
 from slotline.cli.options import create_encoding_option
-from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.cli.transaction import run_in_transaction
+from slotline.domains.context import OperatorContext
 from slotline.domains.spreadsheets import resources, users
 from slotline.domains.spreadsheets.plan import ImportPlan
 from slotline.domains.spreadsheets.reader import Table, decode_file, read_table
@@ -28,7 +29,7 @@ def import_csv() -> None:
 @_encoding_option
 @run_in_transaction
 async def import_users(
-    context: CommandContext, file: BinaryIO, dry_run: bool, encoding: str
+    context: OperatorContext, file: BinaryIO, dry_run: bool, encoding: str
 ) -> str | None:
     """Import users, and print each new account's one-time password as CSV.
 
@@ -57,7 +58,7 @@ async def import_users(
 @_encoding_option
 @run_in_transaction
 async def import_resources(
-    context: CommandContext, file: BinaryIO, dry_run: bool, encoding: str
+    context: OperatorContext, file: BinaryIO, dry_run: bool, encoding: str
 ) -> str:
     """Import resources and their administrators.
 

@@ -9,7 +9,8 @@ from slotline.cli.options import (
     last_day_option,
     output_encoding_option,
 )
-from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.cli.transaction import run_in_transaction
+from slotline.domains.context import OperatorContext
 from slotline.domains.reports.period import load_period
 from slotline.domains.reports.usage import load_usage
 from slotline.domains.spreadsheets.writer import CsvWriter
@@ -29,7 +30,7 @@ def report() -> None:
 @output_encoding_option
 @run_in_transaction
 async def report_usage(
-    context: CommandContext,
+    context: OperatorContext,
     first_day: date | None,
     last_day: date | None,
     as_csv: bool,

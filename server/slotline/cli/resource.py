@@ -4,7 +4,8 @@ import click
 
 from slotline.cli.formatting import format_table
 from slotline.cli.options import select_given_options
-from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.cli.transaction import run_in_transaction
+from slotline.domains.context import OperatorContext
 from slotline.domains.resources import operator
 
 
@@ -19,7 +20,7 @@ def resource() -> None:
 @click.option("--max-booking-minutes", type=int, required=True)
 @click.option("--description")
 @run_in_transaction
-async def create_resource(context: CommandContext, **values: Any) -> str:
+async def create_resource(context: OperatorContext, **values: Any) -> str:
     """Create a resource."""
     fields = operator.ResourceFields(**values)
     await operator.create_resource(context.connection, fields)
@@ -28,7 +29,7 @@ async def create_resource(context: CommandContext, **values: Any) -> str:
 
 @resource.command("list")
 @run_in_transaction
-async def list_resources(context: CommandContext) -> str:
+async def list_resources(context: OperatorContext) -> str:
     """Show every resource."""
     keys = ["id", "name", "type", "max_booking_minutes", "admins", "active"]
     resources = await operator.list_resources(context.connection)
@@ -45,7 +46,7 @@ async def list_resources(context: CommandContext) -> str:
 @click.option("--max-booking-minutes", type=int)
 @click.option("--description", help='A description, or "" to remove it.')
 @run_in_transaction
-async def update_resource(context: CommandContext, current_name: str, **options: Any) -> str:
+async def update_resource(context: OperatorContext, current_name: str, **options: Any) -> str:
     """Change a resource's details. Existing reservations stay as they are."""
     await operator.update_resource(context.connection, current_name, select_given_options(options))
     return f"Updated the resource {current_name}."
@@ -55,7 +56,7 @@ async def update_resource(context: CommandContext, current_name: str, **options:
 @click.argument("name")
 @click.argument("username")
 @run_in_transaction
-async def assign_administrator(context: CommandContext, name: str, username: str) -> str:
+async def assign_administrator(context: OperatorContext, name: str, username: str) -> str:
     """Let a user with the role admin review a resource's requests."""
     await operator.assign_administrator(context.connection, name, username)
     return f"Assigned {username} to {name}."
@@ -65,7 +66,7 @@ async def assign_administrator(context: CommandContext, name: str, username: str
 @click.argument("name")
 @click.argument("username")
 @run_in_transaction
-async def unassign_administrator(context: CommandContext, name: str, username: str) -> str:
+async def unassign_administrator(context: OperatorContext, name: str, username: str) -> str:
     """Remove an administrator from a resource."""
     await operator.unassign_administrator(context.connection, name, username)
     return f"Unassigned {username} from {name}."
@@ -74,7 +75,7 @@ async def unassign_administrator(context: CommandContext, name: str, username: s
 @resource.command("deactivate")
 @click.argument("name")
 @run_in_transaction
-async def deactivate_resource(context: CommandContext, name: str) -> str:
+async def deactivate_resource(context: OperatorContext, name: str) -> str:
     """Hide a resource and refuse new reservations. Its history remains."""
     await operator.update_resource(context.connection, name, {"active": False})
     return f"Deactivated the resource {name}."
@@ -83,7 +84,7 @@ async def deactivate_resource(context: CommandContext, name: str) -> str:
 @resource.command("activate")
 @click.argument("name")
 @run_in_transaction
-async def activate_resource(context: CommandContext, name: str) -> str:
+async def activate_resource(context: OperatorContext, name: str) -> str:
     """Offer a deactivated resource again."""
     await operator.update_resource(context.connection, name, {"active": True})
     return f"Activated the resource {name}."

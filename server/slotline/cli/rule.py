@@ -2,7 +2,8 @@ import click
 
 from slotline.cli.formatting import format_table
 from slotline.cli.options import select_given_options
-from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.cli.transaction import run_in_transaction
+from slotline.domains.context import OperatorContext
 from slotline.domains.organisation.service import load_organisation_settings
 from slotline.domains.resources import operator_rules
 from slotline.domains.resources.opening_hours_text import format_opening_hours, parse_opening_hours
@@ -20,7 +21,7 @@ def rule() -> None:
 @click.option("--max-advance-days", type=int, help="How far ahead a member may book.")
 @click.option("--weekly-quota-minutes", type=int, help="Minutes a member may book each week.")
 @run_in_transaction
-async def set_limits(context: CommandContext, name: str, **options: int | None) -> str:
+async def set_limits(context: OperatorContext, name: str, **options: int | None) -> str:
     """Set a resource's limits. 0 turns one off."""
     changes = operator_rules.LimitChanges(**select_given_options(options))
     await operator_rules.set_limits(context.connection, name, changes)
@@ -33,7 +34,7 @@ async def set_limits(context: CommandContext, name: str, **options: int | None) 
 @click.option("--always-open", is_flag=True, help="Remove the opening hours.")
 @run_in_transaction
 async def set_opening_hours(
-    context: CommandContext, name: str, hours: tuple[str, ...], always_open: bool
+    context: OperatorContext, name: str, hours: tuple[str, ...], always_open: bool
 ) -> str:
     """Replace a resource's weekly opening hours. A day that is not named is closed.
 
@@ -52,7 +53,7 @@ async def set_opening_hours(
 
 @rule.command("list")
 @run_in_transaction
-async def list_rules(context: CommandContext) -> str:
+async def list_rules(context: OperatorContext) -> str:
     """Show every resource's rules."""
     return format_table(
         ["name", "bufferMinutes", "maxAdvanceDays", "weeklyQuotaMinutes", "openingHours"],

@@ -1,9 +1,10 @@
 import click
 
+from slotline.booking.organisation import OrganisationSettings
 from slotline.cli.formatting import format_table
-from slotline.cli.transaction import CommandContext, run_in_transaction
+from slotline.cli.transaction import run_in_transaction
+from slotline.domains.context import OperatorContext
 from slotline.domains.organisation.service import (
-    OrganisationSettings,
     load_organisation_settings,
     save_setting,
 )
@@ -18,7 +19,7 @@ def setting() -> None:
 @click.argument("key", type=click.Choice(list(OrganisationSettings.model_fields)))
 @click.argument("value")
 @run_in_transaction
-async def set_setting(context: CommandContext, key: str, value: str) -> str:
+async def set_setting(context: OperatorContext, key: str, value: str) -> str:
     """Change a setting. It applies without a restart."""
     await save_setting(context.connection, key, value)
     return f"Set {key} to {value}."
@@ -26,6 +27,6 @@ async def set_setting(context: CommandContext, key: str, value: str) -> str:
 
 @setting.command("list")
 @run_in_transaction
-async def list_settings(context: CommandContext) -> str:
+async def list_settings(context: OperatorContext) -> str:
     """Show every setting, defaults included."""
     return format_table(["key", "value"], await load_organisation_settings(context.connection))

@@ -3,8 +3,6 @@
 import asyncio
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
-from datetime import datetime
 from functools import wraps
 from typing import Any
 
@@ -14,15 +12,10 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.cli.environment import load_settings
 from slotline.core.clock import Clock
-from slotline.core.config import DatabaseSettings
+from slotline.core.config import CommandSettings
 from slotline.core.database import Database, DatabaseUnavailableError
 from slotline.core.revisions import is_schema_current
-
-
-@dataclass(frozen=True)
-class CommandContext:
-    connection: AsyncConnection
-    now: datetime
+from slotline.domains.context import OperatorContext
 
 
 @contextmanager
@@ -41,13 +34,13 @@ async def require_current_schema(connection: AsyncConnection) -> None:
 
 
 def run_in_transaction(command: Callable[..., Awaitable[str | None]]) -> Callable[..., None]:
-    """Pass `command` a CommandContext, and print the text that it returns after the commit."""
+    """Pass `command` an OperatorContext, and print the text that it returns after the commit."""
 
     async def run_command(clock: Clock, parameters: dict[str, Any]) -> str | None:
-        database_url = load_settings(DatabaseSettings).database_url
-        async with Database(database_url) as database, database.begin() as connection:
+        settings = load_settings(CommandSettings)
+        async with Database(settings.database_url) as database, database.begin() as connection:
             await require_current_schema(connection)
-            return await command(CommandContext(connection, clock()), **parameters)
+            return await command(OperatorContext(connection, clock(), settings), **parameters)
 
     @wraps(command)
     def invoke_command(**parameters: Any) -> None:

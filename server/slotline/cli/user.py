@@ -6,9 +6,11 @@ import click
 from slotline.cli.formatting import format_table
 from slotline.cli.options import select_given_options
 from slotline.cli.reservation_table import format_remaining_reservations
-from slotline.cli.transaction import CommandContext, run_in_transaction
-from slotline.domains.accounts import deactivation, operator
+from slotline.cli.transaction import run_in_transaction
+from slotline.domains.accounts import operator
 from slotline.domains.accounts.sessions import revoke_user_sessions
+from slotline.domains.context import OperatorContext
+from slotline.domains.membership import deactivation
 from slotline.domains.reports.listings import list_approved_ahead
 from slotline.models.accounts import Role
 
@@ -33,7 +35,7 @@ def user() -> None:
 @click.option("--email")
 @_password_stdin_option
 @run_in_transaction
-async def create_user(context: CommandContext, password_stdin: bool, **values: Any) -> str:
+async def create_user(context: OperatorContext, password_stdin: bool, **values: Any) -> str:
     """Create an account."""
     fields = operator.UserFields(**values)
     credential = await _read_credential(password_stdin)
@@ -43,7 +45,7 @@ async def create_user(context: CommandContext, password_stdin: bool, **values: A
 
 @user.command("list")
 @run_in_transaction
-async def list_users(context: CommandContext) -> str:
+async def list_users(context: OperatorContext) -> str:
     """Show every account."""
     users = await operator.list_users(context.connection)
     columns = ["id", "username", "displayName", "role", "email", "active"]
@@ -57,7 +59,7 @@ async def list_users(context: CommandContext) -> str:
 @click.option("--role", type=_ROLE)
 @click.option("--email", help='An address, or "" to remove it.')
 @run_in_transaction
-async def update_user(context: CommandContext, current_username: str, **options: Any) -> str:
+async def update_user(context: OperatorContext, current_username: str, **options: Any) -> str:
     """Change an account's details."""
     await operator.update_user(context.connection, current_username, select_given_options(options))
     return f"Updated the user {current_username}."
@@ -67,7 +69,7 @@ async def update_user(context: CommandContext, current_username: str, **options:
 @click.argument("username")
 @_password_stdin_option
 @run_in_transaction
-async def set_password(context: CommandContext, username: str, password_stdin: bool) -> str:
+async def set_password(context: OperatorContext, username: str, password_stdin: bool) -> str:
     """Replace a password and end the user's sessions."""
     credential = await _read_credential(password_stdin)
     await operator.set_password(context.connection, username, credential)
@@ -77,7 +79,7 @@ async def set_password(context: CommandContext, username: str, password_stdin: b
 @user.command("deactivate")
 @click.argument("username")
 @run_in_transaction
-async def deactivate_user(context: CommandContext, username: str) -> str:
+async def deactivate_user(context: OperatorContext, username: str) -> str:
     """End a user's sessions, cancel their pending requests and list the approved ones ahead."""
     user_id = (await operator.get_user(context.connection, username))["id"]
     result = await deactivation.deactivate_user(context.connection, user_id, context.now)
@@ -94,7 +96,7 @@ async def deactivate_user(context: CommandContext, username: str) -> str:
 @user.command("activate")
 @click.argument("username")
 @run_in_transaction
-async def activate_user(context: CommandContext, username: str) -> str:
+async def activate_user(context: OperatorContext, username: str) -> str:
     """Let a deactivated user sign in again."""
     account = await operator.get_user(context.connection, username)
     await operator.save_user_columns(context.connection, account["id"], {"active": True})
@@ -104,7 +106,7 @@ async def activate_user(context: CommandContext, username: str) -> str:
 @user.command("revoke-sessions")
 @click.argument("username")
 @run_in_transaction
-async def revoke_sessions(context: CommandContext, username: str) -> str:
+async def revoke_sessions(context: OperatorContext, username: str) -> str:
     """Sign a user out on every device."""
     account = await operator.get_user(context.connection, username)
     session_count = await revoke_user_sessions(context.connection, account["id"])

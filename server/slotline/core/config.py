@@ -1,13 +1,20 @@
 """Process configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import AfterValidator, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MAX_MAIL_DELAY_MINUTES = 15
+
+
+def _normalize_public_url(url: str) -> str:
+    parts = urlsplit(url.strip())
+    if parts.scheme != "https" or not parts.hostname or parts.query or parts.fragment:
+        raise ValueError("must be an https:// address with no query, such as https://example.org")
+    return parts.geturl().rstrip("/")
 
 
 class DatabaseSettings(BaseSettings):
@@ -38,13 +45,11 @@ class DatabaseSettings(BaseSettings):
         return url
 
 
-class Settings(DatabaseSettings):
-    secret_key: SecretStr = Field(min_length=32)
-    session_days: int = Field(default=30, ge=1, le=3650)
-    database_pool_size: int = Field(default=10, ge=1)
-    database_timeout_ms: int = Field(default=10_000, ge=0, le=3_600_000)
-    max_writes_per_minute: int = Field(default=600, ge=1)
-    max_password_failures: int = Field(default=10, ge=1)
+class CommandSettings(DatabaseSettings):
+    """What the operator's use cases read. It needs no variable but DATABASE_URL."""
+
+    # The address that members enter. Links are built from it, never from a Host header.
+    public_url: Annotated[str, AfterValidator(_normalize_public_url)] | None = None
     # Independent of the working directory and outside the installation, which an upgrade replaces.
     media_directory: Path = Field(
         default_factory=lambda: Path.home() / ".local/share/slotline/media"
@@ -62,3 +67,14 @@ class Settings(DatabaseSettings):
     @property
     def mail_enabled(self) -> bool:
         return self.smtp_host is not None
+
+
+class Settings(CommandSettings):
+    """The configuration of the web server and the worker."""
+
+    secret_key: SecretStr = Field(min_length=32)
+    session_days: int = Field(default=30, ge=1, le=3650)
+    database_pool_size: int = Field(default=10, ge=1)
+    database_timeout_ms: int = Field(default=10_000, ge=0, le=3_600_000)
+    max_writes_per_minute: int = Field(default=600, ge=1)
+    max_password_failures: int = Field(default=10, ge=1)

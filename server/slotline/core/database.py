@@ -1,12 +1,12 @@
-"""The connection pool and its transactions."""
+"""The connection pools and the one transaction helper."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-from typing import Any, Self, cast
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from typing import Any, NewType, Self
 
 import asyncpg
 from sqlalchemy import Result, event, exc
-from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 
 from slotline.core.errors import RETRY_AFTER_PARAM, ApiError, ErrorCode
 
@@ -49,58 +49,38 @@ class DatabaseUnavailableError(ApiError):
         return str(cause) or type(cause).__name__
 
 
-class Database:
-    def __init__(self, url: str, *, pool_size: int = 5, statement_timeout_ms: int = 0) -> None:
-        """`statement_timeout_ms` also limits the pause between a transaction's statements.
+# A connection inside `Database.begin`. A function that writes or locks takes this type.
+Transaction = NewType("Transaction", AsyncConnection)
 
-        Without it, a lock that is never released, by a frozen host or an operator's open
-        transaction, would hold every pooled connection that waits for it. 0 is no limit.
+
+class Database:
+    """One pool for reads and one for transactions, so that no read waits behind a lock."""
+
+    def __init__(self, url: str, *, pool_size: int = 10, statement_timeout_ms: int = 0) -> None:
+        """Each pool gets half of `pool_size`, and at least one connection.
+
+        `statement_timeout_ms` also limits the pause between a transaction's statements. Without
+        it, a lock that is never released, by a frozen host or an operator's open transaction,
+        would hold every pooled connection that waits for it. 0 is no limit.
         """
-        timeouts = {
+        settings = _SESSION_SETTINGS | {
             "statement_timeout": str(statement_timeout_ms),
             "idle_in_transaction_session_timeout": str(statement_timeout_ms),
         }
-        self.engine = create_async_engine(
-            "postgresql+asyncpg://",
-            connect_args={
-                # Only asyncpg's own URL parser understands libpq options such as sslmode.
-                "dsn": url,
-                "timeout": CONNECT_TIMEOUT_SECONDS,
-                "server_settings": _SESSION_SETTINGS | timeouts,
-            },
-            isolation_level="AUTOCOMMIT",
-            pool_size=pool_size,
-            max_overflow=0,
-            pool_timeout=POOL_TIMEOUT_SECONDS,
-            hide_parameters=True,
-        )
-        event.listen(self.engine.sync_engine, "checkout", _discard_closed_connection)
+        read_settings = settings | {"default_transaction_read_only": "on"}
+        self.read_engine = _create_engine(url, "AUTOCOMMIT", pool_size // 2, read_settings)
+        self.write_engine = _create_engine(url, "READ COMMITTED", (pool_size + 1) // 2, settings)
+
+    def connect(self) -> AbstractAsyncContextManager[AsyncConnection]:
+        """Open an autocommit connection, on which PostgreSQL refuses writes and row locks."""
+        return _open_connection(self.read_engine)
 
     @asynccontextmanager
-    async def connect(self) -> AsyncIterator[AsyncConnection]:
-        """Yield an autocommit connection, so that a read costs one round trip."""
-        try:
-            connection = await self.engine.connect()
-        except (*_DRIVER_ERRORS, OSError, exc.TimeoutError) as error:
-            raise DatabaseUnavailableError from error
-        try:
-            yield connection
-        except _DRIVER_ERRORS as error:
-            if _is_outage(error):
-                raise DatabaseUnavailableError from error
-            raise
-        finally:
-            await connection.close()
-
-    @asynccontextmanager
-    async def begin(self) -> AsyncIterator[AsyncConnection]:
-        """Yield a connection in a transaction that commits unless the block raises."""
-        async with self.connect() as connection:
-            await connection.execution_options(isolation_level="READ COMMITTED")
-            async with connection.begin():
-                # SQLAlchemy defers BEGIN to its first statement, which a CompiledStatement is not.
-                await connection.exec_driver_sql("SELECT 1")
-                yield connection
+    async def begin(self) -> AsyncIterator[Transaction]:
+        """Yield a transaction that commits unless the block raises."""
+        async with _open_connection(self.write_engine) as connection:
+            yield Transaction(connection)
+            await connection.commit()
 
     async def __aenter__(self) -> Self:
         return self
@@ -109,23 +89,46 @@ class Database:
         await self.close()
 
     async def close(self) -> None:
-        await self.engine.dispose()
+        await self.read_engine.dispose()
+        await self.write_engine.dispose()
 
 
-async def get_driver_connection(connection: AsyncConnection) -> "asyncpg.Connection[Any]":
-    pooled_connection = await connection.get_raw_connection()
-    return cast("asyncpg.Connection[Any]", pooled_connection.driver_connection)
+def _create_engine(
+    url: str, isolation_level: str, pool_size: int, session_settings: dict[str, str]
+) -> AsyncEngine:
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={
+            # Only asyncpg's own URL parser understands libpq options such as sslmode.
+            "dsn": url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "server_settings": session_settings,
+        },
+        isolation_level=isolation_level,
+        pool_size=max(pool_size, 1),
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+    )
+    event.listen(engine.sync_engine, "checkout", _discard_closed_connection)
+    return engine
 
 
 @asynccontextmanager
-async def begin_transaction(connection: AsyncConnection) -> AsyncIterator[None]:
-    """Run a block in a transaction on a request's autocommit connection.
-
-    `connection.begin()` sends nothing in autocommit mode, so this uses the driver's transaction.
-    """
-    driver_connection = await get_driver_connection(connection)
-    async with driver_connection.transaction(isolation="read_committed"):
-        yield
+async def _open_connection(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    try:
+        connection = await engine.connect()
+    except (*_DRIVER_ERRORS, OSError, exc.TimeoutError) as error:
+        raise DatabaseUnavailableError from error
+    try:
+        yield connection
+    except _DRIVER_ERRORS as error:
+        if _is_outage(error):
+            raise DatabaseUnavailableError from error
+        raise
+    finally:
+        # Closing rolls back an uncommitted transaction.
+        await connection.close()
 
 
 def fetch_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:

@@ -15,7 +15,7 @@ _DELETE_CONSUMED_TASKS = text(f"DELETE FROM {BROKER_SCHEMA}.kombu_message WHERE 
 
 async def delete_expired_rows(app: AppContext) -> None:
     now = app.clock()
-    async with app.database.connect() as connection:
+    async with app.database.begin() as connection:
         await connection.execute(delete(SessionRow).where(SessionRow.expires_at <= now))
         await connection.execute(
             delete(PasswordAttemptRow).where(PasswordAttemptRow.expires_at <= now)
@@ -28,5 +28,5 @@ async def delete_expired_rows(app: AppContext) -> None:
 
 
 async def delete_consumed_tasks(app: AppContext) -> None:
-    async with app.database.connect() as connection:
+    async with app.database.begin() as connection:
         await connection.execute(_DELETE_CONSUMED_TASKS)

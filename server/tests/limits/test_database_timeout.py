@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import text
 
-from slotline.core.database import DatabaseUnavailableError, begin_transaction
+from slotline.core.database import DatabaseUnavailableError
 from slotline.domains.schedules.policies import lock_policy
 from tests.support.api import get_error, post_reservation
 from tests.support.waiting import wait_for_connections
@@ -25,7 +25,8 @@ async def test_stalled_transaction_is_ended(app, factory):
 
     async def stall_transaction():
         database = app.state.context.database
-        async with database.connect() as connection, begin_transaction(connection):
+        async with database.begin() as connection:
+            await connection.execute(text("SELECT 1"))
             await wait_for_connections(factory, "state = 'idle in transaction'", 0)
             await connection.execute(text("SELECT 1"))
 

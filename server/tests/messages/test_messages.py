@@ -144,12 +144,12 @@ async def test_statement_count_is_the_same_for_1_and_200_recipients(
 ):
     counter = StatementCounter(app.state.context.database)
     await post_message(client, member, resource)
-    count_for_one_recipient = await counter.take_count()
+    count_for_one_recipient = counter.take_count()
     for _ in range(199):
         await factory.create_admin(resource)
-    await counter.take_count()
+    counter.take_count()
 
     await post_message(client, member, resource)
 
     assert len(await list_recipient_ids(factory)) == 1 + 200
-    assert await counter.take_count() == count_for_one_recipient
+    assert counter.take_count() == count_for_one_recipient

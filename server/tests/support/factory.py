@@ -34,7 +34,7 @@ class Factory:
 
     async def execute(self, statement, **params):
         """Run a statement, or an SQL string, and commit it."""
-        async with self.database.connect() as connection:
+        async with self.database.begin() as connection:
             executable = text(statement) if isinstance(statement, str) else statement
             return await connection.execute(executable, params)
 
@@ -66,7 +66,7 @@ class Factory:
         return user
 
     async def create_token(self, user):
-        async with self.database.connect() as connection:
+        async with self.database.begin() as connection:
             issued = await create_session(
                 connection, user.id, now=self.clock(), settings=self.settings
             )
@@ -117,5 +117,5 @@ class Factory:
             )
 
     async def set_setting(self, key, value):
-        async with self.database.connect() as connection:
+        async with self.database.begin() as connection:
             await save_setting(connection, key, value)

@@ -3,10 +3,13 @@ from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
-from slotline.api.dependencies import App, authenticate_token
+from slotline.api.dependencies import (
+    authenticate_token,
+)
 from slotline.api.live.hub import MAX_SOCKETS_PER_USER, CloseCode, SocketHub, Subscription
 from slotline.core.database import DatabaseUnavailableError
 from slotline.core.errors import ApiError
+from slotline.web.dependencies import App
 
 router = APIRouter()
 

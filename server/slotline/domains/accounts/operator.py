@@ -7,7 +7,7 @@ from pydantic import AfterValidator, BeforeValidator
 from sqlalchemy import func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.core.database import fetch_dicts
+from slotline.core.database import Transaction, fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.operator_fields import SINGLE_LINE
 from slotline.core.operator_lookup import filter_by_name
@@ -113,22 +113,18 @@ async def get_user(connection: AsyncConnection, username: str) -> dict[str, Any]
     return user
 
 
-async def create_user(
-    connection: AsyncConnection, fields: UserFields, credential: Credential
-) -> None:
+async def create_user(connection: Transaction, fields: UserFields, credential: Credential) -> None:
     await _require_unused_username(connection, fields.username)
     await insert_users(connection, [(fields, credential)])
 
 
-async def insert_users(
-    connection: AsyncConnection, users: list[tuple[UserFields, Credential]]
-) -> None:
+async def insert_users(connection: Transaction, users: list[tuple[UserFields, Credential]]) -> None:
     rows = [dict(fields) | credential.build_columns() for fields, credential in users]
     if rows:
         await connection.execute(insert(UserRow), rows)
 
 
-async def update_user(connection: AsyncConnection, username: str, changes: dict[str, Any]) -> None:
+async def update_user(connection: Transaction, username: str, changes: dict[str, Any]) -> None:
     user = await get_user(connection, username)
     fields = UserFields.model_validate(user | changes)
     await _require_unused_username(connection, fields.username, except_user_id=user["id"])
@@ -137,7 +133,7 @@ async def update_user(connection: AsyncConnection, username: str, changes: dict[
     )
 
 
-async def set_password(connection: AsyncConnection, username: str, credential: Credential) -> None:
+async def set_password(connection: Transaction, username: str, credential: Credential) -> None:
     """Replace the password, end the sessions that the old one opened, and reset the throttle."""
     user = await get_user(connection, username)
     await save_user_columns(connection, user["id"], credential.build_columns())
@@ -145,9 +141,7 @@ async def set_password(connection: AsyncConnection, username: str, credential: C
     await clear_attempts(connection, user["username"])
 
 
-async def save_user_columns(
-    connection: AsyncConnection, user_id: int, columns: dict[str, Any]
-) -> None:
+async def save_user_columns(connection: Transaction, user_id: int, columns: dict[str, Any]) -> None:
     await connection.execute(update(UserRow).where(UserRow.id == user_id).values(columns))
 
 

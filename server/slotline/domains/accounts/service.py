@@ -14,9 +14,14 @@ from slotline.domains.accounts.schemas import (
     PreferencesUpdate,
     Session,
 )
-from slotline.domains.accounts.sessions import SessionUser, create_session, revoke_user_sessions
+from slotline.domains.accounts.sessions import create_session, revoke_user_sessions
 from slotline.domains.accounts.throttle import clear_attempts, record_attempt
-from slotline.domains.context import AppContext, RequestContext
+from slotline.domains.context import (
+    AppContext,
+    RequestContext,
+    SessionUser,
+    WriteContext,
+)
 from slotline.models.accounts import UserRow
 from slotline.models.resources import ResourceAdminRow
 
@@ -72,7 +77,7 @@ async def get_me(context: RequestContext) -> Me:
     return Me.model_validate(result.mappings().one())
 
 
-async def update_preferences(context: RequestContext, preferences: PreferencesUpdate) -> Me:
+async def update_preferences(context: WriteContext, preferences: PreferencesUpdate) -> Me:
     if values := preferences.model_dump(by_alias=False, exclude_none=True):
         await context.connection.execute(
             update(UserRow).where(UserRow.id == context.user.id).values(values)
@@ -115,7 +120,7 @@ async def _check_password(
     app: AppContext, client_address: str, username: str, password: str, password_hash: str | None
 ) -> bool:
     """Verify `password`, or raise rate_limited after too many failures."""
-    async with app.database.connect() as connection:
+    async with app.database.begin() as connection:
         await record_attempt(
             connection,
             username,
@@ -125,7 +130,7 @@ async def _check_password(
         )
     if not await verify_password(password, password_hash):
         return False
-    async with app.database.connect() as connection:
+    async with app.database.begin() as connection:
         await clear_attempts(connection, username, client_address)
     return True
 

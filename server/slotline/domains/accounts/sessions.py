@@ -9,20 +9,13 @@ import jwt
 from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.core.compiled_statement import CompiledStatement
 from slotline.core.config import Settings
+from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.models.accounts import Role, SessionRow, UserRow
+from slotline.domains.context import SessionUser
+from slotline.models.accounts import SessionRow, UserRow
 
 _ALGORITHM = "HS256"
-
-
-class SessionUser(NamedTuple):
-    id: int
-    display_name: str
-    role: Role
-    must_change_password: bool
-    session_id: UUID
 
 
 class IssuedToken(NamedTuple):
@@ -32,7 +25,7 @@ class IssuedToken(NamedTuple):
 
 IS_SESSION_VALID = UserRow.active & (SessionRow.expires_at > bindparam("now"))
 
-_SELECT_SESSION_USER = CompiledStatement(
+_SELECT_SESSION_USER = (
     select(
         UserRow.id, UserRow.display_name, UserRow.role, UserRow.must_change_password, SessionRow.id
     )
@@ -42,7 +35,7 @@ _SELECT_SESSION_USER = CompiledStatement(
 
 
 async def create_session(
-    connection: AsyncConnection, user_id: int, *, now: datetime, settings: Settings
+    connection: Transaction, user_id: int, *, now: datetime, settings: Settings
 ) -> IssuedToken:
     session_id = uuid4()
     expires_at = (now + timedelta(days=settings.session_days)).replace(microsecond=0)
@@ -62,18 +55,19 @@ def decode_session_id(token: str, settings: Settings) -> UUID:
 async def load_session_user(
     connection: AsyncConnection, session_id: UUID, now: datetime
 ) -> SessionUser:
-    rows = await _SELECT_SESSION_USER.fetch_rows(connection, {"session_id": session_id, "now": now})
-    if not rows:
+    result = await connection.execute(_SELECT_SESSION_USER, {"session_id": session_id, "now": now})
+    row = result.first()
+    if row is None:
         raise ApiError(ErrorCode.INVALID_TOKEN)
-    return SessionUser(*rows[0])
+    return SessionUser(*row)
 
 
-async def revoke_session(connection: AsyncConnection, session_id: UUID) -> None:
+async def revoke_session(connection: Transaction, session_id: UUID) -> None:
     await connection.execute(delete(SessionRow).where(SessionRow.id == session_id))
 
 
 async def revoke_user_sessions(
-    connection: AsyncConnection, user_id: int, *, except_session_id: UUID | None = None
+    connection: Transaction, user_id: int, *, except_session_id: UUID | None = None
 ) -> int:
     """Revoke the user's sessions and return their count."""
     statement = delete(SessionRow).where(

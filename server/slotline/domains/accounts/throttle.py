@@ -8,8 +8,8 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import LargeBinary, Text, bindparam, case, delete, func
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.core.database import Transaction
 from slotline.core.errors import RateLimitError
 from slotline.models.accounts import PasswordAttemptRow
 
@@ -41,7 +41,7 @@ _DELETE_BY_USERNAME = delete(PasswordAttemptRow).where(
 
 
 async def record_attempt(
-    connection: AsyncConnection,
+    connection: Transaction,
     username: str,
     client_address: str,
     *,
@@ -67,7 +67,7 @@ async def record_attempt(
 
 
 async def clear_attempts(
-    connection: AsyncConnection, username: str, client_address: str | None = None
+    connection: Transaction, username: str, client_address: str | None = None
 ) -> None:
     """Reset the count at `client_address`, by default at every address."""
     statement = _DELETE_BY_USERNAME

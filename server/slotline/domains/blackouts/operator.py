@@ -7,6 +7,7 @@ from typing import NamedTuple
 from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.domains.blackouts.schemas import BlackoutCreate
 from slotline.domains.blackouts.service import validate_blackout
@@ -24,7 +25,7 @@ class ListedBlackout(NamedTuple):
 
 
 async def add_blackouts(
-    connection: AsyncConnection,
+    connection: Transaction,
     resource_ids: Collection[int],
     fields: BlackoutCreate,
     now: datetime,
@@ -55,7 +56,7 @@ async def list_blackouts(connection: AsyncConnection, now: datetime) -> list[Lis
     return [ListedBlackout(*row) for row in await connection.execute(statement)]
 
 
-async def remove_blackouts(connection: AsyncConnection, blackout_ids: Collection[int]) -> None:
+async def remove_blackouts(connection: Transaction, blackout_ids: Collection[int]) -> None:
     statement = delete(BlackoutRow).where(BlackoutRow.id.in_(blackout_ids))
     removed_ids = await connection.scalars(statement.returning(BlackoutRow.id))
     if unknown_ids := set(blackout_ids).difference(removed_ids):

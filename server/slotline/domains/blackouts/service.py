@@ -6,7 +6,7 @@ from slotline.booking.rules import check_order
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.domains.blackouts.schemas import Blackout, BlackoutCreate, CreatedBlackout
-from slotline.domains.context import RequestContext
+from slotline.domains.context import RequestContext, WriteContext
 from slotline.domains.reservations.statements import SELECT_RESERVATIONS, fetch_reservations
 from slotline.domains.resources.access import require_administrator
 from slotline.domains.schedules.policies import load_active_policy, lock_policy
@@ -45,9 +45,9 @@ async def list_blackouts(context: RequestContext, resource_id: int) -> list[Blac
 
 
 async def create_blackout(
-    context: RequestContext, resource_id: int, request: BlackoutCreate
+    context: WriteContext, resource_id: int, request: BlackoutCreate
 ) -> CreatedBlackout:
-    """Add a blackout and list the reservations in it, unchanged. Call inside a transaction."""
+    """Add a blackout and list the reservations in it, unchanged."""
     await require_administrator(context, resource_id)
     validate_blackout(request, context.now)
 
@@ -84,7 +84,7 @@ def validate_blackout(request: BlackoutCreate, now: datetime) -> None:
         raise InvalidFieldError("end", FieldErrorCode.IN_PAST, "The end is in the past")
 
 
-async def delete_blackout(context: RequestContext, resource_id: int, blackout_id: int) -> None:
+async def delete_blackout(context: WriteContext, resource_id: int, blackout_id: int) -> None:
     await require_administrator(context, resource_id)
     result = await context.connection.execute(
         delete(BlackoutRow).where(

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.domains.context import RequestContext
+from slotline.domains.context import WriteContext
 from slotline.domains.schedules.windows import WINDOW_START, filter_ends_after
 from slotline.models.accounts import UserRow
 from slotline.models.reservations import IS_PENDING_OR_APPROVED, ReservationRow
@@ -33,14 +33,14 @@ _SELECT_RESERVATIONS = (
 )
 
 
-async def create_feed_secret(context: RequestContext) -> str:
+async def create_feed_secret(context: WriteContext) -> str:
     """Return a new secret, which replaces the previous one."""
     secret = secrets.token_urlsafe(32)
     await _store_feed_hash(context, _hash_secret(secret))
     return secret
 
 
-async def revoke_feed_secret(context: RequestContext) -> None:
+async def revoke_feed_secret(context: WriteContext) -> None:
     await _store_feed_hash(context, None)
 
 
@@ -54,7 +54,7 @@ async def list_feed_reservations(
     return fetch_dicts(await connection.execute(_SELECT_RESERVATIONS, parameters))
 
 
-async def _store_feed_hash(context: RequestContext, feed_hash: str | None) -> None:
+async def _store_feed_hash(context: WriteContext, feed_hash: str | None) -> None:
     await context.connection.execute(
         update(UserRow).where(UserRow.id == context.user.id).values(calendar_feed_hash=feed_hash)
     )

@@ -5,55 +5,50 @@ from typing import TypeVar
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
-from slotline.core.compiled_statement import CompiledStatement
-from slotline.core.database import begin_transaction
 from slotline.core.errors import ApiError, FieldErrorCode, InvalidFieldError
 from slotline.core.schema_types import ApiModel
-from slotline.domains.context import RequestContext
+from slotline.domains.context import WriteContext
 from slotline.models.idempotency import IdempotencyKeyRow
 
 ResponseT = TypeVar("ResponseT", bound=ApiModel)
 
-_INSERT_KEY = CompiledStatement(
-    insert(IdempotencyKeyRow).on_conflict_do_nothing().returning(IdempotencyKeyRow.key)
-)
+_INSERT_KEY = insert(IdempotencyKeyRow).on_conflict_do_nothing().returning(IdempotencyKeyRow.key)
 _SELECT_KEY = select(IdempotencyKeyRow.request_hash, IdempotencyKeyRow.response_json).where(
     IdempotencyKeyRow.user_id == bindparam("user_id"), IdempotencyKeyRow.key == bindparam("key")
 )
 
 
 async def run_idempotent(
-    context: RequestContext,
+    context: WriteContext,
     key: str | None,
     body: ApiModel,
     response_type: type[ResponseT],
     operation: Callable[[], Awaitable[ResponseT]],
 ) -> ResponseT:
-    """Run `operation` in a transaction, or return the response already stored under `key`.
+    """Run `operation`, or return the response already stored under `key`.
 
     The key is inserted last, so a first attempt costs one extra statement. A repeat fails, on
     that insert or on a rule that its own first attempt now violates; it is then rolled back.
     """
-    connection = context.connection
     if key is None:
-        async with begin_transaction(connection):
-            return await operation()
+        return await operation()
 
+    connection = context.connection
     identity = {"user_id": context.user.id, "key": key}
     request_hash = _hash_request(body)
     try:
-        async with begin_transaction(connection):
-            response = await operation()
-            row = {
-                **identity,
-                "request_hash": request_hash,
-                "response_json": response.model_dump_json(),
-                "created_at": context.now,
-            }
-            if not await _INSERT_KEY.fetch_rows(connection, row):
-                raise _build_reuse_error()
-            return response
+        response = await operation()
+        row = {
+            **identity,
+            "request_hash": request_hash,
+            "response_json": response.model_dump_json(),
+            "created_at": context.now,
+        }
+        if await connection.scalar(_INSERT_KEY, row) is None:
+            raise _build_reuse_error()
+        return response
     except ApiError:
+        await connection.rollback()
         stored = (await connection.execute(_SELECT_KEY, identity)).first()
         if stored is None:
             raise

@@ -8,8 +8,8 @@ import logging
 from datetime import datetime, timedelta
 
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.core.database import Transaction
 from slotline.domains.context import AppContext
 from slotline.domains.mail import outbox
 from slotline.domains.mail.digest import render_digest
@@ -34,7 +34,7 @@ async def drain_outbox(app: AppContext) -> None:
     if not app.settings.mail_enabled:
         return
     delay = timedelta(minutes=app.settings.mail_delay_minutes)
-    async with app.database.connect() as connection:
+    async with app.database.begin() as connection:
         await outbox.discard_undeliverable_entries(connection)
         user_ids = await outbox.list_due_user_ids(connection, app.clock(), delay)
     smtp_config = build_smtp_config(app.settings)
@@ -61,7 +61,7 @@ async def drain_outbox(app: AppContext) -> None:
 
 
 async def _send_digest(
-    connection: AsyncConnection,
+    connection: Transaction,
     smtp_config: SmtpConfig,
     user_id: int,
     notifications: list[Notification],
@@ -77,7 +77,7 @@ async def _send_digest(
 
 
 async def _handle_refusal(
-    connection: AsyncConnection, notifications: list[Notification], error: str, now: datetime
+    connection: Transaction, notifications: list[Notification], error: str, now: datetime
 ) -> None:
     """Retry later, even after a permanent code: a relay or an address can be corrected."""
     notification_ids = [item.id for item in notifications]

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.config import MAX_MAIL_DELAY_MINUTES
-from slotline.core.database import fetch_dicts
+from slotline.core.database import Transaction, fetch_dicts
 from slotline.domains.notifications.schemas import Notification
 from slotline.models.accounts import UserRow
 from slotline.models.mail import OutboxRow
@@ -32,7 +32,7 @@ class OutboxBacklog:
     last_error: str | None
 
 
-async def discard_undeliverable_entries(connection: AsyncConnection) -> None:
+async def discard_undeliverable_entries(connection: Transaction) -> None:
     """Discard what was read since it was queued, or whose user no longer receives mail."""
     entry_ids = _ENTRIES.where(~_IS_DELIVERABLE).with_for_update(of=OutboxRow, skip_locked=True)
     await connection.execute(delete(OutboxRow).where(OutboxRow.notification_id.in_(entry_ids)))
@@ -52,7 +52,7 @@ async def list_due_user_ids(
 
 
 async def lock_due_notifications(
-    connection: AsyncConnection, user_id: int, now: datetime, delay: timedelta
+    connection: Transaction, user_id: int, now: datetime, delay: timedelta
 ) -> list[Notification]:
     """Lock the user's due entries, except those that another worker is sending."""
     statement = (
@@ -65,14 +65,14 @@ async def lock_due_notifications(
     return [Notification.model_validate(row) for row in rows]
 
 
-async def delete_entries(connection: AsyncConnection, notification_ids: list[int]) -> None:
+async def delete_entries(connection: Transaction, notification_ids: list[int]) -> None:
     await connection.execute(
         delete(OutboxRow).where(OutboxRow.notification_id.in_(notification_ids))
     )
 
 
 async def record_failure(
-    connection: AsyncConnection, notification_ids: list[int], error: str, retry_at: datetime
+    connection: Transaction, notification_ids: list[int], error: str, retry_at: datetime
 ) -> None:
     await connection.execute(
         update(OutboxRow)
@@ -81,7 +81,7 @@ async def record_failure(
     )
 
 
-async def postpone_user_entries(connection: AsyncConnection, user_id: int, until: datetime) -> None:
+async def postpone_user_entries(connection: Transaction, user_id: int, until: datetime) -> None:
     entry_ids = _ENTRIES.where(UserRow.id == user_id).with_for_update(
         of=OutboxRow, skip_locked=True
     )

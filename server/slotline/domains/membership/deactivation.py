@@ -3,8 +3,7 @@
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy.ext.asyncio import AsyncConnection
-
+from slotline.core.database import Transaction
 from slotline.domains.accounts.operator import save_user_columns
 from slotline.domains.accounts.sessions import revoke_user_sessions
 from slotline.domains.reservations.operator import cancel_pending_reservations_of_user
@@ -15,7 +14,7 @@ class Deactivation(NamedTuple):
     cancelled_request_count: int
 
 
-async def deactivate_user(connection: AsyncConnection, user_id: int, now: datetime) -> Deactivation:
+async def deactivate_user(connection: Transaction, user_id: int, now: datetime) -> Deactivation:
     """End the user's access and cancel their pending requests. Approved reservations remain."""
     # Resources and reservations are locked before the user's row.
     cancelled_requests = await cancel_pending_reservations_of_user(connection, user_id, now=now)

@@ -6,7 +6,7 @@ from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.events import build_notify_call
 from slotline.core.id_pagination import paginate_by_id
 from slotline.core.pagination import split_page
-from slotline.domains.context import RequestContext
+from slotline.domains.context import RequestContext, WriteContext
 from slotline.domains.messages.schemas import Message, MessageCreate, MessagePage, MessageQuery
 from slotline.domains.notifications.events import notify_message_sent
 from slotline.domains.notifications.recipients import IS_ADMINISTRATOR
@@ -48,8 +48,8 @@ async def list_messages(context: RequestContext, query: MessageQuery) -> Message
     return MessagePage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
-async def send_message(context: RequestContext, body: MessageCreate) -> Message:
-    """Store a message and notify its recipients. The caller provides the transaction."""
+async def send_message(context: WriteContext, body: MessageCreate) -> Message:
+    """Store a message and notify its recipients."""
     connection = context.connection
     # The lock makes a thread's ids visible in ascending order, so `afterId` cannot skip one.
     resource_name = await connection.scalar(_LOCK_RESOURCE, {"resource_id": body.resource_id})

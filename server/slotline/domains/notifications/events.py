@@ -2,14 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from typing import Any, Protocol
 
-from sqlalchemy import Boolean, ColumnElement, bindparam, insert, literal, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import Boolean, ColumnElement, Select, bindparam, insert, literal, select
 
-from slotline.core.compiled_statement import CompiledStatement
+from slotline.core.database import Transaction
 from slotline.core.events import RECIPIENT_KEY, build_notify_call
-from slotline.domains.messages.schemas import Message
 from slotline.domains.notifications import recipients
 from slotline.domains.notifications.schemas import NotificationParams
 from slotline.models.accounts import UserRow
@@ -33,9 +31,16 @@ class ReservationSummary:
     occurrence_count: int | None = None
 
 
-def _build_statement(
-    type_: NotificationType, is_recipient: ColumnElement[bool]
-) -> CompiledStatement:
+class MessageSummary(Protocol):
+    id: int
+    resource_id: int
+    sender_id: int
+    sender_display_name: str
+    body: str
+    sent_at: datetime
+
+
+def _build_statement(type_: NotificationType, is_recipient: ColumnElement[bool]) -> Select[None]:
     """Build the one statement that locks, inserts, queues mail and publishes the socket events.
 
     A user's row stays locked from before an id is drawn until the commit. That user's ids
@@ -72,7 +77,7 @@ def _build_statement(
         ),
     )
     notify_call = build_notify_call("notification_new", **{RECIPIENT_KEY: inserted.c.user_id})
-    return CompiledStatement(select(notify_call).add_cte(queued.cte("queued")))
+    return select(notify_call).add_cte(queued.cte("queued"))
 
 
 _NOTIFY_ADMINISTRATORS = _build_statement("reservation_new", recipients.IS_ADMINISTRATOR)
@@ -81,15 +86,15 @@ _NOTIFY_THREAD = _build_statement("message_new", recipients.IS_MESSAGE_RECIPIENT
 
 
 async def notify_reservation_requested(
-    connection: AsyncConnection,
+    connection: Transaction,
     summary: ReservationSummary,
     *,
     actor_display_name: str,
     now: datetime,
     mail_enabled: bool,
 ) -> None:
-    await _NOTIFY_ADMINISTRATORS.fetch_rows(
-        connection,
+    await connection.execute(
+        _NOTIFY_ADMINISTRATORS,
         {
             **_build_reservation_values(summary, actor_display_name=actor_display_name),
             "title": f"{actor_display_name} requested {summary.resource_name}",
@@ -100,7 +105,7 @@ async def notify_reservation_requested(
 
 
 async def notify_reservation_reviewed(
-    connection: AsyncConnection,
+    connection: Transaction,
     summary: ReservationSummary,
     *,
     owner_id: int,
@@ -111,8 +116,8 @@ async def notify_reservation_reviewed(
     mail_enabled: bool,
 ) -> None:
     """`actor_display_name` is None when the operator cancelled the reservation."""
-    await _NOTIFY_OWNER.fetch_rows(
-        connection,
+    await connection.execute(
+        _NOTIFY_OWNER,
         {
             **_build_reservation_values(
                 summary, actor_display_name=actor_display_name, status=status, reason=reason
@@ -126,15 +131,15 @@ async def notify_reservation_reviewed(
 
 
 async def notify_message_sent(
-    connection: AsyncConnection, message: Message, *, resource_name: str, mail_enabled: bool
+    connection: Transaction, message: MessageSummary, *, resource_name: str, mail_enabled: bool
 ) -> None:
     params = NotificationParams(
         resource_name=resource_name,
         actor_display_name=message.sender_display_name,
         preview=_build_preview(message.body),
     )
-    await _NOTIFY_THREAD.fetch_rows(
-        connection,
+    await connection.execute(
+        _NOTIFY_THREAD,
         {
             "ref_id": message.id,
             "resource_id": message.resource_id,

@@ -1,9 +1,11 @@
-from sqlalchemy import bindparam, func, select, true, update
+from typing import Any
 
-from slotline.core.compiled_statement import CompiledStatement
+from sqlalchemy import Select, bindparam, func, select, true, update
+
+from slotline.core.database import fetch_dicts
 from slotline.core.id_pagination import IdPageQuery, paginate_by_id
 from slotline.core.pagination import split_page
-from slotline.domains.context import RequestContext
+from slotline.domains.context import RequestContext, WriteContext
 from slotline.domains.notifications.schemas import (
     NotificationPage,
     NotificationSelection,
@@ -16,12 +18,12 @@ _IS_UNREAD = NotificationRow.read_at.is_(None)
 _SELECT_UNREAD_COUNT = select(func.count().label("unread_count")).where(_IS_OWN, _IS_UNREAD)
 
 
-def _build_page_statement(*, ascending: bool) -> CompiledStatement:
+def _build_page_statement(*, ascending: bool) -> Select[*tuple[Any, ...]]:
     """Select a page and the unread count from one snapshot. An empty page is one row of NULLs."""
     own_rows = select(NotificationRow.__table__).where(_IS_OWN)
     page = paginate_by_id(own_rows, NotificationRow.id, ascending=ascending).subquery()
     unread = _SELECT_UNREAD_COUNT.subquery()
-    return CompiledStatement(
+    return (
         select(unread, page)
         .outerjoin_from(unread, page, true())
         .order_by(page.c.id if ascending else page.c.id.desc())
@@ -35,9 +37,9 @@ _SELECT_DESCENDING_PAGE = _build_page_statement(ascending=False)
 async def list_notifications(context: RequestContext, query: IdPageQuery) -> NotificationPage:
     statement = _SELECT_ASCENDING_PAGE if query.is_ascending else _SELECT_DESCENDING_PAGE
     parameters = {"recipient_id": context.user.id, **query.build_parameters()}
-    rows = await statement.fetch_rows(context.connection, parameters)
+    rows = fetch_dicts(await context.connection.execute(statement, parameters))
     items, next_cursor = split_page(
-        [dict(row) for row in rows if row["id"] is not None], query.limit, lambda row: row["id"]
+        [row for row in rows if row["id"] is not None], query.limit, lambda row: row["id"]
     )
     return NotificationPage.model_validate(
         {"items": items, "next_cursor": next_cursor, "unread_count": rows[0]["unread_count"]}
@@ -51,7 +53,7 @@ async def count_unread_notifications(context: RequestContext) -> UnreadCount:
 
 
 async def mark_notifications_read(
-    context: RequestContext, body: NotificationSelection
+    context: WriteContext, body: NotificationSelection
 ) -> UnreadCount:
     """Mark the selected notifications. Ids of other users' notifications are ignored."""
     is_selected = (

@@ -1,23 +1,12 @@
 from typing import Any
-from zoneinfo import ZoneInfo
 
-from pydantic import BaseModel, ConfigDict, Field
 from sqlalchemy import JSON, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.booking.organisation import OrganisationSettings
+from slotline.core.database import Transaction
 from slotline.models.organisation import SettingRow
-
-
-class OrganisationSettings(BaseModel):
-    """The settings table. Each attribute is named for its key."""
-
-    model_config = ConfigDict(frozen=True, extra="forbid")
-
-    min_minutes: int = Field(default=15, ge=1, le=99_999)
-    allow_overlap_pending: bool = True
-    time_zone: ZoneInfo = Field(default_factory=lambda: ZoneInfo("UTC"))
-
 
 # A column that any query can add, to read the settings without another round trip.
 SETTINGS_JSON = select(
@@ -35,7 +24,7 @@ async def load_organisation_settings(connection: AsyncConnection) -> Organisatio
     return parse_organisation_settings(await connection.scalar(_SELECT_SETTINGS))
 
 
-async def save_setting(connection: AsyncConnection, key: str, value: str) -> None:
+async def save_setting(connection: Transaction, key: str, value: str) -> None:
     """Store one setting. Raises pydantic.ValidationError for an unknown key or a bad value."""
     parsed_value = getattr(parse_organisation_settings({key: value}), key)
     text = str(parsed_value).lower() if isinstance(parsed_value, bool) else str(parsed_value)

@@ -5,7 +5,7 @@ from typing import BinaryIO
 from sqlalchemy import bindparam, select, update
 
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
-from slotline.domains.context import RequestContext
+from slotline.domains.context import RequestContext, WriteContext
 from slotline.domains.photos import storage
 from slotline.domains.photos.images import (
     MAX_MEGAPIXELS,
@@ -49,7 +49,7 @@ async def get_photo(context: RequestContext, resource_id: int, size: PhotoSize) 
         raise ApiError(ErrorCode.NOT_FOUND) from error
 
 
-async def set_photo(context: RequestContext, resource_id: int, upload: BinaryIO) -> Resource:
+async def set_photo(context: WriteContext, resource_id: int, upload: BinaryIO) -> Resource:
     await require_administrator(context, resource_id)
     images = await _render_upload(upload)
     photo_id = await storage.write_photo(context.settings.media_directory, images)
@@ -57,7 +57,7 @@ async def set_photo(context: RequestContext, resource_id: int, upload: BinaryIO)
     return await get_resource(context, resource_id)
 
 
-async def remove_photo(context: RequestContext, resource_id: int) -> None:
+async def remove_photo(context: WriteContext, resource_id: int) -> None:
     await require_administrator(context, resource_id)
     await _replace_photo(context, resource_id, None)
 
@@ -78,10 +78,11 @@ async def _render_upload(upload: BinaryIO) -> dict[PhotoSize, bytes]:
         ) from error
 
 
-async def _replace_photo(context: RequestContext, resource_id: int, photo_id: str | None) -> None:
-    # One autocommit statement, so the previous files are deleted only after the commit.
+async def _replace_photo(context: WriteContext, resource_id: int, photo_id: str | None) -> None:
     previous_photo_id = await context.connection.scalar(
         _SWAP_PHOTO_ID, {"resource_id": resource_id, "new_photo_id": photo_id}
     )
+    # The previous files are deleted only after the commit.
+    await context.connection.commit()
     if previous_photo_id:
         await storage.delete_photo(context.settings.media_directory, previous_photo_id)

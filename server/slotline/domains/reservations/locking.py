@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, bindparam, select
 
 from slotline.booking.schedule import BookingPolicy
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.domains.context import RequestContext
+from slotline.domains.context import WriteContext
 from slotline.domains.reservations.schemas import Reservation
 from slotline.domains.reservations.statements import (
     IS_VISIBLE,
@@ -50,13 +50,13 @@ _BY_SERIES = _build_lock_statements(ReservationRow.series_id == bindparam("targe
 
 
 async def lock_reservation(
-    context: RequestContext, reservation_id: int, role: RequiredRole
+    context: WriteContext, reservation_id: int, role: RequiredRole
 ) -> LockedReservations:
     return await _lock_rows(context, _BY_ID, reservation_id, role)
 
 
 async def lock_series(
-    context: RequestContext, series_id: int, role: RequiredRole
+    context: WriteContext, series_id: int, role: RequiredRole
 ) -> LockedReservations:
     return await _lock_rows(context, _BY_SERIES, series_id, role)
 
@@ -73,7 +73,7 @@ def find_state_error(reservation: Reservation, expected_version: int | None) -> 
 
 
 async def _lock_rows(
-    context: RequestContext, statements: _LockStatements, target_id: int, role: RequiredRole
+    context: WriteContext, statements: _LockStatements, target_id: int, role: RequiredRole
 ) -> LockedReservations:
     connection = context.connection
     parameters = {"target_id": target_id, **build_caller_parameters(context.user)}

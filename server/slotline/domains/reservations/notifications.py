@@ -1,6 +1,6 @@
 """Notifications about reservations. Each must be the last locking step of its transaction."""
 
-from slotline.domains.context import RequestContext
+from slotline.domains.context import WriteContext
 from slotline.domains.notifications.events import ReservationSummary, notify_reservation_requested
 from slotline.domains.reservations.schemas import Reservation
 
@@ -19,7 +19,7 @@ def summarize_reservations(reservations: list[Reservation]) -> ReservationSummar
     )
 
 
-async def notify_administrators(context: RequestContext, reservations: list[Reservation]) -> None:
+async def notify_administrators(context: WriteContext, reservations: list[Reservation]) -> None:
     await notify_reservation_requested(
         context.connection,
         summarize_reservations(reservations),

@@ -1,12 +1,12 @@
-"""Cancellations by the server operator, who is not a user. Call inside a transaction."""
+"""Cancellations by the server operator, who is not a user."""
 
 from datetime import datetime
 from typing import Annotated
 
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.schema_types import constrain_text
 from slotline.domains.notifications.events import notify_reservation_reviewed
@@ -22,7 +22,7 @@ _REQUIRED_REASON: TypeAdapter[str] = TypeAdapter(
 
 
 async def cancel_reservation_as_operator(
-    connection: AsyncConnection,
+    connection: Transaction,
     reservation_id: int,
     *,
     reason: str,
@@ -56,16 +56,14 @@ async def cancel_reservation_as_operator(
 
 
 async def cancel_pending_reservations_of_user(
-    connection: AsyncConnection, user_id: int, *, now: datetime
+    connection: Transaction, user_id: int, *, now: datetime
 ) -> list[Reservation]:
     """Cancel without notifying. Call it before updating the user's row, which is locked last."""
     statuses = await _lock_statuses(connection, IS_PENDING & (ReservationRow.user_id == user_id))
     return await set_status(connection, list(statuses), "cancelled", actor_id=None, now=now)
 
 
-async def _lock_statuses(
-    connection: AsyncConnection, is_target: ColumnElement[bool]
-) -> dict[int, str]:
+async def _lock_statuses(connection: Transaction, is_target: ColumnElement[bool]) -> dict[int, str]:
     """Lock the targets' resources and then the targets, and return each target's status."""
     await lock_resources(connection, select(ReservationRow.resource_id).where(is_target))
     result = await connection.execute(

@@ -8,17 +8,21 @@ from pydantic import TypeAdapter
 from sqlalchemy import BigInteger, DateTime, Text, any_, bindparam, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from slotline.core.compiled_statement import CompiledStatement
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.pagination import decode_cursor, split_page
 from slotline.core.schema_types import Id, Timestamp
 from slotline.domains.context import RequestContext
-from slotline.domains.reservations.schemas import ReservationDetail, ReservationQuery
+from slotline.domains.reservations.schemas import (
+    ReservationDetail,
+    ReservationPage,
+    ReservationQuery,
+)
 from slotline.domains.reservations.statements import (
     IS_VISIBLE,
     SELECT_RESERVATIONS,
-    convert_to_json_objects,
+    AnySelect,
+    fetch_reservations,
 )
 from slotline.domains.resources.access import build_caller_parameters
 from slotline.domains.schedules.windows import WINDOW_END, WINDOW_START, filter_ends_after
@@ -59,8 +63,7 @@ async def get_reservation(context: RequestContext, reservation_id: int) -> Reser
     return ReservationDetail.model_validate({**rows[0], "history": history})
 
 
-async def list_reservations(context: RequestContext, query: ReservationQuery) -> dict[str, Any]:
-    """Return the content of a ReservationPage. Building models would double the cost of a row."""
+async def list_reservations(context: RequestContext, query: ReservationQuery) -> ReservationPage:
     filters = {
         "window_start": query.window_start,
         "window_end": query.window_end,
@@ -71,14 +74,14 @@ async def list_reservations(context: RequestContext, query: ReservationQuery) ->
     }
     filter_names = frozenset(name for name, value in filters.items() if value is not None)
     statement = _build_list_statement(filter_names, descending=query.order == "desc")
-    rows = await statement.fetch_rows(
-        context.connection,
+    result = await context.connection.execute(
+        statement,
         {**filters, **build_caller_parameters(context.user), "limit": query.limit + 1},
     )
     items, next_cursor = split_page(
-        convert_to_json_objects(rows), query.limit, lambda item: (item["start"], item["id"])
+        fetch_reservations(result), query.limit, lambda item: (item.start, item.id)
     )
-    return {"items": items, "nextCursor": next_cursor}
+    return ReservationPage(items=items, next_cursor=next_cursor)
 
 
 def build_cursor_parameters(cursor: str | None) -> dict[str, Any]:
@@ -90,7 +93,7 @@ def build_cursor_parameters(cursor: str | None) -> dict[str, Any]:
 
 
 @lru_cache(maxsize=256)
-def _build_list_statement(filter_names: frozenset[str], *, descending: bool) -> CompiledStatement:
+def _build_list_statement(filter_names: frozenset[str], *, descending: bool) -> AnySelect:
     """Build one statement for each combination of filters, so that each has its own plan."""
     resource_id = bindparam("resource_id", type_=BigInteger)
     sort_columns = (ReservationRow.start_at, ReservationRow.id)
@@ -105,7 +108,7 @@ def _build_list_statement(filter_names: frozenset[str], *, descending: bool) -> 
         "statuses": ReservationRow.status == any_(bindparam("statuses", type_=ARRAY(Text))),
         "cursor_id": sort_key < CURSOR_KEY if descending else sort_key > CURSOR_KEY,
     }
-    return CompiledStatement(
+    return (
         _SELECT_VISIBLE.where(*(conditions[name] for name in conditions if name in filter_names))
         .order_by(*(column.desc() if descending else column for column in sort_columns))
         .limit(bindparam("limit"))

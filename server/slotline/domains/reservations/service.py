@@ -1,9 +1,9 @@
-"""Creating and editing one reservation. Call these inside a transaction."""
+"""Creating and editing one reservation."""
 
 from slotline.booking.intervals import Interval
 from slotline.booking.rules import find_violation
 from slotline.booking.schedule import BookingPolicy
-from slotline.domains.context import RequestContext
+from slotline.domains.context import RequestContext, WriteContext
 from slotline.domains.reservations.locking import find_state_error, lock_reservation
 from slotline.domains.reservations.notifications import notify_administrators
 from slotline.domains.reservations.schemas import Reservation, ReservationCreate, ReservationUpdate
@@ -12,7 +12,7 @@ from slotline.domains.schedules.policies import lock_policy, require_active
 from slotline.domains.schedules.queries import load_request_schedules
 
 
-async def create_reservation(context: RequestContext, request: ReservationCreate) -> Reservation:
+async def create_reservation(context: WriteContext, request: ReservationCreate) -> Reservation:
     policy = await lock_policy(context.connection, request.resource_id)
     await _enforce_rules(context, policy, request.interval)
     reservations = await insert_reservations(context, request, [request.interval])
@@ -21,7 +21,7 @@ async def create_reservation(context: RequestContext, request: ReservationCreate
 
 
 async def edit_reservation(
-    context: RequestContext, reservation_id: int, changes: ReservationUpdate
+    context: WriteContext, reservation_id: int, changes: ReservationUpdate
 ) -> Reservation:
     policy, [reservation] = await lock_reservation(context, reservation_id, "owner")
     if error := find_state_error(reservation, changes.version):

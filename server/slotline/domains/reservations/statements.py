@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from asyncpg import Record
 from pydantic import TypeAdapter
 from sqlalchemy import (
     BigInteger,
@@ -24,12 +23,10 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.intervals import Interval
-from slotline.core.compiled_statement import CompiledStatement
-from slotline.core.database import fetch_dicts
-from slotline.domains.context import RequestContext
+from slotline.core.database import Transaction, fetch_dicts
+from slotline.domains.context import WriteContext
 from slotline.domains.reservations.schemas import Reservation, ReservationCreate, ReservationUpdate
 from slotline.domains.resources.access import filter_administered
 from slotline.models.accounts import UserRow
@@ -45,7 +42,6 @@ from slotline.models.resources import ResourceRow
 AnySelect = Select[*tuple[Any, ...]]
 
 _RESERVATION_LIST = TypeAdapter(list[Reservation])
-_JSON_KEYS = [field.alias or name for name, field in Reservation.model_fields.items()]
 _TIMESTAMP = DateTime(timezone=True)
 _NOW = bindparam("now", type_=_TIMESTAMP)
 _ACTOR_ID = bindparam("event_actor_id", type_=BigInteger)
@@ -102,10 +98,8 @@ _NEW_VALUES = {
     "created_at": _NOW,
     "updated_at": _NOW,
 }
-_INSERT = CompiledStatement(
-    _record_event(
-        insert(ReservationRow).from_select(list(_NEW_VALUES), select(*_NEW_VALUES.values()))
-    )
+_INSERT = _record_event(
+    insert(ReservationRow).from_select(list(_NEW_VALUES), select(*_NEW_VALUES.values()))
 )
 
 _UPDATE = (
@@ -129,19 +123,11 @@ _SET_STATUS = {
 
 
 def fetch_reservations(result: Result[*tuple[Any, ...]]) -> list[Reservation]:
-    return _convert_to_reservations(fetch_dicts(result))
-
-
-def _convert_to_reservations(rows: list[dict[str, Any]]) -> list[Reservation]:
-    return _RESERVATION_LIST.validate_python(rows, by_alias=False, by_name=True)
-
-
-def convert_to_json_objects(rows: list[Record]) -> list[dict[str, Any]]:
-    return [dict(zip(_JSON_KEYS, row, strict=True)) for row in rows]
+    return _RESERVATION_LIST.validate_python(fetch_dicts(result), by_alias=False, by_name=True)
 
 
 async def insert_reservations(
-    context: RequestContext,
+    context: WriteContext,
     request: ReservationCreate,
     intervals: Sequence[Interval],
     series_id: int | None = None,
@@ -154,12 +140,11 @@ async def insert_reservations(
         "ends": [interval.end for interval in intervals],
         **_build_event_parameters("requested", context.user.id, context.now),
     }
-    rows = await _INSERT.fetch_rows(context.connection, parameters)
-    return _convert_to_reservations([dict(row) for row in rows])
+    return fetch_reservations(await context.connection.execute(_INSERT, parameters))
 
 
 async def update_reservation(
-    context: RequestContext, reservation_id: int, changes: ReservationUpdate
+    context: WriteContext, reservation_id: int, changes: ReservationUpdate
 ) -> Reservation:
     parameters = {
         "reservation_ids": [reservation_id],
@@ -172,7 +157,7 @@ async def update_reservation(
 
 
 async def set_status(
-    connection: AsyncConnection,
+    connection: Transaction,
     reservation_ids: list[int],
     status: FinalStatus,
     *,

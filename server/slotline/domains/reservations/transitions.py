@@ -1,4 +1,4 @@
-"""Approving, rejecting and cancelling, one reservation or many. Call inside a transaction."""
+"""Approving, rejecting and cancelling, one reservation or many."""
 
 from collections.abc import Mapping
 from typing import NamedTuple
@@ -9,7 +9,7 @@ from sqlalchemy.exc import IntegrityError
 from slotline.booking.rules import find_approval_conflict
 from slotline.booking.schedule import Booking, BookingPolicy
 from slotline.core.errors import ApiError, ErrorCode, FieldError, FieldErrorCode
-from slotline.domains.context import RequestContext
+from slotline.domains.context import RequestContext, WriteContext
 from slotline.domains.notifications.events import notify_reservation_reviewed
 from slotline.domains.reservations.locking import (
     LockedReservations,
@@ -38,7 +38,7 @@ class Outcome(NamedTuple):
 
 
 async def change_status(
-    context: RequestContext,
+    context: WriteContext,
     reservation_id: int,
     status: FinalStatus,
     *,
@@ -53,7 +53,7 @@ async def change_status(
 
 
 async def change_statuses(
-    context: RequestContext,
+    context: WriteContext,
     locked: LockedReservations,
     expected_versions: Mapping[int, int | None],
     status: FinalStatus,
@@ -99,7 +99,7 @@ def _convert_conflict(conflict: FieldError) -> ApiError:
 
 
 async def _save_status(
-    context: RequestContext, reservation_ids: list[int], status: FinalStatus, reason: str | None
+    context: WriteContext, reservation_ids: list[int], status: FinalStatus, reason: str | None
 ) -> list[Reservation]:
     try:
         changed = await set_status(

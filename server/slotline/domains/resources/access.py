@@ -5,8 +5,7 @@ from typing import Any
 from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, bindparam, select
 
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.domains.accounts.sessions import SessionUser
-from slotline.domains.context import RequestContext
+from slotline.domains.context import RequestContext, SessionUser
 from slotline.models.resources import ResourceAdminRow, ResourceRow
 
 

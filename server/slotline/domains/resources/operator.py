@@ -8,7 +8,7 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.core.database import fetch_dicts
+from slotline.core.database import Transaction, fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.operator_fields import SINGLE_LINE
 from slotline.core.operator_lookup import filter_by_name
@@ -66,14 +66,14 @@ async def get_resource(connection: AsyncConnection, name: str) -> dict[str, Any]
     return resource
 
 
-async def create_resource(connection: AsyncConnection, fields: ResourceFields) -> int:
+async def create_resource(connection: Transaction, fields: ResourceFields) -> int:
     await _require_unused_name(connection, fields.name)
     columns = {name: getattr(fields, name) for name in ResourceFields.model_fields}
     result = await connection.execute(insert(ResourceRow).returning(ResourceRow.id), columns)
     return result.scalar_one()
 
 
-async def update_resource(connection: AsyncConnection, name: str, changes: dict[str, Any]) -> None:
+async def update_resource(connection: Transaction, name: str, changes: dict[str, Any]) -> None:
     resource = await get_resource(connection, name)
     fields = ResourceFields.model_validate(resource | changes)
     await _require_unused_name(connection, fields.name, except_resource_id=resource["id"])
@@ -82,13 +82,13 @@ async def update_resource(connection: AsyncConnection, name: str, changes: dict[
 
 
 async def save_resource_columns(
-    connection: AsyncConnection, resource_id: int, columns: dict[str, Any]
+    connection: Transaction, resource_id: int, columns: dict[str, Any]
 ) -> None:
     statement = update(ResourceRow).where(ResourceRow.id == resource_id).values(columns)
     await connection.execute(statement)
 
 
-async def assign_administrator(connection: AsyncConnection, name: str, username: str) -> None:
+async def assign_administrator(connection: Transaction, name: str, username: str) -> None:
     resource = await get_resource(connection, name)
     user = await get_user(connection, username)
     if user["role"] != "admin":
@@ -99,7 +99,7 @@ async def assign_administrator(connection: AsyncConnection, name: str, username:
     await _insert_assignments(connection, resource["id"], [user["id"]])
 
 
-async def unassign_administrator(connection: AsyncConnection, name: str, username: str) -> None:
+async def unassign_administrator(connection: Transaction, name: str, username: str) -> None:
     resource = await get_resource(connection, name)
     user = await get_user(connection, username)
     statement = delete(ResourceAdminRow).filter_by(resource_id=resource["id"], user_id=user["id"])
@@ -108,14 +108,14 @@ async def unassign_administrator(connection: AsyncConnection, name: str, usernam
 
 
 async def replace_administrators(
-    connection: AsyncConnection, resource_id: int, user_ids: Collection[int]
+    connection: Transaction, resource_id: int, user_ids: Collection[int]
 ) -> None:
     await connection.execute(delete(ResourceAdminRow).filter_by(resource_id=resource_id))
     await _insert_assignments(connection, resource_id, user_ids)
 
 
 async def _insert_assignments(
-    connection: AsyncConnection, resource_id: int, user_ids: Collection[int]
+    connection: Transaction, resource_id: int, user_ids: Collection[int]
 ) -> None:
     rows = [{"resource_id": resource_id, "user_id": user_id} for user_id in user_ids]
     if rows:

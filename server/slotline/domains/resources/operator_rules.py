@@ -2,9 +2,9 @@
 
 from pydantic import BaseModel, Field
 from sqlalchemy import delete, insert
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.local_time import OpeningPeriod
+from slotline.core.database import Transaction
 from slotline.domains.resources.operator import get_resource, save_resource_columns
 from slotline.domains.schedules.policies import lock_resources
 from slotline.models.resources import (
@@ -23,7 +23,7 @@ class LimitChanges(BaseModel):
     weekly_quota_minutes: int = Field(default=0, ge=0, le=MAX_WEEKLY_QUOTA_MINUTES)
 
 
-async def set_limits(connection: AsyncConnection, name: str, changes: LimitChanges) -> None:
+async def set_limits(connection: Transaction, name: str, changes: LimitChanges) -> None:
     resource = await get_resource(connection, name)
     stored_values = {
         "buffer_minutes": changes.buffer_minutes,
@@ -35,7 +35,7 @@ async def set_limits(connection: AsyncConnection, name: str, changes: LimitChang
 
 
 async def set_opening_hours(
-    connection: AsyncConnection, name: str, periods: list[OpeningPeriod]
+    connection: Transaction, name: str, periods: list[OpeningPeriod]
 ) -> None:
     """Replace the resource's week. Without periods it is always open."""
     resource_id = (await get_resource(connection, name))["id"]

@@ -8,13 +8,12 @@ from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.local_time import OpeningPeriod
+from slotline.booking.organisation import OrganisationSettings
 from slotline.booking.schedule import BookingPolicy
-from slotline.core.compiled_statement import CompiledStatement
-from slotline.core.database import fetch_dicts
+from slotline.core.database import Transaction, fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.domains.organisation.service import (
     SETTINGS_JSON,
-    OrganisationSettings,
     load_organisation_settings,
     parse_organisation_settings,
 )
@@ -51,21 +50,21 @@ _SELECT_POLICY = _SELECT_POLICIES.add_columns(SETTINGS_JSON.label("settings")).w
     ResourceRow.id == bindparam("resource_id")
 )
 # FOR NO KEY UPDATE: a plain FOR UPDATE would deadlock with foreign key checks.
-_LOCK_POLICY = CompiledStatement(_SELECT_POLICY.with_for_update(key_share=True, of=ResourceRow))
+_LOCK_POLICY = _SELECT_POLICY.with_for_update(key_share=True, of=ResourceRow)
 
 
-async def lock_policy(connection: AsyncConnection, resource_id: int) -> BookingPolicy:
+async def lock_policy(connection: Transaction, resource_id: int) -> BookingPolicy:
     """Lock the resource until the transaction ends, and return its policy.
 
     Writes lock the resource, then its reservations, then the users to notify. A schedule
     loaded after this call cannot change before the commit.
     """
-    rows = await _LOCK_POLICY.fetch_rows(connection, {"resource_id": resource_id})
-    return _build_single_policy([dict(row) for row in rows])
+    result = await connection.execute(_LOCK_POLICY, {"resource_id": resource_id})
+    return _build_single_policy(fetch_dicts(result))
 
 
 async def lock_resources(
-    connection: AsyncConnection, resource_ids: Collection[int] | Select[int]
+    connection: Transaction, resource_ids: Collection[int] | Select[int]
 ) -> None:
     """Take the lock of lock_policy on several resources, in id order."""
     await connection.execute(

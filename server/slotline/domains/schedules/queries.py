@@ -19,7 +19,6 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from slotline.booking.intervals import Interval
 from slotline.booking.rules import check_duration
 from slotline.booking.schedule import BlackoutInterval, Booking, BookingPolicy, Schedule
-from slotline.core.compiled_statement import CompiledStatement
 from slotline.domains.schedules.windows import filter_ends_after
 from slotline.models.base import bind_array
 from slotline.models.blackouts import BlackoutRow
@@ -76,17 +75,15 @@ _BLACKOUTS = (
 )
 # The ORDER BY also makes PostgreSQL run the subquery for each window, on the indexes.
 _ENTRIES = union_all(_BOOKINGS, _BLACKOUTS).order_by("start_at", "id").lateral("entries")
-_SELECT_ENTRIES = CompiledStatement(
-    select(_WINDOWS.c.number, _ENTRIES).join_from(_WINDOWS, _ENTRIES, true())
-)
+_SELECT_ENTRIES = select(_WINDOWS.c.number, _ENTRIES).join_from(_WINDOWS, _ENTRIES, true())
 
 
 async def load_schedules(
     connection: AsyncConnection, windows: Sequence[tuple[int, Interval]]
 ) -> list[Schedule]:
     """Return one schedule for each (resource id, window), in the same order."""
-    rows = await _SELECT_ENTRIES.fetch_rows(
-        connection,
+    rows = await connection.execute(
+        _SELECT_ENTRIES,
         {
             "resource_ids": [resource_id for resource_id, _ in windows],
             "starts": [window.start for _, window in windows],

@@ -6,7 +6,7 @@ from slotline.booking.intervals import Interval
 from slotline.booking.rules import check_duration, find_violation
 from slotline.booking.schedule import Booking, BookingPolicy
 from slotline.core.errors import ApiError, ErrorCode, FieldError, FieldErrorCode, InvalidFieldError
-from slotline.domains.context import RequestContext
+from slotline.domains.context import RequestContext, WriteContext
 from slotline.domains.reservations.locking import lock_series
 from slotline.domains.reservations.notifications import notify_administrators
 from slotline.domains.reservations.statements import (
@@ -54,7 +54,7 @@ async def preview_series(context: RequestContext, request: SeriesCreate) -> Seri
     return SeriesPreview(occurrences=await _check_occurrences(context, policy, request))
 
 
-async def create_series(context: RequestContext, request: SeriesCreate) -> CreatedSeries:
+async def create_series(context: WriteContext, request: SeriesCreate) -> CreatedSeries:
     """Call inside a transaction."""
     policy = await lock_policy(context.connection, request.resource_id)
     occurrences = await _check_occurrences(context, policy, request)
@@ -89,14 +89,14 @@ async def get_series(context: RequestContext, series_id: int) -> Series:
 
 
 async def change_series_status(
-    context: RequestContext,
+    context: WriteContext,
     series_id: int,
     status: FinalStatus,
     *,
     occurrences: list[OccurrenceReference] | None,
     reason: str | None = None,
 ) -> SeriesResult:
-    """Change `occurrences`, by default all pending ones. Call inside a transaction."""
+    """Change `occurrences`, by default all pending ones."""
     locked = await lock_series(context, series_id, REQUIRED_ROLES[status])
     versions: dict[int, int | None]
     if occurrences is None:

@@ -7,6 +7,7 @@ from pydantic import ValidationInfo, field_validator
 from pydantic.alias_generators import to_snake
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.core.database import Transaction
 from slotline.domains.accounts.operator import USERNAME_SEPARATORS, list_users
 from slotline.domains.resources import operator
 from slotline.domains.spreadsheets.plan import (
@@ -69,7 +70,7 @@ async def plan_resource_import(
 
 
 async def apply_resource_import(
-    connection: AsyncConnection, plan: ImportPlan[ResourceCells], report_progress: ProgressCallback
+    connection: Transaction, plan: ImportPlan[ResourceCells], report_progress: ProgressCallback
 ) -> None:
     admin_ids = await _load_admin_ids(connection)
 

@@ -6,6 +6,7 @@ from typing import TextIO
 from pydantic.alias_generators import to_snake
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.core.database import Transaction
 from slotline.domains.accounts import operator
 from slotline.domains.accounts.operator import Credential, UserFields
 from slotline.domains.membership.deactivation import deactivate_user
@@ -36,7 +37,7 @@ async def plan_user_import(connection: AsyncConnection, table: Table) -> ImportP
 
 
 async def apply_user_import(
-    connection: AsyncConnection,
+    connection: Transaction,
     plan: ImportPlan[UserFields],
     now: datetime,
     report_progress: ProgressCallback,
