@@ -9,6 +9,7 @@ const VARIANTS = {
   primary: { background: 'action', border: 'action', content: 'onAction' },
   secondary: { background: 'card', border: 'divider', content: 'link' },
   danger: { background: 'card', border: 'divider', content: 'danger' },
+  onBrand: { background: 'controlOnBrand', border: 'controlOnBrand', content: 'onBrand' },
   text: { background: 'transparent', border: 'transparent', content: 'link' },
 };
 const DISABLED_COLORS = { background: 'disabled', border: 'disabled', content: 'onDisabled' };

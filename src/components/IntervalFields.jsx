@@ -9,8 +9,8 @@ import { Notice } from './Notice';
 import { PickerField } from './PickerField';
 
 /**
- * The date, start, end and end date of an IntervalInput. `errors` is `{start?, end?}` in the shape
- * of the API's field errors, and `children` are rendered below them.
+ * An IntervalInput as two rows of date and time. `errors` is `{start?, end?}` in the shape of the
+ * API's field errors, and `children` are rendered below them.
  */
 export function IntervalFields({ value, errors, minimumDate, onChange, children }) {
   const { t, formatFieldError } = useFormatters();
@@ -18,15 +18,18 @@ export function IntervalFields({ value, errors, minimumDate, onChange, children 
 
   return (
     <View style={styles.fields}>
-      <PickerField
-        label={t('time.date')}
-        mode="date"
-        value={value.startDate}
-        minimumDate={minimumDate}
-        onChange={(startDate) => onChange(moveStart(value, { startDate }))}
-      />
-      <View style={styles.times}>
+      <View style={styles.row}>
         <PickerField
+          isCompact
+          label={t('time.date')}
+          mode="date"
+          value={value.startDate}
+          minimumDate={minimumDate}
+          onChange={(startDate) => onChange(moveStart(value, { startDate }))}
+          style={styles.date}
+        />
+        <PickerField
+          isCompact
           label={t('time.start')}
           mode="time"
           value={value.startTime}
@@ -34,7 +37,19 @@ export function IntervalFields({ value, errors, minimumDate, onChange, children 
           onChange={(startTime) => onChange(moveStart(value, { startTime }))}
           style={styles.time}
         />
+      </View>
+      <View style={styles.row}>
         <PickerField
+          isCompact
+          label={t('time.endDate')}
+          mode="date"
+          value={value.endDate}
+          minimumDate={value.startDate}
+          onChange={(endDate) => onChange({ ...value, endDate })}
+          style={styles.date}
+        />
+        <PickerField
+          isCompact
           label={t('time.end')}
           mode="time"
           value={value.endTime}
@@ -56,20 +71,13 @@ export function IntervalFields({ value, errors, minimumDate, onChange, children 
         </ChipGroup>
       )}
       {children}
-      <PickerField
-        isInline
-        label={t('time.endDate')}
-        mode="date"
-        value={value.endDate}
-        minimumDate={value.startDate}
-        onChange={(endDate) => onChange({ ...value, endDate })}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
-  times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  time: { flexGrow: 1, minWidth: '45%' },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  date: { flex: 4 },
+  time: { flex: 3 },
 });

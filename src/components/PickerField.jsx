@@ -1,96 +1,53 @@
-import { createContext, useContext, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../i18n/useFormatters';
-import { radii, sizes, spacing } from '../theme';
+import { spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFieldStyles } from './useFieldStyles';
-
-/** Holds the app's services, of which the kit uses only the `DateTimePicker` component. */
-export const PickerServicesContext = createContext(null);
+import { useIsNarrow } from './useIsNarrow';
+import { usePicker } from './usePicker';
 
 /**
  * A field that opens the system picker. `value` is "2027-03-28" or "09:30", according to `mode`.
- * `isInline` puts a smaller control beside the label, for a value that is seldom changed.
+ * `isCompact` shortens its content, for a field that shares its row.
  */
-export function PickerField({
-  label,
-  mode,
-  value,
-  minimumDate,
-  isInline,
-  isInvalid,
-  onChange,
-  style,
-}) {
-  const services = useContext(PickerServicesContext);
+export function PickerField({ label, isCompact, isInvalid, style, ...pickerOptions }) {
   const fieldStyles = useFieldStyles();
-  const { formatLongDate, formatShortDate, formatWallClockTime, is24Hour } = useFormatters();
-  const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrow();
+  const { formatLongDate, formatShortDate, formatWallClockTime } = useFormatters();
+  const { picker, openPicker } = usePicker({ title: label, ...pickerOptions });
+  const { mode, value } = pickerOptions;
   const isDate = mode === 'date';
-  const formatDate = isInline ? formatShortDate : formatLongDate;
-  const text = isDate ? formatDate(value) : formatWallClockTime(value);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
-  function handleSelect(selectedValue) {
-    setIsOpen(false);
-    onChange(selectedValue);
-  }
+  const text = isDate ? formatLongDate(value) : formatWallClockTime(value);
 
   return (
-    <View style={[fieldStyles.field, isInline && styles.inlineField, style]}>
-      <Text variant="label" style={isInline && styles.inlineLabel}>
-        {label}
-      </Text>
+    <View style={[fieldStyles.field, style]}>
+      <Text variant="label">{label}</Text>
       <Touchable
         aria-label={label}
         aria-valuetext={text}
         onPress={openPicker}
         style={[
           fieldStyles.frame,
-          isInline && styles.inlineFrame,
+          isCompact && styles.compactFrame,
           isInvalid && fieldStyles.invalid,
         ]}
       >
-        <Icon name={isDate ? 'calendar-outline' : 'clock-outline'} size={20} />
+        {!(isCompact && isNarrow) && (
+          <Icon name={isDate ? 'calendar-outline' : 'clock-outline'} size={20} />
+        )}
         <Text variant={isDate ? 'input' : 'heading'} style={styles.value}>
-          {text}
+          {isDate && isCompact ? formatShortDate(value) : text}
         </Text>
       </Touchable>
-      {isOpen && (
-        <services.DateTimePicker
-          mode={mode}
-          value={value}
-          minimumDate={minimumDate}
-          title={label}
-          is24Hour={is24Hour}
-          onSelect={handleSelect}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
+      {picker}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  inlineField: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-  },
-  inlineLabel: { flexGrow: 1, flexBasis: 80 },
-  // The minimum width lines it up with the right-hand field of the row above.
-  inlineFrame: {
-    minHeight: sizes.touchTarget,
-    minWidth: '48%',
-    maxWidth: '100%',
-    borderRadius: radii.md,
-  },
+  compactFrame: { gap: spacing.sm, paddingHorizontal: spacing.md },
   value: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { useBottomMargin } from '../components/Screen';
@@ -12,6 +12,8 @@ export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const MAX_BADGE_COUNT = 99;
+// On a narrower share of the screen, neighbouring labels would touch.
+const MIN_WIDTH_PER_LABEL = 72;
 const TAB_ICONS = {
   Resources: 'view-grid-outline',
   Reservations: 'calendar-month-outline',
@@ -20,7 +22,7 @@ const TAB_ICONS = {
   Settings: 'cog-outline',
 };
 
-function Tab({ name, isSelected, badgeCount, onPress }) {
+function Tab({ name, isSelected, hasLabel, badgeCount, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const title = t(`common.tabs.${name}`);
@@ -47,18 +49,24 @@ function Tab({ name, isSelected, badgeCount, onPress }) {
           </View>
         )}
       </View>
-      <Text variant="microStrong" color={color} numberOfLines={1} allowFontScaling={false}>
-        {title}
-      </Text>
+      {hasLabel && (
+        <Text variant="microStrong" color={color} allowFontScaling={false} style={styles.label}>
+          {title}
+        </Text>
+      )}
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
     </Touchable>
   );
 }
 
-/** The floating tab bar. Its labels keep their size, as those of the system's tab bars do. */
+/**
+ * The floating tab bar, with tabs of equal width. Its labels keep their size, as those of the
+ * system's tab bars do. Where they do not all fit, only the selected tab shows its label.
+ */
 export function TabBar({ state, descriptors, navigation }) {
   const styles = useStyles();
   const bottom = useBottomMargin();
+  const hasAllLabels = useWindowDimensions().width / state.routes.length >= MIN_WIDTH_PER_LABEL;
 
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -74,6 +82,7 @@ export function TabBar({ state, descriptors, navigation }) {
             key={route.key}
             name={route.name}
             isSelected={index === state.index}
+            hasLabel={hasAllLabels || index === state.index}
             badgeCount={descriptors[route.key].options.tabBarBadge}
             onPress={() => selectTab(route)}
           />
@@ -92,19 +101,20 @@ const useStyles = createThemedStyles((palette) => ({
     right: spacing.md,
     height: sizes.tabBar,
     flexDirection: 'row',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.xl,
     backgroundColor: palette.brand,
     boxShadow: palette.floatingShadow,
   },
   tab: {
-    flexGrow: 1,
-    minWidth: sizes.touchTarget,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
     paddingTop: spacing.xs,
   },
+  // A label may be wider than its tab.
+  label: { width: 2 * sizes.touchTarget, textAlign: 'center' },
   indicator: { width: spacing.lg, height: 3, borderRadius: radii.pill },
   selectedIndicator: { backgroundColor: palette.accentOnBrand },
   badge: {

@@ -20,6 +20,7 @@ const light = {
   onBrand: '#FFFFFF',
   secondaryOnBrand: '#D5E1F3',
   accentOnBrand: '#FFB265',
+  controlOnBrand: '#37578A',
 
   action: '#F28C28',
   onAction: '#10233F',

@@ -10,6 +10,7 @@ const TEXT_PAIRS = [
   ['onBrand', 'brand'],
   ['secondaryOnBrand', 'brand'],
   ['accentOnBrand', 'brand'],
+  ['onBrand', 'controlOnBrand'],
   ['onAction', 'action'],
   ['onDisabled', 'disabled'],
 ];

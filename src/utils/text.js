@@ -12,6 +12,20 @@ export function normalizeForSearch(text) {
     .trim();
 }
 
+const DIGIT_RUN_WIDTH = 12;
+
+// Hermes does not implement the `numeric` option of Intl.Collator on every platform.
+function getSortKey(name) {
+  return normalizeForSearch(name).replace(/\d+/g, (digits) =>
+    digits.padStart(DIGIT_RUN_WIDTH, '0'),
+  );
+}
+
+/** Alphabetical order that ignores case and diacritics, and puts "Lab 2" before "Lab 10". */
+export function compareNames(first, second) {
+  return getSortKey(first).localeCompare(getSortKey(second));
+}
+
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
