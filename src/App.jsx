@@ -6,7 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { iconFont } from './components/Icon';
-import { PickerServicesContext } from './components/PickerField';
+import { PickerServicesContext } from './components/PickerServicesContext';
 import { Toast } from './components/Toast';
 import { useCurrentFormatters } from './hooks/useCurrentFormatters';
 import { RuntimeContext } from './hooks/useRuntime';

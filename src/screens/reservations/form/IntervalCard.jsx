@@ -17,7 +17,7 @@ import { filterOverlapping } from '../../../utils/time/timeRanges';
 import { toDateString } from '../../../utils/time/wallClock';
 import { DurationField } from './DurationField';
 import { SelectionBars } from './SelectionBars';
-import { SlotSuggestions } from './SlotSuggestions';
+import { SlotSuggestions } from '../SlotSuggestions';
 import { useNearbyAvailability } from './useNearbyAvailability';
 
 /** The times of the form, with their errors, the day bar and the duration. */

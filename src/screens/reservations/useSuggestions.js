@@ -1,5 +1,5 @@
-import { useCachedQuery } from '../../../hooks/useCachedQuery';
-import { createSuggestionsQuery } from '../../../queries/availability';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { createSuggestionsQuery } from '../../queries/availability';
 
 /** `data.items` holds the bookable slots that are nearest to `slot.start` and equally long. */
 export function useSuggestions(slot) {

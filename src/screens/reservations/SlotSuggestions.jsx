@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Chip, ChipGroup } from '../../../components/Chip';
-import { SkeletonBlock } from '../../../components/Skeleton';
-import { Text } from '../../../components/Text';
-import { useFormatters } from '../../../i18n/useFormatters';
-import { radii } from '../../../theme';
-import { toInterval } from '../../../utils/time/timeRanges';
-import { isSameDate } from '../../../utils/time/wallClock';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { SkeletonBlock } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
+import { radii } from '../../theme';
+import { toInterval } from '../../utils/time/timeRanges';
+import { isSameDate } from '../../utils/time/wallClock';
 import { useSuggestions } from './useSuggestions';
 
 /** The free slots nearest to a refused `selection`. `onSelect` receives `{start, end}`. */
