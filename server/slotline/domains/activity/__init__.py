@@ -1,0 +1,1 @@
+"""The record of what the operator changed, by console or command."""
