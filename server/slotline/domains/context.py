@@ -60,3 +60,6 @@ class OperatorContext:
     settings: CommandSettings
     # The operator who is signed in to the console, or None in a command.
     operator_id: int | None = None
+
+
+AnyWriteContext = WriteContext | OperatorContext
