@@ -27,7 +27,7 @@ _INSERT = insert(PasswordAttemptRow).values(
     expires_at=bindparam("window_end"),
 )
 _COUNT_ATTEMPT = _INSERT.on_conflict_do_update(
-    index_elements=[PasswordAttemptRow.username_hash, PasswordAttemptRow.client_address],
+    index_elements=list(PasswordAttemptRow.__table__.primary_key),
     set_={
         "attempt_count": case((_IS_EXPIRED, 1), else_=PasswordAttemptRow.attempt_count + 1),
         "expires_at": case(

@@ -1,0 +1,26 @@
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from slotline.models.base import Base, PrimaryKey, build_text_constraint
+
+MAX_GROUP_NAME_LENGTH = 100
+
+
+class GroupRow(Base):
+    __tablename__ = "groups"
+    __table_args__ = (
+        Index("uq_groups_name", text("lower(name)"), unique=True),
+        build_text_constraint("name", MAX_GROUP_NAME_LENGTH),
+    )
+
+    id: Mapped[PrimaryKey]
+    name: Mapped[str]
+
+
+class GroupMemberRow(Base):
+    __tablename__ = "group_members"
+
+    group_id: Mapped[int] = mapped_column(
+        ForeignKey("groups.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[int] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
