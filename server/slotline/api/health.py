@@ -37,4 +37,5 @@ async def get_readiness(app: App) -> Health:
                 "The database is not migrated; run `slotline db upgrade`",
                 params={RETRY_AFTER_PARAM: RETRY_AFTER_SECONDS},
             )
+    await app.database.require_writable()
     return await get_health()

@@ -15,7 +15,7 @@ def db() -> None:
 
 @db.command("upgrade")
 def upgrade_schema() -> None:
-    """Create the tables, or migrate them to this version."""
+    """Create the tables, or migrate them to this version. Also run it after a restore."""
     database_url = load_settings(DatabaseSettings).database_url
     try:
         with report_database_errors():

@@ -7,6 +7,8 @@ from urllib.parse import urlsplit
 from pydantic import AfterValidator, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from slotline.core.database_url import parse_database_url
+
 MAX_MAIL_DELAY_MINUTES = 15
 
 
@@ -32,16 +34,7 @@ class DatabaseSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def validate_database_url(cls, url: str) -> str:
-        if not url.startswith(("postgresql://", "postgres://")):
-            raise ValueError("must start with postgresql://")
-        try:
-            for host in urlsplit(url).netloc.rpartition("@")[2].split(","):
-                _ = urlsplit(f"//{host}").port
-        except ValueError:
-            # The parser's own message would quote part of the password.
-            raise ValueError(
-                "the host or port is invalid; percent-encode special characters in the password"
-            ) from None
+        parse_database_url(url)
         return url
 
 

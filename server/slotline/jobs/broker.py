@@ -6,11 +6,17 @@ from typing import Any
 import psycopg
 from celery.beat import ScheduleEntry, Scheduler
 
-from slotline.core.database import CONNECT_TIMEOUT_SECONDS
+from slotline.core.database_url import parse_database_url
 
 # Celery creates its tables here, apart from the tables that migrations manage.
 BROKER_SCHEMA = "celery"
 RECONNECT_DELAY_SECONDS = 2
+# These end a connection to a vanished host in about 20 seconds.
+_KEEPALIVE_OPTIONS: dict[str, Any] = {
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 20_000,
+}
 
 
 class ReconnectingScheduler(Scheduler):
@@ -38,7 +44,8 @@ def build_database_broker_config(database_url: str) -> dict[str, Any]:
 
 def _open_connection(database_url: str) -> psycopg.Connection[Any]:
     try:
-        return psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS)
+        timeout = parse_database_url(database_url).timeout_seconds
+        return psycopg.connect(database_url, connect_timeout=timeout, **_KEEPALIVE_OPTIONS)
     except psycopg.OperationalError:
         # On this transport Celery retries without a pause, and logs every attempt.
         time.sleep(RECONNECT_DELAY_SECONDS)

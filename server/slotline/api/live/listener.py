@@ -4,14 +4,13 @@ import asyncio
 import json
 import logging
 
-import asyncpg
-
 from slotline.api.live.hub import RESYNC_EVENT, SocketHub
-from slotline.core.database import CONNECT_TIMEOUT_SECONDS
+from slotline.core.database import open_driver_connection
 from slotline.core.events import CHANNEL, RECIPIENT_KEY
 
 APPLICATION_NAME = "slotline-listener"
 HEARTBEAT_INTERVAL_SECONDS = 2
+HEARTBEAT_TIMEOUT_SECONDS = 5
 RECONNECT_DELAY_SECONDS = 1
 
 logger = logging.getLogger(__name__)
@@ -29,11 +28,8 @@ async def relay_events(database_url: str, hub: SocketHub) -> None:
 
 
 async def _listen_for_events(database_url: str, hub: SocketHub) -> None:
-    connection = await asyncpg.connect(
-        database_url,
-        timeout=CONNECT_TIMEOUT_SECONDS,
-        command_timeout=CONNECT_TIMEOUT_SECONDS,
-        server_settings={"application_name": APPLICATION_NAME},
+    connection = await open_driver_connection(
+        database_url, APPLICATION_NAME, HEARTBEAT_TIMEOUT_SECONDS
     )
     try:
         await connection.add_listener(

@@ -32,6 +32,8 @@ class CheckResult(NamedTuple):
 async def run_checks(settings: Settings, now: datetime) -> list[CheckResult]:
     try:
         async with Database(settings.database_url) as database, database.connect() as connection:
+            if await is_schema_current(connection):
+                await database.require_writable()
             results = await _check_database(connection, settings, now)
     except DatabaseUnavailableError as error:
         results = [CheckResult("database", "error", error.cause_text)]
