@@ -12,7 +12,11 @@ function createUser(id, username, displayName, role) {
     language: 'en',
     emailNotifications: true,
     mustChangePassword: false,
+    passwordChangedAt: null,
     calendarFeedActive: false,
+    calendarFeedCreatedAt: null,
+    calendarFeedRevokedAt: null,
+    isDirectoryUser: false,
   };
 }
 

@@ -5,7 +5,7 @@ from slotline.api.dependencies import (
     AccountReader,
     AccountWriter,
 )
-from slotline.domains.accounts import service
+from slotline.domains.accounts import service, sessions, sign_in
 from slotline.domains.accounts.schemas import (
     LoginRequest,
     Me,
@@ -13,7 +13,6 @@ from slotline.domains.accounts.schemas import (
     PreferencesUpdate,
     Session,
 )
-from slotline.domains.accounts.sessions import revoke_session
 from slotline.web.client_address import ClientAddress
 from slotline.web.dependencies import App
 
@@ -22,12 +21,17 @@ router = APIRouter(tags=["account"])
 
 @router.post("/login")
 async def log_in(app: App, address: ClientAddress, body: LoginRequest) -> Session:
-    return await service.log_in(app, address, body)
+    return await sign_in.log_in(app, address, body)
 
 
 @router.post("/logout", status_code=204)
 async def log_out(context: AccountWriter) -> None:
-    await revoke_session(context.connection, context.user.session_id)
+    await sessions.revoke_session(context.connection, context.user.session_id)
+
+
+@router.post("/me/session")
+async def renew_session(context: AccountWriter) -> Session:
+    return await sessions.renew_session(context)
 
 
 @router.get("/me")

@@ -18,6 +18,7 @@ COMMANDS = {
     "check": ("check", "Report the state of the installation."),
     "db": ("db", "Create or migrate the tables."),
     "export": ("export_csv", "Write users, resources or reservations as CSV."),
+    "group": ("group", "Manage groups and their members."),
     "import": ("import_csv", "Read users or resources from CSV."),
     "report": ("report", "Show approved hours by resource and by member."),
     "reservation": ("reservation", "Cancel a reservation."),

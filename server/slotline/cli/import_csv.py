@@ -39,9 +39,7 @@ async def import_users(
     plan = await users.plan_user_import(context.connection, table)
     if dry_run:
         return _describe_plan(plan)
-    created_users = await users.apply_user_import(
-        context.connection, plan, context.now, _print_progress
-    )
+    created_users = await users.apply_user_import(context, plan, _print_progress)
     if created_users:
         # Before the commit: no account is created whose password could not be written.
         with open_csv_output() as output:

@@ -1,14 +1,15 @@
 """Shows the reservations that a command left in place."""
 
+from collections.abc import Iterable, Sequence
+
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.cli.formatting import format_table
 from slotline.domains.organisation.service import load_organisation_settings
-from slotline.domains.reports.listings import ListedReservation
 
 
 async def format_remaining_reservations(
-    connection: AsyncConnection, heading: str, reservations: list[ListedReservation]
+    connection: AsyncConnection, heading: str, reservations: Sequence[Iterable[object]]
 ) -> str:
     if not reservations:
         return f"{heading}: none"

@@ -3,18 +3,22 @@ from typing import Any, get_args
 
 import click
 
+from slotline.cli.deactivation_summary import format_deactivation
 from slotline.cli.formatting import format_table
 from slotline.cli.options import select_given_options
-from slotline.cli.reservation_table import format_remaining_reservations
 from slotline.cli.transaction import run_in_transaction
-from slotline.domains.accounts import operator
-from slotline.domains.accounts.sessions import revoke_user_sessions
+from slotline.cli.user_lookup import resolve_user_id
+from slotline.domains.accounts import credentials, queries, users
+from slotline.domains.accounts.credentials import Credential, create_credential
+from slotline.domains.accounts.schemas import UserChanges, UserFields
 from slotline.domains.context import OperatorContext
 from slotline.domains.membership import deactivation
-from slotline.domains.reports.listings import list_approved_ahead
-from slotline.models.accounts import Role
+from slotline.models.accounts import Language, Role
 
 _ROLE = click.Choice(get_args(Role))
+_LANGUAGE = click.Choice(get_args(Language))
+_LANGUAGE_HELP = "The language of email, until the user signs in to the app."
+_OPERATOR_HELP = "Whether the user may sign in to the console."
 
 _password_stdin_option = click.option(
     "--password-stdin",
@@ -30,26 +34,35 @@ def user() -> None:
 
 @user.command("create")
 @click.argument("username")
-@click.option("--display-name", required=True)
+@click.option("--display-name", help="By default, the username.")
 @click.option("--role", type=_ROLE, default="member", show_default=True)
 @click.option("--email")
+@click.option("--language", type=_LANGUAGE, default="en", show_default=True, help=_LANGUAGE_HELP)
+@click.option("--operator/--no-operator", "is_operator", default=False, help=_OPERATOR_HELP)
 @_password_stdin_option
 @run_in_transaction
-async def create_user(context: OperatorContext, password_stdin: bool, **values: Any) -> str:
+async def create_user(
+    context: OperatorContext,
+    username: str,
+    display_name: str | None,
+    password_stdin: bool,
+    **values: Any,
+) -> str:
     """Create an account."""
-    fields = operator.UserFields(**values)
+    fields = UserFields(username=username, display_name=display_name or username, **values)
     credential = await _read_credential(password_stdin)
-    await operator.create_user(context.connection, fields, credential)
-    return f"Created the user {fields.username}.{_format_one_time_password(credential)}"
+    created = await users.create_user(context, fields, credential)
+    return f"Created the user {created.username}.{_format_one_time_password(credential)}"
 
 
 @user.command("list")
 @run_in_transaction
 async def list_users(context: OperatorContext) -> str:
     """Show every account."""
-    users = await operator.list_users(context.connection)
     columns = ["id", "username", "displayName", "role", "email", "active"]
-    return format_table(columns, (row.values() for row in users))
+    columns += ["isOperator", "isDirectoryUser"]
+    rows = (account.model_dump() for account in await queries.list_users(context.connection))
+    return format_table(columns, ([row[column] for column in columns] for row in rows))
 
 
 @user.command("update")
@@ -58,10 +71,13 @@ async def list_users(context: OperatorContext) -> str:
 @click.option("--display-name")
 @click.option("--role", type=_ROLE)
 @click.option("--email", help='An address, or "" to remove it.')
+@click.option("--language", type=_LANGUAGE, help=_LANGUAGE_HELP)
+@click.option("--operator/--no-operator", "is_operator", default=None, help=_OPERATOR_HELP)
 @run_in_transaction
 async def update_user(context: OperatorContext, current_username: str, **options: Any) -> str:
     """Change an account's details."""
-    await operator.update_user(context.connection, current_username, select_given_options(options))
+    changes = UserChanges(**select_given_options(options))
+    await users.update_user(context, await resolve_user_id(context, current_username), changes)
     return f"Updated the user {current_username}."
 
 
@@ -70,9 +86,9 @@ async def update_user(context: OperatorContext, current_username: str, **options
 @_password_stdin_option
 @run_in_transaction
 async def set_password(context: OperatorContext, username: str, password_stdin: bool) -> str:
-    """Replace a password and end the user's sessions."""
+    """Replace a password, and end the user's sessions and calendar link."""
     credential = await _read_credential(password_stdin)
-    await operator.set_password(context.connection, username, credential)
+    await credentials.set_password(context, await resolve_user_id(context, username), credential)
     return f"Changed the password of {username}.{_format_one_time_password(credential)}"
 
 
@@ -81,16 +97,9 @@ async def set_password(context: OperatorContext, username: str, password_stdin: 
 @run_in_transaction
 async def deactivate_user(context: OperatorContext, username: str) -> str:
     """End a user's sessions, cancel their pending requests and list the approved ones ahead."""
-    user_id = (await operator.get_user(context.connection, username))["id"]
-    result = await deactivation.deactivate_user(context.connection, user_id, context.now)
-    approved = await list_approved_ahead(context.connection, user_id, context.now)
-    lines = [
-        f"Deactivated the user {username}.",
-        f"Sessions ended: {result.ended_session_count}",
-        f"Pending requests cancelled: {result.cancelled_request_count}",
-        await format_remaining_reservations(context.connection, "Approved ahead", approved),
-    ]
-    return "\n".join(lines)
+    result = await deactivation.deactivate_user(context, await resolve_user_id(context, username))
+    summary = await format_deactivation(context.connection, result)
+    return f"Deactivated the user {username}.\n{summary}"
 
 
 @user.command("activate")
@@ -98,8 +107,7 @@ async def deactivate_user(context: OperatorContext, username: str) -> str:
 @run_in_transaction
 async def activate_user(context: OperatorContext, username: str) -> str:
     """Let a deactivated user sign in again."""
-    account = await operator.get_user(context.connection, username)
-    await operator.save_user_columns(context.connection, account["id"], {"active": True})
+    await deactivation.activate_user(context, await resolve_user_id(context, username))
     return f"Activated the user {username}."
 
 
@@ -107,24 +115,23 @@ async def activate_user(context: OperatorContext, username: str) -> str:
 @click.argument("username")
 @run_in_transaction
 async def revoke_sessions(context: OperatorContext, username: str) -> str:
-    """Sign a user out on every device."""
-    account = await operator.get_user(context.connection, username)
-    session_count = await revoke_user_sessions(context.connection, account["id"])
-    return f"Sessions ended: {session_count}"
+    """Sign a user out on every device, and end their calendar link."""
+    user_id = await resolve_user_id(context, username)
+    return f"Sessions ended: {await credentials.sign_out_user(context, user_id)}"
 
 
-async def _read_credential(password_stdin: bool) -> operator.Credential:
+async def _read_credential(password_stdin: bool) -> Credential:
     if not password_stdin:
-        return await operator.create_credential(None)
+        return await create_credential(None)
     try:
         line = sys.stdin.buffer.readline().decode()
     except UnicodeDecodeError:
         raise click.ClickException("The password on standard input must be UTF-8.") from None
     # Only the line ending is removed: spaces are part of a password.
-    return await operator.create_credential(line.rstrip("\r\n"))
+    return await create_credential(line.rstrip("\r\n"))
 
 
-def _format_one_time_password(credential: operator.Credential) -> str:
+def _format_one_time_password(credential: Credential) -> str:
     if credential.one_time_password is None:
         return ""
     return f"\nOne-time password, shown only now: {credential.one_time_password}"

@@ -1,7 +1,7 @@
 """The error codes of the API, and the exception that carries them."""
 
 from enum import StrEnum, auto
-from typing import Any
+from typing import Any, Literal
 
 from slotline.core.schema_types import ApiModel
 
@@ -26,6 +26,7 @@ class ErrorCode(StrEnum):
     BODY_TOO_LARGE = auto()
     RATE_LIMITED = auto()
     UNAVAILABLE = auto()
+    DIRECTORY_UNAVAILABLE = auto()
     INTERNAL_ERROR = auto()
 
 
@@ -89,6 +90,7 @@ _STATUS_AND_MESSAGE = {
     ErrorCode.RATE_LIMITED: (429, "Too many requests"),
     ErrorCode.INTERNAL_ERROR: (500, "Internal server error"),
     ErrorCode.UNAVAILABLE: (503, "The server is temporarily unavailable"),
+    ErrorCode.DIRECTORY_UNAVAILABLE: (503, "The organisation's directory is unavailable"),
 }
 
 
@@ -143,9 +145,14 @@ class InvalidFieldError(ApiError):
 
 
 class RateLimitError(ApiError):
-    """A 429 with its Retry-After."""
+    """A 429 with its Retry-After. `reason` tells a client whether to retry by itself."""
 
-    def __init__(self, message: str, retry_after_seconds: int) -> None:
-        super().__init__(
-            ErrorCode.RATE_LIMITED, message, params={RETRY_AFTER_PARAM: retry_after_seconds}
-        )
+    def __init__(
+        self,
+        message: str,
+        retry_after_seconds: int,
+        *,
+        reason: Literal["busy", "too_many_attempts", "too_many_writes"] = "too_many_writes",
+    ) -> None:
+        params = {RETRY_AFTER_PARAM: retry_after_seconds, "reason": reason}
+        super().__init__(ErrorCode.RATE_LIMITED, message, params=params)

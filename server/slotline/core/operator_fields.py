@@ -3,19 +3,27 @@
 import unicodedata
 
 from pydantic import AfterValidator
-from pydantic_core import ErrorDetails
+from pydantic_core import ErrorDetails, PydanticCustomError
+
+from slotline.core.text import remove_invisible_characters
 
 MAX_QUOTED_LENGTH = 60
+
+# The two joiners and the emoji selector change how Persian, Indic scripts and emoji are drawn.
+_SHAPING_CHARACTERS = "\u200c\u200d\ufe0f"
 
 
 def normalize_name(name: str) -> str:
     """Give names that look alike one spelling: "ș" as one code point, and ordinary spaces."""
-    return unicodedata.normalize("NFC", " ".join(name.split()))
+    visible_name = remove_invisible_characters(name, keep=_SHAPING_CHARACTERS)
+    return unicodedata.normalize("NFC", " ".join(visible_name.split()))
 
 
 def _validate_single_line(text: str) -> str:
     if any(unicodedata.category(character) == "Cc" for character in text):
         raise ValueError("must not contain line breaks or control characters")
+    if text and not remove_invisible_characters(text).strip():
+        raise PydanticCustomError("missing", "a value is required")
     return normalize_name(text)
 
 

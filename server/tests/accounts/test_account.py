@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.accounts import create_calendar_feed
 from tests.support.api import (
     NEW_PASSWORD,
     change_password,
@@ -24,7 +25,11 @@ async def test_me_describes_the_caller(client, admin, resource):
         "language": "en",
         "emailNotifications": True,
         "mustChangePassword": False,
+        "passwordChangedAt": None,
         "calendarFeedActive": False,
+        "calendarFeedCreatedAt": None,
+        "calendarFeedRevokedAt": None,
+        "isDirectoryUser": False,
     }
 
 
@@ -46,13 +51,50 @@ async def test_changed_password_signs_in(client, member):
     assert response.status_code == 200
 
 
-async def test_password_change_revokes_only_other_tokens(client, factory, member):
+async def test_password_change_revokes_other_tokens(client, factory, member):
     other_token = await factory.create_token(member)
 
     await change_password(client, member)
 
     assert (await get_with_token(client, other_token)).status_code == 401
+
+
+async def test_password_change_keeps_its_own_token(client, member):
+    await change_password(client, member)
+
     assert (await client.get("/me", headers=member.headers)).status_code == 200
+
+
+async def test_me_has_the_time_of_the_password_change(client, member):
+    await change_password(client, member)
+
+    assert (await get_json(client, member, "/me"))["passwordChangedAt"] == "2027-02-01T08:00:00Z"
+
+
+async def test_password_change_ends_the_calendar_feed(client, member):
+    feed_path = await create_calendar_feed(client, member)
+
+    await change_password(client, member)
+
+    assert (await client.get(feed_path)).status_code == 404
+
+
+async def test_me_says_that_the_calendar_feed_was_revoked(client, member):
+    await create_calendar_feed(client, member)
+
+    await change_password(client, member)
+
+    me = await get_json(client, member, "/me")
+    assert me["calendarFeedRevokedAt"] == "2027-02-01T08:00:00Z"
+
+
+async def test_new_calendar_feed_clears_the_revocation(client, member):
+    await create_calendar_feed(client, member)
+    await change_password(client, member)
+
+    await create_calendar_feed(client, member)
+
+    assert (await get_json(client, member, "/me"))["calendarFeedRevokedAt"] is None
 
 
 @pytest.mark.parametrize(

@@ -78,10 +78,48 @@ async def test_deactivation_ends_the_session(client, factory, member):
     assert get_error(await get_with_token(client, member.token)) == INVALID_TOKEN
 
 
-async def test_logout_revokes_only_its_token(client, factory, member):
+async def test_logout_revokes_its_token(client, member):
+    await client.post("/logout", headers=member.headers)
+
+    assert get_error(await get_with_token(client, member.token)) == INVALID_TOKEN
+
+
+async def test_logout_keeps_other_tokens(client, factory, member):
     other_token = await factory.create_token(member)
 
     await client.post("/logout", headers=member.headers)
 
-    assert get_error(await get_with_token(client, member.token)) == INVALID_TOKEN
     assert (await get_with_token(client, other_token)).status_code == 200
+
+
+async def test_user_without_a_password_cannot_log_in(client, factory):
+    await factory.create_user(username="ana", password_hash=None)
+
+    assert get_error(await log_in(client, "ana")) == INVALID_CREDENTIALS
+
+
+@pytest.mark.parametrize(("stored", "entered"), [("ana", "ana\u200b"), ("ana\u200b", "ana\u200b")])
+async def test_username_with_an_invisible_character_signs_in(client, factory, stored, entered):
+    user = await factory.create_user(username=stored)
+
+    assert (await log_in(client, entered)).json()["userId"] == user.id
+
+
+async def test_email_address_signs_in(client, factory):
+    user = await factory.create_user(email="ana@example.org")
+
+    assert (await log_in(client, "Ana@Example.org")).json()["userId"] == user.id
+
+
+async def test_shared_email_address_does_not_sign_in(client, factory):
+    await factory.create_user(email="office@example.org")
+    await factory.create_user(email="office@example.org")
+
+    assert get_error(await log_in(client, "office@example.org")) == INVALID_CREDENTIALS
+
+
+async def test_username_takes_precedence_over_an_email_address(client, factory):
+    await factory.create_user(email="ana@example.org")
+    user = await factory.create_user(username="ana@example.org")
+
+    assert (await log_in(client, "ana@example.org")).json()["userId"] == user.id

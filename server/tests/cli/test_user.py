@@ -2,6 +2,7 @@ import pytest
 
 from slotline.models.accounts import UserRow
 from slotline.models.reservations import ReservationRow
+from tests.support.accounts import create_calendar_feed
 from tests.support.api import get_with_token, log_in
 from tests.support.factory import PASSWORD
 
@@ -35,6 +36,9 @@ async def test_generated_password_must_be_changed_at_first_sign_in(run_command, 
     ("command_line", "expected_message"),
     [
         ("user create MEMBER1 --display-name M", "'member1' already exists"),
+        ("user create member1\u200b --display-name M", "'member1' already exists"),
+        ("user create \u200b\u3164 --display-name M", "username: a value is required"),
+        ("user create ana --display-name \u200d", "display_name: a value is required"),
         ("user create 'a;b' --display-name A", "must not contain a comma or a semicolon"),
         ("user create ana --display-name ' '", "display_name"),
         (f"{CREATE_ANA} --email 'Ana <ana@example.org>'", "must be one email address"),
@@ -83,6 +87,43 @@ async def test_action_ends_the_sessions(run_command, client, member, action):
     await run_command(f"user {action} member1")
 
     assert (await client.get("/me", headers=member.headers)).status_code == 401
+
+
+@pytest.mark.parametrize("action", ["set-password", "revoke-sessions", "deactivate"])
+async def test_action_ends_the_calendar_feed(run_command, client, member, action):
+    feed_path = await create_calendar_feed(client, member)
+
+    await run_command(f"user {action} member1")
+
+    assert (await client.get(feed_path)).status_code == 404
+
+
+async def test_operator_is_created_with_only_a_username(run_command, factory):
+    await run_command("user create elena --operator")
+
+    assert await factory.count_rows(UserRow, UserRow.is_operator) == 1
+
+
+async def test_command_removes_the_last_operator(run_command, factory):
+    await factory.create_user(username="elena", is_operator=True)
+
+    await run_command("user update elena --no-operator")
+
+    assert await factory.count_rows(UserRow, UserRow.is_operator) == 0
+
+
+async def test_deactivating_the_only_administrator_warns(run_command, admin):
+    result = await run_command("user deactivate admin1")
+
+    assert "Warning: Boardroom has no active administrator" in result.stdout
+
+
+async def test_deactivating_one_of_two_administrators_does_not_warn(
+    run_command, factory, resource, admin
+):
+    await factory.create_admin(resource)
+
+    assert "Warning" not in (await run_command("user deactivate admin1")).stdout
 
 
 async def test_activation_does_not_revive_a_session(run_command, client, member):

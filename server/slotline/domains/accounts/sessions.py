@@ -2,25 +2,20 @@
 
 from datetime import datetime, timedelta
 from functools import lru_cache
-from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, insert, select
+from sqlalchemy import bindparam, delete, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.config import Settings
 from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.domains.context import SessionUser
+from slotline.domains.accounts.schemas import Session
+from slotline.domains.context import SessionUser, WriteContext
 from slotline.models.accounts import SessionRow, UserRow
 
 _ALGORITHM = "HS256"
-
-
-class IssuedToken(NamedTuple):
-    token: str
-    expires_at: datetime
 
 
 IS_SESSION_VALID = UserRow.active & (SessionRow.expires_at > bindparam("now"))
@@ -36,16 +31,29 @@ _SELECT_SESSION_USER = (
 
 async def create_session(
     connection: Transaction, user_id: int, *, now: datetime, settings: Settings
-) -> IssuedToken:
+) -> Session:
     session_id = uuid4()
-    expires_at = (now + timedelta(days=settings.session_days)).replace(microsecond=0)
+    expires_at = _compute_expiry(now, settings)
     await connection.execute(
         insert(SessionRow),
         {"id": session_id, "user_id": user_id, "created_at": now, "expires_at": expires_at},
     )
-    claims = {"sub": str(user_id), "jti": str(session_id), "exp": expires_at}
-    token = jwt.encode(claims, _load_key(settings.secret_key.get_secret_value()), _ALGORITHM)
-    return IssuedToken(token, expires_at)
+    return _issue_token(session_id, user_id, expires_at, settings)
+
+
+async def renew_session(context: WriteContext) -> Session:
+    """Extend the caller's session.
+
+    The row stays the same, so the previous token keeps working and a revocation ends both.
+    """
+    user = context.user
+    expires_at = _compute_expiry(context.now, context.settings)
+    result = await context.connection.execute(
+        update(SessionRow).where(SessionRow.id == user.session_id).values(expires_at=expires_at)
+    )
+    if result.rowcount == 0:
+        raise ApiError(ErrorCode.INVALID_TOKEN)
+    return _issue_token(user.session_id, user.id, expires_at, context.settings)
 
 
 def decode_session_id(token: str, settings: Settings) -> UUID:
@@ -66,14 +74,16 @@ async def revoke_session(connection: Transaction, session_id: UUID) -> None:
     await connection.execute(delete(SessionRow).where(SessionRow.id == session_id))
 
 
-async def revoke_user_sessions(
-    connection: Transaction, user_id: int, *, except_session_id: UUID | None = None
-) -> int:
-    """Revoke the user's sessions and return their count."""
-    statement = delete(SessionRow).where(
-        SessionRow.user_id == user_id, SessionRow.id.is_distinct_from(except_session_id)
-    )
-    return (await connection.execute(statement)).rowcount
+def _compute_expiry(now: datetime, settings: Settings) -> datetime:
+    return (now + timedelta(days=settings.session_days)).replace(microsecond=0)
+
+
+def _issue_token(
+    session_id: UUID, user_id: int, expires_at: datetime, settings: Settings
+) -> Session:
+    claims = {"sub": str(user_id), "jti": str(session_id), "exp": expires_at}
+    token = jwt.encode(claims, _load_key(settings.secret_key.get_secret_value()), _ALGORITHM)
+    return Session(token=token, user_id=user_id, expires_at=expires_at)
 
 
 def _load_key(secret_key: str) -> jwt.Key:

@@ -1,9 +1,10 @@
-"""Counts failed password checks by username and client address together, across all workers.
+"""Counts attempts by username and client address together, across all workers.
 
-A username that does not exist is counted like any other, so a refusal reveals nothing.
+A username that does not exist is counted like any other.
 """
 
 import math
+from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
 
 from sqlalchemy import LargeBinary, Text, bindparam, case, delete, func
@@ -11,9 +12,15 @@ from sqlalchemy.dialects.postgresql import insert
 
 from slotline.core.database import Transaction
 from slotline.core.errors import RateLimitError
-from slotline.models.accounts import PasswordAttemptRow
+from slotline.domains.context import AppContext
+from slotline.models.accounts import PasswordAttemptRow, ThrottledAction
 
 ATTEMPT_WINDOW = timedelta(minutes=15)
+
+_MESSAGE_BY_ACTION: dict[ThrottledAction, str] = {
+    "check_password": "Too many incorrect passwords for this account from this address",
+    "request_reset": "Too many password resets were requested from this address",
+}
 
 # PostgreSQL's lower(), because it also decides which spellings match an account.
 _USERNAME_HASH = func.sha256(
@@ -23,6 +30,7 @@ _IS_EXPIRED = PasswordAttemptRow.expires_at <= bindparam("now")
 _INSERT = insert(PasswordAttemptRow).values(
     username_hash=_USERNAME_HASH,
     client_address=bindparam("address"),
+    action=bindparam("action_name"),
     attempt_count=1,
     expires_at=bindparam("window_end"),
 )
@@ -41,36 +49,56 @@ _DELETE_BY_USERNAME = delete(PasswordAttemptRow).where(
 
 
 async def record_attempt(
-    connection: Transaction,
+    transaction: Transaction,
+    action: ThrottledAction,
     username: str,
     client_address: str,
     *,
     now: datetime,
-    max_failure_count: int,
+    max_count: int,
 ) -> None:
-    """Count an attempt, or raise rate_limited.
-
-    Call it before checking the password, so that concurrent guesses cannot exceed the limit.
-    """
+    """Count an attempt, or raise rate_limited."""
     parameters = {
+        "action_name": action,
         "username": username,
         "address": client_address,
         "now": now,
         "window_end": now + ATTEMPT_WINDOW,
     }
-    attempt_count, expires_at = (await connection.execute(_COUNT_ATTEMPT, parameters)).one()
-    if attempt_count > max_failure_count:
+    attempt_count, expires_at = (await transaction.execute(_COUNT_ATTEMPT, parameters)).one()
+    if attempt_count > max_count:
+        retry_after_seconds = math.ceil((expires_at - now).total_seconds())
         raise RateLimitError(
-            "Too many incorrect passwords for this account from this address",
-            math.ceil((expires_at - now).total_seconds()),
+            _MESSAGE_BY_ACTION[action], retry_after_seconds, reason="too_many_attempts"
         )
 
 
 async def clear_attempts(
-    connection: Transaction, username: str, client_address: str | None = None
+    transaction: Transaction, username: str, client_address: str | None = None
 ) -> None:
     """Reset the count at `client_address`, by default at every address."""
     statement = _DELETE_BY_USERNAME
     if client_address is not None:
         statement = statement.where(PasswordAttemptRow.client_address == client_address)
-    await connection.execute(statement, {"username": username})
+    await transaction.execute(statement, {"username": username})
+
+
+async def run_throttled_check(
+    app: AppContext, client_address: str, username: str, check: Callable[[], Awaitable[bool]]
+) -> bool:
+    """Return the result of a password `check`, or raise rate_limited after too many failures."""
+    # The attempt is counted first, so that concurrent guesses cannot exceed the limit.
+    async with app.database.begin() as transaction:
+        await record_attempt(
+            transaction,
+            "check_password",
+            username,
+            client_address,
+            now=app.clock(),
+            max_count=app.settings.max_password_failures,
+        )
+    if not await check():
+        return False
+    async with app.database.begin() as transaction:
+        await clear_attempts(transaction, username, client_address)
+    return True

@@ -56,7 +56,13 @@ async def list_feed_reservations(
 
 async def _store_feed_hash(context: WriteContext, feed_hash: str | None) -> None:
     await context.connection.execute(
-        update(UserRow).where(UserRow.id == context.user.id).values(calendar_feed_hash=feed_hash)
+        update(UserRow)
+        .where(UserRow.id == context.user.id)
+        .values(
+            calendar_feed_hash=feed_hash,
+            calendar_feed_created_at=context.now if feed_hash else None,
+            calendar_feed_revoked_at=None,
+        )
     )
 
 

@@ -1,24 +1,107 @@
-"""Deactivates an account."""
+"""Deactivates and activates accounts, with a fixed number of statements for any number of them."""
 
+from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
 
-from slotline.core.database import Transaction
-from slotline.domains.accounts.operator import save_user_columns
-from slotline.domains.accounts.sessions import revoke_user_sessions
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from slotline.domains.accounts.queries import get_user, lock_users
+from slotline.domains.accounts.revocation import revoke_access, revoke_password_links
+from slotline.domains.accounts.users import require_remaining_operator
+from slotline.domains.activity.service import record_activity
+from slotline.domains.context import OperatorContext
+from slotline.domains.membership.holdings import (
+    HeldReservation,
+    list_held_reservations,
+    list_solely_administered_resources,
+)
 from slotline.domains.reservations.operator import cancel_pending_reservations_of_user
+from slotline.models.accounts import UserRow
+from slotline.models.filters import filter_by_ids
+from slotline.models.reservations import IS_APPROVED, IS_PENDING, ReservationRow
+
+
+class DeactivationPreview(NamedTuple):
+    pending: list[HeldReservation]
+    approved_ahead: list[HeldReservation]
+    # The names of the resources that are left without an active administrator.
+    unreviewed_resources: list[str]
 
 
 class Deactivation(NamedTuple):
     ended_session_count: int
     cancelled_request_count: int
+    approved_ahead: list[HeldReservation]
+    unreviewed_resources: list[str]
 
 
-async def deactivate_user(connection: Transaction, user_id: int, now: datetime) -> Deactivation:
-    """End the user's access and cancel their pending requests. Approved reservations remain."""
-    # Resources and reservations are locked before the user's row.
-    cancelled_requests = await cancel_pending_reservations_of_user(connection, user_id, now=now)
-    # Revoking the feed and the sessions keeps a later activation from reviving them.
-    await save_user_columns(connection, user_id, {"active": False, "calendar_feed_hash": None})
-    session_count = await revoke_user_sessions(connection, user_id)
-    return Deactivation(session_count, len(cancelled_requests))
+async def preview_deactivation(
+    connection: AsyncConnection, user_ids: Collection[int], now: datetime
+) -> DeactivationPreview:
+    return DeactivationPreview(
+        await list_held_reservations(connection, user_ids, IS_PENDING),
+        await _list_approved_ahead(connection, user_ids, now),
+        await list_solely_administered_resources(connection, user_ids),
+    )
+
+
+async def deactivate_user(context: OperatorContext, user_id: int) -> Deactivation:
+    user = await get_user(context.connection, user_id)
+    deactivation = await deactivate_users(context, [user_id])
+    if user.active:
+        await record_activity(context, "user.deactivate", user.username, subject_id=user_id)
+    return deactivation
+
+
+async def activate_user(context: OperatorContext, user_id: int) -> None:
+    user = await get_user(context.connection, user_id)
+    await activate_users(context, [user_id])
+    if not user.active:
+        await record_activity(context, "user.activate", user.username, subject_id=user_id)
+
+
+async def deactivate_users(context: OperatorContext, user_ids: Collection[int]) -> Deactivation:
+    """End the users' access and cancel their pending requests. Approved reservations remain."""
+    if not user_ids:
+        return Deactivation(0, 0, [], [])
+    transaction = context.connection
+    unreviewed_resources = await list_solely_administered_resources(transaction, user_ids)
+    # Resources and reservations are locked before the users' rows.
+    cancelled_requests = [
+        request
+        for user_id in user_ids
+        for request in await cancel_pending_reservations_of_user(
+            transaction, user_id, now=context.now
+        )
+    ]
+    await _set_active(context, user_ids, active=False)
+    # Revocation keeps a later activation from reviving a session, a feed or a link.
+    session_count = await revoke_access(transaction, user_ids, context.now)
+    await revoke_password_links(transaction, user_ids)
+    await require_remaining_operator(context, "active")
+    approved_ahead = await _list_approved_ahead(transaction, user_ids, context.now)
+    return Deactivation(
+        session_count, len(cancelled_requests), approved_ahead, unreviewed_resources
+    )
+
+
+async def activate_users(context: OperatorContext, user_ids: Collection[int]) -> None:
+    await _set_active(context, user_ids, active=True)
+
+
+async def _set_active(context: OperatorContext, user_ids: Collection[int], *, active: bool) -> None:
+    await lock_users(context.connection, user_ids)
+    await context.connection.execute(
+        update(UserRow)
+        .where(filter_by_ids(UserRow.id, user_ids))
+        .values(active=active, is_deactivated_by_directory=False)
+    )
+
+
+async def _list_approved_ahead(
+    connection: AsyncConnection, user_ids: Collection[int], now: datetime
+) -> list[HeldReservation]:
+    is_ahead = ReservationRow.end_at > now
+    return await list_held_reservations(connection, user_ids, IS_APPROVED & is_ahead)

@@ -13,7 +13,7 @@ from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.operator_fields import SINGLE_LINE
 from slotline.core.operator_lookup import filter_by_name
 from slotline.core.schema_types import EMPTY_AS_NONE, ApiModel, constrain_text
-from slotline.domains.accounts.operator import get_user
+from slotline.domains.accounts.queries import get_user_by_username
 from slotline.domains.schedules.policies import OPENING_PERIODS
 from slotline.models.accounts import UserRow
 from slotline.models.resources import (
@@ -90,19 +90,19 @@ async def save_resource_columns(
 
 async def assign_administrator(connection: Transaction, name: str, username: str) -> None:
     resource = await get_resource(connection, name)
-    user = await get_user(connection, username)
-    if user["role"] != "admin":
+    user = await get_user_by_username(connection, username)
+    if user.role != "admin":
         raise ApiError(
             ErrorCode.VALIDATION_FAILED,
             f"The user {username!r} has the role member; give them the role admin first",
         )
-    await _insert_assignments(connection, resource["id"], [user["id"]])
+    await _insert_assignments(connection, resource["id"], [user.id])
 
 
 async def unassign_administrator(connection: Transaction, name: str, username: str) -> None:
     resource = await get_resource(connection, name)
-    user = await get_user(connection, username)
-    statement = delete(ResourceAdminRow).filter_by(resource_id=resource["id"], user_id=user["id"])
+    user = await get_user_by_username(connection, username)
+    statement = delete(ResourceAdminRow).filter_by(resource_id=resource["id"], user_id=user.id)
     if (await connection.execute(statement)).rowcount == 0:
         raise ApiError(ErrorCode.NOT_FOUND, f"The user {username!r} is not assigned to {name!r}")
 

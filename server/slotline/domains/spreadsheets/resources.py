@@ -8,7 +8,8 @@ from pydantic.alias_generators import to_snake
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.database import Transaction
-from slotline.domains.accounts.operator import USERNAME_SEPARATORS, list_users
+from slotline.domains.accounts.fields import NAME_SEPARATORS
+from slotline.domains.accounts.queries import list_users
 from slotline.domains.resources import operator
 from slotline.domains.spreadsheets.plan import (
     ImportPlan,
@@ -45,7 +46,7 @@ class ResourceCells(operator.ResourceFields):
     @field_validator("admins", mode="before")
     @classmethod
     def parse_admins(cls, text: str, info: ValidationInfo) -> frozenset[str]:
-        usernames = re.split(f"[{USERNAME_SEPARATORS}\n]", text)
+        usernames = re.split(f"[{NAME_SEPARATORS}\n]", text)
         keys = frozenset(build_name_key(username) for username in usernames) - {""}
         if unknown_keys := keys.difference(info.context or ()):
             quoted_keys = " or ".join(repr(key) for key in sorted(unknown_keys))
@@ -91,6 +92,4 @@ async def apply_resource_import(
 async def _load_admin_ids(connection: AsyncConnection) -> dict[str, int]:
     """Return the ids of the users with the role admin, by the key of their username."""
     users = await list_users(connection)
-    return {
-        build_name_key(user["username"]): user["id"] for user in users if user["role"] == "admin"
-    }
+    return {build_name_key(user.username): user.id for user in users if user.role == "admin"}

@@ -1,16 +1,16 @@
 """Imports and exports users."""
 
-from datetime import datetime
 from typing import TextIO
 
 from pydantic.alias_generators import to_snake
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.core.database import Transaction
-from slotline.domains.accounts import operator
-from slotline.domains.accounts.operator import Credential, UserFields
-from slotline.domains.membership.deactivation import deactivate_user
-from slotline.domains.reservations.operator import cancel_pending_reservations_of_user
+from slotline.domains.accounts.credentials import Credential, create_credential
+from slotline.domains.accounts.queries import list_users
+from slotline.domains.accounts.schemas import UserChanges, UserFields
+from slotline.domains.accounts.users import insert_users, save_user_changes
+from slotline.domains.context import OperatorContext
+from slotline.domains.membership.deactivation import activate_users, deactivate_users
 from slotline.domains.spreadsheets.plan import (
     ImportPlan,
     ProgressCallback,
@@ -28,34 +28,32 @@ CreatedUsers = list[tuple[UserFields, Credential]]
 
 async def export_users(connection: AsyncConnection, output: TextIO) -> None:
     writer = CsvWriter(output, COLUMNS)
-    for user in await operator.list_users(connection):
-        writer.write_row(user[to_snake(column)] for column in COLUMNS)
+    for user in await list_users(connection):
+        writer.write_row(getattr(user, to_snake(column)) for column in COLUMNS)
 
 
 async def plan_user_import(connection: AsyncConnection, table: Table) -> ImportPlan[UserFields]:
-    return plan_import(table, UserFields, "username", await operator.list_users(connection))
+    return plan_import(
+        table, UserFields, "username", [dict(user) for user in await list_users(connection)]
+    )
 
 
 async def apply_user_import(
-    connection: Transaction,
+    context: OperatorContext,
     plan: ImportPlan[UserFields],
-    now: datetime,
     report_progress: ProgressCallback,
 ) -> CreatedUsers:
     # Hashing takes longest, so it is done before any row is locked.
     created_users = [
-        (fields, await operator.create_credential(None))
+        (fields, await create_credential(None))
         for fields in track_progress(plan.creations, report_progress)
     ]
-    await operator.insert_users(connection, created_users)
-    deactivated_ids = {item.row_id for item in plan.updates if item.changes.get("active") is False}
-    # The lock order of every write: all resources first, and then users by id.
-    for user_id in deactivated_ids:
-        await cancel_pending_reservations_of_user(connection, user_id, now=now)
-    for update in track_progress(plan.updates, report_progress):
-        if update.row_id in deactivated_ids:
-            await deactivate_user(connection, update.row_id, now)
-        await operator.save_user_columns(connection, update.row_id, update.changes)
+    await insert_users(context.connection, created_users)
+    changes = {item.row_id: dict(item.changes) for item in plan.updates}
+    active_by_id = {user_id: values.pop("active", None) for user_id, values in changes.items()}
+    await deactivate_users(context, [key for key, value in active_by_id.items() if value is False])
+    await activate_users(context, [key for key, value in active_by_id.items() if value])
+    await save_user_changes(context, {key: UserChanges(**value) for key, value in changes.items()})
     return created_users
 
 

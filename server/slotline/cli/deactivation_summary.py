@@ -1,0 +1,20 @@
+"""Shows what a deactivation did, and what it left for the operator."""
+
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from slotline.cli.reservation_table import format_remaining_reservations
+from slotline.domains.membership.deactivation import Deactivation
+
+
+async def format_deactivation(connection: AsyncConnection, deactivation: Deactivation) -> str:
+    approved = deactivation.approved_ahead
+    lines = [
+        f"Sessions ended: {deactivation.ended_session_count}",
+        f"Pending requests cancelled: {deactivation.cancelled_request_count}",
+        await format_remaining_reservations(connection, "Approved ahead", approved),
+    ]
+    lines.extend(
+        f"Warning: {name} has no active administrator. Run: slotline resource assign"
+        for name in deactivation.unreviewed_resources
+    )
+    return "\n".join(lines)

@@ -1,0 +1,96 @@
+"""Replaces a password, and signs a user out."""
+
+from datetime import datetime
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import update
+
+from slotline.core.database import Transaction
+from slotline.core.errors import FieldErrorCode, InvalidFieldError
+from slotline.domains.accounts.passwords import (
+    MAX_PASSWORD_LENGTH,
+    MIN_PASSWORD_LENGTH,
+    generate_one_time_password,
+    hash_password,
+)
+from slotline.domains.accounts.queries import get_user
+from slotline.domains.accounts.revocation import revoke_access, revoke_password_links
+from slotline.domains.accounts.schemas import User
+from slotline.domains.accounts.throttle import clear_attempts
+from slotline.domains.activity.service import record_activity
+from slotline.domains.context import OperatorContext
+from slotline.models.accounts import UserRow
+
+
+class Credential(NamedTuple):
+    password_hash: str
+    # Set when the password was generated; the user must replace it at the first sign-in.
+    one_time_password: str | None = None
+
+    def build_columns(self) -> dict[str, Any]:
+        return {
+            "password_hash": self.password_hash,
+            "must_change_password": self.one_time_password is not None,
+        }
+
+
+async def create_credential(password: str | None) -> Credential:
+    """Hash `password`, or generate a one-time password if it is None."""
+    if password is None:
+        one_time_password, password_hash = generate_one_time_password()
+        return Credential(password_hash, one_time_password)
+    if not MIN_PASSWORD_LENGTH <= len(password) <= MAX_PASSWORD_LENGTH:
+        is_short = len(password) < MIN_PASSWORD_LENGTH
+        raise InvalidFieldError(
+            "password",
+            FieldErrorCode.TOO_SHORT if is_short else FieldErrorCode.TOO_LONG,
+            f"The password must have {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters",
+            {"minLength": MIN_PASSWORD_LENGTH, "maxLength": MAX_PASSWORD_LENGTH},
+        )
+    return Credential(await hash_password(password))
+
+
+async def set_password(context: OperatorContext, user_id: int, credential: Credential) -> None:
+    user = await get_user(context.connection, user_id)
+    require_local_account(user)
+    await store_credential(context.connection, user_id, credential, context.now)
+    await record_activity(context, "user.set_password", user.username, subject_id=user_id)
+
+
+async def sign_out_user(context: OperatorContext, user_id: int) -> int:
+    """End the user's sessions and calendar feed, and return the count of sessions."""
+    user = await get_user(context.connection, user_id)
+    session_count = await revoke_access(context.connection, [user_id], context.now)
+    await record_activity(context, "user.revoke_sessions", user.username, subject_id=user_id)
+    return session_count
+
+
+async def store_credential(
+    transaction: Transaction,
+    user_id: int,
+    credential: Credential,
+    now: datetime,
+    *,
+    except_session_id: UUID | None = None,
+) -> None:
+    """Replace the password, revoke whatever the old one gave access to, and reset the throttle."""
+    result = await transaction.execute(
+        update(UserRow)
+        .where(UserRow.id == user_id)
+        .values(**credential.build_columns(), password_changed_at=now)
+        .returning(UserRow.username)
+    )
+    await revoke_access(transaction, [user_id], now, except_session_id=except_session_id)
+    await revoke_password_links(transaction, [user_id])
+    await clear_attempts(transaction, result.scalar_one())
+
+
+def require_local_account(user: User) -> None:
+    if user.is_directory_user:
+        raise InvalidFieldError(
+            "userId",
+            FieldErrorCode.DIRECTORY_USER,
+            f"The password of {user.username!r} is kept in the directory",
+            {"username": user.username},
+        )

@@ -1,0 +1,86 @@
+"""Finds groups and their members."""
+
+from collections.abc import Iterable
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from slotline.core.database import fetch_dicts
+from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
+from slotline.core.operator_lookup import filter_by_name
+from slotline.domains.accounts.fields import normalize_identifier
+from slotline.domains.groups.schemas import Group
+from slotline.models.accounts import UserRow
+from slotline.models.groups import GroupMemberRow, GroupRow
+
+MEMBER_COUNT = (
+    select(func.count()).where(GroupMemberRow.group_id == GroupRow.id).scalar_subquery()
+).label("member_count")
+SELECT_GROUPS = select(GroupRow.id, GroupRow.name, MEMBER_COUNT)
+
+
+def select_group_names(user_id: SQLColumnExpression[int]) -> ColumnElement[list[str]]:
+    """Return an array column with the names of the user's groups, in alphabetical order."""
+    names = (
+        select(GroupRow.name)
+        .join(GroupMemberRow)
+        .where(GroupMemberRow.user_id == user_id)
+        .order_by(func.lower(GroupRow.name))
+        .correlate_except(GroupRow, GroupMemberRow)
+    )
+    return func.array(names.scalar_subquery())
+
+
+async def list_groups(connection: AsyncConnection) -> list[Group]:
+    return await _fetch_groups(connection)
+
+
+async def get_group(connection: AsyncConnection, group_id: int) -> Group:
+    groups = await _fetch_groups(connection, GroupRow.id == group_id)
+    if not groups:
+        raise ApiError(ErrorCode.NOT_FOUND, f"No group has the id {group_id}")
+    return groups[0]
+
+
+async def find_group(connection: AsyncConnection, name: str) -> Group | None:
+    groups = await _fetch_groups(
+        connection, filter_by_name(GroupRow.name, normalize_identifier(name))
+    )
+    return groups[0] if groups else None
+
+
+async def get_group_by_name(connection: AsyncConnection, name: str, field: str = "name") -> Group:
+    """Raise an error for `field` if no group has `name`."""
+    group = await find_group(connection, name)
+    if group is None:
+        raise InvalidFieldError(
+            field, FieldErrorCode.UNKNOWN_GROUP, f"No group has the name {name!r}", {"name": name}
+        )
+    return group
+
+
+async def get_group_ids(connection: AsyncConnection, names: Iterable[str], field: str) -> list[int]:
+    return sorted({(await get_group_by_name(connection, name, field)).id for name in names})
+
+
+async def list_group_names_by_user(connection: AsyncConnection) -> dict[int, list[str]]:
+    result = await connection.execute(select(UserRow.id, select_group_names(UserRow.id)))
+    return dict(result.all())
+
+
+async def list_usernames_by_group(connection: AsyncConnection) -> dict[int, list[str]]:
+    usernames = (
+        select(UserRow.username)
+        .join(GroupMemberRow)
+        .where(GroupMemberRow.group_id == GroupRow.id)
+        .order_by(func.lower(UserRow.username))
+    )
+    result = await connection.execute(select(GroupRow.id, func.array(usernames.scalar_subquery())))
+    return dict(result.all())
+
+
+async def _fetch_groups(
+    connection: AsyncConnection, *conditions: ColumnElement[bool]
+) -> list[Group]:
+    statement = SELECT_GROUPS.where(*conditions).order_by(func.lower(GroupRow.name))
+    return [Group.model_validate(row) for row in fetch_dicts(await connection.execute(statement))]

@@ -1,0 +1,20 @@
+from typing import Annotated
+
+from slotline.core.operator_fields import SINGLE_LINE
+from slotline.core.schema_types import ApiModel, constrain_text
+from slotline.domains.accounts.fields import IDENTIFIER
+from slotline.models.groups import MAX_GROUP_NAME_LENGTH
+
+GroupName = Annotated[
+    str, constrain_text(min_length=1, max_length=MAX_GROUP_NAME_LENGTH), SINGLE_LINE, IDENTIFIER
+]
+
+
+class GroupFields(ApiModel):
+    name: GroupName
+
+
+class Group(ApiModel):
+    id: int
+    name: str
+    member_count: int
