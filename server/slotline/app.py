@@ -23,11 +23,13 @@ from slotline.api.photos import router as photos_router
 from slotline.api.reservations import router as reservations_router
 from slotline.api.resources import router as resources_router
 from slotline.api.series import router as series_router
+from slotline.console import app as console
 from slotline.core.clock import Clock, get_utc_now
 from slotline.core.config import Settings
 from slotline.core.database import Database
 from slotline.core.errors import Error
 from slotline.domains.context import AppContext
+from slotline.web.assets import router as assets_router
 from slotline.web.body_limits import BodyLimitsMiddleware
 from slotline.web.headers import ResponseHeadersMiddleware
 from slotline.web.log_redaction import install_log_redaction
@@ -49,6 +51,7 @@ ROUTERS = [
     photos_router,
     calendar_feed_router,
     health.router,
+    assets_router,
 ]
 
 
@@ -84,11 +87,12 @@ def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
     )
     app.state.context = context
     app.state.socket_hub = socket_hub
-    app.add_middleware(BodyLimitsMiddleware, upload_limits=UPLOAD_LIMITS)
+    app.add_middleware(BodyLimitsMiddleware, upload_limits=UPLOAD_LIMITS | console.UPLOAD_LIMITS)
     app.add_middleware(ResponseHeadersMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    console.mount_console(app)
     return app
 
 

@@ -8,8 +8,9 @@ from pydantic_core import ErrorDetails
 from starlette.exceptions import HTTPException
 
 from slotline.core.database import DatabaseUnavailableError
-from slotline.core.errors import RETRY_AFTER_PARAM, ApiError, ErrorCode, FieldError, FieldErrorCode
+from slotline.core.errors import RETRY_AFTER_PARAM, ApiError, ErrorCode, FieldError
 from slotline.web.body_limits import BodyLimitError
+from slotline.web.field_errors import convert_field_error
 from slotline.web.headers import RESPONSE_HEADERS
 
 logger = logging.getLogger(__name__)
@@ -17,22 +18,6 @@ logger = logging.getLogger(__name__)
 _CODE_BY_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
-}
-_FIELD_CODE_BY_PYDANTIC_TYPE = {
-    "missing": FieldErrorCode.REQUIRED,
-    "string_too_short": FieldErrorCode.TOO_SHORT,
-    "too_short": FieldErrorCode.TOO_SHORT,
-    "string_too_long": FieldErrorCode.TOO_LONG,
-    "too_long": FieldErrorCode.TOO_LONG,
-    "greater_than_equal": FieldErrorCode.OUT_OF_RANGE,
-    "less_than_equal": FieldErrorCode.OUT_OF_RANGE,
-    "out_of_range": FieldErrorCode.OUT_OF_RANGE,
-}
-_PARAM_BY_PYDANTIC_CONTEXT = {
-    "min_length": "minLength",
-    "max_length": "maxLength",
-    "ge": "minimum",
-    "le": "maximum",
 }
 
 
@@ -63,7 +48,7 @@ async def _handle_api_error(_request: Request, error: ApiError) -> Response:
 async def _handle_validation_error(_request: Request, error: RequestValidationError) -> Response:
     field_errors: dict[str, FieldError] = {}
     for details in error.errors():
-        field_errors.setdefault(_get_field_name(details), _convert_field_error(details))
+        field_errors.setdefault(_get_field_name(details), convert_field_error(details))
     return build_error_response(ApiError(ErrorCode.VALIDATION_FAILED, field_errors=field_errors))
 
 
@@ -88,17 +73,3 @@ def _get_field_name(details: ErrorDetails) -> str:
     """Return a dotted path such as `recurrence.interval`, or `body` for the body as a whole."""
     source, *path = details["loc"]
     return ".".join(part for part in path if isinstance(part, str)) or str(source)
-
-
-def _convert_field_error(details: ErrorDetails) -> FieldError:
-    context = details.get("ctx", {})
-    return FieldError(
-        code=_FIELD_CODE_BY_PYDANTIC_TYPE.get(details["type"], FieldErrorCode.INVALID),
-        # A message can quote the input, and a lone surrogate cannot be encoded in JSON.
-        message=details["msg"].encode(errors="replace").decode(),
-        params={
-            param: context[key]
-            for key, param in _PARAM_BY_PYDANTIC_CONTEXT.items()
-            if key in context
-        },
-    )

@@ -1,4 +1,4 @@
-"""Headers that every response carries."""
+"""Headers that every response carries, unless it sets its own."""
 
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -13,7 +13,10 @@ class ResponseHeadersMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
-                message["headers"] = [*message.get("headers", ()), *RESPONSE_HEADERS]
+                headers = message.get("headers", ())
+                names = {name for name, _ in headers}
+                defaults = (header for header in RESPONSE_HEADERS if header[0] not in names)
+                message["headers"] = [*headers, *defaults]
             await send(message)
 
         await self.app(scope, receive, send_with_headers if scope["type"] == "http" else send)

@@ -98,7 +98,12 @@ async def dump_tables(factory):
 
 
 def test_every_route_is_in_the_table(app):
-    route_names = [route.name for route in iter_route_contexts(app.routes)]
+    # test_console_access.py covers the console and its assets.
+    route_names = [
+        route.name
+        for route in iter_route_contexts(app.routes)
+        if not route.path.startswith(("/console", "/assets"))
+    ]
 
     assert sorted(route_names) == sorted(ACCESS_TABLE)
 

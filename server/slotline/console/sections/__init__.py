@@ -1,0 +1,1 @@
+"""One module or package for each entry of the side bar."""

@@ -1,0 +1,6 @@
+from fastapi import APIRouter
+
+router = APIRouter(prefix="/import")
+
+# The largest body of each upload route, in bytes.
+UPLOAD_LIMITS: dict[object, int] = {}
