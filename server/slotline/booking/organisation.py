@@ -13,3 +13,5 @@ class OrganisationSettings(BaseModel):
     min_minutes: int = Field(default=15, ge=1, le=99_999)
     allow_overlap_pending: bool = True
     time_zone: ZoneInfo = Field(default_factory=lambda: ZoneInfo("UTC"))
+    help_contact: str | None = None
+    app_download_url: str | None = None

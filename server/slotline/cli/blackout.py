@@ -1,20 +1,16 @@
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 import click
-from dateutil.tz import datetime_ambiguous, datetime_exists
 
-from slotline.booking.intervals import Interval
+from slotline.cli.affected_reservations import format_affected_reservations
 from slotline.cli.formatting import format_table
-from slotline.cli.reservation_table import format_remaining_reservations
 from slotline.cli.transaction import run_in_transaction
-from slotline.core.schema_types import MAX_ID, MAX_TIME, MIN_TIME
+from slotline.core.schema_types import MAX_ID
 from slotline.domains.blackouts import operator
-from slotline.domains.blackouts.schemas import BlackoutCreate
+from slotline.domains.blackouts.schemas import BlackoutFields
 from slotline.domains.context import OperatorContext
 from slotline.domains.organisation.service import load_organisation_settings
-from slotline.domains.reports.listings import list_pending_or_approved
-from slotline.domains.resources.operator import get_resource, list_resources
+from slotline.domains.resources.records import get_resource_by_name, list_resource_records
 
 
 @click.group()
@@ -37,7 +33,7 @@ async def add_blackouts(
     end: datetime,
     reason: str,
 ) -> str:
-    """Close the named resources, and list the reservations affected. None is cancelled.
+    """Close the named resources, and tell the owners of their reservations. None is cancelled.
 
     TIME is "2027-12-24 18:00" in the time_zone setting, a date for the midnight that begins it,
     or an ISO 8601 time with an offset.
@@ -46,20 +42,13 @@ async def add_blackouts(
         raise click.UsageError("Give either NAMES or --all-resources.")
     connection = context.connection
     if all_resources:
-        resource_ids = {row["id"] for row in await list_resources(connection) if row["active"]}
+        resource_ids = {item.id for item in await list_resource_records(connection) if item.active}
     else:
-        resource_ids = {(await get_resource(connection, name))["id"] for name in names}
+        resource_ids = {(await get_resource_by_name(connection, name)).id for name in names}
 
-    time_zone = (await load_organisation_settings(connection)).time_zone
-    fields = BlackoutCreate(
-        start=_apply_time_zone(start, time_zone),
-        end=_apply_time_zone(end, time_zone),
-        reason=reason,
-    )
-    await operator.add_blackouts(connection, resource_ids, fields, context.now)
-    remaining_period = Interval(max(fields.start, context.now), fields.end)
-    affected = await list_pending_or_approved(connection, resource_ids, remaining_period)
-    listing = await format_remaining_reservations(connection, "Affected reservations", affected)
+    fields = BlackoutFields(start=start, end=end, reason=reason)
+    affected = await operator.add_blackouts(context, resource_ids, fields)
+    listing = await format_affected_reservations(connection, affected)
     return f"Blackouts added: {len(resource_ids)}\n{listing}"
 
 
@@ -79,19 +68,5 @@ async def list_blackouts(context: OperatorContext) -> str:
 @run_in_transaction
 async def remove_blackouts(context: OperatorContext, ids: tuple[int, ...]) -> str:
     """Remove blackouts by the ids that `blackout list` shows."""
-    await operator.remove_blackouts(context.connection, ids)
+    await operator.remove_blackouts(context, ids)
     return f"Blackouts removed: {len(set(ids))}"
-
-
-def _apply_time_zone(moment: datetime, time_zone: ZoneInfo) -> datetime:
-    if moment.tzinfo:
-        return moment
-    if not MIN_TIME.year <= moment.year < MAX_TIME.year:
-        raise click.ClickException(f"The year must be from {MIN_TIME.year} to {MAX_TIME.year - 1}.")
-    if not datetime_exists(moment, time_zone):
-        raise click.ClickException(f"{moment:%Y-%m-%d %H:%M} does not exist in {time_zone}.")
-    if datetime_ambiguous(moment, time_zone):
-        raise click.ClickException(
-            f"{moment:%Y-%m-%d %H:%M} occurs twice in {time_zone}; add its UTC offset."
-        )
-    return moment.replace(tzinfo=time_zone)

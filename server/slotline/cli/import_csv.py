@@ -66,7 +66,7 @@ async def import_resources(
     plan = await resources.plan_resource_import(context.connection, table)
     if dry_run:
         return _describe_plan(plan)
-    await resources.apply_resource_import(context.connection, plan, _print_progress)
+    await resources.apply_resource_import(context, plan, _print_progress)
     return _summarize_plan(plan)
 
 

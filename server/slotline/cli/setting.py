@@ -1,13 +1,10 @@
 import click
 
-from slotline.booking.organisation import OrganisationSettings
 from slotline.cli.formatting import format_table
 from slotline.cli.transaction import run_in_transaction
 from slotline.domains.context import OperatorContext
-from slotline.domains.organisation.service import (
-    load_organisation_settings,
-    save_setting,
-)
+from slotline.domains.organisation.service import load_organisation_settings
+from slotline.domains.settings.operator import SettingChanges, update_settings
 
 
 @click.group()
@@ -16,12 +13,12 @@ def setting() -> None:
 
 
 @setting.command("set")
-@click.argument("key", type=click.Choice(list(OrganisationSettings.model_fields)))
+@click.argument("key", type=click.Choice(list(SettingChanges.model_fields)))
 @click.argument("value")
 @run_in_transaction
 async def set_setting(context: OperatorContext, key: str, value: str) -> str:
     """Change a setting. It applies without a restart."""
-    await save_setting(context.connection, key, value)
+    await update_settings(context, SettingChanges.model_validate({key: value}))
     return f"Set {key} to {value}."
 
 

@@ -10,8 +10,10 @@ from sqlalchemy import (
     DateTime,
     Identity,
     MetaData,
+    SQLColumnExpression,
     Text,
     bindparam,
+    collate,
     func,
     select,
 )
@@ -72,3 +74,11 @@ def bind_array(name: str, item_type: TypeEngine[Any]) -> ColumnElement[Any]:
     The subquery hides the length. A planner that sees a short array replans at every execution.
     """
     return select(bindparam(name, type_=ARRAY(item_type))).scalar_subquery()
+
+
+def order_by_name(column: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """Return the sort key for "ălbum, Lab 2, Lab 10, Șura, Zona", whatever the database's locale.
+
+    A migration creates the collation.
+    """
+    return collate(column, "name_order")

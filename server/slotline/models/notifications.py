@@ -1,13 +1,22 @@
 from datetime import datetime
 from typing import Any, Literal, get_args
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, literal_column, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from slotline.models.base import Base, DefaultNow, PrimaryKey, build_choice_constraint
 
-NotificationType = Literal["reservation_new", "reservation_reviewed", "message_new"]
+NotificationType = Literal[
+    "reservation_new",
+    "reservation_assigned",
+    "reservation_reviewed",
+    "reservation_released",
+    "reservation_no_show",
+    "resource_closed",
+    "slot_available",
+    "message_new",
+]
 
 
 class NotificationRow(Base):
@@ -15,6 +24,11 @@ class NotificationRow(Base):
     __table_args__ = (
         Index(None, "user_id", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(
+            "ix_notifications_unread_requests",
+            "ref_id",
+            postgresql_where=text("read_at IS NULL AND type = 'reservation_new'"),
+        ),
         build_choice_constraint("type", get_args(NotificationType)),
         CheckConstraint("jsonb_typeof(params) = 'object'", name="params"),
     )
@@ -22,10 +36,15 @@ class NotificationRow(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[int] = mapped_column(ForeignKey("users.id"))
     type: Mapped[NotificationType] = mapped_column(Text)
-    # A reservation id or a message id, depending on the type.
+    # A message id for message_new, the resource id for slot_available, otherwise a reservation id.
     ref_id: Mapped[int]
     resource_id: Mapped[int] = mapped_column(ForeignKey("resources.id"))
     title: Mapped[str]
     params: Mapped[dict[str, Any]] = mapped_column(JSONB)
     created_at: Mapped[DefaultNow]
     read_at: Mapped[datetime | None]
+
+
+IS_UNREAD = NotificationRow.read_at.is_(None)
+# A literal, because the plan of a prepared statement uses a partial index only for a constant.
+IS_REQUEST = NotificationRow.type == literal_column("'reservation_new'")

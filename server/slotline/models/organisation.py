@@ -13,6 +13,8 @@ class SettingRow(Base):
         CheckConstraint(
             "(key = 'min_minutes' AND value ~ '^[1-9][0-9]{0,4}$')"
             " OR (key = 'allow_overlap_pending' AND value IN ('true', 'false'))"
+            " OR (key = 'help_contact' AND char_length(value) BETWEEN 1 AND 200)"
+            r" OR (key = 'app_download_url' AND value ~ '^https://\S+$')"
             " OR key = 'time_zone'",
             name="known_key_and_valid_value",
         ),

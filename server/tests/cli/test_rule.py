@@ -22,6 +22,11 @@ async def test_zero_turns_off_only_the_named_limit(run_command, load_rules):
         "bufferMinutes": 10,
         "maxAdvanceDays": None,
         "weeklyQuotaMinutes": 240,
+        "approval": "manual",
+        "allowRelease": False,
+        "checkInMinutes": None,
+        "allowedGroups": [],
+        "automaticGroups": [],
     }
 
 

@@ -3,6 +3,7 @@
 import asyncio
 from datetime import timedelta
 
+from slotline.domains.context import OperatorContext
 from tests.guarantees.booking_model import BookingModel, ResourceModel
 from tests.support.clock import DEFAULT_NOW
 from tests.support.factory import delete_all_rows
@@ -45,7 +46,8 @@ class BookingDriver:
     def run_as_operator(self, function, *arguments):
         async def run_in_transaction():
             async with self.factory.database.begin() as connection:
-                await function(connection, *arguments)
+                context = OperatorContext(connection, self.factory.clock(), self.factory.settings)
+                await function(context, *arguments)
 
         self._run(run_in_transaction())
 

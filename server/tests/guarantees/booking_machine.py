@@ -8,8 +8,9 @@ from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, precondition, rule
 
 from slotline.booking.local_time import OpeningPeriod
-from slotline.domains.organisation.service import save_setting
 from slotline.domains.resources import operator_rules
+from slotline.domains.resources.operator_schemas import RuleChanges
+from slotline.domains.settings.operator import SettingChanges, update_settings
 from tests.guarantees.booking_driver import format_interval, get_error_code
 from tests.guarantees.booking_model import DAY, WEEK, ReservationModel
 from tests.guarantees.booking_strategies import (
@@ -143,13 +144,13 @@ class BookingMachine(RuleBasedStateMachine):
         resource_id = self.resource_ids[index]
         resource = replace(self.model.resources[resource_id], **rules)
         self.model.resources[resource_id] = resource
-        changes = operator_rules.LimitChanges.model_validate(rules)
+        changes = RuleChanges.model_validate(rules)
         open_minutes = resource.open_minutes
         periods = [
             OpeningPeriod(weekday, open_minutes.start, open_minutes.stop) for weekday in range(1, 8)
         ]
-        self.driver.run_as_operator(operator_rules.set_limits, resource.name, changes)
-        self.driver.run_as_operator(operator_rules.set_opening_hours, resource.name, periods)
+        self.driver.run_as_operator(operator_rules.set_rules, resource_id, changes)
+        self.driver.run_as_operator(operator_rules.set_opening_hours, resource_id, periods)
 
     @rule(
         min_minutes=st.sampled_from([15, 30]),
@@ -158,9 +159,10 @@ class BookingMachine(RuleBasedStateMachine):
         elapsed_minutes=st.sampled_from([0, 1, 30]),
     )
     def change_settings_and_time(self, min_minutes, allow_overlap, zone, elapsed_minutes):
-        self.driver.run_as_operator(save_setting, "min_minutes", str(min_minutes))
-        self.driver.run_as_operator(save_setting, "allow_overlap_pending", str(allow_overlap))
-        self.driver.run_as_operator(save_setting, "time_zone", zone)
+        changes = SettingChanges(
+            min_minutes=min_minutes, allow_overlap_pending=allow_overlap, time_zone=zone
+        )
+        self.driver.run_as_operator(update_settings, changes)
         self.driver.factory.clock.advance(minutes=elapsed_minutes)
         self.model.min_minutes = min_minutes
         self.model.allow_overlap_pending = allow_overlap

@@ -41,7 +41,7 @@ async def test_notification_reaches_its_recipient(factory, open_socket, resource
 
     await create_notification(factory, resource, member)
 
-    assert await receive_event(websocket) == {"type": "notification_new"}
+    assert await receive_event(websocket) == {"type": "notification_new", "threadId": None}
 
 
 async def test_notification_does_not_reach_another_user(

@@ -1,10 +1,13 @@
 from types import SimpleNamespace
+from typing import get_args
 from zoneinfo import ZoneInfo
 
 import pytest
 
 from slotline.domains.mail.digest import render_digest
 from slotline.domains.notifications.schemas import NotificationParams
+from slotline.domains.notifications.titles import build_title
+from slotline.models.notifications import NotificationType
 from tests.support.clock import parse_time
 
 TIMES = {"start": parse_time("10:00"), "end": parse_time("11:00")}
@@ -12,7 +15,9 @@ TIMES = {"start": parse_time("10:00"), "end": parse_time("11:00")}
 
 def build_notification(notification_type="reservation_new", **params):
     defaults = {"resource_name": "Boardroom", "actor_display_name": "Ion"}
-    return SimpleNamespace(type=notification_type, params=NotificationParams(**defaults | params))
+    all_params = NotificationParams(**defaults | params)
+    title = build_title(notification_type, all_params)
+    return SimpleNamespace(type=notification_type, title=title, params=all_params)
 
 
 def render_mail(notifications, language="en"):
@@ -94,3 +99,32 @@ def test_line_break_in_a_name_stays_inside_the_subject():
     notification = build_notification(resource_name="Van\r\nBcc: someone@example.test")
 
     assert render_mail([notification]).subject == "Ion requested Van Bcc: someone@example.test"
+
+
+@pytest.mark.parametrize("language", ["en", "ro"])
+def test_each_type_has_a_subject_of_its_own(language):
+    notifications = [
+        build_notification(notification_type, status="approved")
+        for notification_type in get_args(NotificationType)
+    ]
+
+    subjects = {render_mail([item], language).subject for item in notifications}
+
+    assert len([subject for subject in subjects if "Boardroom" in subject]) == len(notifications)
+
+
+@pytest.mark.parametrize(
+    ("notification_type", "status", "language", "expected"),
+    [
+        ("reservation_new", "approved", "en", "Ion booked Boardroom"),
+        ("reservation_new", "approved", "ro", "Ion a rezervat Boardroom"),
+        ("reservation_assigned", None, "en", "Ion requested Boardroom for you"),
+        ("reservation_assigned", None, "ro", "Ion a cerut Boardroom pentru tine"),
+        ("reservation_released", "cancelled", "en", "Ion released a reservation of Boardroom"),
+        ("reservation_released", "cancelled", "ro", "Ion a eliberat o rezervare pentru Boardroom"),
+    ],
+)
+def test_subject_follows_the_status(notification_type, status, language, expected):
+    notification = build_notification(notification_type, status=status)
+
+    assert render_mail([notification], language).subject == expected

@@ -41,6 +41,7 @@ async def test_rejection_carries_its_reason_and_times(client, factory, resource,
             "params": {
                 "resourceName": "Boardroom",
                 "actorDisplayName": "Andrei Admin",
+                "ownerDisplayName": None,
                 "start": "2027-02-02T10:00:00Z",
                 "end": "2027-02-02T11:00:00Z",
                 "status": "rejected",

@@ -2,26 +2,21 @@ from datetime import timedelta
 
 import pytest
 
-from slotline.domains.notifications.events import notify_reservation_requested
 from slotline.models.accounts import UserRow
 from tests.support.api import post_message
 from tests.support.notifications import (
-    build_summary,
+    build_draft,
     create_notification,
     list_recipient_ids,
     notify_owner,
+    send_drafts,
 )
 
 
 async def notify_request(factory, resource):
     async with factory.database.begin() as connection:
-        await notify_reservation_requested(
-            connection,
-            build_summary(resource),
-            actor_display_name="Maria Member",
-            now=factory.clock(),
-            mail_enabled=False,
-        )
+        draft = build_draft(resource, "reservation_new", to_administrators=True)
+        await send_drafts(connection, draft)
 
 
 async def test_request_notifies_only_that_resources_administrators(

@@ -18,6 +18,9 @@ async def test_new_resource_has_every_rule_off(client, member, resource):
         "type": "room",
         "description": None,
         "maxBookingMinutes": 120,
+        "location": None,
+        "capacity": None,
+        "icon": None,
         "active": True,
         "administrators": [],
         "photoId": None,
@@ -26,7 +29,15 @@ async def test_new_resource_has_every_rule_off(client, member, resource):
             "bufferMinutes": 0,
             "maxAdvanceDays": None,
             "weeklyQuotaMinutes": None,
+            "approval": "manual",
+            "allowRelease": False,
+            "checkInMinutes": None,
+            "allowedGroups": [],
+            "automaticGroups": [],
         },
+        "canReserve": True,
+        "isInstant": False,
+        "isFavorite": False,
         "pendingOverlapCount": None,
     }
 
@@ -42,6 +53,11 @@ async def test_resource_shows_its_rules(client, factory, member):
         "bufferMinutes": 10,
         "maxAdvanceDays": 30,
         "weeklyQuotaMinutes": 240,
+        "approval": "manual",
+        "allowRelease": False,
+        "checkInMinutes": None,
+        "allowedGroups": [],
+        "automaticGroups": [],
     }
 
 

@@ -1,34 +1,41 @@
 """Creates and reads notifications without going through the routes that cause them."""
 
+from types import SimpleNamespace
+
 from sqlalchemy import select
 
-from slotline.domains.notifications.events import ReservationSummary, notify_reservation_reviewed
+from slotline.domains.context import OperatorContext
+from slotline.domains.notifications.schemas import NotificationParams
+from slotline.domains.notifications.sending import NotificationDraft, send_notifications
 from slotline.models.notifications import NotificationRow
 from tests.support.clock import DEFAULT_NOW, parse_time
 
 
-def build_summary(resource, **values):
+def build_draft(resource, notification_type="reservation_reviewed", params=None, **recipients):
     defaults = {
-        "reservation_id": 7,
-        "resource_id": resource.id,
         "resource_name": resource.name,
+        "actor_display_name": "Andrei Admin",
         "start": parse_time("10:00"),
         "end": parse_time("11:00"),
-    }
-    return ReservationSummary(**defaults | values)
-
-
-async def notify_owner(connection, resource, owner, **values):
-    defaults = {
         "status": "approved",
-        "actor_display_name": "Andrei Admin",
-        "reason": None,
-        "now": DEFAULT_NOW,
-        "mail_enabled": False,
     }
-    await notify_reservation_reviewed(
-        connection, build_summary(resource), owner_id=owner.id, **defaults | values
+    return NotificationDraft(
+        type=notification_type,
+        ref_id=7,
+        resource_id=resource.id,
+        params=NotificationParams(**defaults | (params or {})),
+        **recipients,
     )
+
+
+async def send_drafts(connection, *drafts, now=DEFAULT_NOW, mail_enabled=False, actor_id=None):
+    context = OperatorContext(connection, now, SimpleNamespace(mail_enabled=mail_enabled))
+    await send_notifications(context, drafts, actor_id=actor_id)
+
+
+async def notify_owner(connection, resource, owner, now=DEFAULT_NOW, mail_enabled=False, **params):
+    draft = build_draft(resource, params=params, recipient_ids=[owner.id])
+    await send_drafts(connection, draft, now=now, mail_enabled=mail_enabled)
 
 
 async def create_notification(factory, resource, owner, **values):

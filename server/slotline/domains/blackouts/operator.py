@@ -3,15 +3,21 @@
 from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, insert, select
+from dateutil.tz import datetime_ambiguous, datetime_exists
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.core.database import Transaction
-from slotline.core.errors import ApiError, ErrorCode
-from slotline.domains.blackouts.schemas import BlackoutCreate
-from slotline.domains.blackouts.service import validate_blackout
-from slotline.domains.schedules.policies import lock_resources
+from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
+from slotline.core.schema_types import MAX_TIME, MIN_TIME
+from slotline.domains.activity.schemas import ActivityAction
+from slotline.domains.activity.service import record_activity
+from slotline.domains.blackouts.changes import create_blackouts, delete_blackouts
+from slotline.domains.blackouts.schemas import Blackout, BlackoutCreate, BlackoutFields
+from slotline.domains.context import OperatorContext
+from slotline.domains.organisation.service import load_organisation_settings
+from slotline.domains.resources.closures import AffectedReservation
 from slotline.models.blackouts import BlackoutRow
 from slotline.models.resources import ResourceRow
 
@@ -25,22 +31,30 @@ class ListedBlackout(NamedTuple):
 
 
 async def add_blackouts(
-    connection: Transaction,
-    resource_ids: Collection[int],
-    fields: BlackoutCreate,
-    now: datetime,
-) -> None:
-    validate_blackout(fields, now)
-    # With the lock, a concurrent request is either refused or visible to the caller's listing.
-    await lock_resources(connection, resource_ids)
-    columns = {"start_at": fields.start, "end_at": fields.end, "reason": fields.reason}
-    rows = [columns | {"resource_id": resource_id} for resource_id in sorted(resource_ids)]
-    if rows:
-        await connection.execute(insert(BlackoutRow).values(created_at=now), rows)
+    context: OperatorContext, resource_ids: Collection[int], fields: BlackoutFields
+) -> list[AffectedReservation]:
+    names = await _load_resource_names(context.connection, resource_ids)
+    request = await resolve_blackout_times(context.connection, fields)
+    created = await create_blackouts(context, resource_ids, request, actor_id=context.operator_id)
+    await _record_blackouts(context, "blackout.create", created.blackouts, names)
+    return created.affected
 
 
-async def list_blackouts(connection: AsyncConnection, now: datetime) -> list[ListedBlackout]:
-    """Return the current and future blackouts of every resource."""
+async def resolve_blackout_times(
+    connection: AsyncConnection, fields: BlackoutFields
+) -> BlackoutCreate:
+    time_zone = (await load_organisation_settings(connection)).time_zone
+    return BlackoutCreate(
+        start=_apply_time_zone("start", fields.start, time_zone),
+        end=_apply_time_zone("end", fields.end, time_zone),
+        reason=fields.reason,
+    )
+
+
+async def list_blackouts(
+    connection: AsyncConnection, now: datetime, resource_id: int | None = None
+) -> list[ListedBlackout]:
+    """Return the current and future blackouts of `resource_id`, by default of every resource."""
     statement = (
         select(
             BlackoutRow.id,
@@ -53,11 +67,55 @@ async def list_blackouts(connection: AsyncConnection, now: datetime) -> list[Lis
         .where(BlackoutRow.end_at > now)
         .order_by(BlackoutRow.start_at, BlackoutRow.id)
     )
+    if resource_id is not None:
+        statement = statement.where(BlackoutRow.resource_id == resource_id)
     return [ListedBlackout(*row) for row in await connection.execute(statement)]
 
 
-async def remove_blackouts(connection: Transaction, blackout_ids: Collection[int]) -> None:
-    statement = delete(BlackoutRow).where(BlackoutRow.id.in_(blackout_ids))
-    removed_ids = await connection.scalars(statement.returning(BlackoutRow.id))
-    if unknown_ids := set(blackout_ids).difference(removed_ids):
-        raise ApiError(ErrorCode.NOT_FOUND, f"No blackout has the id {min(unknown_ids)}")
+async def remove_blackouts(context: OperatorContext, blackout_ids: Collection[int]) -> None:
+    deleted = await delete_blackouts(context, blackout_ids, actor_id=context.operator_id)
+    names = await _load_resource_names(context.connection, {item.resource_id for item in deleted})
+    await _record_blackouts(context, "blackout.delete", deleted, names)
+
+
+async def _load_resource_names(
+    connection: AsyncConnection, resource_ids: Collection[int]
+) -> dict[int, str]:
+    statement = select(ResourceRow.id, ResourceRow.name).where(ResourceRow.id.in_(resource_ids))
+    names = {row.id: row.name for row in await connection.execute(statement)}
+    if unknown_ids := set(resource_ids).difference(names):
+        raise ApiError(ErrorCode.NOT_FOUND, f"No resource has the id {min(unknown_ids)}")
+    return names
+
+
+async def _record_blackouts(
+    context: OperatorContext,
+    action: ActivityAction,
+    blackouts: list[Blackout],
+    resource_names: dict[int, str],
+) -> None:
+    for blackout in blackouts:
+        await record_activity(
+            context,
+            action,
+            resource_names[blackout.resource_id],
+            subject_id=blackout.resource_id,
+            details=blackout.model_dump(include={"start", "end", "reason"}),
+        )
+
+
+def _apply_time_zone(field: str, moment: datetime, time_zone: ZoneInfo) -> datetime:
+    if moment.tzinfo:
+        return moment
+    first_year, last_year = MIN_TIME.year, MAX_TIME.year - 1
+    if not first_year <= moment.year <= last_year:
+        message = f"The year must be from {first_year} to {last_year}."
+        params = {"minimum": first_year, "maximum": last_year}
+        raise InvalidFieldError(field, FieldErrorCode.OUT_OF_RANGE, message, params)
+    if not datetime_exists(moment, time_zone):
+        message = f"{moment:%Y-%m-%d %H:%M} does not exist in {time_zone}."
+        raise InvalidFieldError(field, FieldErrorCode.NONEXISTENT_LOCAL_TIME, message)
+    if datetime_ambiguous(moment, time_zone):
+        message = f"{moment:%Y-%m-%d %H:%M} occurs twice in {time_zone}; add its UTC offset."
+        raise InvalidFieldError(field, FieldErrorCode.AMBIGUOUS_LOCAL_TIME, message)
+    return moment.replace(tzinfo=time_zone)

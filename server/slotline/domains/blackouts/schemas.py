@@ -1,10 +1,14 @@
 from datetime import datetime
 from typing import Annotated
 
+from slotline.booking.intervals import Interval
 from slotline.core.pagination import Page
 from slotline.core.schema_types import ApiModel, constrain_text
+from slotline.core.visible_text import VISIBLE_TEXT
 from slotline.domains.reservations.schemas import IntervalRequest, Reservation
 from slotline.models.blackouts import MAX_REASON_LENGTH
+
+_Reason = Annotated[str, constrain_text(min_length=1, max_length=MAX_REASON_LENGTH), VISIBLE_TEXT]
 
 
 class Blackout(ApiModel):
@@ -14,13 +18,25 @@ class Blackout(ApiModel):
     end: datetime
     reason: str
 
+    @property
+    def interval(self) -> Interval:
+        return Interval(self.start, self.end)
+
 
 class BlackoutPage(Page[Blackout]):
     pass
 
 
 class BlackoutCreate(IntervalRequest):
-    reason: Annotated[str, constrain_text(min_length=1, max_length=MAX_REASON_LENGTH)]
+    reason: _Reason
+
+
+class BlackoutFields(ApiModel):
+    """The operator's input. A time without an offset is in the organisation's time zone."""
+
+    start: datetime
+    end: datetime
+    reason: _Reason
 
 
 class CreatedBlackout(Blackout):

@@ -1,10 +1,15 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
+
+from pydantic import Field
 
 from slotline.core.id_pagination import IdPageQuery
 from slotline.core.pagination import Page
 from slotline.core.schema_types import ApiModel, BodyId, Id, constrain_text
+from slotline.core.visible_text import VISIBLE_TEXT
 from slotline.models.messages import MAX_BODY_LENGTH
+
+Subscription = Literal["following", "muted", "default"]
 
 
 class Message(ApiModel):
@@ -18,7 +23,12 @@ class Message(ApiModel):
 
 
 class MessagePage(Page[Message]):
-    pass
+    subscription: Subscription
+    is_recipient: bool = Field(description="Whether a new message would notify the caller")
+
+
+class SubscriptionChange(ApiModel):
+    state: Subscription
 
 
 class MessageQuery(IdPageQuery):
@@ -27,4 +37,4 @@ class MessageQuery(IdPageQuery):
 
 class MessageCreate(ApiModel):
     resource_id: BodyId
-    body: Annotated[str, constrain_text(min_length=1, max_length=MAX_BODY_LENGTH)]
+    body: Annotated[str, constrain_text(min_length=1, max_length=MAX_BODY_LENGTH), VISIBLE_TEXT]

@@ -1,5 +1,4 @@
-from sqlalchemy import bindparam, insert, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import bindparam, func, insert, select
 
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
@@ -7,17 +6,29 @@ from slotline.core.events import build_notify_call
 from slotline.core.id_pagination import paginate_by_id
 from slotline.core.pagination import split_page
 from slotline.domains.context import RequestContext, WriteContext
-from slotline.domains.messages.schemas import Message, MessageCreate, MessagePage, MessageQuery
-from slotline.domains.notifications.events import notify_message_sent
-from slotline.domains.notifications.recipients import IS_ADMINISTRATOR
-from slotline.models.accounts import UserRow
-from slotline.models.messages import MessageRow
-from slotline.models.resources import ResourceRow
-
-_SELECT_RESOURCE_NAME = select(ResourceRow.name).where(
-    ResourceRow.id == bindparam("resource_id"), ResourceRow.active
+from slotline.domains.messages.recipients import (
+    IS_ADMINISTRATOR,
+    IS_RECIPIENT,
+    build_recipient_parameters,
 )
-_LOCK_RESOURCE = _SELECT_RESOURCE_NAME.with_for_update(key_share=True)
+from slotline.domains.messages.schemas import Message, MessageCreate, MessagePage, MessageQuery
+from slotline.domains.notifications.schemas import NotificationParams
+from slotline.domains.notifications.sending import NotificationDraft, send_notifications
+from slotline.domains.schedules.access import SELECT_ACTIVE_NAME
+from slotline.models.accounts import UserRow
+from slotline.models.messages import MessageRow, SubscriptionRow
+
+MAX_PREVIEW_LENGTH = 140
+
+_LOCK_RESOURCE = SELECT_ACTIVE_NAME.with_for_update(key_share=True)
+_STORED_SUBSCRIPTION = select(SubscriptionRow.state).where(
+    SubscriptionRow.resource_id == bindparam("resource_id"), SubscriptionRow.user_id == UserRow.id
+)
+_SELECT_CALLER_STATE = select(
+    func.coalesce(_STORED_SUBSCRIPTION.scalar_subquery(), "default").label("subscription"),
+    IS_RECIPIENT.label("is_recipient"),
+).where(UserRow.id == bindparam("caller_id"), SELECT_ACTIVE_NAME.exists())
+_SELECT_RECIPIENT_IDS = select(UserRow.id).where(IS_RECIPIENT, UserRow.id != bindparam("caller_id"))
 
 _SELECT_THREAD = (
     select(
@@ -39,13 +50,20 @@ _INSERT_AND_PUBLISH = insert(MessageRow).returning(
 
 
 async def list_messages(context: RequestContext, query: MessageQuery) -> MessagePage:
-    parameters = {"resource_id": query.resource_id, **query.build_parameters()}
-    if await context.connection.scalar(_SELECT_RESOURCE_NAME, parameters) is None:
+    parameters = {
+        "caller_id": context.user.id,
+        **build_recipient_parameters(query.resource_id, context.now),
+        **query.build_parameters(),
+    }
+    caller_states = fetch_dicts(await context.connection.execute(_SELECT_CALLER_STATE, parameters))
+    if not caller_states:
         raise ApiError(ErrorCode.NOT_FOUND)
     statement = _SELECT_ASCENDING_PAGE if query.is_ascending else _SELECT_DESCENDING_PAGE
     rows = fetch_dicts(await context.connection.execute(statement, parameters))
     items, next_cursor = split_page(rows, query.limit, lambda row: row["id"])
-    return MessagePage.model_validate({"items": items, "next_cursor": next_cursor})
+    return MessagePage.model_validate(
+        {"items": items, "next_cursor": next_cursor, **caller_states[0]}
+    )
 
 
 async def send_message(context: WriteContext, body: MessageCreate) -> Message:
@@ -62,18 +80,35 @@ async def send_message(context: WriteContext, body: MessageCreate) -> Message:
         "sent_at": context.now,
     }
     message_id = (await connection.execute(_INSERT_AND_PUBLISH, values)).scalar_one()
-    message = await _load_message(connection, body.resource_id, message_id)
-    await notify_message_sent(
-        connection,
-        message,
-        resource_name=resource_name,
-        mail_enabled=context.settings.mail_enabled,
-    )
+    parameters = {"resource_id": body.resource_id, "message_id": message_id}
+    [row] = fetch_dicts(await connection.execute(_SELECT_MESSAGE, parameters))
+    message = Message.model_validate(row)
+    await _notify_recipients(context, message, resource_name)
     return message
 
 
-async def _load_message(connection: AsyncConnection, resource_id: int, message_id: int) -> Message:
-    parameters = {"resource_id": resource_id, "message_id": message_id}
-    return Message.model_validate(
-        fetch_dicts(await connection.execute(_SELECT_MESSAGE, parameters))[0]
+async def _notify_recipients(context: WriteContext, message: Message, resource_name: str) -> None:
+    recipient_ids = await context.connection.scalars(
+        _SELECT_RECIPIENT_IDS,
+        {
+            "caller_id": context.user.id,
+            **build_recipient_parameters(message.resource_id, context.now),
+        },
     )
+    draft = NotificationDraft(
+        type="message_new",
+        ref_id=message.id,
+        resource_id=message.resource_id,
+        params=NotificationParams(
+            resource_name=resource_name,
+            actor_display_name=message.sender_display_name,
+            preview=_build_preview(message.body),
+        ),
+        recipient_ids=list(recipient_ids),
+    )
+    await send_notifications(context, [draft], actor_id=context.user.id)
+
+
+def _build_preview(body: str) -> str:
+    line = " ".join(body.split())
+    return line if len(line) <= MAX_PREVIEW_LENGTH else line[: MAX_PREVIEW_LENGTH - 1] + "…"

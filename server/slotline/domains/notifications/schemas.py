@@ -8,12 +8,15 @@ from slotline.core.schema_types import MAX_ID, ApiModel, BodyId
 from slotline.models.notifications import NotificationType
 from slotline.models.reservations import FinalStatus
 
+_IdBound = Annotated[int, Field(strict=True, ge=0, le=MAX_ID)]
+
 
 class NotificationParams(ApiModel):
     """The values from which the app and the mail templates write a notification's text."""
 
     resource_name: str | None = None
     actor_display_name: str | None = None
+    owner_display_name: str | None = None
     start: datetime | None = None
     end: datetime | None = None
     status: FinalStatus | None = None
@@ -44,11 +47,16 @@ class UnreadCount(ApiModel):
 
 
 class NotificationSelection(ApiModel):
+    """Exactly one of: `ids`; `maxId`; `threadId`, which is a resource id, with `maxMessageId`."""
+
     ids: Annotated[list[BodyId], Field(max_length=MAX_PAGE_SIZE)] | None = None
-    max_id: Annotated[int, Field(strict=True, ge=0, le=MAX_ID)] | None = None
+    max_id: _IdBound | None = None
+    thread_id: BodyId | None = None
+    max_message_id: _IdBound | None = None
 
     @model_validator(mode="after")
     def require_one_selector(self) -> Self:
-        if (self.ids is None) == (self.max_id is None):
-            raise ValueError("exactly one of ids and maxId is required")
+        given_fields = {name for name, value in self if value is not None}
+        if given_fields not in ({"ids"}, {"max_id"}, {"thread_id", "max_message_id"}):
+            raise ValueError("exactly one of ids, maxId and threadId with maxMessageId is required")
         return self

@@ -1,21 +1,21 @@
 from typing import Any
 
-from sqlalchemy import Select, bindparam, func, select, true, update
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, true
 
 from slotline.core.database import fetch_dicts
 from slotline.core.id_pagination import IdPageQuery, paginate_by_id
 from slotline.core.pagination import split_page
 from slotline.domains.context import RequestContext, WriteContext
+from slotline.domains.notifications.read_state import build_read_update
 from slotline.domains.notifications.schemas import (
     NotificationPage,
     NotificationSelection,
     UnreadCount,
 )
-from slotline.models.notifications import NotificationRow
+from slotline.models.notifications import IS_UNREAD, NotificationRow
 
 _IS_OWN = NotificationRow.user_id == bindparam("recipient_id")
-_IS_UNREAD = NotificationRow.read_at.is_(None)
-_SELECT_UNREAD_COUNT = select(func.count().label("unread_count")).where(_IS_OWN, _IS_UNREAD)
+_SELECT_UNREAD_COUNT = select(func.count().label("unread_count")).where(_IS_OWN, IS_UNREAD)
 
 
 def _build_page_statement(*, ascending: bool) -> Select[*tuple[Any, ...]]:
@@ -56,20 +56,20 @@ async def mark_notifications_read(
     context: WriteContext, body: NotificationSelection
 ) -> UnreadCount:
     """Mark the selected notifications. Ids of other users' notifications are ignored."""
-    is_selected = (
-        NotificationRow.id <= body.max_id if body.ids is None else NotificationRow.id.in_(body.ids)
-    )
-    # Locked in id order, so that two devices of one user cannot deadlock.
-    selected_ids = (
-        select(NotificationRow.id)
-        .where(_IS_OWN, _IS_UNREAD, is_selected)
-        .order_by(NotificationRow.id)
-        .with_for_update(key_share=True)
-    )
     await context.connection.execute(
-        update(NotificationRow)
-        .where(NotificationRow.id.in_(selected_ids))
-        .values(read_at=context.now),
-        {"recipient_id": context.user.id},
+        build_read_update(_IS_OWN, _filter_selection(body)),
+        {"recipient_id": context.user.id, "now": context.now},
     )
     return await count_unread_notifications(context)
+
+
+def _filter_selection(selection: NotificationSelection) -> ColumnElement[bool]:
+    if selection.ids is not None:
+        return NotificationRow.id.in_(selection.ids)
+    if selection.max_id is not None:
+        return NotificationRow.id <= selection.max_id
+    return (
+        (NotificationRow.type == "message_new")
+        & (NotificationRow.resource_id == selection.thread_id)
+        & (NotificationRow.ref_id <= selection.max_message_id)
+    )

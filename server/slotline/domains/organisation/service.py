@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import JSON, func, select
+from sqlalchemy import JSON, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -24,10 +24,12 @@ async def load_organisation_settings(connection: AsyncConnection) -> Organisatio
     return parse_organisation_settings(await connection.scalar(_SELECT_SETTINGS))
 
 
-async def save_setting(connection: Transaction, key: str, value: str) -> None:
-    """Store one setting. Raises pydantic.ValidationError for an unknown key or a bad value."""
-    parsed_value = getattr(parse_organisation_settings({key: value}), key)
-    text = str(parsed_value).lower() if isinstance(parsed_value, bool) else str(parsed_value)
+async def save_setting(connection: Transaction, key: str, value: str | int | bool | None) -> None:
+    """Store one setting. None restores its default."""
+    if value is None:
+        await connection.execute(delete(SettingRow).filter_by(key=key))
+        return
+    text = str(value).lower() if isinstance(value, bool) else str(value)
     await connection.execute(
         insert(SettingRow)
         .values(key=key, value=text)

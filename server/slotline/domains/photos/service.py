@@ -14,9 +14,9 @@ from slotline.domains.photos.images import (
     PhotoSize,
     render_photo_sizes,
 )
-from slotline.domains.resources.access import require_administrator
 from slotline.domains.resources.schemas import Resource
 from slotline.domains.resources.service import get_resource
+from slotline.domains.schedules.access import require_administrator
 from slotline.models.resources import ResourceRow
 
 # One image at a time bounds the memory that decoding takes in a worker process.

@@ -14,7 +14,7 @@ from slotline.domains.context import RequestContext
 from slotline.domains.reservations.queries import CURSOR_KEY, build_cursor_parameters
 from slotline.domains.reservations.schemas import Approval, ApprovalPage, Reservation
 from slotline.domains.reservations.statements import SELECT_RESERVATIONS, fetch_reservations
-from slotline.domains.resources.access import build_caller_parameters, filter_administered
+from slotline.domains.schedules.access import build_caller_parameters, filter_administered
 from slotline.domains.schedules.policies import load_policies
 from slotline.domains.schedules.queries import load_schedules
 from slotline.models.reservations import IS_PENDING, ReservationRow

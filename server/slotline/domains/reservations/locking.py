@@ -14,7 +14,7 @@ from slotline.domains.reservations.statements import (
     AnySelect,
     fetch_reservations,
 )
-from slotline.domains.resources.access import build_caller_parameters, filter_administered
+from slotline.domains.schedules.access import build_caller_parameters, filter_administered
 from slotline.domains.schedules.policies import lock_policy
 from slotline.models.reservations import ReservationRow
 

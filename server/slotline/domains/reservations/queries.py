@@ -24,7 +24,7 @@ from slotline.domains.reservations.statements import (
     AnySelect,
     fetch_reservations,
 )
-from slotline.domains.resources.access import build_caller_parameters
+from slotline.domains.schedules.access import build_caller_parameters
 from slotline.domains.schedules.windows import WINDOW_END, WINDOW_START, filter_ends_after
 from slotline.models.accounts import UserRow
 from slotline.models.reservations import ReservationEventRow, ReservationRow

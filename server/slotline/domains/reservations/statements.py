@@ -28,7 +28,7 @@ from slotline.booking.intervals import Interval
 from slotline.core.database import Transaction, fetch_dicts
 from slotline.domains.context import WriteContext
 from slotline.domains.reservations.schemas import Reservation, ReservationCreate, ReservationUpdate
-from slotline.domains.resources.access import filter_administered
+from slotline.domains.schedules.access import filter_administered
 from slotline.models.accounts import UserRow
 from slotline.models.base import bind_array
 from slotline.models.reservations import (

@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from itertools import pairwise
 
 from slotline.booking.local_time import OpeningPeriod, format_minute
-from slotline.core.errors import ApiError, ErrorCode
+from slotline.core.errors import FieldErrorCode, InvalidFieldError
 from slotline.models.resources import (
     MINUTES_PER_DAY,
 )
@@ -20,13 +20,19 @@ _TIME_RANGE_PATTERN = re.compile(r"(\d\d?):([0-5]\d)-(\d\d?):([0-5]\d)")
 def parse_opening_hours(entries: Iterable[str]) -> list[OpeningPeriod]:
     """Parse entries such as "mon-fri 08:00-12:00,13:00-18:00" into sorted periods."""
     periods = sorted(period for entry in entries for period in _parse_entry(entry))
-    for earlier, later in pairwise(periods):
-        if earlier.weekday == later.weekday and later.opens_minute < earlier.closes_minute:
-            raise ApiError(
-                ErrorCode.VALIDATION_FAILED,
-                f"The opening hours overlap on {WEEKDAY_NAMES[later.weekday - 1]}",
-            )
+    validate_opening_periods(periods)
     return periods
+
+
+def validate_opening_periods(periods: Iterable[OpeningPeriod]) -> None:
+    for earlier, later in pairwise(sorted(periods)):
+        if earlier.weekday == later.weekday and later.opens_minute < earlier.closes_minute:
+            raise InvalidFieldError(
+                "openingHours",
+                FieldErrorCode.PERIODS_OVERLAP,
+                f"The opening hours overlap on {WEEKDAY_NAMES[later.weekday - 1]}",
+                {"weekday": later.weekday},
+            )
 
 
 def format_opening_hours(periods: Iterable[OpeningPeriod]) -> list[str]:
@@ -48,8 +54,9 @@ def _parse_entry(entry: str) -> list[OpeningPeriod]:
             for time_range in times.split(",")
         ]
     except ValueError as error:
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED,
+        raise InvalidFieldError(
+            "openingHours",
+            FieldErrorCode.INVALID,
             f'{entry!r} is invalid: {error}. An example: "mon-fri 08:00-18:00"',
         ) from error
 

@@ -1,84 +1,94 @@
-"""What the operator does to resources and their administrators."""
+"""What the operator does to a resource's details and activation."""
 
-from collections.abc import Collection
-from typing import Annotated, Any
+from typing import Any
 
-from pydantic import Field
-from sqlalchemy import delete, func, select, update
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import insert, update
 
-from slotline.core.database import Transaction, fetch_dicts
-from slotline.core.errors import ApiError, ErrorCode
-from slotline.core.operator_fields import SINGLE_LINE
-from slotline.core.operator_lookup import filter_by_name
-from slotline.core.schema_types import EMPTY_AS_NONE, ApiModel, constrain_text
-from slotline.domains.accounts.queries import get_user_by_username
-from slotline.domains.schedules.policies import OPENING_PERIODS
-from slotline.models.accounts import UserRow
-from slotline.models.resources import (
-    MAX_BOOKING_MINUTES,
-    MAX_DESCRIPTION_LENGTH,
-    MAX_NAME_LENGTH,
-    MAX_TYPE_LENGTH,
-    ResourceAdminRow,
-    ResourceRow,
+from slotline.booking.intervals import Interval
+from slotline.core.database import Transaction
+from slotline.core.errors import FieldErrorCode, InvalidFieldError
+from slotline.core.schema_types import MAX_TIME
+from slotline.domains.activity.service import diff_fields, record_activity
+from slotline.domains.context import OperatorContext
+from slotline.domains.resources.changes import (
+    announce_availability_changes,
+    publish_resource_changes,
 )
-
-
-class ResourceFields(ApiModel):
-    name: Annotated[str, constrain_text(min_length=1, max_length=MAX_NAME_LENGTH), SINGLE_LINE]
-    type: Annotated[str, constrain_text(min_length=1, max_length=MAX_TYPE_LENGTH), SINGLE_LINE]
-    description: (
-        Annotated[str, constrain_text(max_length=MAX_DESCRIPTION_LENGTH), EMPTY_AS_NONE] | None
-    ) = None
-    max_booking_minutes: int = Field(ge=1, le=MAX_BOOKING_MINUTES)
-    active: bool = True
-
-
-_ADMIN_USERNAMES = func.array(
-    select(UserRow.username)
-    .join(ResourceAdminRow)
-    .where(ResourceAdminRow.resource_id == ResourceRow.id, UserRow.role == "admin")
-    .order_by(func.lower(UserRow.username))
-    .scalar_subquery()
+from slotline.domains.resources.closures import (
+    AffectedReservation,
+    build_closure_drafts,
+    list_affected_reservations,
+    withdraw_closure_notifications,
 )
-_SELECT_RESOURCES = select(
-    ResourceRow.__table__, _ADMIN_USERNAMES.label("admins"), OPENING_PERIODS
-).order_by(func.lower(ResourceRow.name))
+from slotline.domains.resources.operator_schemas import ResourceChanges, ResourceFields
+from slotline.domains.resources.records import (
+    ResourceRecord,
+    find_resource_by_name,
+    get_resource_record,
+    lock_resource_record,
+)
+from slotline.models.resources import ResourceRow
 
 
-async def list_resources(connection: AsyncConnection) -> list[dict[str, Any]]:
-    """Return each resource's columns, `admins` (usernames) and `opening_periods`, by name."""
-    return fetch_dicts(await connection.execute(_SELECT_RESOURCES))
-
-
-async def find_resource(connection: AsyncConnection, name: str) -> dict[str, Any] | None:
-    has_name = filter_by_name(ResourceRow.name, name)
-    resources = fetch_dicts(await connection.execute(_SELECT_RESOURCES.where(has_name)))
-    return resources[0] if resources else None
-
-
-async def get_resource(connection: AsyncConnection, name: str) -> dict[str, Any]:
-    resource = await find_resource(connection, name)
-    if resource is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"No resource has the name {name!r}")
-    return resource
-
-
-async def create_resource(connection: Transaction, fields: ResourceFields) -> int:
+async def create_resource(context: OperatorContext, fields: ResourceFields) -> ResourceRecord:
+    connection = context.connection
     await _require_unused_name(connection, fields.name)
     columns = {name: getattr(fields, name) for name in ResourceFields.model_fields}
-    result = await connection.execute(insert(ResourceRow).returning(ResourceRow.id), columns)
-    return result.scalar_one()
+    inserted = await connection.execute(insert(ResourceRow).returning(ResourceRow.id), columns)
+    resource_id = inserted.scalar_one()
+    await record_activity(context, "resource.create", fields.name, subject_id=resource_id)
+    await publish_resource_changes(connection, [resource_id])
+    return await get_resource_record(connection, resource_id)
 
 
-async def update_resource(connection: Transaction, name: str, changes: dict[str, Any]) -> None:
-    resource = await get_resource(connection, name)
-    fields = ResourceFields.model_validate(resource | changes)
-    await _require_unused_name(connection, fields.name, except_resource_id=resource["id"])
-    columns = {column: getattr(fields, column) for column in changes}
-    await save_resource_columns(connection, resource["id"], columns)
+async def update_resource(
+    context: OperatorContext, resource_id: int, changes: ResourceChanges
+) -> ResourceRecord:
+    resource = await lock_resource_record(context.connection, resource_id)
+    columns = changes.model_dump(exclude_unset=True, by_alias=False)
+    differences = diff_fields(dict(resource), columns)
+    if not differences:
+        return resource
+    if "name" in differences:
+        await _require_unused_name(context.connection, changes.name, resource_id)
+    await save_resource_columns(context.connection, resource_id, columns)
+    await record_activity(
+        context, "resource.update", resource.name, subject_id=resource_id, details=differences
+    )
+    await announce_availability_changes(context, [resource_id], actor_id=context.operator_id)
+    return resource.model_copy(update=columns)
+
+
+async def deactivate_resource(
+    context: OperatorContext, resource_id: int
+) -> list[AffectedReservation]:
+    """Hide the resource and tell the owners of its remaining reservations, which stay unchanged."""
+    resource = await lock_resource_record(context.connection, resource_id)
+    affected = await list_affected_reservations(
+        context.connection, [resource_id], Interval(context.now, MAX_TIME), context.now
+    )
+    if resource.active:
+        await save_resource_columns(context.connection, resource_id, {"active": False})
+        await record_activity(context, "resource.deactivate", resource.name, subject_id=resource_id)
+        await announce_availability_changes(
+            context,
+            [resource_id],
+            actor_id=context.operator_id,
+            drafts=build_closure_drafts(affected, reason=None),
+        )
+    return affected
+
+
+async def activate_resource(context: OperatorContext, resource_id: int) -> None:
+    resource = await lock_resource_record(context.connection, resource_id)
+    if resource.active:
+        return
+    # Nobody could check in while the resource was hidden.
+    columns = {"active": True, "check_in_since": context.now}
+    await save_resource_columns(context.connection, resource_id, columns)
+    await record_activity(context, "resource.activate", resource.name, subject_id=resource_id)
+    await withdraw_closure_notifications(context, [resource_id])
+    await announce_availability_changes(context, [resource_id], actor_id=context.operator_id)
 
 
 async def save_resource_columns(
@@ -88,45 +98,14 @@ async def save_resource_columns(
     await connection.execute(statement)
 
 
-async def assign_administrator(connection: Transaction, name: str, username: str) -> None:
-    resource = await get_resource(connection, name)
-    user = await get_user_by_username(connection, username)
-    if user.role != "admin":
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED,
-            f"The user {username!r} has the role member; give them the role admin first",
-        )
-    await _insert_assignments(connection, resource["id"], [user.id])
-
-
-async def unassign_administrator(connection: Transaction, name: str, username: str) -> None:
-    resource = await get_resource(connection, name)
-    user = await get_user_by_username(connection, username)
-    statement = delete(ResourceAdminRow).filter_by(resource_id=resource["id"], user_id=user.id)
-    if (await connection.execute(statement)).rowcount == 0:
-        raise ApiError(ErrorCode.NOT_FOUND, f"The user {username!r} is not assigned to {name!r}")
-
-
-async def replace_administrators(
-    connection: Transaction, resource_id: int, user_ids: Collection[int]
-) -> None:
-    await connection.execute(delete(ResourceAdminRow).filter_by(resource_id=resource_id))
-    await _insert_assignments(connection, resource_id, user_ids)
-
-
-async def _insert_assignments(
-    connection: Transaction, resource_id: int, user_ids: Collection[int]
-) -> None:
-    rows = [{"resource_id": resource_id, "user_id": user_id} for user_id in user_ids]
-    if rows:
-        await connection.execute(insert(ResourceAdminRow).on_conflict_do_nothing(), rows)
-
-
 async def _require_unused_name(
-    connection: AsyncConnection, name: str, except_resource_id: int | None = None
+    connection: Transaction, name: str, except_resource_id: int | None = None
 ) -> None:
-    resource = await find_resource(connection, name)
-    if resource and resource["id"] != except_resource_id:
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED, f"The resource {resource['name']!r} already exists"
+    resource = await find_resource_by_name(connection, name)
+    if resource and resource.id != except_resource_id:
+        raise InvalidFieldError(
+            "name",
+            FieldErrorCode.ALREADY_EXISTS,
+            f"The resource {resource.name!r} already exists",
+            {"name": resource.name},
         )

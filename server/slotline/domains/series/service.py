@@ -16,7 +16,7 @@ from slotline.domains.reservations.statements import (
     insert_reservations,
 )
 from slotline.domains.reservations.transitions import REQUIRED_ROLES, change_statuses
-from slotline.domains.resources.access import build_caller_parameters
+from slotline.domains.schedules.access import build_caller_parameters
 from slotline.domains.schedules.policies import load_policy, lock_policy, require_active
 from slotline.domains.schedules.queries import load_request_schedules
 from slotline.domains.series.recurrence import expand_recurrence

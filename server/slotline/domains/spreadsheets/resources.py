@@ -7,10 +7,13 @@ from pydantic import ValidationInfo, field_validator
 from pydantic.alias_generators import to_snake
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.core.database import Transaction
 from slotline.domains.accounts.fields import NAME_SEPARATORS
 from slotline.domains.accounts.queries import list_users
+from slotline.domains.context import OperatorContext
 from slotline.domains.resources import operator
+from slotline.domains.resources.administrators import replace_administrators
+from slotline.domains.resources.operator_schemas import ResourceChanges, ResourceFields
+from slotline.domains.resources.records import list_resource_records
 from slotline.domains.spreadsheets.plan import (
     ImportPlan,
     ProgressCallback,
@@ -30,9 +33,10 @@ _FORMATTED_INTEGER = re.compile(r"(?P<integer>\d+|\d{1,3}(?:[.,'\s]\d{3})+)(?:[.
 _AMBIGUOUS_INTEGER = re.compile(r"\d{1,3}[.,]000")
 
 
-class ResourceCells(operator.ResourceFields):
+class ResourceCells(ResourceFields):
     """A row of the file. Its validation context is the result of _load_admin_ids."""
 
+    active: bool = True
     admins: frozenset[str] = frozenset()
 
     @field_validator("max_booking_minutes", mode="before")
@@ -56,37 +60,39 @@ class ResourceCells(operator.ResourceFields):
 
 async def export_resources(connection: AsyncConnection, output: TextIO) -> None:
     writer = CsvWriter(output, COLUMNS)
-    for resource in await operator.list_resources(connection):
-        writer.write_row(resource[to_snake(column)] for column in COLUMNS)
+    for resource in await list_resource_records(connection):
+        writer.write_row(getattr(resource, to_snake(column)) for column in COLUMNS)
 
 
 async def plan_resource_import(
     connection: AsyncConnection, table: Table
 ) -> ImportPlan[ResourceCells]:
     stored_rows: list[dict[str, Any]] = [
-        resource | {"admins": frozenset(map(build_name_key, resource["admins"]))}
-        for resource in await operator.list_resources(connection)
+        dict(resource) | {"admins": frozenset(map(build_name_key, resource.admins))}
+        for resource in await list_resource_records(connection)
     ]
     return plan_import(table, ResourceCells, "name", stored_rows, await _load_admin_ids(connection))
 
 
 async def apply_resource_import(
-    connection: Transaction, plan: ImportPlan[ResourceCells], report_progress: ProgressCallback
+    context: OperatorContext, plan: ImportPlan[ResourceCells], report_progress: ProgressCallback
 ) -> None:
-    admin_ids = await _load_admin_ids(connection)
+    admin_ids = await _load_admin_ids(context.connection)
 
-    async def save_admins(resource_id: int, keys: frozenset[str]) -> None:
-        user_ids = [admin_ids[key] for key in keys]
-        await operator.replace_administrators(connection, resource_id, user_ids)
+    async def save_values(resource_id: int, values: dict[str, Any]) -> None:
+        await operator.update_resource(context, resource_id, ResourceChanges(**values))
+        if "admins" in values:
+            user_ids = [admin_ids[key] for key in values["admins"]]
+            await replace_administrators(context, resource_id, user_ids)
+        if values.get("active") is True:
+            await operator.activate_resource(context, resource_id)
+        elif values.get("active") is False:
+            await operator.deactivate_resource(context, resource_id)
 
     for fields in track_progress(plan.creations, report_progress):
-        await save_admins(await operator.create_resource(connection, fields), fields.admins)
+        await save_values((await operator.create_resource(context, fields)).id, dict(fields))
     for update in track_progress(plan.updates, report_progress):
-        columns = dict(update.changes)
-        if "admins" in columns:
-            await save_admins(update.row_id, columns.pop("admins"))
-        if columns:
-            await operator.save_resource_columns(connection, update.row_id, columns)
+        await save_values(update.row_id, update.changes)
 
 
 async def _load_admin_ids(connection: AsyncConnection) -> dict[str, int]:

@@ -1,0 +1,124 @@
+"""The reservations that a blackout or a deactivation affects, and what their owners are told."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import datetime
+from typing import NamedTuple
+
+from sqlalchemy import ColumnElement, exists, literal, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from slotline.booking.intervals import Interval
+from slotline.domains.context import AnyWriteContext
+from slotline.domains.notifications.read_state import withdraw_notifications
+from slotline.domains.notifications.schemas import NotificationParams
+from slotline.domains.notifications.sending import NotificationDraft
+from slotline.domains.schedules.windows import filter_ends_after
+from slotline.models.accounts import UserRow
+from slotline.models.blackouts import BlackoutRow
+from slotline.models.notifications import NotificationRow
+from slotline.models.reservations import IS_PENDING_OR_APPROVED, ReservationRow
+from slotline.models.resources import ResourceRow
+
+
+class AffectedReservation(NamedTuple):
+    id: int
+    resource_id: int
+    resource_name: str
+    user_id: int
+    username: str
+    user_display_name: str
+    series_id: int | None
+    status: str
+    start: datetime
+    end: datetime
+
+
+_SELECT_AFFECTED = (
+    select(
+        ReservationRow.id,
+        ReservationRow.resource_id,
+        ResourceRow.name,
+        ReservationRow.user_id,
+        UserRow.username,
+        UserRow.display_name,
+        ReservationRow.series_id,
+        ReservationRow.status,
+        ReservationRow.start_at,
+        ReservationRow.end_at,
+    )
+    .join_from(ReservationRow, ResourceRow)
+    .join(UserRow, UserRow.id == ReservationRow.user_id)
+    .order_by(ReservationRow.start_at, ReservationRow.id)
+)
+_IS_IN_BLACKOUT = exists().where(
+    BlackoutRow.resource_id == ReservationRow.resource_id,
+    BlackoutRow.start_at < ReservationRow.end_at,
+    BlackoutRow.end_at > ReservationRow.start_at,
+)
+_REFERS_TO_OPEN_RESERVATION = (
+    select(ReservationRow.id)
+    .join(ResourceRow)
+    .where(ReservationRow.id == NotificationRow.ref_id, ResourceRow.active, ~_IS_IN_BLACKOUT)
+    .exists()
+)
+
+
+def filter_affected(
+    resource_ids: Collection[int], closed: Interval, now: datetime
+) -> ColumnElement[bool]:
+    """Match the pending and approved reservations that overlap `closed` and have not ended."""
+    return (
+        IS_PENDING_OR_APPROVED
+        & ReservationRow.resource_id.in_(resource_ids)
+        & (ReservationRow.start_at < closed.end)
+        & filter_ends_after(literal(max(closed.start, now), ReservationRow.end_at.type))
+    )
+
+
+async def list_affected_reservations(
+    connection: AsyncConnection, resource_ids: Collection[int], closed: Interval, now: datetime
+) -> list[AffectedReservation]:
+    statement = _SELECT_AFFECTED.where(filter_affected(resource_ids, closed, now))
+    return [AffectedReservation._make(row) for row in await connection.execute(statement)]
+
+
+def build_closure_drafts(
+    affected: list[AffectedReservation], reason: str | None
+) -> list[NotificationDraft]:
+    """Return one `resource_closed` for each series, and for each reservation outside a series."""
+    groups = defaultdict(list)
+    for item in affected:
+        key = (item.user_id, item.series_id, item.id if item.series_id is None else None)
+        groups[key].append(item)
+    return [_build_closure_draft(group, reason) for group in groups.values()]
+
+
+async def withdraw_closure_notifications(
+    context: AnyWriteContext, resource_ids: Collection[int]
+) -> None:
+    """Mark each `resource_closed` whose closure was lifted as read, so that it is not mailed."""
+    await withdraw_notifications(
+        context,
+        NotificationRow.type == "resource_closed",
+        NotificationRow.resource_id.in_(resource_ids),
+        _REFERS_TO_OPEN_RESERVATION,
+    )
+
+
+def _build_closure_draft(group: list[AffectedReservation], reason: str | None) -> NotificationDraft:
+    first = group[0]
+    return NotificationDraft(
+        type="resource_closed",
+        ref_id=first.id,
+        resource_id=first.resource_id,
+        params=NotificationParams(
+            resource_name=first.resource_name,
+            start=first.start,
+            end=first.end,
+            reason=reason,
+            series_id=first.series_id,
+            occurrence_count=None if first.series_id is None else len(group),
+        ),
+        recipient_ids=[first.user_id],
+    )

@@ -1,0 +1,50 @@
+"""The groups that may reserve a resource, and those whose requests it approves automatically."""
+
+from collections.abc import Collection
+
+from sqlalchemy import Label, delete, func, insert, select
+
+from slotline.core.database import Transaction
+from slotline.core.errors import FieldErrorCode, InvalidFieldError
+from slotline.core.operator_lookup import filter_by_name
+from slotline.models.base import order_by_name
+from slotline.models.groups import GroupRow
+from slotline.models.resource_groups import GroupKind, ResourceGroupRow
+from slotline.models.resources import ResourceRow
+
+
+def _select_group_names(kind: GroupKind) -> Label[list[str]]:
+    names = (
+        select(GroupRow.name)
+        .join(ResourceGroupRow)
+        .where(ResourceGroupRow.resource_id == ResourceRow.id, ResourceGroupRow.kind == kind)
+        .order_by(order_by_name(GroupRow.name))
+    )
+    return func.array(names.scalar_subquery()).label(f"{kind}_groups")
+
+
+ALLOWED_GROUPS = _select_group_names("allowed")
+AUTOMATIC_GROUPS = _select_group_names("automatic")
+
+
+async def replace_groups(
+    connection: Transaction, resource_id: int, kind: GroupKind, names: Collection[str]
+) -> None:
+    group_ids = {await _get_group_id(connection, kind, name) for name in names}
+    await connection.execute(delete(ResourceGroupRow).filter_by(resource_id=resource_id, kind=kind))
+    if group_ids:
+        statement = insert(ResourceGroupRow).values(resource_id=resource_id, kind=kind)
+        await connection.execute(statement, [{"group_id": group_id} for group_id in group_ids])
+
+
+async def _get_group_id(connection: Transaction, kind: GroupKind, name: str) -> int:
+    statement = select(GroupRow.id).where(filter_by_name(GroupRow.name, name))
+    group_id = await connection.scalar(statement)
+    if group_id is None:
+        raise InvalidFieldError(
+            f"{kind}Groups",
+            FieldErrorCode.UNKNOWN_GROUP,
+            f"No group has the name {name!r}",
+            {"name": name},
+        )
+    return group_id

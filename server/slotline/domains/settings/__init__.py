@@ -1,0 +1,1 @@
+"""Changes to the organisation's settings, which apply to every resource."""

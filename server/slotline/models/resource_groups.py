@@ -1,0 +1,50 @@
+from typing import Literal, get_args
+
+from sqlalchemy import ColumnElement, ForeignKey, SQLColumnExpression, Text, exists
+from sqlalchemy.orm import Mapped, mapped_column
+
+from slotline.models.base import Base, build_choice_constraint
+from slotline.models.groups import GroupMemberRow
+from slotline.models.resources import ResourceRow
+
+GroupKind = Literal["allowed", "automatic"]
+
+
+class ResourceGroupRow(Base):
+    """A group that may reserve a resource, or whose requests for it are approved automatically."""
+
+    __tablename__ = "resource_groups"
+    __table_args__ = (build_choice_constraint("kind", get_args(GroupKind)),)
+
+    resource_id: Mapped[int] = mapped_column(ForeignKey("resources.id"), primary_key=True)
+    kind: Mapped[GroupKind] = mapped_column(Text, primary_key=True)
+    # No cascade: deleting a resource's last allowed group would open the resource to everyone.
+    group_id: Mapped[int] = mapped_column(ForeignKey("groups.id"), primary_key=True, index=True)
+
+
+def _filter_kind(kind: GroupKind) -> ColumnElement[bool]:
+    return (ResourceGroupRow.resource_id == ResourceRow.id) & (ResourceGroupRow.kind == kind)
+
+
+def filter_group_member(kind: GroupKind, user_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
+    """Match the resources that have a group of `kind` with the member `user_id`."""
+    return (
+        exists()
+        .where(
+            _filter_kind(kind),
+            GroupMemberRow.group_id == ResourceGroupRow.group_id,
+            GroupMemberRow.user_id == user_id,
+        )
+        .correlate_except(ResourceGroupRow, GroupMemberRow)
+    )
+
+
+def filter_allowed(user_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
+    """Match the resources that `user_id` may reserve. One without allowed groups is open to all."""
+    is_restricted = exists().where(_filter_kind("allowed")).correlate_except(ResourceGroupRow)
+    return ~is_restricted | filter_group_member("allowed", user_id)
+
+
+def filter_automatic(user_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
+    """Match the resources that approve the requests of `user_id` automatically."""
+    return (ResourceRow.approval == "automatic") | filter_group_member("automatic", user_id)
