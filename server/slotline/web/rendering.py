@@ -5,6 +5,7 @@ from datetime import UTC, tzinfo
 from functools import cache, partial
 
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
+from markupsafe import Markup
 from starlette.requests import Request
 from starlette.responses import HTMLResponse
 
@@ -61,4 +62,14 @@ def get_environment() -> Environment:
         lstrip_blocks=True,
     )
     environment.globals.update(icon=render_icon, asset_path=get_asset_path, languages=LANGUAGES)
+    environment.filters["attributes"] = _render_attributes
     return environment
+
+
+def _render_attributes(attributes: Mapping[str, object]) -> Markup:
+    """Render HTML attributes. None and False omit one, and "_" in a name stands for "-"."""
+    return Markup().join(
+        Markup(' {}="{}"').format(name.replace("_", "-"), "" if value is True else value)
+        for name, value in attributes.items()
+        if value is not None and value is not False
+    )
