@@ -87,7 +87,11 @@ def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
     )
     app.state.context = context
     app.state.socket_hub = socket_hub
-    app.add_middleware(BodyLimitsMiddleware, upload_limits=UPLOAD_LIMITS | console.UPLOAD_LIMITS)
+    app.add_middleware(
+        BodyLimitsMiddleware,
+        upload_limits=UPLOAD_LIMITS | console.UPLOAD_LIMITS,
+        timeout_seconds=settings.body_timeout_seconds,
+    )
     app.add_middleware(ResponseHeadersMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

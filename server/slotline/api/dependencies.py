@@ -1,10 +1,11 @@
 """The dependencies of API routes: the authenticated caller, with a connection or a transaction."""
 
-from collections.abc import AsyncIterator
-from typing import Annotated
+from collections.abc import AsyncIterator, Callable, Coroutine
+from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import Depends, Header, Request
+from fastapi import Depends, Header, Request, Response
+from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
 
 from slotline.core.errors import ApiError, ErrorCode
@@ -81,6 +82,21 @@ class _WriteDependency(_BearerDependency):
             user = await load_session_user(transaction, session_id, now)
             self.enforce_limits(app, request, user)
             yield WriteContext(transaction, user, now, app.settings)
+
+
+class UploadRoute(APIRoute):
+    """Authenticates first. FastAPI stores a route's whole body before it runs a dependency."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+        # The route's own dependency applies the limits.
+        authenticate_request = _UserDependency(is_account_route=True)
+
+        async def authenticate_and_handle(request: Request) -> Response:
+            await authenticate_request(request)
+            return await handle_request(request)
+
+        return authenticate_and_handle
 
 
 # scope="function" commits, and returns the connection to the pool, before the response is sent.

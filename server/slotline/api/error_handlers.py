@@ -55,6 +55,9 @@ async def _handle_validation_error(_request: Request, error: RequestValidationEr
 async def _handle_http_exception(_request: Request, error: HTTPException) -> Response:
     if isinstance(error, BodyLimitError):
         return build_error_response(error.api_error)
+    if isinstance(error.__cause__, OSError):
+        logger.error("Cannot store an upload in the temporary directory: %s", error.__cause__)
+        return build_error_response(ApiError(ErrorCode.UNAVAILABLE))
     # The framework's only other status is 400, for a body that it cannot parse.
     code = _CODE_BY_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
     response = build_error_response(ApiError(code))

@@ -1,18 +1,14 @@
 from fastapi import APIRouter, Response, UploadFile
 
-from slotline.api.dependencies import (
-    Reader,
-    Writer,
-)
+from slotline.api.dependencies import Caller, Reader, UploadRoute
 from slotline.core.schema_types import Id
 from slotline.domains.photos import service
 from slotline.domains.photos.images import PhotoSize
 from slotline.domains.resources.schemas import Resource
-
-MAX_FILE_BYTES = 10 * 1024 * 1024
-MULTIPART_OVERHEAD_BYTES = 4096
+from slotline.web.dependencies import App
 
 router = APIRouter(tags=["photos"])
+upload_router = APIRouter(route_class=UploadRoute)
 
 
 @router.get(
@@ -23,18 +19,22 @@ router = APIRouter(tags=["photos"])
 async def get_photo(
     context: Reader, resource_id: Id, size: PhotoSize = PhotoSize.DETAIL
 ) -> Response:
-    return Response(await service.get_photo(context, resource_id, size), media_type="image/jpeg")
+    media_directory = context.settings.media_directory
+    content = await service.get_photo(context.connection, media_directory, resource_id, size)
+    return Response(content, media_type="image/jpeg")
 
 
-@router.put("/resources/{resource_id}/photo")
-async def set_photo(context: Writer, resource_id: Id, file: UploadFile) -> Resource:
+@upload_router.put("/resources/{resource_id}/photo")
+async def set_photo(app: App, user: Caller, resource_id: Id, file: UploadFile) -> Resource:
     """Replace the photo with a JPEG, PNG or WebP image of at most 10 MB."""
-    return await service.set_photo(context, resource_id, file.file)
+    return await service.replace_photo(app, user, resource_id, file.file)
 
 
 @router.delete("/resources/{resource_id}/photo", status_code=204)
-async def remove_photo(context: Writer, resource_id: Id) -> None:
-    await service.remove_photo(context, resource_id)
+async def remove_photo(app: App, user: Caller, resource_id: Id) -> None:
+    await service.replace_photo(app, user, resource_id, None)
 
 
-UPLOAD_LIMITS: dict[object, int] = {set_photo: MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES}
+router.include_router(upload_router)
+
+UPLOAD_LIMITS: dict[object, int] = {set_photo: service.MAX_UPLOAD_BYTES}

@@ -1,4 +1,5 @@
 import os
+import resource
 import ssl
 from pathlib import Path
 
@@ -7,11 +8,12 @@ import uvicorn
 
 from slotline.cli.environment import load_settings
 from slotline.core.config import Settings
-from slotline.core.server_options import UVICORN_SOCKET_OPTIONS
+from slotline.web.server_options import UVICORN_OPTIONS
 
 # Longer than the app's 60 s poll, so that a phone keeps its connection.
 KEEP_ALIVE_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
+MACOS_OPEN_MAX = 10_240
 
 _PEM_FILE = click.Path(exists=True, dir_okay=False, path_type=Path)
 
@@ -51,6 +53,9 @@ def serve(
     load_settings(Settings)
     # With Pillow's default 16 MB blocks, a worker keeps about 30 MB after decoding a photo.
     os.environ.setdefault("PILLOW_BLOCK_SIZE", "1m")
+    # libjpeg holds a progressive image whole, and refuses one that needs more than this.
+    os.environ.setdefault("JPEGMEM", "250M")
+    raise_descriptor_limit()
 
     uvicorn.run(
         "slotline.app:create_app_from_environment",
@@ -66,8 +71,16 @@ def serve(
         server_header=False,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-        **UVICORN_SOCKET_OPTIONS,
+        **UVICORN_OPTIONS,
     )
+
+
+def raise_descriptor_limit() -> None:
+    """Each phone holds a socket and a connection, and the usual soft limit is 1,024."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    # macOS reports an unlimited hard limit, but refuses that value.
+    new_limit = MACOS_OPEN_MAX if hard_limit == resource.RLIM_INFINITY else hard_limit
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, new_limit), hard_limit))
 
 
 def _verify_certificate(certificate_path: Path, key_path: Path) -> None:

@@ -69,5 +69,6 @@ class Settings(CommandSettings):
     session_days: int = Field(default=30, ge=1, le=3650)
     database_pool_size: int = Field(default=10, ge=1)
     database_timeout_ms: int = Field(default=10_000, ge=0, le=3_600_000)
+    body_timeout_seconds: float = Field(default=30, gt=0)
     max_writes_per_minute: int = Field(default=600, ge=1)
     max_password_failures: int = Field(default=10, ge=1)

@@ -24,6 +24,7 @@ class ErrorCode(StrEnum):
     RESOURCE_INACTIVE = auto()
     VALIDATION_FAILED = auto()
     BODY_TOO_LARGE = auto()
+    REQUEST_TIMEOUT = auto()
     RATE_LIMITED = auto()
     UNAVAILABLE = auto()
     DIRECTORY_UNAVAILABLE = auto()
@@ -78,6 +79,7 @@ _STATUS_AND_MESSAGE = {
     ErrorCode.PASSWORD_CHANGE_REQUIRED: (403, "Change your password to continue"),
     ErrorCode.NOT_FOUND: (404, "Not found"),
     ErrorCode.METHOD_NOT_ALLOWED: (405, "Method not allowed"),
+    ErrorCode.REQUEST_TIMEOUT: (408, "The request body arrived too slowly"),
     ErrorCode.ALREADY_REVIEWED: (409, "This reservation was already reviewed"),
     ErrorCode.ALREADY_CANCELLED: (409, "This reservation was already cancelled"),
     ErrorCode.APPROVED_CONFLICT: (409, "Conflicts with an approved reservation"),

@@ -1,9 +1,11 @@
-"""Limits the size and the JSON nesting of a request body while a route reads it.
+"""Limits the size, the duration and the JSON nesting of a request body while a route reads it.
 
 FastAPI's `max_body_size` is not used: it replaces the API's error body with a plain-text 413.
 """
 
+import asyncio
 import json
+import time
 from collections.abc import Mapping
 
 from starlette.exceptions import HTTPException
@@ -14,6 +16,8 @@ from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFie
 # The largest valid body is a message of 2,000 escaped surrogate pairs: 24 KB, 1 level deep.
 MAX_BODY_BYTES = 64 * 1024
 MAX_JSON_DEPTH = 10
+# A body may pause, or fall behind this rate, by the middleware's timeout.
+MIN_BYTES_PER_SECOND = 4096
 
 
 class BodyLimitError(HTTPException):
@@ -25,20 +29,32 @@ class BodyLimitError(HTTPException):
 
 
 class BodyLimitsMiddleware:
-    def __init__(self, app: ASGIApp, upload_limits: Mapping[object, int]) -> None:
+    def __init__(
+        self, app: ASGIApp, upload_limits: Mapping[object, int], timeout_seconds: float
+    ) -> None:
         """`upload_limits` maps the function of each upload route to its largest body, in bytes."""
         self.app = app
         self.upload_limits = upload_limits
+        self.timeout_seconds = timeout_seconds
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            return await self.app(scope, receive, send)
         json_body = bytearray()
         byte_count = 0
+        is_complete = False
+        waited_seconds = 0.0
 
         async def receive_within_limits() -> Message:
-            nonlocal byte_count
-            message = await receive()
-            if message["type"] != "http.request":
-                return message
+            nonlocal byte_count, is_complete, waited_seconds
+            if is_complete:
+                # The route now waits for a disconnect.
+                return await receive()
+            delay_seconds = max(waited_seconds - byte_count / MIN_BYTES_PER_SECOND, 0)
+            start_time = time.monotonic()
+            message = await _receive_in_time(receive, self.timeout_seconds - delay_seconds)
+            waited_seconds += time.monotonic() - start_time
+            is_complete = not message.get("more_body")
             chunk = message.get("body", b"")
             byte_count += len(chunk)
             # The router has set the endpoint by the time that it reads the body.
@@ -46,11 +62,19 @@ class BodyLimitsMiddleware:
             _check_size(byte_count, upload_limit or MAX_BODY_BYTES)
             if upload_limit is None:
                 json_body.extend(chunk)
-                if not message.get("more_body"):
+                if is_complete:
                     _check_depth(json_body)
             return message
 
         await self.app(scope, receive_within_limits, send)
+
+
+async def _receive_in_time(receive: Receive, timeout_seconds: float) -> Message:
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            return await receive()
+    except TimeoutError:
+        raise BodyLimitError(ApiError(ErrorCode.REQUEST_TIMEOUT)) from None
 
 
 def _check_size(byte_count: int, max_bytes: int) -> None:

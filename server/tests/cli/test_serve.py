@@ -1,4 +1,9 @@
+import resource
+import sys
+
 import pytest
+
+from benchmarks.servers import run_slotline
 
 
 @pytest.mark.parametrize("options", ["", f"--tls-cert {__file__}"])
@@ -20,3 +25,14 @@ async def test_serve_refuses_a_short_secret_key_without_printing_it(run_command)
 
     assert "SLOTLINE_SECRET_KEY" in result.stderr
     assert "hunter2" not in result.output
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="only Linux reads another process's limits")
+def test_serve_raises_the_soft_descriptor_limit(database_url):
+    limits = resource.getrlimit(resource.RLIMIT_NOFILE)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (256, limits[1]))
+    try:
+        with run_slotline(database_url) as server:
+            assert server.process.rlimit(resource.RLIMIT_NOFILE) == (limits[1], limits[1])
+    finally:
+        resource.setrlimit(resource.RLIMIT_NOFILE, limits)

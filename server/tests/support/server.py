@@ -5,13 +5,13 @@ from types import SimpleNamespace
 
 import uvicorn
 
-from slotline.core.server_options import UVICORN_SOCKET_OPTIONS
+from slotline.web.server_options import UVICORN_OPTIONS
 from tests.support.waiting import wait_until
 
 
 @asynccontextmanager
-async def run_server(app):
-    config = uvicorn.Config(app, log_config=None, log_level="info", **UVICORN_SOCKET_OPTIONS)
+async def run_server(app, **options):
+    config = uvicorn.Config(app, log_config=None, log_level="info", **UVICORN_OPTIONS | options)
     server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listening_socket:
         listening_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)

@@ -1,4 +1,3 @@
-import os
 from datetime import datetime, timedelta
 from typing import Literal, NamedTuple
 
@@ -15,7 +14,7 @@ from slotline.core.revisions import (
 from slotline.domains.mail.outbox import load_outbox_backlog
 from slotline.domains.mail.smtp import MailServerError, probe_mail_server
 from slotline.domains.photos.images import PhotoSize
-from slotline.domains.photos.storage import build_photo_path
+from slotline.domains.photos.storage import build_photo_path, probe_media_directory
 from slotline.models.accounts import UserRow
 from slotline.models.reservations import IS_PENDING, ReservationRow
 from slotline.models.resources import ResourceAdminRow, ResourceRow
@@ -96,10 +95,11 @@ async def _check_waiting_requests(connection: AsyncConnection, now: datetime) ->
 
 async def _check_photos(connection: AsyncConnection, settings: Settings) -> CheckResult:
     directory = settings.media_directory.absolute()
-    # The first upload creates the directory, so its nearest existing ancestor decides.
-    existing_path = next(path for path in (directory, *directory.parents) if os.path.exists(path))
-    if not existing_path.is_dir() or not os.access(existing_path, os.W_OK | os.X_OK):
-        return CheckResult("photos", "error", f"{directory} is not a writable directory")
+    try:
+        await probe_media_directory(directory)
+    except OSError as error:
+        detail = f"{directory} is not a writable directory: {error.strerror}"
+        return CheckResult("photos", "error", detail)
 
     statement = select(ResourceRow.name, ResourceRow.photo_id).order_by(ResourceRow.name)
     names = [
