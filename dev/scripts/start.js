@@ -122,6 +122,8 @@ function printInstructions() {
   Server address    ${DEV_SERVER_URL} (prefilled)
   Member            ${USERS.ana.username} / ${DEFAULT_PASSWORD}
   Administrator     ${USERS.mihai.username} / ${DEFAULT_PASSWORD}
+  Console           http://localhost:${settings.proxyPort}/console
+  Operator          ${USERS.elena.username} / ${DEFAULT_PASSWORD}
   Restart the API   kill -USR2 ${process.pid}
 `);
 }

@@ -6,7 +6,7 @@ const USERS = {
   ioana: { username: 'ioana.marin', displayName: 'Ioana Marin' },
   stefan: { username: 'stefan.dumitrescu', displayName: 'Ștefan-Alexandru Dumitrescu' },
   mihai: { username: 'mihai.ionescu', displayName: 'Mihai Ionescu', role: 'admin' },
-  elena: { username: 'elena.toma', displayName: 'Elena Toma', role: 'admin' },
+  elena: { username: 'elena.toma', displayName: 'Elena Toma', role: 'admin', isOperator: true },
   // An administrator with no assigned resources, and a member with no activity.
   victor: { username: 'victor.rusu', displayName: 'Victor Rusu', role: 'admin' },
   dana: { username: 'dana.munteanu', displayName: 'Dana Munteanu' },

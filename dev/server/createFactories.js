@@ -53,6 +53,7 @@ function createFactories({ server, query, httpsAgent }) {
     password = DEFAULT_PASSWORD,
     email = null,
     mustChangePassword = false,
+    isOperator = false,
   } = {}) {
     const row = await insertRow('users', {
       username,
@@ -61,6 +62,7 @@ function createFactories({ server, query, httpsAgent }) {
       email,
       password_hash: await server.hashPassword(password),
       must_change_password: mustChangePassword,
+      is_operator: isOperator,
     });
     const id = Number(row.id);
     const session = { userId: id, ...(await server.issueToken(id)) };
