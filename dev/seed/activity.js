@@ -9,6 +9,10 @@ const RESERVATIONS = [
   ['radu', 'boardroom', [0, '10:00'], [0, '11:00'], 'Sprint planning', 'approved'],
   ['ioana', 'boardroom', [0, '16:00'], [0, '17:00'], 'Board call', 'approved'],
   ['stefan', 'meetingRoom', [0, '11:00'], [0, '13:00'], 'Onboarding', 'approved'],
+  ['ana', 'phoneBooth', [0, '09:30'], [0, '11:00'], 'Call with the auditors', 'approved'],
+  ['radu', 'phoneBooth', [0, '15:00'], [0, '16:30'], null, 'approved'],
+  ['ana', 'meetingRoom', [0, '14:00'], [0, '15:30'], 'Pipeline review', 'approved'],
+  ['stefan', 'laserCutter', [0, '12:00'], [0, '15:00'], 'Enclosure prototypes', 'approved'],
   ['radu', 'boardroom', [1, '10:00'], [1, '11:00'], 'Release planning', 'approved'],
   ['mihai', 'boardroom', [1, '16:00'], [1, '17:30'], 'Safety briefing', 'approved'],
   ['stefan', 'van', [2, '07:00'], [5, '07:00'], 'Trade fair in Bucharest', 'approved'],
@@ -31,6 +35,14 @@ const RESERVATIONS = [
 const WORKDAY_RESERVATIONS = [
   ['stefan', 'studio', [1, '10:00'], [1, '12:00'], 'Podcast, episode 14', 'approved'],
   ['ana', 'studio', [1, '14:00'], [1, '15:30'], 'Voice-over for the product video', 'approved'],
+];
+
+/** The descriptions that their owners show to everyone. */
+const SHARED_DESCRIPTIONS = [
+  'Sprint planning',
+  'Onboarding',
+  'Safety briefing',
+  'Trade fair in Bucharest',
 ];
 
 /** [user, resource, start, end, description, recurrence] */
@@ -56,4 +68,11 @@ const MESSAGES = [
   ['ioana', 'dacia', 90, 'Got it, thanks. Back by 12:30.'],
 ];
 
-module.exports = { BLACKOUTS, MESSAGES, RESERVATIONS, SERIES, WORKDAY_RESERVATIONS };
+module.exports = {
+  BLACKOUTS,
+  MESSAGES,
+  RESERVATIONS,
+  SERIES,
+  SHARED_DESCRIPTIONS,
+  WORKDAY_RESERVATIONS,
+};

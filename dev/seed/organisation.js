@@ -12,12 +12,21 @@ const USERS = {
   dana: { username: 'dana.munteanu', displayName: 'Dana Munteanu' },
 };
 
-/** `administrators` holds keys of USERS. */
+/** `members` holds keys of USERS. */
+const GROUPS = {
+  engineering: { name: 'Engineering', members: ['radu', 'stefan', 'mihai'] },
+  sales: { name: 'Sales', members: ['ana', 'ioana'] },
+  laserTrained: { name: 'Laser-trained', members: ['radu', 'stefan', 'elena'] },
+};
+
+/** `administrators` holds keys of USERS; `allowedGroups` and `automaticGroups`, keys of GROUPS. */
 const RESOURCES = {
   boardroom: {
     name: 'Boardroom',
     type: 'Room',
-    description: 'Second floor. Seats 12, screen and video call kit.',
+    description: 'Second floor. Screen and video call kit.',
+    location: 'Head office',
+    capacity: 12,
     maxBookingMinutes: 120,
     administrators: ['mihai'],
   },
@@ -25,6 +34,8 @@ const RESOURCES = {
     name: 'Dacia Spring',
     type: 'Vehicle',
     description: 'Electric, parked in bay 4. Key at reception.',
+    location: 'Head office',
+    capacity: 4,
     maxBookingMinutes: 3 * 24 * 60,
     administrators: ['mihai'],
   },
@@ -32,6 +43,7 @@ const RESOURCES = {
     name: 'Projector',
     type: 'Equipment',
     description: 'Portable, with HDMI and USB-C cables.',
+    location: 'Head office',
     maxBookingMinutes: 8 * 60,
     administrators: ['mihai', 'elena'],
   },
@@ -39,6 +51,9 @@ const RESOURCES = {
     name: 'Recording studio',
     type: 'Room',
     description: 'Soundproofed, with two microphones and a mixer.',
+    location: 'Workshop',
+    capacity: 4,
+    icon: 'microphone-outline',
     maxBookingMinutes: 180,
     administrators: ['mihai'],
     openingHours: [
@@ -52,14 +67,20 @@ const RESOURCES = {
   meetingRoom: {
     name: 'Sala de Ședințe',
     type: 'Room',
-    description: 'Ground floor, beside the kitchen. Seats 6, with a whiteboard.',
+    description: 'Ground floor, beside the kitchen. With a whiteboard.',
+    location: 'Head office',
+    capacity: 6,
+    allowRelease: true,
     maxBookingMinutes: 240,
     administrators: ['elena'],
   },
   van: {
     name: 'Ford Transit Custom delivery van',
     type: 'Vehicle',
-    description: 'Three seats and 6 m³ of cargo space. The fuel card is in the glovebox.',
+    description: '6 m³ of cargo space. The fuel card is in the glovebox.',
+    location: 'Workshop',
+    capacity: 3,
+    icon: 'van-utility',
     maxBookingMinutes: 7 * 24 * 60,
     administrators: ['elena'],
     bufferMinutes: 30,
@@ -70,7 +91,33 @@ const RESOURCES = {
     maxBookingMinutes: 2 * 24 * 60,
     administrators: ['elena'],
     maxAdvanceDays: 60,
+    location: 'Head office',
+    icon: 'camera-outline',
+  },
+  phoneBooth: {
+    name: 'Phone booth',
+    type: 'Room',
+    description: 'First floor, by the stairs. For calls.',
+    location: 'Head office',
+    capacity: 1,
+    icon: 'phone-outline',
+    maxBookingMinutes: 120,
+    administrators: ['mihai'],
+    approval: 'automatic',
+    checkInMinutes: 15,
+  },
+  laserCutter: {
+    name: 'Laser cutter',
+    type: 'Equipment',
+    description: '60 W, 600 × 400 mm. Wood and acrylic only.',
+    location: 'Workshop',
+    icon: 'tools',
+    maxBookingMinutes: 180,
+    administrators: ['elena'],
+    openingHours: [{ opensAt: '09:00', closesAt: '19:00' }],
+    allowedGroups: ['laserTrained'],
+    automaticGroups: ['engineering'],
   },
 };
 
-module.exports = { RESOURCES, USERS };
+module.exports = { GROUPS, RESOURCES, USERS };

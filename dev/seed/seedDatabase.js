@@ -3,14 +3,22 @@ const dayjs = require('dayjs');
 const { createFactories } = require('../server/createFactories');
 const { runQuery } = require('../server/database');
 const { startControlledServer } = require('../server/startControlledServer');
-const { BLACKOUTS, MESSAGES, RESERVATIONS, SERIES, WORKDAY_RESERVATIONS } = require('./activity');
-const { RESOURCES, USERS } = require('./organisation');
+const {
+  BLACKOUTS,
+  MESSAGES,
+  RESERVATIONS,
+  SERIES,
+  SHARED_DESCRIPTIONS,
+  WORKDAY_RESERVATIONS,
+} = require('./activity');
+const { GROUPS, RESOURCES, USERS } = require('./organisation');
 
 // Each request is this many times older than the next: from 5 minutes to about 2 weeks ago.
-const REQUEST_AGE_RATIO = 1.45;
+const REQUEST_AGE_RATIO = 1.37;
 const NEWEST_REQUEST_AGE_MINUTES = 5;
 
 const isWeekend = (day) => [0, 6].includes(day.day());
+const pickValues = (valuesByKey, keys = []) => keys.map((key) => valuesByKey[key]);
 
 function resolveTime(today, [dayOffset, wallClockTime]) {
   return dayjs(`${today.add(dayOffset, 'day').format('YYYY-MM-DD')}T${wallClockTime}`);
@@ -24,14 +32,22 @@ function moveToWorkday(now, [user, resource, start, end, ...rest]) {
 
 async function createOrganisation(factories) {
   const users = {};
+  const groups = {};
   const resources = {};
   await factories.setSetting('time_zone', Intl.DateTimeFormat().resolvedOptions().timeZone);
   for (const [key, values] of Object.entries(USERS)) {
     users[key] = await factories.createUser(values);
   }
+  for (const [key, { name, members }] of Object.entries(GROUPS)) {
+    groups[key] = await factories.createGroup({ name, members: pickValues(users, members) });
+  }
   for (const [key, values] of Object.entries(RESOURCES)) {
-    const administrators = values.administrators.map((userKey) => users[userKey]);
-    resources[key] = await factories.createResource({ ...values, administrators });
+    resources[key] = await factories.createResource({
+      ...values,
+      administrators: pickValues(users, values.administrators),
+      allowedGroups: pickValues(groups, values.allowedGroups),
+      automaticGroups: pickValues(groups, values.automaticGroups),
+    });
   }
   return { users, resources };
 }
@@ -47,7 +63,12 @@ function listEvents({ factories, users, resources, now }) {
   const rows = [...WORKDAY_RESERVATIONS.map((row) => moveToWorkday(now, row)), ...RESERVATIONS];
   const reservationEvents = rows.map((row, index) => {
     const [user, resource, start, end, description, status, reason] = row;
-    const values = { ...resolveInterval(resource, start, end), user: users[user], description };
+    const values = {
+      ...resolveInterval(resource, start, end),
+      user: users[user],
+      description,
+      descriptionShared: SHARED_DESCRIPTIONS.includes(description),
+    };
     const ageMinutes = NEWEST_REQUEST_AGE_MINUTES * REQUEST_AGE_RATIO ** (rows.length - 1 - index);
     const time = Math.min(now.subtract(ageMinutes, 'minute'), values.start.subtract(1, 'hour'));
     return { time, run: () => factories.createReservation({ ...values, status, reason }) };

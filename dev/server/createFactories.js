@@ -75,7 +75,16 @@ function createFactories({ server, query, httpsAgent }) {
     return insertRow('resource_admins', { resource_id: resource.id, user_id: user.id });
   }
 
-  /** `openingHours` is a list of `{opensAt: "08:00", closesAt: "18:00", weekdays?}`. */
+  async function createGroup({ name, members = [] }) {
+    const id = Number((await insertRow('groups', { name })).id);
+    for (const user of members) await insertRow('group_members', { group_id: id, user_id: user.id });
+    return { id, name };
+  }
+
+  /**
+   * `openingHours` is a list of `{opensAt: "08:00", closesAt: "18:00", weekdays?}`. `allowedGroups`
+   * and `automaticGroups` hold results of `createGroup`.
+   */
   async function createResource({
     name = `Room ${++sequenceNumber}`,
     type = 'Room',
@@ -86,6 +95,14 @@ function createFactories({ server, query, httpsAgent }) {
     bufferMinutes = 0,
     maxAdvanceDays = null,
     weeklyQuotaMinutes = null,
+    location = null,
+    capacity = null,
+    icon = null,
+    approval = 'manual',
+    allowRelease = false,
+    checkInMinutes = null,
+    allowedGroups = [],
+    automaticGroups = [],
   } = {}) {
     const row = await insertRow('resources', {
       name,
@@ -95,9 +112,22 @@ function createFactories({ server, query, httpsAgent }) {
       buffer_minutes: bufferMinutes,
       max_advance_days: maxAdvanceDays,
       weekly_quota_minutes: weeklyQuotaMinutes,
+      location,
+      capacity,
+      icon,
+      approval,
+      allow_release: allowRelease,
+      check_in_minutes: checkInMinutes,
+      // The default is the database's time, which is later than that of a controlled server.
+      check_in_since: new Date(0),
     });
     const resource = { id: Number(row.id), name, type, administrators: [] };
     for (const user of administrators) await assignAdministrator(resource, user);
+    for (const [kind, groups] of Object.entries({ allowed: allowedGroups, automatic: automaticGroups })) {
+      for (const { id } of groups) {
+        await insertRow('resource_groups', { resource_id: resource.id, kind, group_id: id });
+      }
+    }
     for (const { opensAt, closesAt, weekdays = ALL_WEEKDAYS } of openingHours) {
       for (const weekday of weekdays) {
         await insertRow('opening_periods', {
@@ -126,21 +156,24 @@ function createFactories({ server, query, httpsAgent }) {
       : api.post(`${path}/reject`, { reason });
   }
 
-  function createBody({ resource, start, end, description }) {
-    return { resourceId: resource.id, start: formatTime(start), end: formatTime(end), description };
+  function createBody({ resource, start, end, description, descriptionShared }) {
+    const times = { start: formatTime(start), end: formatTime(end) };
+    return { resourceId: resource.id, ...times, description, descriptionShared };
   }
 
   return {
     createUser,
     createAdministrator: (values) => createUser({ ...values, role: 'admin' }),
+    createGroup,
     createResource,
     assignAdministrator,
     changeStatus,
 
-    /** Takes `{user, resource, start, end, description?, status?, reason?}`. */
+    /** Takes `{user, resource, start, end, description?, descriptionShared?, status?, reason?}`. */
     async createReservation({ status = 'pending', ...values }) {
       const reservation = await values.user.api.post('/reservations', createBody(values));
-      return status === 'pending' ? reservation : changeStatus(reservation, { ...values, status });
+      const isInFinalStatus = status === 'pending' || status === reservation.status;
+      return isInFinalStatus ? reservation : changeStatus(reservation, { ...values, status });
     },
 
     createSeries({ recurrence, skipConflicts, ...values }) {
