@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from slotline.api import health
 from slotline.api.accounts import router as accounts_router
@@ -23,6 +24,7 @@ from slotline.api.photos import router as photos_router
 from slotline.api.reservations import router as reservations_router
 from slotline.api.resources import router as resources_router
 from slotline.api.series import router as series_router
+from slotline.api.waitlist import router as waitlist_router
 from slotline.console import app as console
 from slotline.core.clock import Clock, get_utc_now
 from slotline.core.config import Settings
@@ -47,6 +49,7 @@ ROUTERS = [
     series_router,
     blackouts_router,
     messages_router,
+    waitlist_router,
     live_router,
     photos_router,
     calendar_feed_router,
@@ -93,6 +96,14 @@ def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
         timeout_seconds=settings.body_timeout_seconds,
     )
     app.add_middleware(ResponseHeadersMiddleware)
+    app.add_middleware(
+        GZipMiddleware,
+        # A smaller body fits in one packet either way.
+        minimum_size=1400,
+        compresslevel=1,
+        # A page holds a CSRF token beside reflected input, which its compressed size would leak.
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "text/html"),
+    )
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

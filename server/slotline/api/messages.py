@@ -2,14 +2,17 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from slotline.api.dependencies import (
-    IdempotencyKey,
-    Reader,
-    Writer,
-)
+from slotline.api.dependencies import IdempotencyKey, Reader, Writer
+from slotline.core.schema_types import Id
 from slotline.domains.idempotency.service import run_idempotent
-from slotline.domains.messages import service
-from slotline.domains.messages.schemas import Message, MessageCreate, MessagePage, MessageQuery
+from slotline.domains.messages import service, subscriptions
+from slotline.domains.messages.schemas import (
+    Message,
+    MessageCreate,
+    MessagePage,
+    MessageQuery,
+    SubscriptionChange,
+)
 
 router = APIRouter(tags=["messages"])
 
@@ -27,3 +30,9 @@ async def send_message(
     return await run_idempotent(
         context, idempotency_key, body, Message, lambda: service.send_message(context, body)
     )
+
+
+@router.put("/resources/{resource_id}/subscription", status_code=204)
+async def set_subscription(context: Writer, resource_id: Id, body: SubscriptionChange) -> None:
+    """Follow or mute the resource's thread, or return to the default recipients."""
+    await subscriptions.set_subscription(context, resource_id, body.state)

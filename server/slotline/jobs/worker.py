@@ -18,12 +18,14 @@ from slotline.core.config import Settings
 from slotline.core.database import Database
 from slotline.domains.context import AppContext
 from slotline.domains.mail.delivery import drain_outbox
+from slotline.domains.waitlist.offers import offer_freed_slots
 from slotline.jobs.broker import ReconnectingScheduler, build_database_broker_config
 from slotline.jobs.cleanup import delete_consumed_tasks, delete_expired_rows
 
 Job = Callable[[AppContext], Awaitable[None]]
 
 MAIL_INTERVAL = timedelta(minutes=1)
+WAITLIST_INTERVAL = timedelta(minutes=1)
 CLEANUP_INTERVAL = timedelta(hours=1)
 QUEUE_NAME = "slotline"
 
@@ -65,6 +67,7 @@ def create_celery(settings: Settings, clock: Clock) -> Celery:
         worker_enable_remote_control=False,
     )
     _schedule_job(celery, drain_outbox, MAIL_INTERVAL, settings, clock)
+    _schedule_job(celery, offer_freed_slots, WAITLIST_INTERVAL, settings, clock)
     _schedule_job(celery, delete_expired_rows, CLEANUP_INTERVAL, settings, clock)
     if settings.broker_url is not None:
         celery.conf.update(broker_url=settings.broker_url)

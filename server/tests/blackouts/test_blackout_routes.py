@@ -1,16 +1,8 @@
 import pytest
 
-from tests.support.api import build_times, get_error, get_field_codes, list_ids, post_reservation
-
-
-async def post_blackout(client, user, resource, start="10:00", end="12:00", reason="Painting"):
-    body = {**build_times(start, end), "reason": reason}
-    return await client.post(f"/resources/{resource.id}/blackouts", json=body, headers=user.headers)
-
-
-async def delete_blackout(client, user, resource, blackout):
-    path = f"/resources/{resource.id}/blackouts/{blackout.id}"
-    return await client.delete(path, headers=user.headers)
+from slotline.models.blackouts import BlackoutRow
+from tests.support.api import get_error, get_field_codes, get_json, list_ids, post_reservation
+from tests.support.blackouts import delete_blackout, post_blackout
 
 
 async def test_new_blackout_refuses_requests(client, admin, member, resource):
@@ -43,6 +35,7 @@ async def test_new_blackout_lists_affected_reservations_unchanged(
         ({"end": "09:00"}, {"end": "not_after_start"}),
         ({"start": "2027-01-01T10:00:00Z", "end": "2027-01-02T10:00:00Z"}, {"end": "in_past"}),
         ({"reason": " "}, {"reason": "too_short"}),
+        ({"reason": "\u200b"}, {"reason": "too_short"}),
     ],
 )
 async def test_invalid_blackout_is_refused(client, admin, resource, fields, expected):
@@ -80,3 +73,29 @@ async def test_blackout_cannot_be_deleted_through_another_resource(
     blackout = await factory.create_blackout(await factory.create_resource())
 
     assert (await delete_blackout(client, admin, resource, blackout)).status_code == 404
+
+
+async def test_repeated_key_creates_one_blackout(client, factory, admin, resource):
+    first = await post_blackout(client, admin, resource, key="a")
+
+    repeated = await post_blackout(client, admin, resource, key="a")
+
+    assert (repeated.json(), await factory.count_rows(BlackoutRow)) == (first.json(), 1)
+
+
+async def test_key_of_another_resources_blackout_is_refused(client, factory, resource):
+    van = await factory.create_resource()
+    admin = await factory.create_admin(resource, van)
+    await post_blackout(client, admin, resource, key="a")
+
+    response = await post_blackout(client, admin, van, key="a")
+
+    assert get_field_codes(response) == {"Idempotency-Key": "idempotency_key_reused"}
+
+
+async def test_affected_list_can_be_reopened(client, factory, admin, resource, reservation):
+    blackout = await factory.create_blackout(resource)
+
+    body = await get_json(client, admin, f"/resources/{resource.id}/blackouts/{blackout.id}")
+
+    assert [item["id"] for item in body["affectedReservations"]] == [reservation.id]

@@ -59,3 +59,46 @@ async def test_action_sets_the_active_flag(run_command, factory, action, expecte
     await run_command(f"resource {action} Van")
 
     assert (await factory.load_row(ResourceRow, van.id)).active is expected
+
+
+async def test_deactivate_lists_the_remaining_reservations(
+    run_command, factory, resource, other_member, approved_reservation
+):
+    await factory.create_reservation(resource, other_member, "12:00", "13:00")
+
+    lines = (await run_command("resource deactivate Boardroom")).stdout.splitlines()
+
+    assert [line.split()[2:4] for line in lines[3:]] == [
+        ["member1", "approved"],
+        ["member2", "pending"],
+    ]
+
+
+async def test_location_capacity_and_icon_are_served(run_command, client, resource, member):
+    await run_command("resource update Boardroom --location Cluj --capacity 8 --icon projector")
+
+    [item] = await list_items(client, member, "/resources")
+
+    assert (item["location"], item["capacity"], item["icon"]) == ("Cluj", 8, "projector")
+
+
+async def test_empty_values_remove_the_optional_details(run_command, factory):
+    van = await factory.create_resource(name="Van", location="Cluj", capacity=3, icon="bike")
+
+    await run_command("resource update Van --location '' --capacity 0 --icon ''")
+
+    row = await factory.load_row(ResourceRow, van.id)
+    assert (row.location, row.capacity, row.icon) == (None, None, None)
+
+
+async def test_update_keeps_the_fields_that_are_not_given(run_command, factory, resource):
+    await run_command("resource update Boardroom --capacity 8")
+
+    row = await factory.load_row(ResourceRow, resource.id)
+    assert (row.name, row.type, row.max_booking_minutes) == ("Boardroom", "room", 120)
+
+
+async def test_unknown_icon_is_refused(run_command, resource):
+    result = await run_command("resource update Boardroom --icon rocket")
+
+    assert "icon: 'rocket' is invalid" in result.stderr

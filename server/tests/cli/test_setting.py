@@ -17,3 +17,20 @@ async def test_invalid_setting_changes_nothing(run_command, arguments):
 
     assert result.exit_code != 0
     assert (await run_command("setting list")).stdout == settings_before
+
+
+async def test_empty_value_removes_a_text_setting(run_command, factory):
+    await run_command("setting set help_contact 'Ana, room 12'")
+
+    await run_command("setting set help_contact ''")
+
+    assert "Ana" not in (await run_command("setting list")).stdout
+
+
+@pytest.mark.parametrize(
+    ("url", "is_saved"), [("https://example.test/app", True), ("javascript:alert(1)", False)]
+)
+async def test_download_url_must_be_https(run_command, url, is_saved):
+    await run_command(f"setting set app_download_url '{url}'")
+
+    assert (url in (await run_command("setting list")).stdout) is is_saved

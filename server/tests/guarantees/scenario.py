@@ -12,6 +12,7 @@ from slotline.models.resources import ResourceAdminRow
 from tests.support.api import build_times
 from tests.support.factory import PASSWORD
 from tests.support.images import create_png
+from tests.support.waitlist import create_waitlist_entry
 
 RECURRENCE = {"frequency": "weekly", "interval": 1, "weekdays": [2], "occurrenceCount": 2}
 
@@ -46,6 +47,7 @@ async def create_scenario(factory, owner, administrator):
         series=series,
         reservation=await factory.create_reservation(resource, owner, series_id=series.id),
         blackout=await factory.create_blackout(resource, "20:00", "21:00"),
+        waitlist_entry=await create_waitlist_entry(factory, resource, owner, "20:00", "20:30"),
     )
 
 
@@ -55,6 +57,7 @@ def build_path_parameters(scenario, caller):
         "reservation_id": scenario.reservation.id,
         "series_id": scenario.series.id,
         "blackout_id": scenario.blackout.id,
+        "entry_id": scenario.waitlist_entry.id,
         "secret": caller.feed_secret,
     }
 
@@ -76,7 +79,12 @@ def build_request_data(operation_id, scenario, caller):
         "list_messages": {**resource, **page, "afterId": 0},
         "list_notifications": {**page, "afterId": 0},
         "list_reservations": {**resource, **window, **page, "status": "pending", "order": "desc"},
-        "list_resources": {"availableFrom": times["start"], "availableTo": times["end"]},
+        "list_resources": {
+            "availableFrom": times["start"],
+            "availableTo": times["end"],
+            "location": "Cluj",
+            "minCapacity": 4,
+        },
         "list_suggestions": {**times, "excludeReservationId": scenario.reservation.id},
         "get_photo": {"size": "card"},
     }
@@ -96,6 +104,8 @@ def build_request_data(operation_id, scenario, caller):
         "approve_series": occurrences,
         "reject_series": occurrences | reason,
         "cancel_series": occurrences,
+        "create_waitlist_entry": resource | build_times("20:00", "21:00"),
+        "set_subscription": {"state": "following"},
         "create_blackout": times | reason,
     }
     files = {"file": ("photo.png", create_png(8, 8))} if operation_id == "set_photo" else None

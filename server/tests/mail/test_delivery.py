@@ -199,3 +199,11 @@ async def test_second_worker_skips_a_mail_that_is_being_sent(
     assert not first_drain.done()
     smtp.is_responding.set()
     await first_drain
+
+
+async def test_non_ascii_domain_is_sent_as_idna(factory, smtp, queue_mail, drain_outbox_after):
+    await queue_mail(await factory.create_user(email="ana@școală.test"))
+
+    await drain_outbox_after(minutes=5)
+
+    assert smtp.list_recipients() == ["ana@xn--coal-3sa77n.test"]

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from slotline.models.accounts import UserRow
+from slotline.models.mail import OutboxRow
 from tests.support.api import post_message
 from tests.support.notifications import (
     build_draft,
@@ -122,3 +123,22 @@ async def test_message_skips_users_of_other_resources(client, factory, resource,
     await post_message(client, member, resource)
 
     assert await list_recipient_ids(factory) == []
+
+
+async def test_user_who_is_named_and_an_administrator_gets_one_copy(factory, resource, admin):
+    draft = build_draft(resource, recipient_ids=[admin.id], to_administrators=True)
+
+    async with factory.database.begin() as connection:
+        await send_drafts(connection, draft)
+
+    assert await list_recipient_ids(factory) == [admin.id]
+
+
+async def test_actors_own_copy_is_not_mailed(factory, resource):
+    actor = await factory.create_user(email="actor@example.test")
+    draft = build_draft(resource, recipient_ids=[actor.id])
+
+    async with factory.database.begin() as connection:
+        await send_drafts(connection, draft, mail_enabled=True, actor_id=actor.id)
+
+    assert await factory.count_rows(OutboxRow) == 0

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.api import get_error, get_json, list_items
 
 
@@ -75,3 +77,40 @@ async def test_inactive_resource_returns_404(client, factory, member):
     response = await client.get(f"/resources/{resource.id}", headers=member.headers)
 
     assert get_error(response) == (404, "not_found")
+
+
+async def test_names_are_in_alphabetical_order(client, factory, member):
+    for name in ("Zona", "Șura", "Lab 10", "Lab 2", "ălbum"):
+        await factory.create_resource(name=name)
+
+    items = await list_items(client, member, "/resources")
+
+    assert [item["name"] for item in items] == ["ălbum", "Lab 2", "Lab 10", "Șura", "Zona"]
+
+
+async def test_administrators_are_in_alphabetical_order(client, factory, member, resource):
+    for name in ("Zoe", "Ștefan", "ana"):
+        await factory.create_admin(resource, display_name=name)
+
+    body = await get_json(client, member, f"/resources/{resource.id}")
+
+    assert [item["displayName"] for item in body["administrators"]] == ["ana", "Ștefan", "Zoe"]
+
+
+@pytest.mark.parametrize(
+    ("params", "expected"),
+    [
+        ({"location": "cluj"}, ["Booth", "Hall"]),
+        ({"minCapacity": 8}, ["Hall", "Studio"]),
+        ({"location": "Cluj", "minCapacity": 8}, ["Hall"]),
+    ],
+)
+async def test_list_filters_by_location_and_capacity(client, factory, member, params, expected):
+    await factory.create_resource(name="Booth", location="Cluj", capacity=1)
+    await factory.create_resource(name="Hall", location="Cluj", capacity=8)
+    await factory.create_resource(name="Studio", location="Iași", capacity=20)
+    await factory.create_resource(name="Van")
+
+    items = await list_items(client, member, "/resources", **params)
+
+    assert [item["name"] for item in items] == expected

@@ -8,6 +8,7 @@ from slotline.domains.context import OperatorContext
 from slotline.domains.notifications.schemas import NotificationParams
 from slotline.domains.notifications.sending import NotificationDraft, send_notifications
 from slotline.models.notifications import NotificationRow
+from tests.support.api import list_items
 from tests.support.clock import DEFAULT_NOW, parse_time
 
 
@@ -44,6 +45,11 @@ async def create_notification(factory, resource, owner, **values):
         await notify_owner(connection, resource, owner, **{"now": factory.clock()} | values)
     own_ids = select(NotificationRow.id).where(NotificationRow.user_id == owner.id)
     return max((await factory.execute(own_ids)).scalars())
+
+
+async def list_notifications(client, user, notification_type):
+    items = await list_items(client, user, "/notifications")
+    return [item for item in items if item["type"] == notification_type]
 
 
 async def list_recipient_ids(factory):

@@ -31,6 +31,12 @@ class BlackoutCreate(IntervalRequest):
     reason: _Reason
 
 
+class BlackoutRequest(BlackoutCreate):
+    """The body together with the path, both of which an idempotency key must match."""
+
+    resource_id: int
+
+
 class BlackoutFields(ApiModel):
     """The operator's input. A time without an offset is in the organisation's time zone."""
 

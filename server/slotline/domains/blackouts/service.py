@@ -5,7 +5,7 @@ from sqlalchemy import BigInteger, bindparam, select
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.domains.blackouts.changes import BLACKOUT_COLUMNS, create_blackouts, delete_blackouts
-from slotline.domains.blackouts.schemas import Blackout, BlackoutCreate, CreatedBlackout
+from slotline.domains.blackouts.schemas import Blackout, BlackoutRequest, CreatedBlackout
 from slotline.domains.context import RequestContext, WriteContext
 from slotline.domains.reservations.statements import SELECT_RESERVATIONS, fetch_reservations
 from slotline.domains.resources.closures import filter_affected
@@ -37,11 +37,11 @@ async def get_blackout(
     return await _add_affected_reservations(context, blackout)
 
 
-async def create_blackout(
-    context: WriteContext, resource_id: int, request: BlackoutCreate
-) -> CreatedBlackout:
-    await require_administrator(context, resource_id)
-    created = await create_blackouts(context, [resource_id], request, actor_id=context.user.id)
+async def create_blackout(context: WriteContext, request: BlackoutRequest) -> CreatedBlackout:
+    await require_administrator(context, request.resource_id)
+    created = await create_blackouts(
+        context, [request.resource_id], request, actor_id=context.user.id
+    )
     return await _add_affected_reservations(context, created.blackouts[0])
 
 

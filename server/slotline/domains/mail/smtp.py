@@ -3,6 +3,7 @@
 from email.message import Message
 from typing import cast
 
+import idna
 from aiosmtplib import SMTPDataError, SMTPException, SMTPNotSupported, SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.connection import Connection
@@ -34,6 +35,10 @@ def build_smtp_config(settings: Settings) -> SmtpConfig:
         raise MailServerError(
             "SLOTLINE_SMTP_USERNAME requires SLOTLINE_SMTP_SECURITY to be starttls or tls"
         )
+    try:
+        sender = _encode_domain(settings.mail_from)
+    except idna.IDNAError as error:
+        raise MailServerError(f"The domain of SLOTLINE_MAIL_FROM is invalid: {error}") from error
     return SmtpConfig(
         MAIL_SERVER=settings.smtp_host,
         MAIL_PORT=settings.smtp_port,
@@ -42,7 +47,7 @@ def build_smtp_config(settings: Settings) -> SmtpConfig:
         USE_CREDENTIALS=settings.smtp_username is not None,
         MAIL_USERNAME=settings.smtp_username or "",
         MAIL_PASSWORD=settings.smtp_password,
-        MAIL_FROM=settings.mail_from,
+        MAIL_FROM=sender,
         MAIL_FROM_NAME="Slotline",
         TIMEOUT=SMTP_TIMEOUT_SECONDS,
         # Explicit, because the library would read environment variables of these names.
@@ -52,8 +57,12 @@ def build_smtp_config(settings: Settings) -> SmtpConfig:
 
 
 async def send_mail(config: SmtpConfig, *, address: str, subject: str, body: str) -> None:
+    try:
+        recipient = _encode_domain(address)
+    except idna.IDNAError as error:
+        raise MailRefusedError(f"The domain of {address!r} is invalid: {error}") from error
     message = MessageSchema(
-        recipients=[NameEmail("", address)],
+        recipients=[NameEmail("", recipient)],
         subject=subject,
         body=body,
         subtype=MessageType.plain,
@@ -80,3 +89,11 @@ async def probe_mail_server(settings: Settings) -> None:
             pass
     except (ConnectionErrors, SMTPException) as error:
         raise MailServerError(str(error)) from error
+
+
+def _encode_domain(address: str) -> str:
+    """Write a non-ASCII domain as IDNA (RFC 5891), which is the form that DNS resolves."""
+    local_part, _, domain = address.rpartition("@")
+    if domain.isascii():
+        return address
+    return f"{local_part}@{idna.encode(domain, uts46=True).decode()}"

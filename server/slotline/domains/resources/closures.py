@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, exists, literal, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.intervals import Interval
+from slotline.core.schema_types import MAX_TIME
 from slotline.domains.context import AnyWriteContext
 from slotline.domains.notifications.read_state import withdraw_notifications
 from slotline.domains.notifications.schemas import NotificationParams
@@ -81,6 +82,13 @@ async def list_affected_reservations(
 ) -> list[AffectedReservation]:
     statement = _SELECT_AFFECTED.where(filter_affected(resource_ids, closed, now))
     return [AffectedReservation._make(row) for row in await connection.execute(statement)]
+
+
+async def list_remaining_reservations(
+    connection: AsyncConnection, resource_ids: Collection[int], now: datetime
+) -> list[AffectedReservation]:
+    """Return the reservations that a deactivation affects."""
+    return await list_affected_reservations(connection, resource_ids, Interval(now, MAX_TIME), now)
 
 
 def build_closure_drafts(

@@ -1,13 +1,12 @@
 """What the operator does to a resource's details and activation."""
 
+from collections.abc import Collection
 from typing import Any
 
 from sqlalchemy import insert, update
 
-from slotline.booking.intervals import Interval
 from slotline.core.database import Transaction
 from slotline.core.errors import FieldErrorCode, InvalidFieldError
-from slotline.core.schema_types import MAX_TIME
 from slotline.domains.activity.service import diff_fields, record_activity
 from slotline.domains.context import OperatorContext
 from slotline.domains.resources.changes import (
@@ -17,7 +16,7 @@ from slotline.domains.resources.changes import (
 from slotline.domains.resources.closures import (
     AffectedReservation,
     build_closure_drafts,
-    list_affected_reservations,
+    list_remaining_reservations,
     withdraw_closure_notifications,
 )
 from slotline.domains.resources.operator_schemas import ResourceChanges, ResourceFields
@@ -27,6 +26,7 @@ from slotline.domains.resources.records import (
     get_resource_record,
     lock_resource_record,
 )
+from slotline.models.filters import filter_by_ids
 from slotline.models.resources import ResourceRow
 
 
@@ -62,33 +62,56 @@ async def update_resource(
 async def deactivate_resource(
     context: OperatorContext, resource_id: int
 ) -> list[AffectedReservation]:
-    """Hide the resource and tell the owners of its remaining reservations, which stay unchanged."""
     resource = await lock_resource_record(context.connection, resource_id)
-    affected = await list_affected_reservations(
-        context.connection, [resource_id], Interval(context.now, MAX_TIME), context.now
-    )
     if resource.active:
-        await save_resource_columns(context.connection, resource_id, {"active": False})
         await record_activity(context, "resource.deactivate", resource.name, subject_id=resource_id)
-        await announce_availability_changes(
-            context,
-            [resource_id],
-            actor_id=context.operator_id,
-            drafts=build_closure_drafts(affected, reason=None),
-        )
-    return affected
+    return await deactivate_resources(context, [resource_id])
 
 
 async def activate_resource(context: OperatorContext, resource_id: int) -> None:
     resource = await lock_resource_record(context.connection, resource_id)
-    if resource.active:
-        return
-    # Nobody could check in while the resource was hidden.
-    columns = {"active": True, "check_in_since": context.now}
-    await save_resource_columns(context.connection, resource_id, columns)
-    await record_activity(context, "resource.activate", resource.name, subject_id=resource_id)
-    await withdraw_closure_notifications(context, [resource_id])
-    await announce_availability_changes(context, [resource_id], actor_id=context.operator_id)
+    if not resource.active:
+        await record_activity(context, "resource.activate", resource.name, subject_id=resource_id)
+        await activate_resources(context, [resource_id])
+
+
+async def deactivate_resources(
+    context: OperatorContext, resource_ids: Collection[int]
+) -> list[AffectedReservation]:
+    """Hide the resources and tell the owners of their reservations, which stay unchanged.
+
+    The caller holds the locks of `resource_ids`, and records the activity.
+    """
+    changed_ids = await _set_active(context, resource_ids, active=False)
+    affected = await list_remaining_reservations(context.connection, resource_ids, context.now)
+    drafts = build_closure_drafts(
+        [item for item in affected if item.resource_id in changed_ids], reason=None
+    )
+    await announce_availability_changes(
+        context, changed_ids, actor_id=context.operator_id, drafts=drafts
+    )
+    return affected
+
+
+async def activate_resources(context: OperatorContext, resource_ids: Collection[int]) -> None:
+    """The caller holds the locks of `resource_ids`, and records the activity."""
+    changed_ids = await _set_active(context, resource_ids, active=True)
+    await withdraw_closure_notifications(context, changed_ids)
+    await announce_availability_changes(context, changed_ids, actor_id=context.operator_id)
+
+
+async def _set_active(
+    context: OperatorContext, resource_ids: Collection[int], *, active: bool
+) -> set[int]:
+    """Return the ids of the resources that changed."""
+    statement = (
+        update(ResourceRow)
+        .where(filter_by_ids(ResourceRow.id, resource_ids), ResourceRow.active != active)
+        # Nobody can be expected to check in while a resource is hidden.
+        .values(active=active, check_in_since=context.now)
+        .returning(ResourceRow.id)
+    )
+    return set(await context.connection.scalars(statement))
 
 
 async def save_resource_columns(

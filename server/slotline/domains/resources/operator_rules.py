@@ -23,7 +23,7 @@ async def set_rules(context: OperatorContext, resource_id: int, changes: RuleCha
     connection = context.connection
     before = await lock_resource_record(connection, resource_id)
     columns = changes.model_dump(exclude_unset=True, by_alias=False, exclude=_GROUP_FIELDS)
-    if _is_stricter_check_in(before.check_in_minutes, changes.check_in_minutes):
+    if is_stricter_check_in(before.check_in_minutes, changes.check_in_minutes):
         columns["check_in_since"] = context.now
     if columns:
         await save_resource_columns(connection, resource_id, columns)
@@ -67,5 +67,5 @@ async def set_opening_hours(
     await announce_availability_changes(context, [resource_id], actor_id=context.operator_id)
 
 
-def _is_stricter_check_in(old_minutes: int | None, new_minutes: int | None) -> bool:
+def is_stricter_check_in(old_minutes: int | None, new_minutes: int | None) -> bool:
     return new_minutes is not None and (old_minutes is None or new_minutes < old_minutes)
