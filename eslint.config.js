@@ -91,6 +91,10 @@ module.exports = defineConfig([
           message: 'Push-token functions contact Apple, Google or Expo; the app uses baseUrl only.',
         },
         {
+          selector: 'ImportSpecifier[imported.name="useEffectEvent"]',
+          message: 'React 19.2 does not update useEffectEvent inside memo; use useLatestCallback.',
+        },
+        {
           selector: 'Identifier[name="__DEV__"]',
           message: 'Hand a stand-in from dev/index.js instead of branching on __DEV__.',
         },

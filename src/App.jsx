@@ -13,7 +13,8 @@ import { RuntimeContext } from './hooks/useRuntime';
 import { useCurrentToast } from './hooks/useToast';
 import { FormattersContext } from './i18n/useFormatters';
 import { RootNavigator } from './navigation/RootNavigator';
-import { createRuntime } from './sync/createRuntime';
+import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
+import { getRuntime } from './sync/createRuntime';
 
 function ToastHost() {
   const toast = useCurrentToast();
@@ -39,7 +40,7 @@ function AppContent({ services }) {
 
 /** The whole app. `services` is its only access to the device; see `services/index.js`. */
 export function App({ services }) {
-  const [runtime] = useState(() => createRuntime(services));
+  const runtime = getRuntime(services);
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
@@ -53,7 +54,7 @@ export function App({ services }) {
       <KeyboardProvider>
         <RuntimeContext value={runtime}>
           <I18nextProvider i18n={runtime.i18n}>
-            {isRestored && <AppContent services={services} />}
+            <ErrorBoundary>{isRestored && <AppContent services={services} />}</ErrorBoundary>
           </I18nextProvider>
         </RuntimeContext>
       </KeyboardProvider>

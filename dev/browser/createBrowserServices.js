@@ -69,6 +69,7 @@ export function createBrowserServices() {
       URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })),
     ),
     photoPicker,
+    restartApp: () => location.reload(),
     secureStore,
     sharing: { ...sharing, shareText: sharing.copyText, openSystemSettings: doNothing },
     splashScreen: { hide: doNothing },

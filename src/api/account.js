@@ -4,10 +4,18 @@ import { ApiError } from './convertApiError';
 
 const SUPPORTED_API_VERSION = 1;
 
+export const HEALTH_PATH = '/health';
+
+/** @returns {Promise<Schemas['Health']>} */
+export function fetchHealth(http) {
+  return http.get(HEALTH_PATH);
+}
+
 /** Resolves with the server's version when the address belongs to a compatible server. */
 export async function checkServer(http) {
-  const health = await http.get('/health').catch((error) => {
-    const isFromOtherService = error.status !== null && !error.isOfflineCause;
+  const health = await fetchHealth(http).catch((error) => {
+    const isFromOtherService =
+      error.code === 'unexpected_response' || (error.status !== null && !error.isOfflineCause);
     throw isFromOtherService ? new ApiError('incompatible_server') : error;
   });
   if (health?.service !== 'slotline' || health.apiVersion !== SUPPORTED_API_VERSION) {

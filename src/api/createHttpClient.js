@@ -1,6 +1,6 @@
 import { create as createAxios } from 'axios';
 
-import { ApiError, convertApiError } from './convertApiError';
+import { convertApiError, convertUnexpectedResponse } from './convertApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 /** The largest `limit` that a list route accepts. */
@@ -8,7 +8,8 @@ export const MAX_PAGE_SIZE = 200;
 
 /**
  * An axios client whose requests resolve with the response body and reject with an ApiError.
- * `signal` aborts all of its requests; `onSuccess` and `onFailure` observe each outcome.
+ * `signal` aborts all of its requests; `onSuccess(path)` and `onFailure(error)` observe each outcome.
+ * It rejects with any other exception only for a defect in the app.
  */
 export function createHttpClient({ transport, baseUrl, token, signal, onSuccess, onFailure }) {
   const http = createAxios({
@@ -27,13 +28,13 @@ export function createHttpClient({ transport, baseUrl, token, signal, onSuccess,
   }
 
   http.interceptors.response.use(
-    ({ status, data }) => {
-      // A body that stayed a string is an HTML page, or the empty body of an unfollowed redirect.
-      if (status !== 204 && typeof data === 'string') {
-        return rejectWith(new ApiError('incompatible_server', { status }));
+    (response) => {
+      // A body that stayed a string is an HTML page, or JSON that was cut off.
+      if (response.status !== 204 && typeof response.data === 'string') {
+        return rejectWith(convertUnexpectedResponse(response));
       }
-      onSuccess?.();
-      return data;
+      onSuccess?.(response.config.url);
+      return response.data;
     },
     (error) => rejectWith(convertApiError(error)),
   );

@@ -17,9 +17,17 @@ function getRetryDelay(retryCount) {
 
 /**
  * A receive-only socket that reconnects from `connect()` until `disconnect()`. Events may have been
- * missed before each `onOpen`. `onSessionRefused` reports a close code that concerns the session.
+ * missed before each `onOpen({isReconnection})`; `isReconnection` is false for the first attempt after `connect()`.
+ * `onSessionRefused` reports a close code that concerns the session.
  */
-export function createSocketClient({ transport, session, onOpen, onEvent, onSessionRefused }) {
+export function createSocketClient({
+  transport,
+  session,
+  onOpen,
+  onClose,
+  onEvent,
+  onSessionRefused,
+}) {
   let socket = null;
   let retryTimer = null;
   let retryCount = 0;
@@ -29,7 +37,7 @@ export function createSocketClient({ transport, session, onOpen, onEvent, onSess
     socket = transport.openSocket(buildSocketUrl(session));
     socket.onopen = () => {
       openTime = Date.now();
-      onOpen();
+      onOpen({ isReconnection: retryCount > 0 });
     };
     socket.onmessage = ({ data }) => onEvent(JSON.parse(data));
     // Every error is followed by a close event.
@@ -37,6 +45,7 @@ export function createSocketClient({ transport, session, onOpen, onEvent, onSess
     socket.onclose = ({ code }) => {
       if (openTime !== null && Date.now() - openTime >= STABLE_DURATION_MS) retryCount = 0;
       socket = null;
+      onClose?.();
       retryTimer = setTimeout(openSocket, getRetryDelay(retryCount));
       retryCount += 1;
       if (SESSION_CLOSE_CODES.includes(code)) onSessionRefused();
@@ -49,6 +58,7 @@ export function createSocketClient({ transport, session, onOpen, onEvent, onSess
     const closingSocket = socket;
     const closeSocket = () => closingSocket.close();
     socket = null;
+    onClose?.();
     // Android ignores close() while the socket is connecting, so it is closed again if it opens.
     Object.assign(closingSocket, { onopen: closeSocket, onmessage: null, onclose: null });
     closeSocket();

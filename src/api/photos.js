@@ -1,20 +1,39 @@
-import { ApiError } from './convertApiError';
-
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const JPEG_SIGNATURE = [0xff, 0xd8];
+const JPEG_START = [0xff, 0xd8];
+const JPEG_END = [0xff, 0xd9];
+
+function isCompleteJpeg(bytes) {
+  return (
+    JPEG_START.every((byte, index) => bytes[index] === byte) &&
+    JPEG_END.every((byte, index) => bytes.at(index - JPEG_END.length) === byte)
+  );
+}
+
+/**
+ * The bytes of a whole JPEG, or the JSON of an error. Any other body becomes a string, which the
+ * HTTP client rejects, so neither a proxy's page nor half a photo reaches the photo cache.
+ */
+function decodePhotoBody(buffer, _headers, status) {
+  const bytes = new Uint8Array(buffer);
+  if (status === 200) return isCompleteJpeg(bytes) ? bytes : '';
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return '';
+  }
+}
 
 /**
  * @param {'card' | 'detail'} size
  * @returns {Promise<Uint8Array>} The bytes of a JPEG.
  */
-export async function fetchPhoto(http, resourceId, size) {
-  const options = { params: { size }, responseType: 'arraybuffer' };
-  const bytes = new Uint8Array(await http.get(`/resources/${resourceId}/photo`, options));
-  // A proxy's HTML page would otherwise stay in the photo cache under this photo's name.
-  const isJpeg = JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte);
-  if (!isJpeg) throw new ApiError('incompatible_server');
-  return bytes;
+export function fetchPhoto(http, resourceId, size) {
+  return http.get(`/resources/${resourceId}/photo`, {
+    params: { size },
+    responseType: 'arraybuffer',
+    transformResponse: decodePhotoBody,
+  });
 }
 
 /** @returns {Promise<Schemas['Resource']>} */

@@ -1,11 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
+
+import { useLatestCallback } from '../utils/useLatestCallback';
 
 /** Calls `onResume` each time the app returns to the foreground. */
 export function useAppResume(onResume) {
-  const handleChange = useEffectEvent((state) => state === 'active' && onResume());
+  const handleChange = useLatestCallback((state) => state === 'active' && onResume());
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => handleChange(state));
+    const subscription = AppState.addEventListener('change', handleChange);
     return () => subscription.remove();
-  }, []);
+  }, [handleChange]);
 }

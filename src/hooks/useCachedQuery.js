@@ -1,50 +1,52 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { selectIsOffline } from '../stores/createConnectionStore';
-import { EMPTY_ENTRY, getQueryId } from '../stores/createQueryCache';
+import { isCoveredBySocket } from '../stores/createDeliveryStore';
+import { getQueryId } from '../stores/createQueryCache';
+import { EMPTY_ENTRY } from '../stores/createQueryEntries';
 import { POLL_INTERVAL_MS } from '../sync/createPollingSource';
+import { useLatestCallback } from '../utils/useLatestCallback';
 import { useAccount } from './account/useAccount';
 
 /**
- * Returns the cached result for `key` at once, and reloads it when it is stale or invalidated.
- * Do not call it in a `memo` component: there, React 19.2 never updates `useEffectEvent`.
- * @param {object} options
- * @param {unknown[]} options.key Starts with a group of `queryGroups`. It must not contain the
- *   current time: `load` reads the clock.
- * @param {(http: import('axios').AxiosInstance) => Promise<object>} options.load
+ * Returns the cached result of a query at once, and reloads it when it is stale or invalidated.
+ * @param {import('../stores/createQueryCache').Query} options The query, and:
  * @param {boolean} [options.isEnabled]
- * @param {boolean} [options.isPersistent] False keeps the result out of the device's storage.
- * @param {boolean} [options.isPolled] True also reloads it every minute, for data that other users
- *   change without a notification to this one.
+ * @param {boolean} [options.isPolled] True also reloads it every minute, unless socket events keep
+ *   it current.
  */
-export function useActiveQuery({ key, load, isEnabled = true, isPersistent = true, isPolled }) {
-  const { http, cache, connectionStore } = useAccount();
-  const id = getQueryId(key);
+export function useActiveQuery({ isEnabled = true, isPolled = false, ...query }) {
+  const { cache, connectionStore, deliveryStore } = useAccount();
+  const id = getQueryId(query.key);
   const entry = useStore(cache.store, (entries) => entries[id] ?? EMPTY_ENTRY);
   const connection = useStore(connectionStore);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const fetchIfStale = useLatestCallback(() => cache.fetchQueryIfStale(query));
 
-  const fetchIfStale = useEffectEvent(() =>
-    cache.fetchQueryIfStale(id, () => load(http), { isPersistent }),
-  );
+  useEffect(() => cache.retainEntry(id), [cache, id]);
+
   useEffect(() => {
     if (isEnabled) fetchIfStale();
-  }, [id, entry.revision, isEnabled]);
+  }, [id, entry.revision, isEnabled, fetchIfStale]);
 
+  const hasFailed = entry.error?.status >= 500;
+  const pollIfDue = useLatestCallback(() => {
+    const isDue = hasFailed || !isCoveredBySocket(deliveryStore, entry.updatedAt);
+    if (isDue && AppState.currentState !== 'background') fetchIfStale();
+  });
+  const shouldPoll = isEnabled && (isPolled || hasFailed);
   useEffect(() => {
-    if (!isEnabled || !isPolled) return undefined;
-    const timer = setInterval(() => {
-      if (AppState.currentState !== 'background') fetchIfStale();
-    }, POLL_INTERVAL_MS);
+    if (!shouldPoll) return undefined;
+    const timer = setInterval(pollIfDue, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [id, isEnabled, isPolled]);
+  }, [id, shouldPoll, pollIfDue]);
 
   async function refresh() {
     setIsRefreshing(true);
-    await cache.fetchQuery(id, () => load(http), { isPersistent });
+    await cache.fetchQuery(query);
     setIsRefreshing(false);
   }
 
@@ -54,6 +56,7 @@ export function useActiveQuery({ key, load, isEnabled = true, isPersistent = tru
     updatedAt: entry.updatedAt,
     isFetching: entry.isFetching,
     isStale: entry.isStale,
+    isLoadingMore: entry.isNextPageRequested && !entry.error,
     isOffline: selectIsOffline(connection),
     offlineCause: connection.isConnected ? connection.failureCode : null,
     /** True only during `refresh`, which the user starts by pulling or pressing Retry. */

@@ -9,24 +9,20 @@ import { notificationsQuery } from '../queries/notifications';
 import { createUpcomingQuery } from '../queries/reservations';
 import { getQueryId } from '../stores/createQueryCache';
 
-/** Loads the first page of a paged query until one response since mounting is cached. */
-function useFirstPage({ key, loadPage }, { isEnabled = true } = {}) {
+/** Loads a query until one response since mounting is cached. */
+function usePrefetch(query, { isEnabled = true } = {}) {
   const [mountTime] = useState(Date.now);
   const isLoaded = useStore(
     useAccount().cache.store,
-    (entries) => entries[getQueryId(key)]?.updatedAt >= mountTime,
+    (entries) => entries[getQueryId(query.key)]?.updatedAt >= mountTime,
   );
-  useActiveQuery({
-    key,
-    load: async (http) => ({ pages: [await loadPage(http)] }),
-    isEnabled: isEnabled && !isLoaded,
-  });
+  useActiveQuery({ ...query, isEnabled: isEnabled && !isLoaded });
 }
 
 /** Loads the list of each tab at launch, so that a tab opens offline before its first visit. */
 export function useListPrefetch() {
   const { user } = useProfile();
-  useFirstPage(createUpcomingQuery());
-  useFirstPage(notificationsQuery);
-  useFirstPage(approvalsQuery, { isEnabled: user.role === 'admin' });
+  usePrefetch(createUpcomingQuery());
+  usePrefetch(notificationsQuery);
+  usePrefetch(approvalsQuery, { isEnabled: user.role === 'admin' });
 }

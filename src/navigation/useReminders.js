@@ -5,20 +5,22 @@ import { useNotificationPermission } from '../hooks/notifications/useNotificatio
 import { useActiveQuery } from '../hooks/useCachedQuery';
 import { usePreference, useRuntime } from '../hooks/useRuntime';
 import { useFormatters } from '../i18n/useFormatters';
-import { remindersQuery } from '../queries/reminders';
+import { createOwnReservationsQuery } from '../queries/ownReservations';
+import { mergePages } from '../stores/queryPages';
 import { reconcileReminders } from '../sync/reminders';
 
-/** Keeps a local reminder scheduled before each of the user's approved reservations. */
+/** Keeps the user's upcoming reservations loaded, and a local reminder before each approved one. */
 export function useReminders() {
   const runtime = useRuntime();
   const account = useAccount();
   const { language } = useFormatters();
   const { permission } = useNotificationPermission();
   const [reminderMinutes] = usePreference('reminderMinutes');
-  const reservations = useActiveQuery(remindersQuery).data?.items;
+  const { data } = useActiveQuery(createOwnReservationsQuery(account.session.userId));
 
   useEffect(() => {
     // After a failure, the next sync repeats the attempt.
-    if (reservations) reconcileReminders({ runtime, account, reservations }).catch(() => {});
-  }, [runtime, account, reservations, reminderMinutes, language, permission]);
+    if (data)
+      reconcileReminders({ runtime, account, reservations: mergePages(data) }).catch(() => {});
+  }, [runtime, account, data, reminderMinutes, language, permission]);
 }

@@ -9,7 +9,6 @@ export const queryGroups = {
   blackouts: 'blackouts',
   reservation: 'reservation',
   series: 'series',
-  reminders: 'reminders',
   unreadCount: 'unreadCount',
   reservations: 'reservations', // paged
   approvals: 'approvals', // paged
@@ -24,7 +23,6 @@ export const scheduleGroups = [
   queryGroups.suggestions,
   queryGroups.reservation,
   queryGroups.series,
-  queryGroups.reminders,
   queryGroups.reservations,
   queryGroups.approvals,
 ];

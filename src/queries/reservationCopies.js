@@ -1,22 +1,23 @@
-import { isInGroup } from '../stores/createQueryCache';
-import { queryGroups, scheduleGroups } from './queryGroups';
-
-const listPagedRows = ({ pages }) => pages.flatMap((page) => page.items);
+// A reservation has copies in several cached results. These functions keep them equal.
+import { mergePages } from '../stores/queryPages';
+import { queryGroups } from './queryGroups';
+import { invalidateDayBars, patchDayBars } from './reservationIntervals';
+import { invalidateLists, patchLists, patchRow, patchRows } from './reservationLists';
+import { invalidateReviews, patchQueue } from './reservationReviews';
 
 /** For each group that holds reservations, the function that lists those of one result. */
-const ROW_READERS = Object.entries({
+const ROW_READERS = {
   [queryGroups.reservation]: (reservation) => [reservation],
   [queryGroups.series]: (series) => series.items,
-  [queryGroups.approvals]: listPagedRows,
-  [queryGroups.reservations]: listPagedRows,
-});
+  [queryGroups.approvals]: ({ pages }) => pages.flatMap((page) => page.items),
+  [queryGroups.reservations]: ({ pages }) => pages.flatMap((page) => page.items),
+};
 
 /** The cached copy of a reservation with the highest version. `entries` is the cache's state. */
 export function findCachedReservation(entries, reservationId) {
   let latest;
-  for (const [id, { data }] of Object.entries(entries)) {
-    const listRows = data && ROW_READERS.find(([group]) => isInGroup(id, group))?.[1];
-    const copy = listRows && listRows(data).find((row) => row.id === reservationId);
+  for (const { key, data } of Object.values(entries)) {
+    const copy = data && ROW_READERS[key[0]]?.(data).find((row) => row.id === reservationId);
     if (copy && (!latest || copy.version > latest.version)) latest = copy;
   }
   return latest;
@@ -26,41 +27,81 @@ export function findCachedReservation(entries, reservationId) {
 export function selectListEntries(entries) {
   return Object.fromEntries(
     Object.entries(entries).filter(
-      ([id, { data }]) => data && isInGroup(id, queryGroups.reservations),
+      ([, { key, data }]) => data && key[0] === queryGroups.reservations,
     ),
   );
 }
 
 /** The lists in the result of `selectListEntries`, oldest response first. */
 export function readCachedLists(listEntries) {
-  return Object.entries(listEntries)
-    .map(([id, { data, updatedAt }]) => ({
-      key: JSON.parse(id),
-      rows: listPagedRows(data),
+  return Object.values(listEntries)
+    .map(({ key, data, updatedAt }) => ({
+      key,
+      rows: mergePages(data),
       hasMore: Boolean(data.pages.at(-1).nextCursor),
       updatedAt,
     }))
     .sort((a, b) => a.updatedAt - b.updatedAt);
 }
 
-/** Writes the results of a write over their cached copies, and reloads what depends on them. */
-export function applyReservations(cache, reservations) {
-  const reservationsById = new Map(reservations.map((row) => [row.id, row]));
-  const patchRow = (row) =>
-    reservationsById.has(row.id) ? { ...row, ...reservationsById.get(row.id) } : row;
+/**
+ * @typedef {object} ReservationChange
+ * @property {object[]} rows The reservations as the server has them now.
+ * @property {number[]} removedIds The reservations that the user may no longer see.
+ */
 
-  cache.updateGroup(queryGroups.reservation, patchRow);
-  cache.updateGroup(queryGroups.series, (series) => ({
-    ...series,
-    items: series.items.map(patchRow),
-  }));
-  cache.updateItems(queryGroups.reservations, (rows) => rows.map(patchRow));
-  cache.updateItems(queryGroups.approvals, (rows) =>
-    rows.map(patchRow).filter(({ status }) => status === 'pending'),
+function patchCopies(cache, change, detailRows = change.rows) {
+  cache.updateGroup(queryGroups.reservation, (detail) => patchRow(detail, detailRows));
+  cache.updateGroup(queryGroups.series, (series, [, seriesId]) => {
+    const items = patchRows(series.items, change);
+    const isChanged =
+      change.rows.some((row) => row.seriesId === seriesId) || items.length < series.items.length;
+    return isChanged ? { ...series, items } : series;
+  });
+  patchLists(cache, change);
+  patchQueue(cache, change);
+  patchDayBars(cache, change);
+}
+
+/** A detail holds the history, which a row of a list or of a write does not bring. */
+function invalidateDetails(cache, rows, removedIds) {
+  cache.invalidateMatching(
+    queryGroups.reservation,
+    ({ key: [, id], data }) =>
+      removedIds.includes(id) ||
+      rows.some((row) => row.id === id && !row.history && !(data?.version >= row.version)),
   );
-  cache.invalidateGroups(...scheduleGroups);
+}
+
+/**
+ * Applies the results of a write or of an event to every cached copy, and invalidates only the
+ * results that cannot be derived from them.
+ */
+export function applyReservations(cache, reservations, removedIds = []) {
+  const rows = reservations.map(({ history, competingRequests, ...row }) => row);
+  const change = { rows, removedIds };
+  // A moved or removed reservation also affects the time that it held before.
+  const previousRows = [...rows.map(({ id }) => id), ...removedIds]
+    .map((id) => findCachedReservation(cache.store.getState(), id))
+    .filter(Boolean);
+
+  invalidateDetails(cache, reservations, removedIds);
+  invalidateLists(cache, change);
+  invalidateReviews(cache, change, previousRows);
+  invalidateDayBars(cache, change);
+  cache.invalidateGroups(queryGroups.freeResources, queryGroups.suggestions);
+  patchCopies(cache, change, reservations);
 }
 
 export function applyReservation(cache, reservation) {
   applyReservations(cache, [reservation]);
+}
+
+/** Shows a status that a notification reports, so that it holds even if no request succeeds. */
+export function applyReportedStatus(cache, { reservationId, reportedAt, ...changes }) {
+  const copy = findCachedReservation(cache.store.getState(), reservationId);
+  if (!copy || copy.status === changes.status) return;
+  if (Date.parse(copy.updatedAt) > Date.parse(reportedAt)) return;
+  const { history, ...row } = copy;
+  patchCopies(cache, { rows: [{ ...row, ...changes }], removedIds: [] });
 }

@@ -1,11 +1,12 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
+import { useLatestCallback } from '../utils/useLatestCallback';
 
 /** Converts between wall-clock strings and the Date objects of the native picker. */
 const CONVERTERS = {
@@ -36,7 +37,7 @@ function AndroidPicker({ mode, value, minimumDate, is24Hour, onSelect, onDismiss
   const { t } = useTranslation();
 
   // The library's component reopens the dialog whenever a callback changes identity.
-  const openDialog = useEffectEvent(() =>
+  const openDialog = useLatestCallback(() =>
     DateTimePickerAndroid.open({
       ...createNativeProps({ mode, value, minimumDate }, onSelect),
       is24Hour,
@@ -53,7 +54,7 @@ function AndroidPicker({ mode, value, minimumDate, is24Hour, onSelect, onDismiss
     return () => {
       DateTimePickerAndroid.dismiss(mode);
     };
-  }, [mode]);
+  }, [mode, openDialog]);
 
   return null;
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 
 import { createPollingSource } from '../sync/createPollingSource';
@@ -28,6 +29,7 @@ export function createDeviceServices() {
     notifications: createNotifications(),
     photoCache,
     photoPicker,
+    restartApp: () => reloadAppAsync(),
     secureStore,
     sharing,
     splashScreen: createSplashScreen(),

@@ -1,20 +1,21 @@
 const NAME_PREFIX = 'cache.';
 // Increment when a cached shape changes: records of another version are discarded.
 const FORMAT_VERSION = 1;
-const MAX_PAGE_COUNT = 3;
+export const MAX_SAVED_PAGE_COUNT = 3;
+export const MAX_RECORD_COUNT = 200;
 
 // In UTF-16 code units. Android's storage allows 2 MB for a value and 6 MB in total.
 export const MAX_RECORD_LENGTH = 400_000;
 export const MAX_TOTAL_LENGTH = 1_500_000;
 
-function serializeRecord({ data, updatedAt }, pageCount = MAX_PAGE_COUNT) {
+function serializeRecord({ data, updatedAt }, pageCount = MAX_SAVED_PAGE_COUNT) {
   const savedData = data.pages ? { pages: data.pages.slice(0, pageCount) } : data;
   const text = JSON.stringify({ version: FORMAT_VERSION, updatedAt, data: savedData });
   if (text.length <= MAX_RECORD_LENGTH) return text;
   return data.pages && pageCount > 1 ? serializeRecord({ data, updatedAt }, pageCount - 1) : null;
 }
 
-/** Saves query results one per storage key, and evicts the oldest beyond the size limit. */
+/** Saves query results one per storage key, and evicts the oldest beyond the limits. */
 export function createCachePersistence(storage) {
   // In order of saving, oldest first.
   const recordLengths = new Map();
@@ -39,7 +40,8 @@ export function createCachePersistence(storage) {
     let totalLength = [...recordLengths.values()].reduce((sum, length) => sum + length, 0);
     const evictedIds = [];
     for (const [id, length] of recordLengths) {
-      if (totalLength <= MAX_TOTAL_LENGTH) break;
+      const recordCount = recordLengths.size - evictedIds.length;
+      if (totalLength <= MAX_TOTAL_LENGTH && recordCount <= MAX_RECORD_COUNT) break;
       evictedIds.push(id);
       totalLength -= length;
     }
@@ -67,5 +69,6 @@ export function createCachePersistence(storage) {
     },
 
     removeRecords,
+    hasRecord: (id) => recordLengths.has(id),
   };
 }

@@ -1,113 +1,156 @@
-import { createStore } from 'zustand';
+import { ApiError, isAccessLost } from '../api/convertApiError';
+import { createQueryEntries, getQueryId } from './createQueryEntries';
+import { appendPage, hasNextPage, reloadPages, updatePages } from './queryPages';
+
+export { getQueryId, isAccessLost };
 
 const FRESH_DURATION_MS = 10_000;
 
 /**
- * `revision` increments on each invalidation. A response is kept only if the revision did not
- * change during its request, so a slow read cannot overwrite the result of a later write.
+ * @typedef {object} Query
+ * @property {unknown[]} key Starts with a group of `queryGroups`. It must not contain the current
+ *   time: the loader reads the clock.
+ * @property {(http: object) => Promise<object>} [load]
+ * @property {(http: object, cursor?: string) => Promise<object>} [loadPage] Makes it a paged query.
+ * @property {number} [minPageCount] How many pages the first load takes.
+ * @property {(http: object, data: object) => Promise<object>} [loadChanges] Brings loaded data up
+ *   to date, in place of an automatic reload.
+ * @property {boolean} [isPersistent] False keeps the result out of the device's storage.
  */
-export const EMPTY_ENTRY = {
-  data: undefined,
-  error: null,
-  updatedAt: null,
-  isFetching: false,
-  isStale: true,
-  isPersistent: true,
-  revision: 0,
-};
 
-/** A query key is an array whose first element names its group: `['messages', resourceId]`. */
-export function getQueryId(key) {
-  return JSON.stringify(key);
+function reloadData(query, http, data) {
+  return query.loadPage ? reloadPages(query, http, data) : query.load(http);
 }
 
-export function isInGroup(id, group) {
-  return JSON.parse(id)[0] === group;
+function revalidateData(query, http, data) {
+  return data && query.loadChanges ? query.loadChanges(http, data) : reloadData(query, http, data);
 }
 
-/** Whether a query's `error` means that the user may no longer see its data, or a copy of it. */
-export function isAccessLost(error) {
-  return error?.status === 403 || error?.status === 404;
-}
+/**
+ * The query results of one account. An entry has at most one request in flight.
+ * `createHttp(signal)` returns the HTTP client of one request.
+ */
+export function createQueryCache({ persistence, createHttp }) {
+  const { store, getEntry, patchEntry, evictUnusedEntries, retainEntry, restore } =
+    createQueryEntries(persistence);
+  // By query id: `{load, completion, abortController, updates, isInvalidated}`.
+  const requests = new Map();
 
-/** The query results of one account, in a zustand store that maps query ids to entries. */
-export function createQueryCache(persistence) {
-  const store = createStore(() => ({}));
-  const getEntry = (id) => store.getState()[id] ?? EMPTY_ENTRY;
   const listIds = (groups) =>
-    Object.keys(store.getState()).filter((id) => groups.some((group) => isInGroup(id, group)));
+    Object.keys(store.getState()).filter((id) => groups.includes(getEntry(id).key[0]));
 
-  function patchEntry(id, changes) {
-    const entry = { ...getEntry(id), ...changes };
-    store.setState({ [id]: entry });
-    if ('data' in changes && entry.isPersistent) {
-      const saving = entry.data
-        ? persistence.saveRecord(id, entry)
-        : persistence.removeRecords([id]);
-      // A storage failure costs only the offline copy; the data stays in memory.
-      saving.catch(() => {});
+  /** Resolves with the entry's changes. Without `load`, it only appends the requested page. */
+  async function performRequest(id, query, { load, abortController, updates }) {
+    const http = createHttp(abortController.signal);
+    const loadedChanges = load && { updatedAt: Date.now(), isStale: false };
+    try {
+      let data = load ? await load(query, http, getEntry(id).data) : getEntry(id).data;
+      if (getEntry(id).isNextPageRequested && hasNextPage(data)) {
+        data = await appendPage(query, http, data);
+      }
+      // The response can predate the updates that were made while it was in flight.
+      data = updates.reduce((updatedData, update) => update(updatedData), data);
+      return { ...loadedChanges, data, error: null, isNextPageRequested: false };
+    } catch (error) {
+      if (!(error instanceof ApiError)) console.error(error);
+      return isAccessLost(error) ? { error, data: undefined } : { error };
     }
   }
 
+  function startRequest(query, load) {
+    const id = getQueryId(query.key);
+    const runningRequest = requests.get(id);
+    if (runningRequest) {
+      // A request for the next page does not reload the others.
+      if (load && !runningRequest.load) runningRequest.isInvalidated = true;
+      return runningRequest.completion;
+    }
+
+    const request = { load, abortController: new AbortController(), updates: [] };
+    requests.set(id, request);
+    patchEntry(id, { isFetching: true, isPersistent: query.isPersistent ?? true });
+    request.completion = performRequest(id, query, request).then((changes) => {
+      if (request.abortController.signal.aborted) return;
+      requests.delete(id);
+      const followUp = request.isInvalidated && {
+        isStale: true,
+        revision: getEntry(id).revision + 1,
+      };
+      patchEntry(id, { ...changes, ...followUp, isFetching: false });
+      evictUnusedEntries();
+    });
+    return request.completion;
+  }
+
+  /** A request in flight completes and one more follows, so invalidations cannot starve a query. */
   function invalidateEntry(id) {
+    if (requests.has(id)) {
+      requests.get(id).isInvalidated = true;
+      return;
+    }
     const { error, revision } = getEntry(id);
     // A past outage is not shown again while the entry reloads.
     const keptError = error?.isOfflineCause ? null : error;
     patchEntry(id, { error: keptError, isStale: true, isFetching: false, revision: revision + 1 });
   }
 
-  /** Stores the result of `load(previousData)`, or its error. Does nothing while one is running. */
-  async function fetchQuery(id, load, { isPersistent = true } = {}) {
-    const { data, isFetching, revision } = getEntry(id);
-    if (isFetching) return;
-    patchEntry(id, { isFetching: true, isPersistent });
-
-    const outcome = await load(data).then(
-      (result) => ({ data: result, error: null, updatedAt: Date.now(), isStale: false }),
-      (error) => (isAccessLost(error) ? { error, data: undefined } : { error }),
-    );
-    if (getEntry(id).revision === revision) patchEntry(id, { ...outcome, isFetching: false });
+  function abortRequests() {
+    requests.forEach(({ abortController }) => abortController.abort());
+    requests.clear();
   }
 
-  /** Replaces the data of every loaded query in `group` with `update(data, key)`. */
+  /**
+   * Replaces the data of every loaded query in `group` with `update(data, key)`. `update` must be
+   * idempotent, because it is also applied to the response of a request in flight.
+   */
   function updateGroup(group, update) {
     for (const id of listIds([group])) {
-      const { data } = getEntry(id);
-      const updatedData = data && update(data, JSON.parse(id));
-      if (updatedData === data) continue;
-      patchEntry(id, { data: updatedData });
-      // A response that is under way predates this update.
-      if (getEntry(id).isFetching) invalidateEntry(id);
+      const { key, data } = getEntry(id);
+      requests.get(id)?.updates.push((loadedData) => update(loadedData, key));
+      const updatedData = data && update(data, key);
+      if (updatedData !== data) patchEntry(id, { data: updatedData });
     }
   }
 
   return {
     store,
     getEntry,
-    fetchQuery,
+    retainEntry,
+    restore,
     updateGroup,
+    abortRequests,
+    removeSavedData: () => persistence.removeRecords(Object.keys(store.getState())),
 
-    async restore() {
-      const records = await persistence.loadRecords();
-      const entries = records.map(({ id, data, updatedAt }) => [
-        id,
-        { ...EMPTY_ENTRY, data, updatedAt },
-      ]);
-      store.setState(Object.fromEntries(entries));
+    getData: (key) => getEntry(getQueryId(key)).data,
+
+    setData(key, data) {
+      const id = getQueryId(key);
+      requests.get(id)?.updates.push(() => data);
+      patchEntry(id, { data, error: null, updatedAt: Date.now(), isStale: false });
     },
 
-    async fetchQueryIfStale(id, load, options) {
-      const { isStale, updatedAt } = getEntry(id);
+    /** Loads the query with all of its pages, or joins the request in flight. Never rejects. */
+    fetchQuery: (query) => startRequest(query, reloadData),
+
+    async fetchQueryIfStale(query) {
+      const { isStale, updatedAt } = getEntry(getQueryId(query.key));
       if (isStale || Date.now() - updatedAt > FRESH_DURATION_MS) {
-        await fetchQuery(id, load, options);
+        await startRequest(query, revalidateData);
       }
+    },
+
+    /** While the entry has an error or a request in flight, the page comes with that reload. */
+    async fetchNextPage(query) {
+      const id = getQueryId(query.key);
+      const { data, error, isNextPageRequested } = getEntry(id);
+      if (!data || !hasNextPage(data) || isNextPageRequested) return;
+      patchEntry(id, { isNextPageRequested: true });
+      if (!error) await startRequest(query, null);
     },
 
     /** Replaces the rows of each page of the paged queries in `group` with `update(items, key)`. */
     updateItems(group, update) {
-      updateGroup(group, ({ pages }, key) => ({
-        pages: pages.map((page) => ({ ...page, items: update(page.items, key) })),
-      }));
+      updateGroup(group, (data, key) => updatePages(data, (items) => update(items, key)));
     },
 
     /** Marks queries as stale: those on screen reload now, the others when they are next shown. */
@@ -115,12 +158,21 @@ export function createQueryCache(persistence) {
       listIds(groups).forEach(invalidateEntry);
     },
 
+    /** `invalidateGroups` for the queries of `group` for which `isAffected({key, data})` is true. */
+    invalidateMatching(group, isAffected) {
+      listIds([group])
+        .filter((id) => isAffected(getEntry(id)))
+        .forEach(invalidateEntry);
+    },
+
     invalidateQuery(key) {
       const id = getQueryId(key);
       if (id in store.getState()) invalidateEntry(id);
     },
 
+    /** For a resume or a new network, on which a request in flight may never be answered. */
     invalidateAll() {
+      abortRequests();
       Object.keys(store.getState()).forEach(invalidateEntry);
     },
   };

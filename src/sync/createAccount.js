@@ -1,3 +1,5 @@
+import { HEALTH_PATH } from '../api/account';
+import { ApiError } from '../api/convertApiError';
 import { createHttpClient } from '../api/createHttpClient';
 import { queryGroups } from '../queries/queryGroups';
 import { createAccountStorage } from '../stores/accountStorage';
@@ -15,7 +17,7 @@ export function createAccount({ services, session, onUnauthorized }) {
   const abortController = new AbortController();
   const { signal } = abortController;
   const storage = createAccountStorage(services.storage, session, signal);
-  const cache = createQueryCache(createCachePersistence(storage));
+  const cache = createQueryCache({ persistence: createCachePersistence(storage), createHttp });
   const connectionStore = createConnectionStore();
 
   function setFailureCode(failureCode) {
@@ -26,30 +28,37 @@ export function createAccount({ services, session, onUnauthorized }) {
   }
 
   function handleFailure(error) {
-    if (signal.aborted || error.code === 'aborted') return;
+    if (signal.aborted || !(error instanceof ApiError) || error.code === 'aborted') return;
     setFailureCode(error.isOfflineCause ? error.code : null);
     if (error.status === 401) onUnauthorized();
     if (error.code === 'password_change_required') cache.invalidateGroups(queryGroups.profile);
   }
 
-  const http = createHttpClient({
-    transport: services.transport,
-    baseUrl: session.baseUrl,
-    token: session.token,
-    signal,
-    onSuccess: () => setFailureCode(null),
-    onFailure: handleFailure,
-  });
+  function createHttp(requestSignal) {
+    return createHttpClient({
+      transport: services.transport,
+      baseUrl: session.baseUrl,
+      token: session.token,
+      // A query that starts after `close()` is aborted at once.
+      signal: signal.aborted ? signal : requestSignal,
+      // The health route answers without the database, and would hide an outage.
+      onSuccess: (path) => path !== HEALTH_PATH && setFailureCode(null),
+      onFailure: handleFailure,
+    });
+  }
 
   return {
     session,
-    http,
+    http: createHttp(signal),
     storage,
     cache,
     connectionStore,
     deliveryStore: createDeliveryStore(),
     draftStore: createDraftStore(storage),
     signal,
-    close: () => abortController.abort(),
+    close() {
+      abortController.abort();
+      cache.abortRequests();
+    },
   };
 }

@@ -1,11 +1,10 @@
+import { applyUnreadCount } from '../queries/notifications';
 import { getCachedUser } from '../queries/profile';
 import { queryGroups, scheduleGroups } from '../queries/queryGroups';
-import { subscribeToPollRequests } from '../stores/createDeliveryStore';
-import { getQueryId } from '../stores/createQueryCache';
+import { subscribeToPollRequests, takeAnnouncements } from '../stores/createDeliveryStore';
+import { applyNotifications } from './applyNotifications';
 import { raiseNotifications, readCursor } from './localNotifications';
 import { markViewed } from './readState';
-
-const INBOX_GROUPS = [queryGroups.notifications, queryGroups.unreadCount];
 
 const isMessage = (notification) => notification.type === 'message_new';
 
@@ -17,14 +16,11 @@ export function createNotificationDelivery({ runtime, account }) {
   const source = runtime.services.createNotificationSource({
     http,
     subscribeToPollRequests: (listener) => subscribeToPollRequests(deliveryStore, listener),
-    onUnreadCount: checkUnreadCount,
+    onUnreadCount(unreadCount) {
+      takeAnnouncements(deliveryStore);
+      applyUnreadCount(cache, unreadCount);
+    },
   });
-
-  /** Another count means that the user has read notifications on another device. */
-  function checkUnreadCount(unreadCount) {
-    const { data, isFetching } = cache.getEntry(getQueryId([queryGroups.unreadCount]));
-    if (data?.unreadCount !== unreadCount && !isFetching) cache.invalidateGroups(...INBOX_GROUPS);
-  }
 
   /** A request for a resource that the cached profile lacks means that it was assigned since. */
   function isNewAssignment({ type, resourceId }) {
@@ -32,22 +28,27 @@ export function createNotificationDelivery({ runtime, account }) {
     return isRequest && !getCachedUser(cache)?.assignedResourceIds.includes(resourceId);
   }
 
+  /** Reloads what the unread `items` refer to, unless a socket event has already done so. */
   function invalidateSubjects(items) {
-    const threadIds = new Set(items.filter(isMessage).map((item) => item.resourceId));
-    threadIds.forEach((threadId) => cache.invalidateQuery([queryGroups.messages, threadId]));
-    if (!items.every(isMessage)) cache.invalidateGroups(...scheduleGroups);
-    if (items.some(isNewAssignment)) cache.invalidateGroups(queryGroups.profile);
+    const { messageIds, reservationIds } = takeAnnouncements(deliveryStore);
+    for (const item of items.filter(({ readAt }) => !readAt)) {
+      if (isNewAssignment(item)) cache.invalidateGroups(queryGroups.profile, queryGroups.approvals);
+      if ((isMessage(item) ? messageIds : reservationIds).includes(item.refId)) continue;
+      if (isMessage(item)) cache.invalidateQuery([queryGroups.messages, item.resourceId]);
+      else cache.invalidateGroups(...scheduleGroups);
+    }
   }
 
-  async function handleItems(items, { isFirstSync = false } = {}) {
+  async function handleItems(items, { isFirstSync = false, unreadCount } = {}) {
     const { visibleThreadId } = deliveryStore.getState();
     const isVisible = (item) => isMessage(item) && item.resourceId === visibleThreadId;
     const visibleIds = items.filter(isVisible).map((item) => item.id);
 
-    if (!isFirstSync) invalidateSubjects(items);
-    // Marked before the count reloads, so that the badge does not flash.
+    // The first sync reports an existing notification, which the inbox loads by itself.
+    const newItems = isFirstSync ? [] : items;
+    applyNotifications(cache, { items: newItems, unreadCount });
+    invalidateSubjects(newItems);
     if (visibleIds.length > 0) await markViewed({ runtime, account }, visibleIds);
-    if (items.length > 0) cache.invalidateGroups(...INBOX_GROUPS);
 
     const isSilent = (item) => isFirstSync || isVisible(item);
     await raiseNotifications({ runtime, account, items, isSilent });

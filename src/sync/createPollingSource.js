@@ -7,6 +7,7 @@ export const POLL_INTERVAL_MS = 60_000;
  * @property {(lastId: ?number, onItems: Function) => void} start Calls `onItems(items, options)`
  *   with the notifications above `lastId`, in ascending order and once each. When `lastId` is null,
  *   a call with `options.isFirstSync` reports the newest existing one, if any.
+ *   `options.unreadCount` is the server's count, when the source knows it.
  * @property {() => void} stop
  */
 
@@ -27,7 +28,7 @@ export function createPollingSource({ http, subscribeToPollRequests, onUnreadCou
       const { items, unreadCount, isFirstSync } = await fetchNewNotifications(http, lastId);
       if (isStopped) return;
       lastId = items.at(-1)?.id ?? lastId ?? 0;
-      if (items.length > 0 || isFirstSync) await onItems(items, { isFirstSync });
+      if (items.length > 0 || isFirstSync) await onItems(items, { isFirstSync, unreadCount });
       else onUnreadCount(unreadCount);
     }
 

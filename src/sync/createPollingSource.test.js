@@ -72,7 +72,7 @@ test('a failed page is repeated by the next poll without loss', async () => {
 test('without lastId the newest item is reported as the first sync', async () => {
   const { onItems } = startSource({ lastId: null, serverIds: [11, 12] });
   await finishRequests();
-  expect(onItems.mock.calls).toEqual([[[{ id: 12 }], { isFirstSync: true }]]);
+  expect(onItems.mock.calls).toEqual([[[{ id: 12 }], { isFirstSync: true, unreadCount: 2 }]]);
 });
 
 test('the item after an empty first sync is new', async () => {
@@ -81,7 +81,7 @@ test('the item after an empty first sync is new', async () => {
   serverIds.push(1);
   requestPoll();
   await finishRequests();
-  expect(onItems).toHaveBeenLastCalledWith([{ id: 1 }], { isFirstSync: false });
+  expect(onItems).toHaveBeenLastCalledWith([{ id: 1 }], { isFirstSync: false, unreadCount: 1 });
 });
 
 test('a poll without new items reports the unread count', async () => {

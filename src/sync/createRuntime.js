@@ -5,7 +5,9 @@ import { createI18n } from '../i18n/createI18n';
 import { createPreferencesStore } from '../stores/createPreferencesStore';
 import { createSessionManager } from './createSessionManager';
 
-/** The app's state outside React. The root component and the background task each create one. */
+const runtimesByServices = new WeakMap();
+
+/** The app's state outside React. */
 export function createRuntime(services) {
   const preferencesStore = createPreferencesStore(services);
   const sessionManager = createSessionManager(services, preferencesStore);
@@ -13,6 +15,12 @@ export function createRuntime(services) {
   preferencesStore.subscribe(({ language }) => {
     if (language !== i18n.language) i18n.changeLanguage(language);
   });
+
+  let restoration = null;
+  async function restoreState() {
+    await preferencesStore.persist.rehydrate();
+    await sessionManager.restoreSession();
+  }
 
   return {
     services,
@@ -27,9 +35,19 @@ export function createRuntime(services) {
       return createFormatters(i18n, services.locale.uses24HourClock());
     },
 
-    async restore() {
-      await preferencesStore.persist.rehydrate();
-      await sessionManager.restoreSession();
+    /** Reads the stored state, once unless that fails: a locked phone can refuse the keychain. */
+    restore() {
+      restoration ??= restoreState().catch((error) => {
+        restoration = null;
+        throw error;
+      });
+      return restoration;
     },
   };
+}
+
+/** The one runtime of this process, which the root component and the background task share. */
+export function getRuntime(services) {
+  if (!runtimesByServices.has(services)) runtimesByServices.set(services, createRuntime(services));
+  return runtimesByServices.get(services);
 }

@@ -4,7 +4,6 @@ import { checkServer, logIn, logOut } from '../api/account';
 import { createHttpClient } from '../api/createHttpClient';
 import { getCachedUser, profileQuery } from '../queries/profile';
 import { removeAccountData } from '../stores/accountStorage';
-import { getQueryId } from '../stores/createQueryCache';
 import { createAccount } from './createAccount';
 
 const SESSION_KEY = 'slotline.session';
@@ -56,8 +55,6 @@ export function createSessionManager(services, preferencesStore) {
     expireSession,
     testConnection,
 
-    isSessionStored: async ({ token }) => (await readSession())?.token === token,
-
     async restoreSession() {
       const session = await readSession();
       if (!session) return;
@@ -77,9 +74,7 @@ export function createSessionManager(services, preferencesStore) {
       await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
 
       const account = await openAccount(session);
-      await account.cache.fetchQuery(getQueryId(profileQuery.key), () =>
-        profileQuery.load(account.http),
-      );
+      await account.cache.fetchQuery(profileQuery);
       const oneTimePassword = getCachedUser(account.cache)?.mustChangePassword
         ? password
         : undefined;

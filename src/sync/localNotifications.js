@@ -6,7 +6,7 @@ const CURSOR_NAME = 'lastNotificationId';
 const SUMMARY_ID = 'notification-summary';
 export const MAX_SEPARATE_COUNT = 5;
 
-// At module level, because the app and the background poll can run in one process.
+// The app and the background poll can deliver at the same time.
 const enqueueTask = createTaskQueue();
 
 function getLocalNotificationId(notificationId) {

@@ -1,27 +1,34 @@
 import { fetchNewNotifications } from '../api/notifications';
-import { remindersQuery } from '../queries/reminders';
-import { getQueryId } from '../stores/createQueryCache';
-import { createRuntime } from './createRuntime';
+import { createOwnReservationsQuery } from '../queries/ownReservations';
+import { applyReservations } from '../queries/reservationCopies';
+import { mergePages } from '../stores/queryPages';
+import { applyNotifications } from './applyNotifications';
+import { getRuntime } from './createRuntime';
 import { raiseNotifications, readCursor } from './localNotifications';
 import { reconcileReminders } from './reminders';
 
 /** One run of the background task: raises new notifications, and updates badge and reminders. */
 export async function pollInBackground(services) {
-  const runtime = createRuntime(services);
+  const runtime = getRuntime(services);
   await runtime.restore();
   const { account } = runtime.sessionManager.store.getState();
   if (!account) return;
 
-  const [{ items, unreadCount, isFirstSync }, upcoming] = await Promise.all([
-    fetchNewNotifications(account.http, await readCursor(account)),
-    remindersQuery.load(account.http),
+  const { http, cache, session } = account;
+  const ownQuery = createOwnReservationsQuery(session.userId);
+  const [{ items, unreadCount, isFirstSync }] = await Promise.all([
+    fetchNewNotifications(http, await readCursor(account)),
+    cache.fetchQuery(ownQuery),
   ]);
-  // The open app has its own runtime, so a sign-out there does not abort these requests.
-  if (!(await runtime.sessionManager.isSessionStored(account.session))) return;
 
+  applyNotifications(cache, { items: isFirstSync ? [] : items, unreadCount });
   await raiseNotifications({ runtime, account, items, isSilent: () => isFirstSync });
-  await services.notifications.setBadgeCount(unreadCount);
-  // Cached, because an offline launch would otherwise restore the reminders of an older list.
-  await account.cache.fetchQuery(getQueryId(remindersQuery.key), async () => upcoming);
-  await reconcileReminders({ runtime, account, reservations: upcoming.items });
+  if (!account.signal.aborted) await services.notifications.setBadgeCount(unreadCount);
+
+  const ownData = cache.getData(ownQuery.key);
+  if (!ownData) return;
+  const reservations = mergePages(ownData);
+  // The other saved lists hold copies of the reservations that the notifications report.
+  if (items.length > 0) applyReservations(cache, reservations);
+  await reconcileReminders({ runtime, account, reservations });
 }

@@ -1,49 +1,50 @@
-import { MAX_REMINDER_COUNT } from '../queries/reminders';
 import { createTaskQueue } from '../utils/createTaskQueue';
-import { MINUTE_MS } from '../utils/time/timeUnits';
+import { buildReminders, REMINDER_ID_PREFIX } from './buildReminders';
 
-const ID_PREFIX = 'reminder-';
+const DATES_NAME = 'reminderDates';
+// A reminder whose time has passed is scheduled this far ahead, because its date must be ahead.
+const LATE_DELAY_MS = 3000;
 
-// At module level, because the app and the background poll can run in one process.
 const enqueueTask = createTaskQueue();
 
-function buildReminders(reservations, reminderMinutes, { t, formatInterval }) {
-  if (reminderMinutes === null) return [];
-  const duration = t('time.minutes', { count: reminderMinutes });
-  return reservations
-    .filter(({ start }) => Date.parse(start) > Date.now())
-    .slice(0, MAX_REMINDER_COUNT)
-    .map(({ id, resourceName, start, end }) => ({
-      id: ID_PREFIX + id,
-      title: t('inbox.reminderTitle', { resourceName, duration }),
-      body: formatInterval(start, end),
-      data: { reservationId: id },
-      date: new Date(Date.parse(start) - reminderMinutes * MINUTE_MS),
-    }));
-}
-
 /** The text states the start and the lead time, so equal text implies an equal date. */
-function includesReminder(reminders, { id, title, body }) {
-  return reminders.some((other) => other.id === id && other.title === title && other.body === body);
+function isSameReminder(first, second) {
+  return first.id === second.id && first.title === second.title && first.body === second.body;
 }
 
-/** Makes the scheduled reminders match `reservations`, the preference and the language. */
+/**
+ * Makes the scheduled reminders match the user's `reservations`, the preference and the language.
+ * A reminder whose time has passed is shown at once, unless it has been shown before.
+ */
 export function reconcileReminders({ runtime, account, reservations }) {
   const { notifications } = runtime.services;
   return enqueueTask(async () => {
-    const { reminderMinutes } = runtime.preferencesStore.getState();
-    const expected = buildReminders(reservations, reminderMinutes, runtime.getFormatters());
+    // By reminder id, the time in epoch milliseconds for which it was last scheduled.
+    const previousDates = JSON.parse(await account.storage.getItem(DATES_NAME)) ?? {};
     const scheduled = await notifications.listScheduled();
+    const isPermitted = (await notifications.getPermission()) === 'granted';
+    const earliestDate = Date.now() + LATE_DELAY_MS;
+    const reminders = buildReminders(reservations, {
+      reminderMinutes: runtime.preferencesStore.getState().reminderMinutes,
+      formatters: runtime.getFormatters(),
+      earliestDate,
+    });
 
-    // An overdue reminder stays until its reservation starts: Android can deliver it late.
-    for (const reminder of scheduled.filter(({ id }) => id.startsWith(ID_PREFIX))) {
-      if (!includesReminder(expected, reminder)) await notifications.cancelScheduled(reminder.id);
+    const dates = {};
+    for (const { isLate, ...reminder } of reminders) {
+      const { id } = reminder;
+      // It has been shown, or Android is about to deliver it late.
+      const isIssued = isLate && previousDates[id] <= earliestDate;
+      if (!isIssued && (!isPermitted || account.signal.aborted)) continue;
+      dates[id] = isIssued ? previousDates[id] : reminder.date.getTime();
+      if (isIssued || scheduled.some((other) => isSameReminder(reminder, other))) continue;
+      await notifications.schedule(reminder);
     }
-    if ((await notifications.getPermission()) !== 'granted') return;
 
-    for (const reminder of expected) {
-      const isMissing = reminder.date > Date.now() && !includesReminder(scheduled, reminder);
-      if (isMissing && !account.signal.aborted) await notifications.schedule(reminder);
-    }
+    const isObsolete = (id) => id.startsWith(REMINDER_ID_PREFIX) && !(id in dates);
+    for (const { id } of scheduled) if (isObsolete(id)) await notifications.cancelScheduled(id);
+    for (const id of Object.keys(previousDates))
+      if (isObsolete(id)) await notifications.dismiss(id);
+    await account.storage.setItem(DATES_NAME, JSON.stringify(dates));
   });
 }

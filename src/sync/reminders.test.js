@@ -1,12 +1,13 @@
 import dayjs from 'dayjs';
 
 import { createSyncContext } from '../../tests/support/createSyncContext';
-import { MAX_REMINDER_COUNT } from '../queries/reminders';
+import { MAX_REMINDER_COUNT } from './buildReminders';
 import { reconcileReminders } from './reminders';
 
-function buildReservation(id, start) {
+function buildReservation(id, start, values) {
   const end = dayjs(start).add(1, 'hour').toISOString();
-  return { id, resourceName: 'Boardroom', start: dayjs(start).toISOString(), end };
+  const resource = { resourceId: 1, resourceName: 'Boardroom' };
+  return { id, ...resource, status: 'approved', start: dayjs(start).toISOString(), end, ...values };
 }
 
 const MEETING = buildReservation(5, '2027-01-11T11:00');
@@ -61,9 +62,51 @@ test('an unchanged reminder is not scheduled again', async () => {
   expect(schedule).not.toHaveBeenCalled();
 });
 
-test('a reminder whose time has passed is not scheduled', async () => {
+test('a reservation approved inside the lead time is reminded of at once', async () => {
   await reconcile([buildReservation(5, '2027-01-11T09:40')]);
+  expect(context.notifications.scheduled).toMatchObject([
+    { title: 'Boardroom in 10 minutes', date: new Date('2027-01-11T09:30:03') },
+  ]);
+});
+
+test('a lead time that has already begun keeps the reminder', async () => {
+  const reservations = [buildReservation(5, '2027-01-11T10:00')];
+  await reconcile(reservations);
+  setPreferences({ reminderMinutes: 60 });
+  await reconcile(reservations);
+  expect(context.notifications.scheduled).toMatchObject([{ title: 'Boardroom in 30 minutes' }]);
+});
+
+test('a reminder that has been shown is not shown again', async () => {
+  await reconcile([MEETING]);
+  jest.setSystemTime(new Date('2027-01-11T10:50'));
+  context.notifications.scheduled = [];
+  await reconcile([MEETING]);
   expect(context.notifications.scheduled).toEqual([]);
+});
+
+test.each([
+  ['cancelled', { status: 'cancelled' }],
+  ['closed', { closure: { cause: 'inactive' } }],
+  ['checked in to', { checkedInAt: '2027-01-11T07:30:00Z' }],
+])('a reservation that is %s loses its reminder', async (_, changes) => {
+  await reconcile([MEETING]);
+  await reconcile([{ ...MEETING, ...changes }]);
+  expect(context.notifications.scheduled).toEqual([]);
+});
+
+test('an extension has no reminder of its own', async () => {
+  await reconcile([MEETING, buildReservation(6, '2027-01-11T12:00')]);
+  expect(context.notifications.scheduled).toMatchObject([{ id: 'reminder-5' }]);
+});
+
+test('a due check-in is reminded of at the start', async () => {
+  await reconcile([{ ...MEETING, checkInDeadline: dayjs('2027-01-11T11:10').toISOString() }]);
+  expect(context.notifications.scheduled.at(-1)).toMatchObject({
+    title: 'Check in to Boardroom',
+    body: 'Without a check-in by 11:10, your reservation is released.',
+    date: new Date('2027-01-11T11:00'),
+  });
 });
 
 test('an overdue reminder that the system has yet to deliver is kept', async () => {

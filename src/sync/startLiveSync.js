@@ -1,32 +1,9 @@
 import { AppState } from 'react-native';
 
-import { createSocketClient } from '../api/createSocketClient';
-import { queryGroups } from '../queries/queryGroups';
 import { hasNetworkReturned } from '../stores/createConnectionStore';
 import { requestPoll } from '../stores/createDeliveryStore';
+import { createAccountSocket } from './createAccountSocket';
 import { createNotificationDelivery } from './createNotificationDelivery';
-
-function createAccountSocket(transport, { session, cache, deliveryStore }) {
-  function refetchMissedEvents() {
-    cache.invalidateGroups(queryGroups.messages);
-    requestPoll(deliveryStore);
-  }
-
-  function handleEvent({ type, resourceId }) {
-    if (type === 'message_new') cache.invalidateQuery([queryGroups.messages, resourceId]);
-    if (type === 'notification_new') requestPoll(deliveryStore);
-    if (type === 'resync') refetchMissedEvents();
-  }
-
-  return createSocketClient({
-    transport,
-    session,
-    onOpen: refetchMissedEvents,
-    onEvent: handleEvent,
-    // The profile request then gets the 401 that ends the session, or the password flag.
-    onSessionRefused: () => cache.invalidateGroups(queryGroups.profile),
-  });
-}
 
 /**
  * Keeps the socket and the notification source running while the app is in the foreground.

@@ -39,8 +39,8 @@ test('a lost connection is announced once, although two tabs show the banner', a
 });
 
 test('a failed first load is announced with its cause', async () => {
-  await launchOnReservations();
   server.addFault({ route: 'GET /notifications', status: 403 });
+  await launchOnReservations();
 
   await openTab('Inbox');
   await screen.findByRole('button', { name: 'Retry' });

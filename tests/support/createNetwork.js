@@ -1,7 +1,35 @@
+import { createElement, Profiler } from 'react';
+import { unstable_IdlePriority, unstable_scheduleCallback } from 'scheduler';
+
 import { createTransport } from '../../src/services/createTransport';
 
-// React takes several turns of the event loop to render a response and run the effects that follow.
-const IDLE_TURN_COUNT = 20;
+/** Resolves once React has rendered every scheduled update and has run its effects. */
+function waitForReact() {
+  return new Promise((resolve) => unstable_scheduleCallback(unstable_IdlePriority, resolve));
+}
+
+/** Resolves once the frames that the server sent before this call have been received. */
+function flushSocket(socket) {
+  if (socket.readyState !== socket.OPEN) return undefined;
+  return new Promise((resolve) => {
+    function finishFlush() {
+      socket.off('pong', finishFlush).off('close', finishFlush);
+      resolve();
+    }
+    socket.on('pong', finishFlush).on('close', finishFlush).ping();
+  });
+}
+
+/** A response whose body is in memory, so that reading it takes no turn of the event loop. */
+function createResponse({ status, headers, body }) {
+  const bytes = typeof body === 'string' ? new TextEncoder().encode(body) : body;
+  return {
+    status,
+    headers,
+    text: async () => new TextDecoder().decode(bytes),
+    arrayBuffer: async () => Uint8Array.from(bytes).buffer,
+  };
+}
 
 /**
  * The phone's network: the app's real transport over Node's clients, with a connectivity switch.
@@ -13,10 +41,17 @@ export function createNetwork(clients) {
   const sockets = new Set();
   // Maps each request that awaits its response or its socket handshake to that promise.
   const pendingRequests = new Map();
+  // Counts socket messages and React's commits.
+  let eventCount = 0;
   let isConnected = true;
   let isSocketBlocked = false;
   let lostResponseMethod = null;
   let writeRelease = null;
+  let interceptResponse = null;
+
+  function recordEvent() {
+    eventCount += 1;
+  }
 
   function isReachable(url) {
     return isConnected && new URL(url).hostname === '127.0.0.1';
@@ -26,13 +61,14 @@ export function createNetwork(clients) {
     if (!isReachable(url)) throw new Error('fetch failed: Unable to resolve host');
     if (options.method !== 'GET') await writeRelease;
     const response = await clients.fetch(url, options);
-    // A request stays pending until its body has arrived.
-    await response.clone().arrayBuffer();
+    const { status, headers } = response;
+    const received = { status, headers, body: new Uint8Array(await response.arrayBuffer()) };
     if (options.method === lostResponseMethod) {
       lostResponseMethod = null;
       throw new Error('fetch failed: Connection reset');
     }
-    return response;
+    const replacement = await interceptResponse?.({ method: options.method, url }, received);
+    return createResponse(replacement ?? received);
   }
 
   function trackRequest(request, completion) {
@@ -57,6 +93,7 @@ export function createNetwork(clients) {
     // React Native's socket does not throw when it has no error handler; ws does.
     socket.on('error', () => {});
     socket.on('close', () => sockets.delete(socket));
+    socket.on('message', recordEvent);
     sockets.add(socket);
     trackRequest(
       request,
@@ -69,16 +106,19 @@ export function createNetwork(clients) {
     sockets.forEach((socket) => socket.terminate());
   }
 
-  /** Waits for the pending requests, and for those that the app sends on their responses. */
+  /** Waits until no request is pending, and no response, event, due timer or render can send one. */
   async function waitForRequests() {
-    let idleTurnCount = 0;
-    while (idleTurnCount < IDLE_TURN_COUNT) {
-      const requestCount = requests.length;
-      const isIdle = pendingRequests.size === 0;
+    let activityCount;
+    do {
+      activityCount = requests.length + eventCount;
       await Promise.allSettled(pendingRequests.values());
+      await Promise.all([...sockets].map(flushSocket));
+      await waitForReact();
+      jest.advanceTimersByTime(0);
+      await waitForReact();
+      // The promises between an effect and its request settle before the next turn.
       await new Promise(setImmediate);
-      idleTurnCount = isIdle && requests.length === requestCount ? idleTurnCount + 1 : 0;
-    }
+    } while (pendingRequests.size > 0 || requests.length + eventCount > activityCount);
   }
 
   return {
@@ -86,6 +126,9 @@ export function createNetwork(clients) {
     listPendingRequests: () => [...pendingRequests.keys()],
     dropSockets,
     waitForRequests,
+    /** Wraps the rendered tree, so that `waitForRequests` sees its renders. */
+    wrapper: ({ children }) =>
+      createElement(Profiler, { id: 'app', onRender: recordEvent }, children),
     transport: createTransport({ fetch, openSocket }),
     connectivity: {
       subscribe(listener) {
@@ -97,6 +140,13 @@ export function createNetwork(clients) {
     /** The next request with this HTTP method reaches the server, but its response is lost. */
     loseNextResponse(method) {
       lostResponseMethod = method;
+    },
+    /**
+     * `intercept({method, url}, {status, headers, body})` sees each response, and may delay it, throw,
+     * or return another in its place. Null ends the interception.
+     */
+    interceptResponses(intercept) {
+      interceptResponse = intercept;
     },
     /** Delays every request but GET until the returned function is called and has completed them. */
     holdWrites() {

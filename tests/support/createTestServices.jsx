@@ -31,6 +31,7 @@ export function createTestServices({ deviceLanguage = 'en', permission } = {}) {
     notifications: createFakeNotifications({ permission }),
     photoCache: createMemoryPhotoCache((name) => `file:///photos/${name}`),
     photoPicker: { pickPhoto: createAsyncMock(null) },
+    restartApp: jest.fn(),
     secureStore: createMemoryStorage(),
     sharing: {
       shareText: createAsyncMock(),

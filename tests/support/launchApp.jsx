@@ -55,7 +55,7 @@ export async function launchApp({
   await closeApp();
   const network = createNetwork(await global.loadTestHost().createNetworkClients({ trustsTestCa }));
   const { connectivity, transport, waitForRequests } = network;
-  const services = {
+  let services = {
     ...createTestServices(deviceOptions),
     connectivity,
     transport,
@@ -67,7 +67,7 @@ export async function launchApp({
 
   async function start({ waitsForRequests = true } = {}) {
     services.splashScreen.hide.mockClear();
-    rendering = render(<App services={services} />);
+    rendering = render(<App services={services} />, { wrapper: network.wrapper });
     await waitFor(() => expect(services.splashScreen.hide).toHaveBeenCalled(), { interval: 10 });
     if (waitsForRequests) await waitForRequests();
   }
@@ -75,6 +75,8 @@ export async function launchApp({
   function quit() {
     rendering?.unmount();
     rendering = null;
+    // The app keeps one runtime per services object, and a new process has a new one.
+    services = { ...services };
     network.dropSockets();
   }
 
@@ -91,12 +93,15 @@ export async function launchApp({
   await start();
 
   return {
-    services,
+    get services() {
+      return services;
+    },
     notifications: services.notifications,
     requests: network.requests,
     waitForRequests,
     dropSockets: network.dropSockets,
     blockSocket: network.blockSocket,
+    interceptResponses: network.interceptResponses,
     holdWrites: network.holdWrites,
     loseNextResponse: network.loseNextResponse,
     setConnected: (isConnected) => act(async () => network.setConnected(isConnected)),

@@ -6,12 +6,13 @@ const REFUSAL_STATUSES = [403, 404, 409, 422];
 
 /**
  * A mutation of `send({http, cache}, ...args)`. A refusal means that the cached schedule, or the
- * user's assignments, are out of date, and reloads them.
+ * user's assignments, are out of date, and reloads them. `findResult({http, cache}, ...args)` is
+ * that of `useMutation`.
  */
-export function useScheduleMutation(send) {
+export function useScheduleMutation(send, { findResult } = {}) {
   const { http, cache } = useAccount();
 
-  return useMutation(async (...args) => {
+  async function perform(...args) {
     try {
       return await send({ http, cache }, ...args);
     } catch (error) {
@@ -19,5 +20,7 @@ export function useScheduleMutation(send) {
       if (error.status === 403) cache.invalidateGroups(queryGroups.profile);
       throw error;
     }
-  });
+  }
+
+  return useMutation(perform, { findResult: (...args) => findResult?.({ http, cache }, ...args) });
 }

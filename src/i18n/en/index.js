@@ -8,6 +8,8 @@ import fieldErrors from './fieldErrors.json';
 import form from './form.json';
 import inbox from './inbox.json';
 import messages from './messages.json';
+import recovery from './recovery.json';
+import reminders from './reminders.json';
 import reservations from './reservations.json';
 import resources from './resources.json';
 import search from './search.json';
@@ -26,6 +28,8 @@ export const en = {
   form,
   inbox,
   messages,
+  recovery,
+  reminders,
   reservations,
   resources,
   search,

@@ -1,22 +1,25 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
 
 import { createMemoryPhotoCache } from '../../../dev/fakes/createMemoryPhotoCache';
+import { createTestCache } from '../../../tests/support/createTestCache';
 import { AccountContext } from '../../hooks/account/useAccount';
 import { RuntimeContext } from '../../hooks/useRuntime';
 import { createConnectionStore } from '../../stores/createConnectionStore';
-import { createQueryCache } from '../../stores/createQueryCache';
 import { useResourcePhoto } from './useResourcePhoto';
 
 const JPEG_BYTES = [0xff, 0xd8, 0xff];
 
-/** Loads one photo. `respond(abortController)` returns the bytes of the response. */
-async function loadPhoto({ photoId = 'a1', respond = () => JPEG_BYTES }) {
+/** Loads one photo. `onRequest(abortController)` runs before the response. */
+async function loadPhoto({ photoId = 'a1', onRequest }) {
   const abortController = new AbortController();
   const photoCache = createMemoryPhotoCache((name) => `file:///${name}`);
   const runtime = { services: { photoCache } };
+  async function getPhoto() {
+    onRequest?.(abortController);
+    return Uint8Array.from(JPEG_BYTES);
+  }
   const account = {
-    http: { get: async () => Uint8Array.from(respond(abortController)).buffer },
-    cache: createQueryCache(),
+    cache: createTestCache({ http: { get: getPhoto } }),
     connectionStore: createConnectionStore(),
     signal: abortController.signal,
   };
@@ -38,17 +41,8 @@ test('a downloaded photo is shown from the photo cache', async () => {
 });
 
 test('a photo that arrives after the session ended is not saved', async () => {
-  function respond(abortController) {
-    abortController.abort();
-    return JPEG_BYTES;
-  }
-  expect((await loadPhoto({ respond })).savedNames).toEqual([]);
-});
-
-test('a response that is not a JPEG is not saved', async () => {
-  expect(
-    (await loadPhoto({ respond: () => new TextEncoder().encode('<html>') })).savedNames,
-  ).toEqual([]);
+  const onRequest = (abortController) => abortController.abort();
+  expect((await loadPhoto({ onRequest })).savedNames).toEqual([]);
 });
 
 test('a photoId with path separators stays a plain file name', async () => {

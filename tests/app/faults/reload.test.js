@@ -49,8 +49,10 @@ const SCREENS = [
   {
     name: 'All mine',
     route: 'GET /reservations',
-    async open() {
+    prepare() {
       server.getData().reservations[0].userId = server.getUser('mihai.ionescu').id;
+    },
+    async open() {
       await openTab('Reservations');
       await press('All mine');
     },
@@ -86,8 +88,9 @@ const SCREENS = [
   },
 ];
 
-describe.each(SCREENS)('$name', ({ route, open, content }) => {
+describe.each(SCREENS)('$name', ({ route, prepare, open, content }) => {
   async function reloadWithFault(fault) {
+    prepare?.();
     const app = await launchAsAdministrator();
     await open();
     await screen.findByText(content);

@@ -181,13 +181,18 @@ test('Past lists the reservations that ended, newest first', async () => {
 
 test('scrolling to the end appends the next page', async () => {
   const { ana, createSeries } = await createTeam(server);
-  const { items } = await createSeries({ frequency: 'daily', occurrenceCount: 104 });
+  const items = [];
+  for (const date of ['2027-01-12', '2027-05-01', '2027-09-01']) {
+    items.push(
+      ...(await createSeries({ frequency: 'daily', occurrenceCount: 104 }, { date })).items,
+    );
+  }
   const app = await launchOnTab('Reservations', { server, user: ana });
   await press('All mine');
   await app.waitForRequests();
   const getList = () => screen.UNSAFE_getAllByType(SectionList).at(-1);
   const listIds = () => getList().props.sections.flatMap(({ data }) => data.map(({ id }) => id));
-  expect(listIds()).toHaveLength(100);
+  expect(listIds()).toHaveLength(300);
 
   fireEvent(getList(), 'endReached');
 

@@ -163,14 +163,17 @@ describe('in the background', () => {
 
   test('a task that outlasts the session raises nothing', async () => {
     const app = await launchAs(team.mihai);
-    app.quit();
+    await openTab('Settings');
+    await app.setAppState('background');
     await team.postMessage('Private');
-    const requestCount = app.requests.length;
+    let releaseResponses;
+    const release = new Promise((resolve) => (releaseResponses = resolve));
+    app.interceptResponses(() => release);
 
     const polling = pollInBackground(app.services);
-    while (app.requests.length === requestCount) await new Promise(setImmediate);
-    app.services.secureStore.items.clear();
-    await polling;
+    await press('Sign out');
+    releaseResponses();
+    await Promise.allSettled([polling]);
 
     expect(app.notifications.presented).toEqual([]);
   });

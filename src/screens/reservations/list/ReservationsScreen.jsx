@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -15,6 +15,7 @@ import {
   getWindowEnd,
   widenFilters,
 } from '../../../utils/reservations/reservationFilters';
+import { useLatestCallback } from '../../../utils/useLatestCallback';
 import { FilterBar } from './FilterBar';
 import { ReservationList } from './ReservationList';
 import { ReserveButton } from './ReserveButton';
@@ -75,14 +76,14 @@ export function ReservationsScreen({ navigation, route }) {
   const windowEnd = getWindowEnd(now, filters.monthCount);
   const query = useUpcomingReservations({ ...filters, now, windowEnd, savedReservation });
 
-  const openIfBeyondWindows = useEffectEvent(() => {
+  const openIfBeyondWindows = useLatestCallback(() => {
     if (!findMonthCount(savedReservation, now)) {
       navigation.navigate('MyReservations', { savedReservation });
     }
   });
   useEffect(() => {
     if (savedReservation) openIfBeyondWindows();
-  }, [savedReservation]);
+  }, [savedReservation, openIfBeyondWindows]);
 
   const getOwnerName = ({ userId, userDisplayName: name }) =>
     userId === user.id ? t('common.nameWithYou', { name }) : name;

@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+
+import { useLatestCallback } from '../../../utils/useLatestCallback';
 
 const HIGHLIGHT_DURATION_MS = 4000;
 const SCROLL_DELAY_MS = 100;
@@ -30,7 +32,7 @@ export function useRevealedRow(sections, row) {
   const revealedRow = row === dismissedRow ? null : row;
   const location = revealedRow && findLocation(sections, revealedRow.id);
 
-  const scrollToRow = useEffectEvent(() => {
+  const scrollToRow = useLatestCallback(() => {
     if (!location) return;
     listRef.current.scrollToLocation({ ...location, viewPosition: 0.4, animated: false });
   });
@@ -41,7 +43,7 @@ export function useRevealedRow(sections, row) {
       setTimeout(() => setDismissedRow(revealedRow), HIGHLIGHT_DURATION_MS),
     ];
     return () => timers.forEach(clearTimeout);
-  }, [revealedRow, location?.cellIndex, contentHeight]);
+  }, [revealedRow, location?.cellIndex, contentHeight, scrollToRow]);
 
   const revealProps = location && {
     // Rows differ in height, so the list can scroll only to one that it has mounted and measured.

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -15,12 +15,13 @@ import { useResource } from '../../../hooks/resources/useResources';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
-import { toInterval } from '../../../utils/time/timeRanges';
-import { toDateString } from '../../../utils/time/wallClock';
-import { DayCard } from './DayCard';
-import { DayList } from './DayList';
 import { getSlotLimits } from '../../../utils/resources/freeGaps';
 import { chooseSlot } from '../../../utils/resources/resourceDays';
+import { toInterval } from '../../../utils/time/timeRanges';
+import { toDateString } from '../../../utils/time/wallClock';
+import { useLatestCallback } from '../../../utils/useLatestCallback';
+import { DayCard } from './DayCard';
+import { DayList } from './DayList';
 import { ResourceOverview } from './ResourceOverview';
 import { useResourceDays } from './useResourceDays';
 
@@ -40,10 +41,10 @@ function ResourceSchedule({ resource, resourceQuery, daysQuery, now, navigation 
 
   const { days, isOffline } = daysQuery;
   const selectedDay = days.find(({ date }) => date === selectedDate);
-  const loadMoreDays = useEffectEvent(daysQuery.loadMore);
+  const loadMoreDays = useLatestCallback(daysQuery.loadMore);
   useEffect(() => {
     if (!selectedDay) loadMoreDays();
-  }, [selectedDay, days]);
+  }, [selectedDay, days, loadMoreDays]);
 
   const reserveSlot = useCallback(
     (slot) => navigation.navigate('ReservationForm', { resourceId, ...(slot && toInterval(slot)) }),

@@ -1,4 +1,6 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useLatestCallback } from '../../../utils/useLatestCallback';
 
 // Longer than the list's own delay between two batches of rows.
 const RETRY_DELAY_MS = 80;
@@ -21,7 +23,7 @@ export function useDayScrolling({ days, onSelect }) {
   const dayIndex = days.findIndex(({ date }) => date === jump?.date);
   const isTargetLoaded = dayIndex >= 0;
 
-  const scrollToTarget = useEffectEvent(() => {
+  const scrollToTarget = useLatestCallback(() => {
     retryTimerRef.current = null;
     if (!isTargetLoaded) return listRef.current.scrollToEnd({ animated: false });
     const viewOffset = stripHeightRef.current;
@@ -30,7 +32,7 @@ export function useDayScrolling({ days, onSelect }) {
   useEffect(() => {
     if (targetDateRef.current) scrollToTarget();
     return () => clearTimeout(retryTimerRef.current);
-  }, [jump, isTargetLoaded]);
+  }, [jump, isTargetLoaded, scrollToTarget]);
 
   /** Rows have no fixed height: scrolling to the last measured row makes the list measure more. */
   function retryScrollToTarget({ highestMeasuredFrameIndex }) {
