@@ -6,6 +6,7 @@ const dayjs = require('dayjs');
 
 const { launchChromium } = require('../browser/launchChromium');
 const { openApp, takeScreenshot } = require('../browser/openApp');
+const { renderConsoleScenes } = require('../console/renderConsoleScenes');
 const { addEdgeCases } = require('../screenshots/addEdgeCases');
 const { contentScenes } = require('../screenshots/contentScenes');
 const { createDriver } = require('../screenshots/createDriver');
@@ -36,10 +37,9 @@ async function renderScene({ browser, settings, scene, deviceName }) {
   }
 }
 
-async function main() {
-  const pattern = new RegExp(process.argv[2] ?? '');
+async function renderAppScenes(browser, pattern) {
   const scenes = [...contentScenes, ...stateScenes].filter(({ name }) => pattern.test(name));
-  const browser = await launchChromium();
+  if (scenes.length === 0) return 0;
   const { settings, factories, resetClock, stop } = await startPreview(dayjs(NOW));
   try {
     await addEdgeCases(factories, NOW);
@@ -52,10 +52,21 @@ async function main() {
       );
     }
   } finally {
-    await browser.close();
     await stop();
   }
-  console.log(`Rendered ${scenes.length} scenes into screenshots/.`);
+  return scenes.length;
+}
+
+async function main() {
+  const pattern = new RegExp(process.argv[2] ?? '');
+  const browser = await launchChromium();
+  try {
+    const appCount = await renderAppScenes(browser, pattern);
+    const consoleCount = await renderConsoleScenes(browser, pattern, NOW);
+    console.log(`Rendered ${appCount} app and ${consoleCount} console scenes into screenshots/.`);
+  } finally {
+    await browser.close();
+  }
 }
 
 main();

@@ -33,11 +33,16 @@ class ConsoleRequest:
         self.now = app.clock()
         self.operator = session.operator
         self.organisation = session.organisation
+        self.today = self.now.astimezone(session.organisation.time_zone).date()
         self.translate = get_translator(negotiate_language(request))
         self.flash_messages: list[str] = []
 
     def render(self, template_name: str, /, **variables: object) -> Response:
-        shared_variables = {"now": self.now, "flash_messages": self.flash_messages}
+        shared_variables = {
+            "now": self.now,
+            "today": self.today,
+            "flash_messages": self.flash_messages,
+        }
         return render_console_page(self.request, template_name, shared_variables | variables)
 
 
@@ -85,7 +90,7 @@ class SubmissionRequest(ConsoleRequest):
     async def begin(self) -> AsyncIterator[OperatorContext]:
         """Open the form's transaction. A repeat of an applied form gets the first one's answer."""
         async with self.app.database.begin() as transaction:
-            if await self._claim(transaction):
+            if await self._insert_row(transaction):
                 # Two operators who post to one path take turns, so the second sees the change.
                 path_key = func.hashtextextended(self.request.scope["path"], 0)
                 await transaction.execute(select(func.pg_advisory_xact_lock(path_key)))
@@ -97,6 +102,11 @@ class SubmissionRequest(ConsoleRequest):
                 return
             location = await self._repeat_answer(transaction)
         raise RedirectRequired(location)
+
+    async def claim(self) -> None:
+        """Like `begin`, for work that runs outside the form's transaction."""
+        async with self.begin():
+            pass
 
     async def redirect(self, console_path: str, message_key: str, /, **params: Any) -> Response:
         """Answer with the page at `console_path`, which shows the message once."""
@@ -113,11 +123,11 @@ class SubmissionRequest(ConsoleRequest):
             await self._transaction.execute(statement)
         else:
             async with self.app.database.begin() as transaction:
-                await self._claim(transaction)
+                await self._insert_row(transaction)
                 await transaction.execute(statement)
         return build_redirect(self.request, console_path)
 
-    async def _claim(self, transaction: Transaction) -> bool:
+    async def _insert_row(self, transaction: Transaction) -> bool:
         """Return whether the form is new. A concurrent repeat waits here for the first."""
         result = await transaction.execute(
             insert(ConsoleSubmissionRow)

@@ -76,6 +76,8 @@ class ErrorTranslator:
         name = to_snake(str(details["loc"][0])) if details["loc"] else ""
         if isinstance(details["input"], str) and not details["input"].strip():
             return name, self.translate("errors.required")
+        if any(f"{prefix}.{details['type']}" in self.translate for prefix in self.prefixes):
+            return name, self._describe_code(details["type"], details.get("ctx", {}), None, name)
         error = convert_field_error(details)
         # Pydantic's own messages are for programmers, but a validator's says what is wrong.
         reason = error.message.partition("Value error, ")[2]

@@ -5,7 +5,7 @@ A key is the file's name followed by the dotted path in it. A table of CLDR plur
 """
 
 import tomllib
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from functools import cache
 from typing import Any
 
@@ -40,6 +40,10 @@ class Translator:
             message = message.get(self.locale.plural_form(count), message["other"])
             params["count"] = format_decimal(count, locale=self.locale)
         return message.format_map(params)
+
+    def list_options(self, key_prefix: str, values: Iterable[str]) -> list[tuple[str, str]]:
+        """Return (value, label) pairs for a select."""
+        return [(value, self(f"{key_prefix}.{value}")) for value in values]
 
 
 @cache

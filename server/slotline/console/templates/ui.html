@@ -9,4 +9,4 @@
 {% set select, checkbox, file_field = forms.select, forms.checkbox, forms.file_field %}
 {% set checkbox_group, radio_group, field_messages = forms.checkbox_group, forms.radio_group, forms.field_messages %}
 {% set table, pagination, filter_bar = tables.table, tables.pagination, tables.filter_bar %}
-{% set filter_select, filter_date = tables.filter_select, tables.filter_date %}
+{% set filter_select, filter_date, no_match = tables.filter_select, tables.filter_date, tables.no_match %}

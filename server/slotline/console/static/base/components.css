@@ -70,7 +70,7 @@ a.stat:hover {
   min-width: 0;
 }
 
-.list-item > :is(.button, form) {
+.list-item-text + :is(.button, form, .tag) {
   margin-left: auto;
 }
 

@@ -145,6 +145,10 @@
   gap: var(--space-4);
 }
 
+.align-start {
+  align-items: start;
+}
+
 /* Form fields side by side, as many as fit. */
 .fields {
   display: grid;

@@ -72,10 +72,14 @@
 </div>
 {{ pagination(table_page) }}
 {% else %}
+{{ no_match() }}
+{% endif %}
+{% endmacro %}
+
+{% macro no_match() %}
 {% call empty_state("magnify", t("common.no_match"), t("common.no_match_text")) %}
 {{ link_button(t("common.clear_filters"), url(page_path.partition("?")[0])) }}
 {% endcall %}
-{% endif %}
 {% endmacro %}
 
 {% macro pagination(table_page) %}
