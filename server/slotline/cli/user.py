@@ -5,13 +5,16 @@ import click
 
 from slotline.cli.deactivation_summary import format_deactivation
 from slotline.cli.formatting import format_table
+from slotline.cli.link_table import format_links
 from slotline.cli.options import select_given_options
 from slotline.cli.transaction import run_in_transaction
-from slotline.cli.user_lookup import resolve_user_id
+from slotline.cli.user_lookup import resolve_user_id, resolve_user_ids
 from slotline.domains.accounts import credentials, queries, users
 from slotline.domains.accounts.credentials import Credential, create_credential
+from slotline.domains.accounts.directory_users import set_sign_in_method
 from slotline.domains.accounts.schemas import UserChanges, UserFields
 from slotline.domains.context import OperatorContext
+from slotline.domains.invitations import service as invitations
 from slotline.domains.membership import deactivation
 from slotline.models.accounts import Language, Role
 
@@ -24,6 +27,12 @@ _password_stdin_option = click.option(
     "--password-stdin",
     is_flag=True,
     help="Read the password from standard input instead of generating a one-time password.",
+)
+_email_option = click.option(
+    "--email/--no-email",
+    "by_email",
+    default=True,
+    help="With --no-email, print each link even if it could be emailed.",
 )
 
 
@@ -90,6 +99,54 @@ async def set_password(context: OperatorContext, username: str, password_stdin: 
     credential = await _read_credential(password_stdin)
     await credentials.set_password(context, await resolve_user_id(context, username), credential)
     return f"Changed the password of {username}.{_format_one_time_password(credential)}"
+
+
+@user.command("invite")
+@click.argument("usernames", metavar="[USERNAME]...", nargs=-1)
+@click.option(
+    "--all-new",
+    is_flag=True,
+    help="Invite everyone who has neither chosen a password nor has an open invitation.",
+)
+@_email_option
+@run_in_transaction
+async def invite_users(
+    context: OperatorContext, usernames: tuple[str, ...], all_new: bool, by_email: bool
+) -> str:
+    """Send links with which users choose their password, valid for 7 days."""
+    if bool(usernames) == all_new:
+        raise click.UsageError("Give either usernames or --all-new.")
+    if all_new:
+        user_ids = await invitations.list_uninvited_user_ids(context.connection, context.now)
+    else:
+        user_ids = await resolve_user_ids(context, usernames)
+    links = await invitations.invite_users(context, user_ids, by_email=by_email)
+    return await format_links(context.connection, links)
+
+
+@user.command("reset-password")
+@click.argument("username")
+@_email_option
+@run_in_transaction
+async def reset_password(context: OperatorContext, username: str, by_email: bool) -> str:
+    """Send a link with which a user chooses a new password, valid for 1 hour."""
+    user_id = await resolve_user_id(context, username)
+    link = await invitations.issue_reset_link(context, user_id, by_email=by_email)
+    return await format_links(context.connection, [link])
+
+
+@user.command("set-sign-in")
+@click.argument("method", type=click.Choice(["directory", "local"]))
+@click.argument("usernames", metavar="USERNAME...", nargs=-1, required=True)
+@run_in_transaction
+async def set_sign_in(context: OperatorContext, method: str, usernames: tuple[str, ...]) -> str:
+    """Hand accounts to the directory's entries of the same usernames, or make them local again.
+
+    This signs the users out and removes their local passwords.
+    """
+    for user_id in await resolve_user_ids(context, usernames):
+        await set_sign_in_method(context, user_id, is_directory_user=method == "directory")
+    return f"Accounts with {method} sign-in: {', '.join(usernames)}"
 
 
 @user.command("deactivate")

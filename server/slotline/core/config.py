@@ -1,10 +1,10 @@
 """Process configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from urllib.parse import urlsplit
 
-from pydantic import AfterValidator, Field, SecretStr, field_validator
+from pydantic import AfterValidator, Field, FilePath, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from slotline.core.database_url import parse_database_url
@@ -72,3 +72,25 @@ class Settings(CommandSettings):
     body_timeout_seconds: float = Field(default=30, gt=0)
     max_writes_per_minute: int = Field(default=600, ge=1)
     max_password_failures: int = Field(default=10, ge=1)
+    # ldap:// requires StartTLS.
+    ldap_url: str = Field(default="", pattern=r"^(ldaps?://[^/?@\s]+/?)?$")
+    ldap_bind_dn: str = ""
+    ldap_bind_password: SecretStr = SecretStr("")
+    ldap_base_dn: str = ""
+    ldap_user_filter: str | None = Field(default=None, pattern=r"^\(.+\)$")
+    ldap_ca_file: FilePath | None = None
+
+    @property
+    def directory_enabled(self) -> bool:
+        return bool(self.ldap_url)
+
+    @model_validator(mode="after")
+    def require_service_account(self) -> Self:
+        if self.ldap_url and not (
+            self.ldap_bind_dn and self.ldap_bind_password and self.ldap_base_dn
+        ):
+            raise ValueError(
+                "SLOTLINE_LDAP_URL requires SLOTLINE_LDAP_BIND_DN, SLOTLINE_LDAP_BIND_PASSWORD "
+                "and SLOTLINE_LDAP_BASE_DN"
+            )
+        return self

@@ -6,6 +6,7 @@ from slotline.domains.context import AppContext
 from slotline.jobs.broker import BROKER_SCHEMA
 from slotline.models.accounts import PasswordAttemptRow, SessionRow
 from slotline.models.idempotency import IdempotencyKeyRow
+from slotline.models.password_links import PasswordLinkRow
 from slotline.models.waitlist import WaitlistEntryRow
 
 IDEMPOTENCY_KEY_LIFETIME = timedelta(days=7)
@@ -21,6 +22,7 @@ async def delete_expired_rows(app: AppContext) -> None:
         await connection.execute(
             delete(PasswordAttemptRow).where(PasswordAttemptRow.expires_at <= now)
         )
+        await connection.execute(delete(PasswordLinkRow).where(PasswordLinkRow.expires_at <= now))
         await connection.execute(delete(WaitlistEntryRow).where(WaitlistEntryRow.end_at <= now))
         await connection.execute(
             delete(IdempotencyKeyRow).where(

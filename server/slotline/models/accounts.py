@@ -61,6 +61,7 @@ class UserRow(Base):
     is_directory_user: Mapped[bool] = mapped_column(server_default=false())
     # The entry's entryUUID or objectGUID, known from the first sign-in.
     directory_id: Mapped[UUID | None] = mapped_column(unique=True)
+    directory_checked_at: Mapped[datetime | None]
     # Unlike the operator's deactivation, this one ends when the directory accepts the user again.
     is_deactivated_by_directory: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[DefaultNow]

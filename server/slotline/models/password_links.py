@@ -22,5 +22,6 @@ class PasswordLinkRow(Base):
     token_hash: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
-    postponed_until: Mapped[datetime | None]
+    # NULL once the mail is sent, and for a link that the operator hands over.
+    mail_due_at: Mapped[datetime | None]
     last_error: Mapped[str | None]

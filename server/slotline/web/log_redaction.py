@@ -7,7 +7,7 @@ import re
 LOGGER_NAMES = ("uvicorn.access", "uvicorn.error")
 
 # Any query on /ws is removed whole: a percent-encoded parameter name is accepted as `token` too.
-SECRET_PATTERN = re.compile(r"(/ws/?\?|[?&]token=|/calendar/)\S+")
+SECRET_PATTERN = re.compile(r"(/ws/?\?|[?&]token=|/calendar/|/password/)\S+")
 
 
 def redact_url_secrets(record: logging.LogRecord) -> bool:

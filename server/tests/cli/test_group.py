@@ -66,6 +66,15 @@ async def test_rename_can_change_only_the_letter_case(run_command, factory):
     assert (await factory.load_row(GroupRow, group.id)).name == "Lab"
 
 
+async def test_group_that_limits_a_resource_is_not_deleted(run_command, factory, resource):
+    await create_group(factory, "Lab")
+    await run_command("rule set Boardroom --allowed-groups Lab")
+
+    result = await run_command("group delete Lab")
+
+    assert "from the rules of: Boardroom" in result.stderr
+
+
 async def test_group_with_members_is_deleted(run_command, factory, member):
     await create_group(factory, "Lab", member)
 

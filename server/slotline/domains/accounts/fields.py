@@ -27,6 +27,11 @@ def normalize_identifier(name: str) -> str:
     return normalize_name(remove_invisible_characters(name))
 
 
+def is_email_address(text: str) -> bool:
+    # Only the shape is checked: an internal mail server may use a domain such as .local.
+    return len(text) <= MAX_EMAIL_LENGTH and _EMAIL_PATTERN.fullmatch(text) is not None
+
+
 def _validate_identifier(name: str) -> str:
     if any(separator in name for separator in NAME_SEPARATORS):
         raise PydanticCustomError("contains_separator", "must not contain a comma or a semicolon")
@@ -35,8 +40,7 @@ def _validate_identifier(name: str) -> str:
 
 def _validate_email(text: str) -> str | None:
     address = normalize_identifier(text)
-    # Only the shape is checked: an internal mail server may use a domain such as .local.
-    if address and not _EMAIL_PATTERN.fullmatch(address):
+    if address and not is_email_address(address):
         raise PydanticCustomError(
             "invalid_email", "must be one email address, such as ana@example.org"
         )

@@ -16,17 +16,19 @@ from slotline.core.operator_lookup import filter_by_name
 from slotline.domains.accounts.fields import normalize_identifier
 from slotline.domains.accounts.schemas import User
 from slotline.models.accounts import UserRow
+from slotline.models.base import order_by_name
 from slotline.models.filters import filter_by_ids
 
 SELECT_USERS = select(*(UserRow.__table__.c[name] for name in User.model_fields))
 
 
-async def list_users(connection: AsyncConnection) -> list[User]:
-    return await _fetch_users(connection)
+async def list_users(connection: AsyncConnection, *conditions: ColumnElement[bool]) -> list[User]:
+    statement = SELECT_USERS.where(*conditions).order_by(order_by_name(UserRow.username))
+    return [User.model_validate(row) for row in fetch_dicts(await connection.execute(statement))]
 
 
 async def get_user(connection: AsyncConnection, user_id: int) -> User:
-    users = await _fetch_users(connection, UserRow.id == user_id)
+    users = await list_users(connection, UserRow.id == user_id)
     if not users:
         raise ApiError(ErrorCode.NOT_FOUND, f"No user has the id {user_id}")
     return users[0]
@@ -34,7 +36,7 @@ async def get_user(connection: AsyncConnection, user_id: int) -> User:
 
 async def find_user(connection: AsyncConnection, username: str) -> User | None:
     user_id = _select_id_by_username(username)
-    users = await _fetch_users(connection, UserRow.id == user_id)
+    users = await list_users(connection, UserRow.id == user_id)
     return users[0] if users else None
 
 
@@ -78,8 +80,3 @@ def _select_id_by_username(username: str) -> ScalarSelect[int]:
         .correlate(None)
         .scalar_subquery()
     )
-
-
-async def _fetch_users(connection: AsyncConnection, *conditions: ColumnElement[bool]) -> list[User]:
-    statement = SELECT_USERS.where(*conditions).order_by(func.lower(UserRow.username))
-    return [User.model_validate(row) for row in fetch_dicts(await connection.execute(statement))]

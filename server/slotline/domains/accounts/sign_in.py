@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, and_, select
 
 from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
+from slotline.domains.accounts.directory_users import verify_directory_user
 from slotline.domains.accounts.fields import normalize_identifier
 from slotline.domains.accounts.passwords import verify_password
 from slotline.domains.accounts.queries import filter_by_username_or_email
@@ -59,18 +60,24 @@ async def _verify_credentials(
     app: AppContext, client_address: str, request: LoginRequest
 ) -> ColumnElement[bool]:
     """Return a condition that matches the user for as long as the verified password is theirs."""
-    statement = select(UserRow.id, UserRow.username, UserRow.password_hash).where(
-        filter_by_username_or_email(request.username), UserRow.active
-    )
+    statement = select(
+        UserRow.id, UserRow.username, UserRow.password_hash, UserRow.is_directory_user
+    ).where(filter_by_username_or_email(request.username), UserRow.active)
     async with app.password_queue.acquire_slot(client_address):
         async with app.database.connect() as connection:
             user = (await connection.execute(statement)).first()
-        is_correct = await run_throttled_check(
-            app,
-            client_address,
-            user.username if user else normalize_identifier(request.username),
-            partial(verify_password, request.password, user.password_hash if user else None),
-        )
+        username = user.username if user else normalize_identifier(request.username)
+        check = partial(verify_password, request.password, user.password_hash if user else None)
+        uses_directory = app.settings.directory_enabled and (not user or user.is_directory_user)
+        if uses_directory:
+            # It fails, and takes as long as for a local account, which is thus not revealed.
+            is_correct = await check()
+        else:
+            is_correct = await run_throttled_check(app, client_address, username, check)
+    # Outside the queue, so that a slow directory delays no local account.
+    if uses_directory:
+        entry = await verify_directory_user(app, client_address, username, request.password)
+        return UserRow.directory_id == entry.id
     if user is None or not is_correct:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS)
     return and_(UserRow.id == user.id, UserRow.password_hash == user.password_hash)

@@ -1,5 +1,4 @@
 from datetime import datetime, timedelta
-from typing import Literal, NamedTuple
 
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -11,6 +10,8 @@ from slotline.core.revisions import (
     is_schema_current,
     load_current_revision,
 )
+from slotline.domains.checks.result import CheckResult
+from slotline.domains.checks.sign_in import check_directory, check_password_links
 from slotline.domains.mail.outbox import load_outbox_backlog
 from slotline.domains.mail.smtp import MailServerError, probe_mail_server
 from slotline.domains.photos.images import PhotoSize
@@ -20,12 +21,6 @@ from slotline.models.reservations import IS_PENDING, ReservationRow
 from slotline.models.resources import ResourceAdminRow, ResourceRow
 
 LONG_WAIT_HOURS = 48
-
-
-class CheckResult(NamedTuple):
-    name: str
-    status: Literal["ok", "warning", "error"]
-    detail: str
 
 
 async def run_checks(settings: Settings, now: datetime) -> list[CheckResult]:
@@ -57,6 +52,8 @@ async def _check_database(
         await _check_waiting_requests(connection, now),
         await _check_photos(connection, settings),
         await _check_worker(connection, settings, now),
+        await check_password_links(connection, settings, now),
+        await check_directory(connection, settings, now),
     ]
 
 

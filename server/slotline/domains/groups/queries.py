@@ -9,9 +9,12 @@ from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.core.operator_lookup import filter_by_name
 from slotline.domains.accounts.fields import normalize_identifier
-from slotline.domains.groups.schemas import Group
+from slotline.domains.groups.schemas import Group, GroupRule
 from slotline.models.accounts import UserRow
+from slotline.models.base import order_by_name
 from slotline.models.groups import GroupMemberRow, GroupRow
+from slotline.models.resource_groups import ResourceGroupRow
+from slotline.models.resources import ResourceRow
 
 MEMBER_COUNT = (
     select(func.count()).where(GroupMemberRow.group_id == GroupRow.id).scalar_subquery()
@@ -25,7 +28,7 @@ def select_group_names(user_id: SQLColumnExpression[int]) -> ColumnElement[list[
         select(GroupRow.name)
         .join(GroupMemberRow)
         .where(GroupMemberRow.user_id == user_id)
-        .order_by(func.lower(GroupRow.name))
+        .order_by(order_by_name(GroupRow.name))
         .correlate_except(GroupRow, GroupMemberRow)
     )
     return func.array(names.scalar_subquery())
@@ -73,14 +76,24 @@ async def list_usernames_by_group(connection: AsyncConnection) -> dict[int, list
         select(UserRow.username)
         .join(GroupMemberRow)
         .where(GroupMemberRow.group_id == GroupRow.id)
-        .order_by(func.lower(UserRow.username))
+        .order_by(order_by_name(UserRow.username))
     )
     result = await connection.execute(select(GroupRow.id, func.array(usernames.scalar_subquery())))
     return dict(result.all())
 
 
+async def list_group_rules(connection: AsyncConnection, group_id: int) -> list[GroupRule]:
+    statement = (
+        select(ResourceRow.id, ResourceRow.name, ResourceGroupRow.kind)
+        .join(ResourceGroupRow)
+        .where(ResourceGroupRow.group_id == group_id)
+        .order_by(order_by_name(ResourceRow.name), ResourceGroupRow.kind)
+    )
+    return [GroupRule(*row) for row in await connection.execute(statement)]
+
+
 async def _fetch_groups(
     connection: AsyncConnection, *conditions: ColumnElement[bool]
 ) -> list[Group]:
-    statement = SELECT_GROUPS.where(*conditions).order_by(func.lower(GroupRow.name))
+    statement = SELECT_GROUPS.where(*conditions).order_by(order_by_name(GroupRow.name))
     return [Group.model_validate(row) for row in fetch_dicts(await connection.execute(statement))]

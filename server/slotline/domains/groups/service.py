@@ -10,7 +10,7 @@ from slotline.core.errors import FieldErrorCode, InvalidFieldError
 from slotline.domains.activity.schemas import ActivityAction
 from slotline.domains.activity.service import diff_fields, record_activity
 from slotline.domains.context import OperatorContext
-from slotline.domains.groups.queries import find_group, get_group
+from slotline.domains.groups.queries import find_group, get_group, list_group_rules
 from slotline.domains.groups.schemas import Group, GroupFields
 from slotline.models.accounts import UserRow
 from slotline.models.filters import filter_by_ids
@@ -38,7 +38,16 @@ async def rename_group(context: OperatorContext, group_id: int, fields: GroupFie
 
 
 async def delete_group(context: OperatorContext, group_id: int) -> Group:
+    """Refuse while a resource names the group: without it, the resource could be open to all."""
     group = await get_group(context.connection, group_id)
+    if rules := await list_group_rules(context.connection, group_id):
+        resources = "; ".join(dict.fromkeys(rule.resource_name for rule in rules))
+        raise InvalidFieldError(
+            "groupId",
+            FieldErrorCode.GROUP_IN_USE,
+            f"First remove the group {group.name!r} from the rules of: {resources}",
+            {"resources": resources},
+        )
     await context.connection.execute(delete(GroupRow).where(GroupRow.id == group_id))
     await record_activity(context, "group.delete", group.name, subject_id=group_id)
     return group

@@ -62,7 +62,9 @@ async def activate_user(context: OperatorContext, user_id: int) -> None:
         await record_activity(context, "user.activate", user.username, subject_id=user_id)
 
 
-async def deactivate_users(context: OperatorContext, user_ids: Collection[int]) -> Deactivation:
+async def deactivate_users(
+    context: OperatorContext, user_ids: Collection[int], *, by_directory: bool = False
+) -> Deactivation:
     """End the users' access and cancel their pending requests. Approved reservations remain."""
     if not user_ids:
         return Deactivation(0, 0, [], [])
@@ -76,7 +78,7 @@ async def deactivate_users(context: OperatorContext, user_ids: Collection[int]) 
             transaction, user_id, now=context.now
         )
     ]
-    await _set_active(context, user_ids, active=False)
+    await _set_active(context, user_ids, active=False, by_directory=by_directory)
     # Revocation keeps a later activation from reviving a session, a feed or a link.
     session_count = await revoke_access(transaction, user_ids, context.now)
     await revoke_password_links(transaction, user_ids)
@@ -91,12 +93,14 @@ async def activate_users(context: OperatorContext, user_ids: Collection[int]) ->
     await _set_active(context, user_ids, active=True)
 
 
-async def _set_active(context: OperatorContext, user_ids: Collection[int], *, active: bool) -> None:
+async def _set_active(
+    context: OperatorContext, user_ids: Collection[int], *, active: bool, by_directory: bool = False
+) -> None:
     await lock_users(context.connection, user_ids)
     await context.connection.execute(
         update(UserRow)
         .where(filter_by_ids(UserRow.id, user_ids))
-        .values(active=active, is_deactivated_by_directory=False)
+        .values(active=active, is_deactivated_by_directory=by_directory)
     )
 
 

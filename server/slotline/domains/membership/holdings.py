@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.models.accounts import UserRow
+from slotline.models.base import order_by_name
 from slotline.models.filters import filter_by_ids
 from slotline.models.reservations import ReservationRow
 from slotline.models.resources import ResourceAdminRow, ResourceRow
@@ -53,6 +54,6 @@ async def list_solely_administered_resources(
         .where(ResourceRow.active, UserRow.active, UserRow.role == "admin")
         .group_by(ResourceRow.id)
         .having(func.bool_and(filter_by_ids(UserRow.id, user_ids)))
-        .order_by(func.lower(ResourceRow.name))
+        .order_by(order_by_name(ResourceRow.name))
     )
     return list(await connection.scalars(statement))

@@ -1,0 +1,147 @@
+"""Accounts whose password the directory checks."""
+
+import logging
+from functools import partial
+
+from pydantic import ValidationError
+from sqlalchemy import case, exists, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from slotline.core.database import Transaction
+from slotline.core.errors import ApiError, ErrorCode
+from slotline.core.operator_lookup import filter_by_name
+from slotline.domains.accounts.fields import is_email_address
+from slotline.domains.accounts.queries import get_user
+from slotline.domains.accounts.revocation import revoke_access, revoke_password_links
+from slotline.domains.accounts.schemas import UserFields
+from slotline.domains.accounts.throttle import run_throttled_check
+from slotline.domains.activity.service import record_activity
+from slotline.domains.context import AppContext, OperatorContext
+from slotline.domains.directory.client import (
+    DirectoryUnavailableError,
+    find_entry,
+    verify_entry_password,
+)
+from slotline.domains.directory.entries import DirectoryEntry
+from slotline.models.accounts import MAX_DISPLAY_NAME_LENGTH, UserRow
+
+logger = logging.getLogger(__name__)
+
+
+async def verify_directory_user(
+    app: AppContext, client_address: str, username: str, password: str
+) -> DirectoryEntry:
+    """Return the person's entry, having created or updated their account."""
+    try:
+        entry = await find_entry(app.settings, username, app.clock())
+        # The directory matches many spellings of a name, which must share one count.
+        is_correct = await run_throttled_check(
+            app,
+            client_address,
+            entry.username if entry else username,
+            partial(verify_entry_password, app.settings, entry, password),
+        )
+    except DirectoryUnavailableError as error:
+        logger.warning("The directory is unavailable: %s", error.cause_text)
+        raise
+    fields = convert_entry(entry) if entry and is_correct else None
+    if entry is None or fields is None:
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS)
+    async with app.database.begin() as transaction:
+        await _link_account(transaction, entry, fields)
+        await copy_entry_fields(transaction, entry, fields)
+        await transaction.execute(
+            update(UserRow)
+            .where(UserRow.directory_id == entry.id)
+            .values(
+                active=UserRow.active | UserRow.is_deactivated_by_directory,
+                is_deactivated_by_directory=False,
+                directory_checked_at=app.clock(),
+            )
+        )
+    return entry
+
+
+def convert_entry(entry: DirectoryEntry) -> UserFields | None:
+    """Return None if the entry's username or name is not valid here."""
+    try:
+        return UserFields(
+            username=entry.username,
+            display_name=" ".join(entry.display_name.split())[:MAX_DISPLAY_NAME_LENGTH],
+            email=entry.email if is_email_address(entry.email) else None,
+        )
+    except ValidationError as error:
+        logger.warning("The directory entry %r is invalid: %s", entry.dn, error)
+        return None
+
+
+async def copy_entry_fields(
+    transaction: Transaction, entry: DirectoryEntry, fields: UserFields
+) -> None:
+    """Copy the name, the email address if there is one, and the username unless it is taken."""
+    other_user = aliased(UserRow)
+    is_taken = exists().where(filter_by_name(other_user.username, fields.username))
+    await transaction.execute(
+        update(UserRow)
+        .where(UserRow.directory_id == entry.id)
+        .values(
+            username=case((is_taken, UserRow.username), else_=fields.username),
+            display_name=fields.display_name,
+            email=fields.email or UserRow.email,
+        )
+    )
+
+
+async def set_sign_in_method(
+    context: OperatorContext, user_id: int, *, is_directory_user: bool
+) -> None:
+    """Hand an account to the directory's entry of the same username, or make it local again.
+
+    Either way the user is signed out and has no local password.
+    """
+    user = await get_user(context.connection, user_id)
+    if not user.is_directory_user and not is_directory_user:
+        return
+    await revoke_access(context.connection, [user_id], context.now)
+    await revoke_password_links(context.connection, [user_id])
+    await context.connection.execute(
+        update(UserRow)
+        .where(UserRow.id == user_id)
+        .values(
+            is_directory_user=is_directory_user,
+            directory_id=None,
+            password_hash=None,
+            must_change_password=False,
+        )
+    )
+    details = {"is_directory_user": {"from": user.is_directory_user, "to": is_directory_user}}
+    await record_activity(
+        context, "user.update", user.username, subject_id=user_id, details=details
+    )
+
+
+async def _link_account(
+    transaction: Transaction, entry: DirectoryEntry, fields: UserFields
+) -> None:
+    """Give the entry the account that the operator prepared for it, or else a new one."""
+    has_account = select(exists().where(UserRow.directory_id == entry.id))
+    if await transaction.scalar(has_account):
+        return
+    await transaction.execute(
+        update(UserRow)
+        .where(
+            filter_by_name(UserRow.username, fields.username),
+            UserRow.is_directory_user,
+            UserRow.directory_id.is_(None),
+        )
+        .values(directory_id=entry.id)
+    )
+    await transaction.execute(
+        insert(UserRow)
+        .values(**dict(fields), is_directory_user=True, directory_id=entry.id)
+        .on_conflict_do_nothing()
+    )
+    if not await transaction.scalar(has_account):
+        logger.warning("%r cannot sign in: another account has its username", entry.dn)
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS)

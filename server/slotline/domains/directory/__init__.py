@@ -1,0 +1,1 @@
+"""The organisation's LDAP directory or Active Directory. Nothing here touches the database."""

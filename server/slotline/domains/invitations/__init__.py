@@ -1,0 +1,1 @@
+"""Invitations and password resets: links with which a user chooses a password."""
