@@ -1,3 +1,5 @@
+import { createIdempotentOptions } from './createHttpClient';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['BlackoutPage']>} */
@@ -6,8 +8,17 @@ export function fetchBlackouts(http, resourceId) {
 }
 
 /** @returns {Promise<Schemas['CreatedBlackout']>} */
-export function createBlackout(http, resourceId, { start, end, reason }) {
-  return http.post(`/resources/${resourceId}/blackouts`, { start, end, reason });
+export function fetchBlackout(http, resourceId, blackoutId) {
+  return http.get(`/resources/${resourceId}/blackouts/${blackoutId}`);
+}
+
+/** @returns {Promise<Schemas['CreatedBlackout']>} */
+export function createBlackout(http, resourceId, body, idempotencyKey) {
+  return http.post(
+    `/resources/${resourceId}/blackouts`,
+    body,
+    createIdempotentOptions(idempotencyKey),
+  );
 }
 
 export function deleteBlackout(http, { id, resourceId }) {

@@ -23,11 +23,29 @@ export function updateReservation(http, { id, version }, body) {
 }
 
 /**
- * @param {'approve' | 'reject' | 'cancel'} action
+ * @param {'approve' | 'reject' | 'cancel' | 'release'} action
  * @returns {Promise<Schemas['Reservation']>}
  */
 export function changeReservationStatus(http, { id, version }, action, reason) {
   return http.post(`/reservations/${id}/${action}`, { version, reason });
+}
+
+/** Rejects up to `MAX_PAGE_SIZE` requests, of any owners and resources, at the given versions. */
+export function rejectReservations(http, reservations, reason) {
+  return http.post('/reservations/reject', {
+    reservations: reservations.map(({ id, version }) => ({ id, version })),
+    reason,
+  });
+}
+
+/** @returns {Promise<Schemas['Reservation']>} */
+export function checkInReservation(http, reservationId) {
+  return http.post(`/reservations/${reservationId}/check-in`);
+}
+
+/** The adjoining intervals that the owner can reserve now, shortest first. */
+export function fetchExtensions(http, reservationId) {
+  return http.get(`/reservations/${reservationId}/extensions`);
 }
 
 /** @returns {Promise<Schemas['ApprovalPage']>} */

@@ -19,7 +19,7 @@ export function fetchSeries(http, seriesId) {
 
 /**
  * Changes the given occurrences of one series, at the versions that the user saw.
- * @param {'approve' | 'reject' | 'cancel'} action
+ * @param {'approve' | 'reject' | 'cancel' | 'release'} action
  * @returns {Promise<Schemas['SeriesResult']>}
  */
 export function changeSeriesStatus(http, reservations, action, reason) {

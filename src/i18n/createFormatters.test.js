@@ -34,6 +34,13 @@ test.each([
   expect(replaceFixedSpaces(english.formatDuration(minutes))).toBe(expectedText);
 });
 
+test.each([
+  ['2027-10-31T00:00:00Z', '2027-10-31T01:00:00Z', '03:00\u00a0– 03:00 (clocks go back)'],
+  ['2027-03-28T00:30:00Z', '2027-03-28T01:30:00Z', '02:30\u00a0– 04:30 (clocks go forward)'],
+])('the hour from %s to %s names the clock change', (start, end, expectedText) => {
+  expect(createFormatters(createI18n('en'), true).formatTimeRange(start, end)).toBe(expectedText);
+});
+
 test('times follow a 12-hour device', () => {
   const { formatTime } = createFormatters(createI18n('en'), false);
 

@@ -9,6 +9,8 @@ const RELATIVE_DAY_KEYS = { [-1]: 'time.yesterday', 0: 'time.today', 1: 'time.to
 // A Monday without a DST change in any zone.
 const REFERENCE_MONDAY = '2001-01-01';
 
+const isMidnight = (instant) => dayjs(instant).isSame(dayjs(instant).startOf('day'));
+
 /** Formats instants in the device's time zone. An `instant` is any value that dayjs accepts. */
 export function createTimeFormatters({ t, language, is24Hour }) {
   function formatPattern(instant, pattern) {
@@ -28,7 +30,31 @@ export function createTimeFormatters({ t, language, is24Hour }) {
   const formatDateTime = (instant) => `${formatShortDate(instant)}, ${formatTime(instant)}`;
   const formatWallClockTime = (time) =>
     is24Hour ? time : formatTime(`${REFERENCE_MONDAY}T${time}`);
-  const formatTimeRange = (start, end) => `${formatTime(start)}\u00a0– ${formatTime(end)}`;
+
+  /** "clocks go back" or "clocks go forward" when the UTC offset changes in between; else null. */
+  function formatClockChange(start, end) {
+    const offsetChange = dayjs(end).utcOffset() - dayjs(start).utcOffset();
+    if (offsetChange === 0) return null;
+    return t(offsetChange < 0 ? 'time.clocksBack' : 'time.clocksForward');
+  }
+
+  function formatTimeRange(start, end) {
+    const range = `${formatTime(start)}\u00a0– ${formatTime(end)}`;
+    const clockChange = formatClockChange(start, end);
+    return clockChange ? `${range} (${clockChange})` : range;
+  }
+
+  function formatDateRange(first, last) {
+    return isSameDate(first, last)
+      ? formatShortDate(first)
+      : `${formatShortDate(first)} – ${formatShortDate(last)}`;
+  }
+
+  function formatInterval(start, end) {
+    return isSameDate(start, end)
+      ? `${formatShortDate(start)}, ${formatTimeRange(start, end)}`
+      : `${formatDateTime(start)} – ${formatDateTime(end)}`;
+  }
 
   return {
     is24Hour,
@@ -40,8 +66,9 @@ export function createTimeFormatters({ t, language, is24Hour }) {
     formatShortDate,
     /** "Mon 11 Jan, 09:30" */
     formatDateTime,
-    /** "09:30 – 11:00" */
+    /** "09:30 – 11:00", or "03:00 – 03:00 (clocks go back)" */
     formatTimeRange,
+    formatClockChange,
 
     /** "January" */
     formatMonth: (instant) => capitalizeText(formatDatePattern(instant, 'MMMM')),
@@ -55,10 +82,7 @@ export function createTimeFormatters({ t, language, is24Hour }) {
     formatOpeningPeriod: ({ opensAt, closesAt }) =>
       `${formatWallClockTime(opensAt)}\u00a0– ${formatWallClockTime(closesAt)}`,
     /** "Mon 11 Jan – Tue 12 Jan", or one date when both instants lie on it. */
-    formatDateRange: (first, last) =>
-      isSameDate(first, last)
-        ? formatShortDate(first)
-        : `${formatShortDate(first)} – ${formatShortDate(last)}`,
+    formatDateRange,
 
     /** A whole hour from 0 to 24, as "08" or "8a". */
     formatHour: (hour) =>
@@ -75,10 +99,12 @@ export function createTimeFormatters({ t, language, is24Hour }) {
     },
 
     /** "Mon 11 Jan, 09:30 – 11:00", with the end's date when it differs. */
-    formatInterval(start, end) {
-      return isSameDate(start, end)
-        ? `${formatShortDate(start)}, ${formatTimeRange(start, end)}`
-        : `${formatDateTime(start)} – ${formatDateTime(end)}`;
+    formatInterval,
+
+    /** "Mon 11 Jan – Tue 12 Jan, all day" for whole days; otherwise the exact interval. */
+    formatClosedPeriod(start, end) {
+      if (!isMidnight(start) || !isMidnight(end)) return formatInterval(start, end);
+      return t('time.wholeDays', { dates: formatDateRange(start, dayjs(end).subtract(1, 'day')) });
     },
 
     /** "1 h 30 min" or "3 days" */

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 
 import { MAX_PAGE_SIZE } from '../api/createHttpClient';
-import { fetchReservation, fetchReservations } from '../api/reservations';
+import { fetchExtensions, fetchReservation, fetchReservations } from '../api/reservations';
+import { ACTIVE_STATUSES } from '../utils/reservations/statuses';
 import { queryGroups } from './queryGroups';
 
 export const UPCOMING = 'upcoming';
@@ -12,6 +13,15 @@ export function createReservationQuery(reservationId) {
   return {
     key: [queryGroups.reservation, reservationId],
     load: (http) => fetchReservation(http, reservationId),
+  };
+}
+
+/** The intervals by which the owner can extend a reservation. */
+export function createExtensionsQuery(reservationId) {
+  return {
+    key: [queryGroups.suggestions, 'extensions', reservationId],
+    isPersistent: false,
+    load: (http) => fetchExtensions(http, reservationId),
   };
 }
 
@@ -51,7 +61,7 @@ export function createResourceReservationsQuery(resourceId) {
       fetchReservations(http, {
         resourceId,
         from: dayjs().startOf('day').toISOString(),
-        status: ['pending', 'approved'],
+        status: ACTIVE_STATUSES,
         limit: MAX_PAGE_SIZE,
         cursor,
       }),

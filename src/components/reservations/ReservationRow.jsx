@@ -1,18 +1,21 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { capitalizeText } from '../../utils/text';
 import { countDaysBetween } from '../../utils/time/wallClock';
+import { IconLine } from '../IconLine';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useHighlightStyle } from '../useHighlightStyle';
 import { useIsNarrow } from '../useIsNarrow';
+import { formatClosureSummary } from './ClosureNotice';
 import { StatusLabel } from './StatusLabel';
 
 /** A time, with "+1" or "−2" raised after it when it lies on another day than `date`. */
 function RowTime({ instant, date, ...textProps }) {
   const { formatTime } = useFormatters();
-  const styles = useStyles();
   const dayOffset = countDaysBetween(date, instant);
   return (
     <View style={styles.time}>
@@ -33,19 +36,28 @@ export const ReservationRow = memo(function ReservationRow({
   title,
   subtitle,
   isHighlighted = false,
+  isClosureHidden = false,
   onPress,
 }) {
-  const { t, formatInterval, is24Hour } = useFormatters();
-  const styles = useStyles();
+  const { t, formatClockChange, formatInterval, is24Hour } = useFormatters();
+  const highlightStyle = useHighlightStyle(isHighlighted);
   const isStatusInline = !useIsNarrow();
-  const { start, end, status } = reservation;
-  const label = [title, subtitle, formatInterval(start, end), t(`common.status.${status}`)];
+  const { start, end, status, closure } = reservation;
+  const closureText = closure && !isClosureHidden && formatClosureSummary(closure, t);
+  const clockChange = formatClockChange(start, end);
+  const label = [
+    title,
+    subtitle,
+    formatInterval(start, end),
+    closureText,
+    t(`common.status.${status}`),
+  ];
 
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onPress(reservation)}
-      style={[styles.row, isHighlighted && styles.highlighted]}
+      style={[styles.row, highlightStyle]}
     >
       <View style={{ minWidth: is24Hour ? 52 : 72 }}>
         <RowTime instant={start} date={date} variant="strong" />
@@ -60,6 +72,10 @@ export const ReservationRow = memo(function ReservationRow({
             {subtitle}
           </Text>
         ) : null}
+        {clockChange && <IconLine icon="update" text={capitalizeText(clockChange)} />}
+        {closureText && (
+          <IconLine icon="alert-outline" color="warning" text={closureText} numberOfLines={2} />
+        )}
         {!isStatusInline && <StatusLabel status={status} style={styles.stackedStatus} />}
       </View>
       {isStatusInline && <StatusLabel status={status} style={styles.inlineStatus} />}
@@ -67,16 +83,10 @@ export const ReservationRow = memo(function ReservationRow({
   );
 });
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
-  highlighted: {
-    marginHorizontal: -spacing.md,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.lg,
-    backgroundColor: palette.brandTint,
-  },
   time: { flexDirection: 'row', alignItems: 'flex-start', gap: 2 },
   texts: { flex: 1 },
   inlineStatus: { alignSelf: 'center' },
   stackedStatus: { alignSelf: 'flex-start', marginTop: spacing.xs },
-}));
+});

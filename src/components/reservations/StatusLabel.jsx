@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { STATUSES } from '../../utils/reservations/statuses';
 import { Tag } from '../Tag';
-
-export const STATUS_APPEARANCES = {
-  pending: { tone: 'warning', icon: 'clock-outline' },
-  approved: { tone: 'success', icon: 'check' },
-  rejected: { tone: 'danger', icon: 'close' },
-  cancelled: { tone: 'neutral', icon: 'cancel' },
-};
 
 export function StatusLabel({ status, style }) {
   const { t } = useTranslation();
-  return <Tag label={t(`common.status.${status}`)} style={style} {...STATUS_APPEARANCES[status]} />;
+  const { tone, icon } = STATUSES[status];
+  return <Tag label={t(`common.status.${status}`)} tone={tone} icon={icon} style={style} />;
 }

@@ -1,29 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
+import { isApproved } from '../../utils/reservations/statuses';
 import { useToast } from '../useToast';
 import { useStatusChange } from './useStatusChange';
 
-/** `useStatusChange('cancel')`, with a toast that says how many reservations were cancelled. */
-export function useCancellation() {
+/**
+ * `useStatusChange` for giving time back, with a toast that says how many reservations changed.
+ * @param {'cancel' | 'release'} [action]
+ */
+export function useCancellation(action = 'cancel') {
   const { t } = useTranslation();
   const toast = useToast();
-  const cancellation = useStatusChange('cancel');
+  const change = useStatusChange(action);
 
   function reportResults(results) {
     const totalCount = results.length;
     const changedCount = results.filter(({ error }) => !error).length;
-    if (changedCount === totalCount) {
-      toast.showSuccess(t('series.cancelled', { count: totalCount }));
+    if (changedCount < totalCount) {
+      toast.showError(t(`series.results.${action}`, { changedCount, totalCount }));
+    } else if (totalCount === 1 && isApproved(results[0].reservation)) {
+      toast.showSuccess(t('actions.ended'));
     } else {
-      toast.showError(t('series.results.cancel', { changedCount, totalCount }));
+      toast.showSuccess(t(`series.done.${action}`, { count: totalCount }));
     }
   }
 
-  async function run(reservations) {
-    const outcome = await cancellation.run(reservations);
-    if (outcome.data) reportResults(outcome.data);
+  async function run(reservations, reason) {
+    const outcome = await change.run(reservations, reason);
+    if (outcome.data) reportResults(outcome.data.results);
     return outcome;
   }
 
-  return { ...cancellation, run };
+  return { ...change, run };
 }

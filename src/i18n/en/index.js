@@ -1,3 +1,4 @@
+import actions from './actions.json';
 import approvals from './approvals.json';
 import auth from './auth.json';
 import blackouts from './blackouts.json';
@@ -18,6 +19,7 @@ import settings from './settings.json';
 import time from './time.json';
 
 export const en = {
+  actions,
   approvals,
   auth,
   blackouts,

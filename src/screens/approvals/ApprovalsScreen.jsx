@@ -12,11 +12,13 @@ import { Skeleton, SkeletonBlock, SkeletonRow } from '../../components/Skeleton'
 import { TitleBar } from '../../components/TitleBar';
 import { useListProps } from '../../components/useListProps';
 import { useProfile } from '../../hooks/account/useProfile';
-import { useApprovals } from '../../hooks/reservations/useApprovals';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { radii, sizes, spacing } from '../../theme';
+import { hasEnded } from '../../utils/reservations/reservationFilters';
 import { ApprovalCard } from './ApprovalCard';
+import { PastRequestsNotice } from './PastRequestsNotice';
 import { ReviewProvider } from './ReviewProvider';
+import { useApprovals } from './useApprovals';
 
 function QueueSkeleton() {
   const card = (
@@ -69,17 +71,19 @@ export function ApprovalsScreen({ navigation }) {
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const { requests, waitingCount } = query;
+  const reservations = requests.flatMap((request) => request.reservations);
+  const pastRows = reservations.filter((row) => hasEnded(row, now));
 
   const openRequest = useCallback(
-    ({ id, seriesId }) =>
-      seriesId
+    ([{ id, seriesId }, ...otherDates]) =>
+      otherDates.length > 0
         ? navigation.navigate('Series', { seriesId })
         : navigation.navigate('ReservationDetail', { reservationId: id }),
     [navigation],
   );
 
   return (
-    <ReviewProvider>
+    <ReviewProvider reservations={reservations}>
       <Screen>
         <TitleBar
           overline={t(waitingCount ? 'approvals.waiting' : 'approvals.overline', {
@@ -97,6 +101,9 @@ export function ApprovalsScreen({ navigation }) {
           renderItem={({ item }) => (
             <ApprovalCard reservations={item.reservations} now={now} onOpen={openRequest} />
           )}
+          ListHeaderComponent={
+            pastRows.length > 1 ? <PastRequestsNotice reservations={pastRows} /> : null
+          }
           ListEmptyComponent={<EmptyQueue query={query} />}
         />
       </Screen>

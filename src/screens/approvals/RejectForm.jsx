@@ -1,73 +1,114 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
 
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
 import { Text } from '../../components/Text';
 import { WriteNotice } from '../../components/WriteNotice';
 import { useIsOffline } from '../../hooks/account/useAccount';
-import { useCachedReservation } from '../../hooks/reservations/useCachedReservation';
 import { formatDateSpan } from '../../i18n/formatRecurrence';
 import { useFormatters } from '../../i18n/useFormatters';
-import { createTextSchema } from '../../utils/textSchema';
+import { ReasonField, useReasonForm } from '../reservations/ReasonField';
+import { groupIntoRequests } from './approvalRequests';
+import { ChangedDates } from './ChangedDates';
+import { useRevisedRequests } from './useRevisedRequests';
 
-const MAX_REASON_LENGTH = 200;
-const schema = z.object({ reason: createTextSchema({ maxLength: MAX_REASON_LENGTH }) });
+function RequestSummary({ reservations }) {
+  const formatters = useFormatters();
+  const [first] = reservations;
+  return (
+    <View accessible>
+      <Text variant="strong">
+        {first.userDisplayName} · {first.resourceName}
+      </Text>
+      <Text color="secondaryText">
+        {reservations.length === 1
+          ? formatters.formatInterval(first.start, first.end)
+          : formatDateSpan(reservations, formatters)}
+      </Text>
+    </View>
+  );
+}
 
-/** `onSubmit(reservations, reason)` receives the reservations at the versions on display. */
+/**
+ * `onSubmit(reservations, reason)` receives the reservations at the versions on display. After an
+ * owner's edit, the reviewer must accept the new details before the form can be sent.
+ * @param {'competing' | 'past'} [props.cause] Why the app offers to reject these together.
+ */
 export function RejectForm({
-  reservations,
+  reservations: initialRows,
+  cause,
   defaultReason,
-  error,
-  isBusy,
+  mutation,
+  guardProps,
   onChangeReason,
   onSubmit,
+  onClose,
 }) {
-  const formatters = useFormatters();
-  const { t, formatInterval } = formatters;
+  const { t } = useFormatters();
   const isOffline = useIsOffline();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    mode: 'onChange',
-    defaultValues: { reason: defaultReason },
-  });
+  const { control, handleSubmit } = useReasonForm({ defaultReason });
+  const [reservations, setReservations] = useState(initialRows);
+  const revisedRows = useRevisedRequests(reservations);
+  const editedRows = revisedRows.filter((row) => !reservations.includes(row));
+  const requests = groupIntoRequests(reservations);
+  const count = reservations.length;
 
-  // After `version_mismatch`, a single reservation shows its new times and can be sent again.
-  const first = useCachedReservation(reservations[0].id) ?? reservations[0];
-  const isSingle = reservations.length === 1;
-  const submit = handleSubmit(({ reason }) => onSubmit(isSingle ? [first] : reservations, reason));
+  function acceptEdits() {
+    mutation.clearError();
+    setReservations(revisedRows);
+  }
 
   return (
     <>
-      <View>
-        <Text variant="strong">
-          {first.userDisplayName} · {first.resourceName}
-        </Text>
-        <Text color="secondaryText">
-          {isSingle
-            ? formatInterval(first.start, first.end)
-            : formatDateSpan(reservations, formatters)}
-        </Text>
-      </View>
-      <FormTextField
-        multiline
+      {cause && <Text color="secondaryText">{t(`approvals.${cause}.message`)}</Text>}
+      {requests.map((request) => (
+        <RequestSummary key={request.key} reservations={request.reservations} />
+      ))}
+      <ReasonField
         control={control}
-        name="reason"
         label={t('approvals.rejectSheet.reason')}
-        placeholder={t('approvals.rejectSheet.placeholder', { name: first.userDisplayName })}
-        maxLength={MAX_REASON_LENGTH}
+        placeholder={
+          requests.length === 1
+            ? t('approvals.rejectSheet.placeholder', { name: reservations[0].userDisplayName })
+            : t('approvals.rejectSheet.placeholderMany')
+        }
         onChangeText={onChangeReason}
       />
-      <WriteNotice error={error} isOffline={isOffline} />
-      <Button
-        variant="danger"
-        label={t('approvals.rejectSheet.confirm', { count: reservations.length })}
-        isBusy={isBusy}
-        isDisabled={isOffline}
-        onPress={submit}
-      />
+      {editedRows.length > 0 ? (
+        <>
+          <ChangedDates
+            isAnnounced
+            title={t('approvals.rejectSheet.edited')}
+            reservations={editedRows}
+          />
+          <Button
+            variant="secondary"
+            label={t('approvals.rejectSheet.acceptEdit')}
+            onPress={acceptEdits}
+            {...guardProps}
+          />
+        </>
+      ) : (
+        <>
+          <WriteNotice error={mutation.error} isOffline={isOffline} />
+          <Button
+            variant="danger"
+            label={t(`approvals.rejectSheet.${cause ? 'confirmRequests' : 'confirm'}`, { count })}
+            isBusy={mutation.isPending}
+            isDisabled={isOffline}
+            onPress={handleSubmit(({ reason }) => onSubmit(reservations, reason))}
+            {...guardProps}
+          />
+        </>
+      )}
+      {cause && (
+        <Button
+          variant="secondary"
+          label={t('approvals.rejectSheet.leavePending')}
+          onPress={onClose}
+          {...guardProps}
+        />
+      )}
     </>
   );
 }

@@ -1,15 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { useIsOffline } from '../../hooks/account/useAccount';
 import { useStatusChange } from '../../hooks/reservations/useStatusChange';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme';
 import { useReviewContext } from './ReviewProvider';
-
-// The buttons share a row equally, and stack when a large font makes them wider than half of it.
-const MIN_BUTTON_WIDTH = 110;
 
 /**
  * Reject and Approve for one pending reservation, or for several occurrences of one series.
@@ -17,7 +12,6 @@ const MIN_BUTTON_WIDTH = 110;
  */
 export function ReviewControls({ reservations, subject, isCompact = false, isPrimary = true }) {
   const { t, formatError } = useFormatters();
-  const { fontScale } = useWindowDimensions();
   const toast = useToast();
   const isOffline = useIsOffline();
   const review = useReviewContext();
@@ -26,27 +20,25 @@ export function ReviewControls({ reservations, subject, isCompact = false, isPri
   const isBlocked = reservations.every(({ conflict }) => conflict);
 
   async function approve() {
-    if (!review.acceptApprovalPress()) return;
-    const { data: results, error } = await approval.run(reservations);
+    const { data, error } = await approval.run(reservations);
     // A toast, because a refusal can remove this control when the list reloads.
     if (error) toast.showError(formatError(error));
-    if (results) review.reportResults('approve', results);
+    if (data) review.reportApproval(data);
   }
 
   function getButtonProps(action) {
     const label = t(`approvals.${action}`, { count: reservations.length });
     const name = subject ? `${label}, ${subject}` : label;
-    const style = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
-    return { label, 'aria-label': name, isCompact, style };
+    return { label, 'aria-label': name, isCompact, ...review.guardProps };
   }
 
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         {...getButtonProps('reject')}
         variant="danger"
         isDisabled={isOffline || approval.isPending}
-        onPress={() => review.openRejectForm(reservations)}
+        onPress={() => review.openRejectForm({ reservations })}
       />
       <Button
         {...getButtonProps('approve')}
@@ -56,11 +48,6 @@ export function ReviewControls({ reservations, subject, isCompact = false, isPri
         isDisabled={isOffline}
         onPress={approve}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
-});

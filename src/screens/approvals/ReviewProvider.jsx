@@ -1,97 +1,113 @@
-import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useStatusChange } from '../../hooks/reservations/useStatusChange';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useToast } from '../../hooks/useToast';
+import { getLayoutKey } from './approvalRequests';
 import { OccurrenceResults } from './OccurrenceResults';
 import { RejectForm } from './RejectForm';
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
-const SUCCESS_KEYS = { approve: 'approvals.approved', reject: 'approvals.rejected' };
+import { useSettlingDelay } from './useSettlingDelay';
 
 const ReviewContext = createContext(null);
 
+const hasRefusal = (results) => results.some(({ error }) => error);
+
+/** A typed reason belongs to exactly these reservations, at these versions. */
+const getDraftKey = (reservations) => reservations.map(({ id, version }) => [id, version]).join();
+
+/** `guardProps` make a Button ignore presses, without a change of colour, just after the list moved. */
 export function useReviewContext() {
   return useContext(ReviewContext);
 }
 
 /**
- * Wraps a screen that has review controls. It hosts the reject form and the results of a series,
- * which outlive the control that opened them, in one Sheet: iOS cannot swap two modals.
+ * Wraps a screen that shows `reservations` with review controls. It hosts the reject form and the
+ * results of a series, which outlive the control that opened them, in one Sheet: iOS cannot swap
+ * two modals.
  */
-export function ReviewProvider({ children }) {
+export function ReviewProvider({ reservations, children }) {
   const { t } = useTranslation();
   const toast = useToast();
   const rejection = useStatusChange('reject');
-  const [rowsToReject, setRowsToReject] = useState(null);
+  const isSettling = useSettlingDelay(getLayoutKey(reservations, useCurrentMinute()));
+  const [rejectForm, setRejectForm] = useState(null);
   const [report, setReport] = useState(null);
   const [reasonDrafts] = useState(() => new Map());
-  const lastApprovalTimeRef = useRef(-Infinity);
 
   const review = useMemo(
     () => ({
-      openRejectForm: setRowsToReject,
+      guardProps: isSettling ? { disabled: true } : {},
+      openRejectForm: setRejectForm,
 
-      reportResults(action, results) {
-        if (results.some(({ error }) => error)) setReport({ action, results });
-        else toast.showSuccess(t(SUCCESS_KEYS[action], { count: results.length }));
-      },
-
-      /** False for the second tap of a double tap, which may land on the card that moved up. */
-      acceptApprovalPress() {
-        const elapsedMs = performance.now() - lastApprovalTimeRef.current;
-        lastApprovalTimeRef.current = performance.now();
-        return elapsedMs > DOUBLE_TAP_INTERVAL_MS;
+      reportApproval({ results, competingRequests }) {
+        if (hasRefusal(results)) setReport({ action: 'approve', results });
+        else toast.showSuccess(t('approvals.approved', { count: results.length }));
+        if (competingRequests.length === 0) return;
+        // A form that the reviewer opened during the request is not replaced.
+        setRejectForm((form) => form ?? { cause: 'competing', reservations: competingRequests });
       },
     }),
-    [t, toast],
+    [isSettling, t, toast],
   );
 
-  async function reject(reservations, reason) {
-    const { data: results } = await rejection.run(reservations, reason || undefined);
-    if (!results) return;
-    setRowsToReject(null);
-    review.reportResults('reject', results);
+  function describeRejection(results, reason) {
+    const hasOtherReason = results.some(
+      ({ reservation }) => (reservation.rejectReason ?? '') !== reason,
+    );
+    if (hasOtherReason) return t('approvals.rejectedEarlier');
+    const key = rejectForm.cause ? 'approvals.requestsRejected' : 'approvals.rejected';
+    return t(key, { count: results.length });
+  }
+
+  async function reject(shownRows, reason) {
+    const { data } = await rejection.run(shownRows, reason || undefined);
+    if (!data) return;
+    setRejectForm(null);
+    if (hasRefusal(data.results)) setReport({ action: 'reject', results: data.results });
+    else toast.showSuccess(describeRejection(data.results, reason));
   }
 
   function closeRejectForm() {
     if (rejection.isPending) return;
-    setRowsToReject(null);
+    setRejectForm(null);
     rejection.clearError();
   }
 
-  function renderSheet() {
-    if (report) {
-      const closeReport = () => setReport(null);
-      const title = t(`series.results.${report.action}`, {
-        changedCount: report.results.filter(({ error }) => !error).length,
-        totalCount: report.results.length,
-      });
-      return (
-        <Sheet
-          title={title}
-          onClose={closeReport}
-          footer={<Button variant="secondary" label={t('common.done')} onPress={closeReport} />}
-        >
-          <OccurrenceResults results={report.results} />
-        </Sheet>
-      );
-    }
-    if (!rowsToReject) return null;
+  function renderReport({ action, results }) {
+    const closeReport = () => setReport(null);
+    const title = t(`series.results.${action}`, {
+      changedCount: results.filter(({ error }) => !error).length,
+      totalCount: results.length,
+    });
+    return (
+      <Sheet
+        title={title}
+        onClose={closeReport}
+        footer={<Button variant="secondary" label={t('common.done')} onPress={closeReport} />}
+      >
+        <OccurrenceResults results={results} />
+      </Sheet>
+    );
+  }
 
-    const [{ id }] = rowsToReject;
-    const title = t('approvals.rejectSheet.title', { count: rowsToReject.length });
+  function renderRejectForm({ cause, reservations: rows }) {
+    const draftKey = getDraftKey(rows);
+    const defaultReason = cause ? t(`approvals.${cause}.defaultReason`) : '';
+    const title = t(`approvals.${cause ?? 'rejectSheet'}.title`, { count: rows.length });
     return (
       <Sheet title={title} onClose={closeRejectForm}>
         <RejectForm
-          reservations={rowsToReject}
-          defaultReason={reasonDrafts.get(id) ?? ''}
-          error={rejection.error}
-          isBusy={rejection.isPending}
-          onChangeReason={(reason) => reasonDrafts.set(id, reason)}
+          reservations={rows}
+          cause={cause}
+          defaultReason={reasonDrafts.get(draftKey) ?? defaultReason}
+          mutation={rejection}
+          guardProps={review.guardProps}
+          onChangeReason={(reason) => reasonDrafts.set(draftKey, reason)}
           onSubmit={reject}
+          onClose={closeRejectForm}
         />
       </Sheet>
     );
@@ -100,7 +116,7 @@ export function ReviewProvider({ children }) {
   return (
     <ReviewContext value={review}>
       {children}
-      {renderSheet()}
+      {report ? renderReport(report) : rejectForm && renderRejectForm(rejectForm)}
     </ReviewContext>
   );
 }

@@ -2,73 +2,94 @@ import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Notice } from '../../components/Notice';
+import { QueryBanner } from '../../components/QueryBanner';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ReservationRow } from '../../components/reservations/ReservationRow';
 import { Screen } from '../../components/Screen';
-import { useCachedReservation } from '../../hooks/reservations/useCachedReservation';
-import { useOpenReservation } from '../../hooks/reservations/useOpenReservation';
+import { GroupedListSkeleton } from '../../components/Skeleton';
+import { useResource } from '../../hooks/resources/useResources';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
+import { isActive } from '../../utils/reservations/statuses';
 import { groupByDate } from '../../utils/time/groupByDate';
 import { BlackoutCard } from './BlackoutCard';
+import { useAffectedReservations } from './useBlackouts';
 
-/** Shows the cached copy when it is newer: the row can be opened and rejected from this screen. */
-function AffectedRow({ reservation: initialRow, onPress }) {
-  const cachedRow = useCachedReservation(initialRow.id);
-  const reservation = cachedRow?.version > initialRow.version ? cachedRow : initialRow;
-  return (
+/** The pending and approved reservations that the blackout `{resourceId, blackoutId}` overlaps. */
+export function AffectedReservationsScreen({ navigation, route }) {
+  const { resourceId } = route.params;
+  const { t } = useFormatters();
+  const resource = useResource(resourceId).data;
+  const query = useAffectedReservations(route.params);
+  const reservations = query.items?.filter(isActive) ?? [];
+  const count = reservations.length;
+
+  const header = query.blackout && (
+    <>
+      <BlackoutCard blackout={query.blackout} />
+      {count > 0 && (
+        <Notice
+          tone="warning"
+          message={t('blackouts.affectedCount', { count })}
+          detail={t(
+            resource?.rules.allowRelease ? 'blackouts.releaseHint' : 'blackouts.affectedHint',
+          )}
+          style={styles.notice}
+        />
+      )}
+    </>
+  );
+
+  const renderRow = (reservation) => (
     <ReservationRow
+      isClosureHidden
       reservation={reservation}
       title={reservation.userDisplayName}
       subtitle={reservation.description}
-      onPress={onPress}
+      onPress={({ id }) => navigation.navigate('ReservationDetail', { reservationId: id })}
     />
-  );
-}
-
-/** The reservations that a blackout overlapped when it was added. */
-export function AffectedReservationsScreen({ navigation, route }) {
-  const { blackout, affectedReservations } = route.params;
-  const { t } = useFormatters();
-  const openReservation = useOpenReservation();
-
-  const header = (
-    <>
-      <BlackoutCard blackout={blackout} />
-      <Notice
-        tone="warning"
-        message={t('blackouts.affectedCount', { count: affectedReservations.length })}
-        detail={t('blackouts.affectedHint')}
-        style={styles.notice}
-      />
-    </>
   );
 
   return (
     <Screen>
       <NavigationBar
         title={t('blackouts.affectedTitle')}
-        subtitle={affectedReservations[0].resourceName}
+        subtitle={resource?.name}
         onBack={navigation.goBack}
       />
+      <QueryBanner query={query} />
       <GroupedList
-        sections={groupByDate(affectedReservations, ({ start }) => start)}
+        query={query}
+        sections={groupByDate(reservations, ({ start }) => start)}
         ListHeaderComponent={header}
-        renderRow={(reservation) => (
-          <AffectedRow reservation={reservation} onPress={openReservation} />
-        )}
+        renderRow={renderRow}
+        ListEmptyComponent={
+          query.data ? (
+            <EmptyState
+              icon="calendar-check-outline"
+              tone="success"
+              title={t('blackouts.noneAffected')}
+              message={t('blackouts.noneAffectedHint')}
+            />
+          ) : (
+            <QueryPlaceholder query={query} skeleton={<GroupedListSkeleton />} />
+          )
+        }
       />
-      <ActionBar>
-        <Button
-          variant="secondary"
-          icon="message-outline"
-          label={t('blackouts.writeMessage')}
-          onPress={() => navigation.navigate('Thread', { resourceId: blackout.resourceId })}
-        />
-        <Button label={t('common.done')} onPress={navigation.goBack} />
-      </ActionBar>
+      {count > 0 && (
+        <ActionBar>
+          <Button
+            variant="secondary"
+            icon="message-outline"
+            label={t('blackouts.writeMessage')}
+            onPress={() => navigation.navigate('Thread', { resourceId })}
+          />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { DiscardSheet } from '../../components/ConfirmSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { IntervalFields } from '../../components/IntervalFields';
 import { NavigationBar } from '../../components/NavigationBar';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
@@ -23,14 +24,11 @@ import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createDaytimeInput } from '../../utils/reservations/defaultSlot';
 import { createTextSchema } from '../../utils/textSchema';
-import {
-  resolveIntervalInput,
-  toIntervalInput,
-  validateIntervalInput,
-} from '../../utils/time/intervalInput';
-import { getDayRange, toInterval } from '../../utils/time/timeRanges';
+import { resolveIntervalInput, validateIntervalInput } from '../../utils/time/intervalInput';
+import { toInterval } from '../../utils/time/timeRanges';
 import { toDateString } from '../../utils/time/wallClock';
 import { useAddBlackout } from './useBlackouts';
+import { widenToWholeDays } from './wholeDays';
 
 const MAX_REASON_LENGTH = 200;
 
@@ -44,6 +42,22 @@ function getFieldErrors(error) {
   const fieldErrors = error?.fieldErrors ?? {};
   if (fieldErrors.end?.code !== 'in_past') return fieldErrors;
   return { ...fieldErrors, end: { code: 'in_past', params: { context: 'end' } } };
+}
+
+/** The period that Save will close, in words. It is absent while the times are invalid. */
+function PeriodSummary({ input }) {
+  const { t, formatClosedPeriod, formatDuration } = useFormatters();
+  const { start, end, minutes } = resolveIntervalInput(input);
+  if (!(minutes > 0)) return null;
+  return (
+    <Notice
+      isPinned
+      tone="brand"
+      icon="calendar-remove-outline"
+      caption={t('blackouts.summary', { duration: formatDuration(minutes) })}
+      message={formatClosedPeriod(start, end)}
+    />
+  );
 }
 
 export function BlackoutFormScreen({ navigation, route }) {
@@ -66,23 +80,28 @@ export function BlackoutFormScreen({ navigation, route }) {
   const hasInlineError = fieldErrors.reason || fieldErrors.start || fieldErrors.end;
 
   const handleSave = handleSubmit(async ({ reason, interval }) => {
-    const { data } = await addition.run({ reason, ...toInterval(resolveIntervalInput(interval)) });
-    if (!data) return;
-    toast.showSuccess(t('blackouts.added'));
+    const { data, error } = await addition.run({
+      reason,
+      ...toInterval(resolveIntervalInput(interval)),
+    });
+    // The form was changed after a save whose response was lost. The list shows what that stored.
+    const isSavedEarlier = error?.fieldErrors['Idempotency-Key']?.code === 'idempotency_key_reused';
+    if (!data && !isSavedEarlier) return;
+
+    if (data) toast.showSuccess(t('blackouts.added'));
+    else toast.showError(t('blackouts.addedEarlier'));
     guard.allowLeaving();
     if (!navigation.isFocused()) return;
-    if (data.affectedReservations.length > 0) navigation.replace('AffectedReservations', data);
-    else navigation.goBack();
+    if (data?.affectedReservations.length > 0) {
+      navigation.replace('AffectedReservations', { resourceId, blackoutId: data.id });
+    } else {
+      navigation.goBack();
+    }
   });
 
   function handleIntervalChange(input) {
     addition.clearError();
     intervalField.onChange(input);
-  }
-
-  function selectWholeDay() {
-    const { start, end } = getDayRange(intervalField.value.startDate);
-    handleIntervalChange(toIntervalInput(start, end));
   }
 
   return (
@@ -115,7 +134,7 @@ export function BlackoutFormScreen({ navigation, route }) {
               role="button"
               icon="calendar-today"
               label={t('blackouts.wholeDay')}
-              onPress={selectWholeDay}
+              onPress={() => handleIntervalChange(widenToWholeDays(intervalField.value))}
             />
           </ChipGroup>
         </Card>
@@ -124,6 +143,7 @@ export function BlackoutFormScreen({ navigation, route }) {
         </Text>
       </ScrollContent>
       <ActionBar>
+        <PeriodSummary input={intervalField.value} />
         <WriteNotice error={hasInlineError ? null : addition.error} isOffline={isOffline} />
         <Button
           label={t('common.save')}

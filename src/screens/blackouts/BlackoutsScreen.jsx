@@ -18,12 +18,10 @@ import { useResource } from '../../hooks/resources/useResources';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { BlackoutCard } from './BlackoutCard';
-import { formatBlackoutPeriod } from './formatBlackoutPeriod';
 import { useBlackouts, useRemoveBlackout } from './useBlackouts';
 
 function RemoveBlackoutSheet({ blackout, onClose }) {
-  const formatters = useFormatters();
-  const { t } = formatters;
+  const { t, formatClosedPeriod } = useFormatters();
   const toast = useToast();
   const isOffline = useIsOffline();
   const removal = useRemoveBlackout();
@@ -40,7 +38,7 @@ function RemoveBlackoutSheet({ blackout, onClose }) {
       title={t('blackouts.removeTitle')}
       message={t('blackouts.removeMessage', {
         reason: blackout.reason,
-        interval: formatBlackoutPeriod(blackout, formatters),
+        interval: formatClosedPeriod(blackout.start, blackout.end),
       })}
       confirmLabel={t('blackouts.remove')}
       dismissLabel={t('blackouts.keep')}
@@ -61,8 +59,11 @@ export function BlackoutsScreen({ navigation, route }) {
   const query = useBlackouts(resourceId);
   const [blackoutToRemove, setBlackoutToRemove] = useState(null);
 
+  const openAffected = ({ id }) =>
+    navigation.navigate('AffectedReservations', { resourceId, blackoutId: id });
+
   const renderItem = ({ item }) => (
-    <BlackoutCard blackout={item}>
+    <BlackoutCard blackout={item} onOpenAffected={canManage ? () => openAffected(item) : undefined}>
       {canManage && (
         <IconButton
           icon="trash-can-outline"

@@ -1,15 +1,18 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 
-import { createBlackout, deleteBlackout, fetchBlackouts } from '../../api/blackouts';
-import { MAX_PAGE_SIZE } from '../../api/createHttpClient';
-import { fetchReservations } from '../../api/reservations';
+import { createBlackout, deleteBlackout } from '../../api/blackouts';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useAdministratorWrite } from '../../hooks/resources/useAdministratorWrite';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { createBlackoutsQuery, updateBlackouts } from '../../queries/blackouts';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useServices } from '../../hooks/useRuntime';
+import {
+  createAffectedQuery,
+  createBlackoutsQuery,
+  insertBlackout,
+  removeBlackout,
+} from '../../queries/blackouts';
 import { queryGroups, scheduleGroups } from '../../queries/queryGroups';
-import { compareByStart } from '../../utils/reservations/reservationFilters';
-import { isSameInterval } from '../../utils/time/timeRanges';
 
 const CHANGED_GROUPS = [queryGroups.blackouts, ...scheduleGroups];
 
@@ -18,50 +21,34 @@ export function useBlackouts(resourceId) {
   return useCachedQuery(createBlackoutsQuery(resourceId));
 }
 
-/** The result that `createBlackout` gave for `body`, or null when no such blackout exists. */
-async function findCreatedBlackout(http, resourceId, body) {
-  const { items } = await fetchBlackouts(http, resourceId);
-  const blackout = items.find((item) => item.reason === body.reason && isSameInterval(item, body));
-  if (!blackout) return null;
-
-  const affected = await fetchReservations(http, {
-    resourceId,
-    from: new Date(Math.max(Date.parse(body.start), Date.now())).toISOString(),
-    to: body.end,
-    status: ['pending', 'approved'],
-    limit: MAX_PAGE_SIZE,
-  });
-  return { ...blackout, affectedReservations: affected.items };
+/** `items` holds the pending and approved reservations that the blackout overlaps. */
+export function useAffectedReservations({ resourceId, blackoutId }) {
+  const query = usePagedQuery(createAffectedQuery(resourceId, blackoutId));
+  return { ...query, blackout: query.firstPage?.blackout };
 }
 
 /**
- * `run({start, end, reason})` resolves with the blackout and its `affectedReservations`.
- * The route takes no idempotency key, so a repeated attempt first looks for the earlier one's result.
+ * `run({start, end, reason})` resolves with the blackout and its `affectedReservations`. All attempts
+ * share one idempotency key, so a form that is changed after a lost response adds no second blackout.
  */
 export function useAddBlackout(resourceId) {
   const { http, cache } = useAccount();
-  const hasAttemptedRef = useRef(false);
+  const [idempotencyKey] = useState(useServices().createUuid);
 
   return useAdministratorWrite(async (body) => {
-    const earlierResult = hasAttemptedRef.current
-      ? await findCreatedBlackout(http, resourceId, body)
-      : null;
-    hasAttemptedRef.current = true;
-    const { affectedReservations, ...blackout } =
-      earlierResult ?? (await createBlackout(http, resourceId, body));
-    updateBlackouts(cache, resourceId, (blackouts) =>
-      [...blackouts.filter(({ id }) => id !== blackout.id), blackout].sort(compareByStart),
-    );
-    return { blackout, affectedReservations };
+    const created = await createBlackout(http, resourceId, body, idempotencyKey);
+    insertBlackout(cache, created);
+    return created;
   }, CHANGED_GROUPS);
 }
 
 export function useRemoveBlackout() {
   const { http, cache } = useAccount();
   return useAdministratorWrite(async (blackout) => {
-    await deleteBlackout(http, blackout);
-    updateBlackouts(cache, blackout.resourceId, (blackouts) =>
-      blackouts.filter(({ id }) => id !== blackout.id),
-    );
+    await deleteBlackout(http, blackout).catch((error) => {
+      // An earlier attempt whose response was lost, or another administrator, has removed it.
+      if (error.code !== 'not_found') throw error;
+    });
+    removeBlackout(cache, blackout);
   }, CHANGED_GROUPS);
 }

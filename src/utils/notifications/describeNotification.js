@@ -1,10 +1,28 @@
-const REVIEW_STATUSES = ['approved', 'rejected', 'cancelled'];
+/** For each type, the kind of text that it gets. `params.status` selects among several. */
+const KINDS = {
+  message_new: { default: 'message' },
+  reservation_new: { default: 'requested', approved: 'booked' },
+  reservation_reviewed: { approved: 'approved', rejected: 'rejected', cancelled: 'cancelled' },
+  reservation_assigned: { default: 'requestedForYou', approved: 'bookedForYou' },
+  reservation_released: { cancelled: 'released', approved: 'endedEarly' },
+  reservation_no_show: { default: 'noShow' },
+  resource_closed: { default: 'closed' },
+  slot_available: { default: 'available' },
+};
+
+// The kinds that name the person who acted, and those that end with a sentence of their own.
+const ACTOR_KINDS = [
+  'requested',
+  'booked',
+  'requestedForYou',
+  'bookedForYou',
+  'released',
+  'endedEarly',
+];
+const HINTED_KINDS = ['noShow', 'closed', 'available'];
 
 function getKind({ type, params }) {
-  if (type === 'message_new') return 'message';
-  if (type === 'reservation_new') return 'requested';
-  const isKnownReview = type === 'reservation_reviewed' && REVIEW_STATUSES.includes(params.status);
-  return isKnownReview ? params.status : 'unknown';
+  return KINDS[type]?.[params.status] ?? KINDS[type]?.default ?? 'unknown';
 }
 
 function listDetails(kind, params, { t, formatInterval }) {
@@ -12,9 +30,12 @@ function listDetails(kind, params, { t, formatInterval }) {
   if (kind === 'message') return [`${actorDisplayName}: ${preview}`];
 
   const interval = formatInterval(start, end);
-  const time = occurrenceCount > 1 ? t('inbox.seriesStart', { interval }) : interval;
-  if (kind === 'requested') return [actorDisplayName, time];
-  return reason ? [time, t('inbox.reason', { reason })] : [time];
+  return [
+    ACTOR_KINDS.includes(kind) && actorDisplayName,
+    occurrenceCount > 1 ? t('inbox.seriesStart', { interval }) : interval,
+    reason && t('inbox.reason', { reason }),
+    HINTED_KINDS.includes(kind) && t(`inbox.hints.${kind}`),
+  ].filter(Boolean);
 }
 
 /**

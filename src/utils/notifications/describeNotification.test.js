@@ -33,6 +33,24 @@ test.each([
   expect(describeItem('reservation_reviewed', { status }).title).toBe(title);
 });
 
+test.each([
+  ['reservation_new', 'approved', 'Projector: booked'],
+  ['reservation_assigned', undefined, 'Projector: requested for you'],
+  ['reservation_assigned', 'approved', 'Projector: booked for you'],
+  ['reservation_released', 'cancelled', 'Projector: reservation released'],
+  ['reservation_released', 'approved', 'Projector: reservation ended early'],
+])('%s with status %s says who did what', (type, status, title) => {
+  expect(describeItem(type, { status })).toMatchObject({ title, details: ['Radu Stan', INTERVAL] });
+});
+
+test.each([
+  ['reservation_no_show', 'Projector: reservation released', 'Nobody checked in on time.'],
+  ['resource_closed', 'Projector: closed during your reservation', 'Open it to see your options.'],
+  ['slot_available', 'Projector: your time is free', 'The first to book gets it.'],
+])('%s ends with what follows from it', (type, title, hint) => {
+  expect(describeItem(type)).toMatchObject({ title, details: [INTERVAL, hint] });
+});
+
 test('a reason that looks like a template stays verbatim', () => {
   const reason = '$t(inbox.unread) {{count}} <b>';
   const { details } = describeItem('reservation_reviewed', { status: 'rejected', reason });

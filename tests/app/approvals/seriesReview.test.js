@@ -86,3 +86,55 @@ test('the owner cancels the dates that remain pending', async () => {
 
   await expectStatuses('Approved', 'Cancelled', 'Cancelled');
 });
+
+test('a reason dismissed for one date does not appear in Reject all', async () => {
+  const { mihai } = await createTeamWithSeries();
+  await launchOnTab('Approvals', { server, user: mihai });
+  await press('Review dates one by one');
+  await press('Reject, Tue 12 Jan');
+  await fillField('Reason (optional)', 'Audit that day');
+  await press('Close');
+
+  await press('Reject all');
+
+  expect(await screen.findByLabelText('Reason (optional)')).toHaveDisplayValue('');
+});
+
+describe('with one date lengthened and another moved to a Saturday', () => {
+  beforeEach(async () => {
+    const { ana, mihai, createSeries } = await createTeam(server, { maxBookingMinutes: 4320 });
+    const { items } = await createSeries(
+      { frequency: 'weekly', occurrenceCount: 4 },
+      { description: 'Stand-up' },
+    );
+    await ana.api.put(`/reservations/${items[1].id}`, {
+      start: items[1].start,
+      end: '2027-01-21T11:00:00+02:00',
+      description: 'Hackathon',
+    });
+    await ana.api.put(`/reservations/${items[2].id}`, {
+      start: '2027-01-30T10:00:00+02:00',
+      end: '2027-01-30T11:00:00+02:00',
+      description: 'Stand-up',
+    });
+    await launchOnTab('Approvals', { server, user: mihai });
+  });
+
+  test('the card shows both dates in full', async () => {
+    expect(await screen.findByText('Tue 19 Jan, 10:00 – Thu 21 Jan, 11:00')).toBeOnTheScreen();
+    expect(screen.getByText('2 days 1 h · Hackathon')).toBeOnTheScreen();
+    expect(screen.getByText('Sat 30 Jan, 10:00 – 11:00')).toBeOnTheScreen();
+  });
+
+  test('the series screen marks both dates', async () => {
+    await press('Review dates one by one');
+    await screen.findByText(/^Every week/);
+
+    expect(listRowNames()).toEqual([
+      'Tue 12 Jan, 10:00 – 11:00, Pending',
+      'Tue 19 Jan, 10:00 – Thu 21 Jan, 11:00, Changed · 2 days 1 h · Hackathon, Pending',
+      'Sat 30 Jan, 10:00 – 11:00, Changed · 1 h, Pending',
+      'Tue 2 Feb, 10:00 – 11:00, Pending',
+    ]);
+  });
+});

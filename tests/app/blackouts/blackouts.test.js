@@ -59,13 +59,64 @@ test('Whole day covers the date from midnight to midnight', async () => {
   expect(await screen.findByText('Mon 11 Jan, all day')).toBeOnTheScreen();
 });
 
+test('Whole day keeps every day of a longer blackout, as the summary says before Save', async () => {
+  await launchBlackouts();
+  await press('Add blackout');
+  await setPickerValue('Date', '2027-01-12');
+  await setPickerValue('End date', '2027-01-14');
+
+  await press('Whole day');
+
+  expect(await screen.findByText('Tue 12 Jan – Thu 14 Jan, all day')).toBeOnTheScreen();
+  expect(screen.getByText('Closed for 3 days')).toBeOnTheScreen();
+});
+
+describe('after a lost response', () => {
+  const listReasons = async () =>
+    (await server.query('SELECT reason FROM blackouts')).map(({ reason }) => reason);
+
+  beforeEach(async () => {
+    const app = await launchBlackouts();
+    app.loseNextResponse('POST');
+    await addBlackout('Repainting');
+    await app.waitForRequests();
+    await app.resume();
+  });
+
+  test('saving again adds one blackout', async () => {
+    await press('Save');
+
+    await screen.findByText('Blackout added');
+    expect(await listReasons()).toEqual(['Repainting']);
+  });
+
+  test('saving a changed form says that the first attempt was stored', async () => {
+    await fillField('Reason', 'New carpet');
+
+    await press('Save');
+
+    await screen.findByText('Your first attempt was saved, without your later changes');
+    expect(await listReasons()).toEqual(['Repainting']);
+  });
+});
+
+test('the affected reservations of an earlier blackout can be reopened', async () => {
+  const { start, end } = await team.createReservation({ status: 'approved' });
+  await server.createBlackout({ resource: team.resource, start, end });
+  await launchBlackouts();
+
+  await press('Affected reservations');
+
+  expect(await screen.findByRole('button', { name: /^Ana Pop, .*Approved$/ })).toBeOnTheScreen();
+});
+
 test('a blackout needs a reason', async () => {
   await launchBlackouts();
   await addBlackout('   ');
   expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
 });
 
-test('an affected request shows its new status after a rejection', async () => {
+test('an affected request leaves the list once it is rejected', async () => {
   await team.createReservation({ date: '2027-01-11' });
   await launchBlackouts();
   await addBlackout('Repainting');
@@ -76,7 +127,7 @@ test('an affected request shows its new status after a rejection', async () => {
   await screen.findByText('Reservation rejected');
   await press('Back');
 
-  expect(await screen.findByRole('button', { name: /, Rejected$/ })).toBeOnTheScreen();
+  expect(await screen.findByText('No reservations are affected')).toBeOnTheScreen();
 });
 
 test('an affected reservation is listed after adding, and opens', async () => {

@@ -135,11 +135,12 @@ describe('from a notification', () => {
     expect(await fetchOwnReservations(ana)).toMatchObject([{ status: 'approved' }]);
   });
 
-  test("the user's own pending request opens in the form", async () => {
+  test("an administrator's own pending request leads on to the form", async () => {
     const { mihai, createReservation } = await createTeam(server);
     await createReservation({ user: mihai });
-
     await openNotification(mihai);
+
+    await press('Edit or cancel');
 
     expect(await screen.findByRole('heading', { name: 'Edit reservation' })).toBeOnTheScreen();
   });

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
+import { isRejected } from '../../../utils/reservations/statuses';
 
-/** The reason of a rejection, or of a cancellation by the operator, when one was given. */
-export function OutcomeNotice({ reservation: { status, rejectReason, history } }) {
+const REASONED_EVENT_TYPES = ['cancelled', 'released', 'ended_early'];
+
+/** Why the reservation was rejected, or why somebody other than its owner took its time back. */
+export function OutcomeNotice({ reservation }) {
   const { t } = useTranslation();
-  const cancelReason = history?.find(({ type }) => type === 'cancelled')?.reason;
+  const { rejectReason, history = [] } = reservation;
 
-  if (status === 'rejected' && rejectReason) {
+  if (isRejected(reservation) && rejectReason) {
     return (
       <Notice
         isAnnounced={false}
@@ -17,12 +20,22 @@ export function OutcomeNotice({ reservation: { status, rejectReason, history } }
       />
     );
   }
-  return cancelReason ? (
+  if (history.some(({ type }) => type === 'no_show')) {
+    return <Notice tone="warning" icon="account-off-outline" message={t('detail.noShow')} />;
+  }
+
+  const event = history.find(({ type, reason }) => reason && REASONED_EVENT_TYPES.includes(type));
+  if (!event) return null;
+  return (
     <Notice
       tone="warning"
       icon="comment-text-outline"
-      caption={t('detail.cancelReason')}
-      message={cancelReason}
+      caption={
+        event.actorDisplayName
+          ? t(`detail.outcomes.${event.type}`, { name: event.actorDisplayName })
+          : t('detail.cancelReason')
+      }
+      message={event.reason}
     />
-  ) : null;
+  );
 }

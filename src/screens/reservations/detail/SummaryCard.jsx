@@ -21,10 +21,20 @@ function SummaryLine({ icon, text }) {
   );
 }
 
-/** The status, resource, times and duration of a reservation. */
-export function SummaryCard({ reservation: { status, resourceName, start, end } }) {
-  const { t, formatLongDate, formatTimeRange, formatDateTime, formatDuration } = useFormatters();
-  const minutes = countMinutes(toTimeRange({ start, end }));
+function CheckInLine({ reservation: { checkedInAt, checkInDeadline } }) {
+  const { t, formatTime } = useFormatters();
+  if (!checkedInAt && !checkInDeadline) return null;
+  const text = checkedInAt
+    ? t('actions.checkedInAt', { time: formatTime(checkedInAt) })
+    : t('actions.checkInBy', { time: formatTime(checkInDeadline) });
+  return <SummaryLine icon="account-check-outline" text={text} />;
+}
+
+/** The status, resource, times, duration and check-in of a reservation. */
+export function SummaryCard({ reservation }) {
+  const { t, formatDay, formatTimeRange, formatDateTime, formatDuration } = useFormatters();
+  const { status, resourceName, start, end } = reservation;
+  const duration = formatDuration(countMinutes(toTimeRange(reservation)));
 
   return (
     <Card variant="hero">
@@ -32,8 +42,8 @@ export function SummaryCard({ reservation: { status, resourceName, start, end } 
       <HeroTitle name={resourceName} />
       {isSameDate(start, end) ? (
         <>
-          <SummaryLine icon="calendar-outline" text={formatLongDate(start)} />
-          <SummaryLine icon="clock-outline" text={formatTimeRange(start, end)} />
+          <SummaryLine icon="calendar-outline" text={formatDay(start)} />
+          <SummaryLine icon="clock-outline" text={`${formatTimeRange(start, end)} · ${duration}`} />
         </>
       ) : (
         <>
@@ -45,9 +55,10 @@ export function SummaryCard({ reservation: { status, resourceName, start, end } 
             icon="calendar-end-outline"
             text={t('detail.until', { time: formatDateTime(end) })}
           />
+          <SummaryLine icon="timer-sand" text={duration} />
         </>
       )}
-      <SummaryLine icon="timer-sand" text={formatDuration(minutes)} />
+      <CheckInLine reservation={reservation} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -7,40 +8,67 @@ import { NavigationBar } from '../../../components/NavigationBar';
 import { QueryBanner } from '../../../components/QueryBanner';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { Screen } from '../../../components/Screen';
-import { GroupedListSkeleton } from '../../../components/Skeleton';
 import { useListProps } from '../../../components/useListProps';
 import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
-import { useApprovals } from '../../../hooks/reservations/useApprovals';
 import { useOpenReservation } from '../../../hooks/reservations/useOpenReservation';
 import { useSeries } from '../../../hooks/reservations/useSeries';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
+import { useRevealedItem } from '../../../hooks/useRevealedItem';
+import { isReleasable } from '../../../utils/reservations/reservationActions';
+import { findTypicalOccurrence } from '../../../utils/reservations/seriesPattern';
+import { isPending } from '../../../utils/reservations/statuses';
 import { ReviewControls } from '../../approvals/ReviewControls';
 import { ReviewProvider } from '../../approvals/ReviewProvider';
 import { CancelPendingButton } from './CancelPendingButton';
 import { OccurrenceItem } from './OccurrenceItem';
-import { SeriesSummary } from './SeriesSummary';
+import { ReleaseRestButton } from './ReleaseRestButton';
+import { SeriesSkeleton, SeriesSummary } from './SeriesSummary';
 
-export function SeriesScreen({ navigation, route }) {
+const NO_OCCURRENCES = [];
+
+/** The bar with the actions on several dates, when there are any. */
+function SeriesActions({ occurrences, isOwner, isAdministrator, now }) {
+  const pendingRows = occurrences.filter(isPending);
+  const releasableRows = occurrences.filter((row) => isReleasable(row, now));
+  const canReviewAll = isAdministrator && pendingRows.length > 1;
+  const canCancel = isOwner && pendingRows.length > 0;
+  const canRelease = (isOwner || isAdministrator) && releasableRows.length > 0;
+  const actionCount = [canReviewAll, canCancel, canRelease].filter(Boolean).length;
+  if (actionCount === 0) return null;
+
+  return (
+    <ActionBar>
+      {canReviewAll && <ReviewControls reservations={pendingRows} />}
+      {canCancel && <CancelPendingButton reservations={pendingRows} isCompact={actionCount > 1} />}
+      {canRelease && (
+        <ReleaseRestButton reservations={releasableRows} now={now} isCompact={actionCount > 1} />
+      )}
+    </ActionBar>
+  );
+}
+
+/** The series `{seriesId}`. With `reservationId`, it opens at that date. */
+export function SeriesScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { user } = useProfile();
   const now = useCurrentMinute();
   const openReservation = useOpenReservation();
-  const query = useSeries(route.params.seriesId);
+  const query = useSeries(params.seriesId);
 
-  const occurrences = query.data?.items ?? [];
-  const pendingRows = occurrences.filter(({ status }) => status === 'pending');
-  const [firstPending] = pendingRows;
-  const canReview = Boolean(firstPending) && isAdministratorOf(user, firstPending.resourceId);
-  const canCancel = firstPending?.userId === user.id;
-  const canReviewAll = canReview && pendingRows.length > 1;
-  const queueRows = useApprovals({ isEnabled: canReview }).items;
+  const occurrences = query.data?.items ?? NO_OCCURRENCES;
+  const typical = useMemo(() => findTypicalOccurrence(occurrences), [occurrences]);
+  const isAdministrator = isAdministratorOf(user, typical?.resourceId);
+  const linkedIndex = occurrences.findIndex(({ id }) => id === params.reservationId);
+  // The first date is in view already, together with the summary.
+  const reveal = useRevealedItem(params, linkedIndex > 0 ? { index: linkedIndex } : null);
 
   const renderOccurrence = ({ item, index }) => (
     <GroupedCell index={index} rowCount={occurrences.length}>
       <OccurrenceItem
         reservation={item}
-        queueRow={queueRows?.find(({ id }) => id === item.id)}
-        canReview={canReview}
+        typical={typical}
+        canReview={isAdministrator}
+        isHighlighted={reveal.isActive && index === linkedIndex}
         now={now}
         onOpen={openReservation}
       />
@@ -48,25 +76,24 @@ export function SeriesScreen({ navigation, route }) {
   );
 
   return (
-    <ReviewProvider>
+    <ReviewProvider reservations={occurrences}>
       <Screen>
         <NavigationBar title={t('series.title')} onBack={navigation.goBack} />
         <QueryBanner query={query} />
         <FlatList
           {...useListProps(query)}
+          {...reveal.listProps}
           data={occurrences}
           renderItem={renderOccurrence}
-          ListHeaderComponent={occurrences.length > 0 && <SeriesSummary series={query.data} />}
-          ListEmptyComponent={<QueryPlaceholder query={query} skeleton={<GroupedListSkeleton />} />}
+          ListHeaderComponent={typical && <SeriesSummary series={query.data} typical={typical} />}
+          ListEmptyComponent={<QueryPlaceholder query={query} skeleton={<SeriesSkeleton />} />}
         />
-        {(canReviewAll || canCancel) && (
-          <ActionBar>
-            {canReviewAll && <ReviewControls reservations={pendingRows} />}
-            {canCancel && (
-              <CancelPendingButton reservations={pendingRows} isCompact={canReviewAll} />
-            )}
-          </ActionBar>
-        )}
+        <SeriesActions
+          occurrences={occurrences}
+          isOwner={typical?.userId === user.id}
+          isAdministrator={isAdministrator}
+          now={now}
+        />
       </Screen>
     </ReviewProvider>
   );

@@ -1,32 +1,47 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
-import { STATUS_APPEARANCES } from '../../../components/reservations/StatusLabel';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '../../../components/Skeleton';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { formatDateSpan, formatRecurrence } from '../../../i18n/formatRecurrence';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { spacing } from '../../../theme';
+import { radii, spacing } from '../../../theme';
+import { isException } from '../../../utils/reservations/seriesPattern';
+import { STATUSES } from '../../../utils/reservations/statuses';
+
+export function SeriesSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={168} borderRadius={radii.xl} />
+      <Card>
+        <SkeletonRow />
+        <SkeletonRow />
+        <SkeletonRow />
+      </Card>
+    </Skeleton>
+  );
+}
 
 /** Who reserved what, the pattern in words, and the number of occurrences with each status. */
-export function SeriesSummary({ series: { recurrence, items } }) {
+export function SeriesSummary({ series: { recurrence, items }, typical }) {
   const formatters = useFormatters();
   const { t } = formatters;
-  const [first] = items;
+  const exceptionCount = items.filter((item) => isException(item, typical)).length;
 
-  const statusTags = Object.entries(STATUS_APPEARANCES).map(([status, appearance]) => {
+  const statusTags = Object.entries(STATUSES).map(([status, { tone, icon }]) => {
     const total = items.filter((item) => item.status === status).length;
     const label = t('series.statusCount', { status: t(`common.status.${status}`), total });
-    return total > 0 && <Tag key={status} label={label} {...appearance} />;
+    return total > 0 && <Tag key={status} label={label} tone={tone} icon={icon} />;
   });
 
   return (
     <Card variant="hero" style={styles.card}>
       <Text variant="overline" color="accentOnBrand">
-        {first.userDisplayName}
+        {typical.userDisplayName}
       </Text>
       <Text role="heading" variant="title" color="onBrand">
-        {first.resourceName}
+        {typical.resourceName}
       </Text>
       <View>
         <Text variant="label" color="onBrand">
@@ -36,8 +51,17 @@ export function SeriesSummary({ series: { recurrence, items } }) {
           {formatDateSpan(items, formatters)}
         </Text>
       </View>
-      {first.description ? <Text color="secondaryOnBrand">{first.description}</Text> : null}
-      <View style={styles.tags}>{statusTags}</View>
+      {typical.description ? <Text color="secondaryOnBrand">{typical.description}</Text> : null}
+      <View style={styles.tags}>
+        {statusTags}
+        {exceptionCount > 0 && (
+          <Tag
+            tone="warning"
+            icon="pencil-outline"
+            label={t('series.exceptions', { count: exceptionCount })}
+          />
+        )}
+      </View>
     </Card>
   );
 }

@@ -1,5 +1,9 @@
-import { toTimeString } from '../time/wallClock';
-import { compareByStart, hasEnded, startsBefore } from './reservationFilters';
+import {
+  compareByStart,
+  hasEnded,
+  startsBefore,
+} from '../../utils/reservations/reservationFilters';
+import { isEditedRequest } from '../../utils/reservations/statuses';
 
 /**
  * Groups the queue's rows into requests: one reservation, or the occurrences of one series by start.
@@ -21,18 +25,13 @@ export function groupIntoRequests(rows, hasMore) {
     : requests;
 }
 
-/** False when an edit, or another time zone's clock change, moved some of the occurrences. */
-export function haveSameTimes(reservations) {
-  const times = reservations.map(({ start, end }) => `${toTimeString(start)}-${toTimeString(end)}`);
-  return new Set(times).size === 1;
-}
-
 function listReservationFlags(reservation, now) {
   const { conflict, overlappingPendingCount } = reservation;
   const timeFlag = { type: hasEnded(reservation, now) ? 'ended' : 'started' };
   return [
     conflict && { type: 'conflict', conflict },
     overlappingPendingCount > 0 && { type: 'overlapsPending', count: overlappingPendingCount },
+    isEditedRequest(reservation) && { type: 'edited', editedAt: reservation.updatedAt },
     startsBefore(reservation, now) && timeFlag,
   ].filter(Boolean);
 }
@@ -51,4 +50,14 @@ export function listReviewFlags(reservations, now) {
   return reservations.length === 1
     ? listReservationFlags(reservations[0], now)
     : listSeriesFlags(reservations, now);
+}
+
+/** A text that changes whenever `reservations` change in a way that can move a review control. */
+export function getLayoutKey(reservations, now) {
+  return reservations
+    .map((row) => {
+      const flagTypes = listReservationFlags(row, now).map(({ type }) => type);
+      return `${row.id}:${row.version}:${flagTypes};`;
+    })
+    .join('');
 }

@@ -1,6 +1,6 @@
+import { Notice } from '../../components/Notice';
 import { useFormatters } from '../../i18n/useFormatters';
-import { listReviewFlags } from '../../utils/reservations/approvalRequests';
-import { Notice } from '../Notice';
+import { listReviewFlags } from './approvalRequests';
 
 const BLOCKING = { tone: 'danger', isAnnounced: false };
 const COMPETING = { tone: 'warning' };
@@ -10,16 +10,18 @@ const FLAG_APPEARANCES = {
   conflictDates: BLOCKING,
   overlapsPending: COMPETING,
   overlapDates: COMPETING,
+  edited: { tone: 'warning', icon: 'pencil-outline' },
   started: LATE,
   ended: LATE,
   endedDates: LATE,
 };
 
-/** The warnings for one row of the approval queue, or for the rows of one series. */
+/** The warnings for the reviewer of one request, or of the pending occurrences of one series. */
 export function ReviewFlags({ reservations, now }) {
-  const { t, formatError, formatFieldError } = useFormatters();
+  const { t, formatAge, formatError, formatFieldError } = useFormatters();
 
-  function formatFlag({ type, count, conflict }) {
+  function formatFlag({ type, count, conflict, editedAt }) {
+    if (editedAt) return t('approvals.flags.edited', { age: formatAge(editedAt, now) });
     if (!conflict) return t(`approvals.flags.${type}`, { count });
     // The form's wording for an overlap or a buffer addresses the member, not the reviewer.
     if (conflict.code === 'overlaps_approved') return formatError({ code: 'approved_conflict' });

@@ -1,0 +1,38 @@
+import { useFormatters } from '../../i18n/useFormatters';
+import { isSameDate } from '../../utils/time/wallClock';
+import { Notice } from '../Notice';
+
+/** "Closed: new carpet", for the `closure` of a reservation in a list. */
+export function formatClosureSummary({ cause, reason }, t) {
+  return t(`detail.closure.summary.${cause}`, { reason });
+}
+
+/** Says that the resource is closed during `reservation`, and why. Without a closure it is absent. */
+export function ClosureNotice({ reservation: { closure, start, end }, style }) {
+  const { t, formatClosedPeriod, formatTimeRange } = useFormatters();
+  if (!closure) return null;
+
+  if (closure.cause === 'inactive') {
+    return (
+      <Notice
+        tone="warning"
+        message={t('detail.closure.inactive')}
+        detail={t('detail.closure.unusable')}
+        style={style}
+      />
+    );
+  }
+
+  const isWithinDay = isSameDate(closure.start, start) && isSameDate(closure.end, start);
+  const period = (isWithinDay ? formatTimeRange : formatClosedPeriod)(closure.start, closure.end);
+  const isWhollyClosed =
+    Date.parse(closure.start) <= Date.parse(start) && Date.parse(closure.end) >= Date.parse(end);
+  return (
+    <Notice
+      tone="warning"
+      message={t('detail.closure.blackout', { period, reason: closure.reason })}
+      detail={t(isWhollyClosed ? 'detail.closure.unusable' : 'detail.closure.partlyUnusable')}
+      style={style}
+    />
+  );
+}

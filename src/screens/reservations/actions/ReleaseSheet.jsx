@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { WriteNotice } from '../../../components/WriteNotice';
+import { useIsOffline } from '../../../hooks/account/useAccount';
+import { useProfile } from '../../../hooks/account/useProfile';
+import { useCancellation } from '../../../hooks/reservations/useCancellation';
+import { useSeries } from '../../../hooks/reservations/useSeries';
+import { formatDateSpan } from '../../../i18n/formatRecurrence';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { hasStarted, isReleasable } from '../../../utils/reservations/reservationActions';
+import { compareByStart } from '../../../utils/reservations/reservationFilters';
+import { ReasonField, useReasonForm } from '../ReasonField';
+
+/** Chooses between one date of a series and its rest. `onChange` receives the added occurrences. */
+function ScopeChips({ reservation, now, includesLaterDates, onChange }) {
+  const { t } = useFormatters();
+  const occurrences = useSeries(reservation.seriesId).data?.items ?? [];
+  const laterDates = occurrences.filter(
+    (row) => isReleasable(row, now) && compareByStart(row, reservation) > 0,
+  );
+  if (laterDates.length === 0) return null;
+
+  return (
+    <ChipGroup role="radiogroup" aria-label={t('actions.releaseSheet.scope')}>
+      <Chip
+        label={t('actions.releaseSheet.thisDate')}
+        isSelected={!includesLaterDates}
+        onPress={() => onChange([])}
+      />
+      <Chip
+        label={t('actions.releaseSheet.laterDates', { count: laterDates.length })}
+        isSelected={includesLaterDates}
+        onPress={() => onChange(laterDates)}
+      />
+    </ChipGroup>
+  );
+}
+
+/**
+ * Confirms the release of one reservation or of several dates of a series, or the early end of one
+ * in progress. An administrator gives the owner a reason.
+ */
+export function ReleaseSheet({ reservations, now, onClose }) {
+  const formatters = useFormatters();
+  const { t, formatInterval } = formatters;
+  const isOffline = useIsOffline();
+  const release = useCancellation('release');
+  const [first] = reservations;
+  const needsReason = first.userId !== useProfile().user.id;
+  const { control, handleSubmit } = useReasonForm({ isRequired: needsReason });
+  const [laterDates, setLaterDates] = useState([]);
+  const rows = [...reservations, ...laterDates];
+  const count = rows.length;
+  const isEnding = hasStarted(first, now);
+  const getText = (name) =>
+    t(`actions.${isEnding ? 'endSheet' : 'releaseSheet'}.${name}`, { count });
+
+  const confirmRelease = handleSubmit(async ({ reason }) => {
+    const { data } = await release.run(rows, reason || undefined);
+    if (data) onClose();
+  });
+
+  function closeWhenIdle() {
+    if (!release.isPending) onClose();
+  }
+
+  return (
+    <Sheet title={getText('title')} onClose={closeWhenIdle}>
+      <View accessible>
+        <Text variant="strong">
+          {needsReason ? `${first.userDisplayName} · ${first.resourceName}` : first.resourceName}
+        </Text>
+        <Text color="secondaryText">
+          {count === 1 ? formatInterval(first.start, first.end) : formatDateSpan(rows, formatters)}
+        </Text>
+      </View>
+      {first.seriesId && reservations.length === 1 && !isEnding && (
+        <ScopeChips
+          reservation={first}
+          now={now}
+          includesLaterDates={laterDates.length > 0}
+          onChange={setLaterDates}
+        />
+      )}
+      <Text color="secondaryText">{getText('message')}</Text>
+      {needsReason && (
+        <ReasonField
+          control={control}
+          label={t('actions.releaseSheet.reason')}
+          placeholder={t('approvals.rejectSheet.placeholder', { name: first.userDisplayName })}
+        />
+      )}
+      <WriteNotice error={release.error} isOffline={isOffline} />
+      <Button
+        variant="danger"
+        label={getText('confirm')}
+        isBusy={release.isPending}
+        isDisabled={isOffline}
+        onPress={confirmRelease}
+      />
+      <Button variant="secondary" label={t('series.cancelSheet.dismiss')} onPress={closeWhenIdle} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import { checkInReservation, createReservation } from '../../../api/reservations';
+import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
+import { useScheduleMutation } from '../../../hooks/reservations/useScheduleMutation';
+import { useCachedQuery } from '../../../hooks/useCachedQuery';
+import { useIdempotentWrite } from '../../../hooks/useIdempotentWrite';
+import { applyReservation } from '../../../queries/reservationCopies';
+import { createExtensionsQuery } from '../../../queries/reservations';
+import { listAvailableActions } from '../../../utils/reservations/reservationActions';
+
+/** `listAvailableActions` for the signed-in user. */
+export function useAvailableActions(reservation, now) {
+  const { user } = useProfile();
+  const isOwner = reservation.userId === user.id;
+  const isAdministrator = isAdministratorOf(user, reservation.resourceId);
+  return listAvailableActions(reservation, { isOwner, isAdministrator }, now);
+}
+
+/** `run(reservationId)` checks in. The server accepts a repeat. */
+export function useCheckIn() {
+  return useScheduleMutation(async ({ http, cache }, reservationId) => {
+    applyReservation(cache, await checkInReservation(http, reservationId));
+  });
+}
+
+export function useExtensions(reservationId) {
+  return useCachedQuery(createExtensionsQuery(reservationId));
+}
+
+/** `run({start, end})` reserves that adjoining interval with the description of `reservation`. */
+export function useExtension({ resourceId, description, descriptionShared }) {
+  const writeOnce = useIdempotentWrite();
+  return useScheduleMutation(async ({ http, cache }, { start, end }) => {
+    const body = { resourceId, start, end, description, descriptionShared };
+    const extension = await writeOnce(body, (key) => createReservation(http, body, key));
+    applyReservation(cache, extension);
+    return extension;
+  });
+}
