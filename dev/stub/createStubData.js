@@ -62,7 +62,7 @@ function createStubData(getNow) {
         readAt: null,
       }),
 
-    addReservation(user, { start, end, description }) {
+    addReservation(user, { start, end, description, descriptionShared = false }) {
       const reservation = appendRow(data.reservations, {
         resourceId: resource.id,
         resourceName: resource.name,
@@ -71,7 +71,13 @@ function createStubData(getNow) {
         start: dayjs(start).toISOString(),
         end: dayjs(end).toISOString(),
         description: description || null,
+        descriptionShared,
         status: 'pending',
+        resourceLocation: null,
+        allowRelease: false,
+        checkedInAt: null,
+        checkInDeadline: null,
+        closure: null,
         reviewedBy: null,
         reviewedAt: null,
         rejectReason: null,

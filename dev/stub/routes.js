@@ -5,6 +5,7 @@ const SESSION_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
 
 const createPage = (items, extraFields) => ({ items, nextCursor: null, ...extraFields });
 const findById = (rows, id) => rows.find((row) => row.id === id);
+const addAssessment = (row) => ({ ...row, overlappingPendingCount: 0, conflict: null });
 
 function createSession(data, user) {
   const expiresAt = new Date(Date.parse(data.getNow()) + SESSION_DURATION_MS).toISOString();
@@ -15,17 +16,26 @@ function getAvailability(data, resourceId) {
   const listIntervals = (status) =>
     data.reservations
       .filter((row) => row.resourceId === resourceId && row.status === status)
-      .map(({ id, start, end }) => ({ reservationId: id, start, end }));
+      .map(({ id, start, end, userId, userDisplayName, description }) => ({
+        reservationId: id,
+        start,
+        end,
+        userId,
+        userDisplayName,
+        description,
+      }));
   return {
     resourceId,
     approved: listIntervals('approved'),
     pending: listIntervals('pending'),
     closed: [],
+    quotaWeeks: [],
   };
 }
 
 function listReservations({ data, user, query }) {
   const matches = (row) =>
+    (!query.has('id') || query.getAll('id').includes(String(row.id))) &&
     (!query.has('from') || new Date(row.end) > new Date(query.get('from'))) &&
     (!query.has('to') || new Date(row.start) < new Date(query.get('to'))) &&
     (!query.has('resourceId') || row.resourceId === Number(query.get('resourceId'))) &&
@@ -53,9 +63,8 @@ function listApprovals({ data }) {
   const items = data.reservations
     .filter((row) => row.status === 'pending')
     .map((row) => ({
-      ...row,
-      overlappingPendingCount: 0,
-      conflict: null,
+      ...addAssessment(row),
+      userGroups: [],
       availability: getAvailability(data, row.resourceId),
     }));
   return createPage(items, { waitingCount: items.length });
@@ -107,19 +116,21 @@ const ROUTES = {
   'POST /reservations': ({ data, user, body }) => data.addReservation(user, body),
   'GET /reservations/{reservation_id}': ({ data, id }) => {
     const row = findById(data.reservations, id);
-    return row && { ...row, history: [] };
+    return row && { ...addAssessment(row), history: [] };
   },
   'PUT /reservations/{reservation_id}': (request) => updateReservation(request, request.body),
   'POST /reservations/{reservation_id}/cancel': (request) =>
     updateReservation(request, { status: 'cancelled' }),
-  'POST /reservations/{reservation_id}/approve': (request) =>
-    reviewReservation(request, 'approved'),
+  'POST /reservations/{reservation_id}/approve': (request) => {
+    const row = reviewReservation(request, 'approved');
+    return row && { ...row, competingRequests: [] };
+  },
   'POST /reservations/{reservation_id}/reject': (request) => reviewReservation(request, 'rejected'),
   'GET /reservations/series/{series_id}': ({ data, id }) => ({
     seriesId: id,
     timeZone: 'Europe/Bucharest',
     recurrence: { frequency: 'weekly', interval: 1, weekdays: [2], occurrenceCount: 1 },
-    items: data.reservations.filter((row) => row.seriesId === id),
+    items: data.reservations.filter((row) => row.seriesId === id).map(addAssessment),
   }),
   'GET /approvals': listApprovals,
 

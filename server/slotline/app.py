@@ -31,6 +31,7 @@ from slotline.core.config import Settings
 from slotline.core.database import Database
 from slotline.core.errors import Error
 from slotline.domains.context import AppContext
+from slotline.domains.reservations.uptime import record_uptime
 from slotline.web.assets import router as assets_router
 from slotline.web.body_limits import BodyLimitsMiddleware
 from slotline.web.headers import ResponseHeadersMiddleware
@@ -70,7 +71,7 @@ def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        async with run_socket_tasks(context, socket_hub):
+        async with run_socket_tasks(context, socket_hub), record_uptime(context):
             yield
         await database.close()
 

@@ -2,18 +2,18 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from slotline.api.dependencies import (
-    IdempotencyKey,
-    Reader,
-    Writer,
-)
+from slotline.api.dependencies import IdempotencyKey, Reader, Writer
 from slotline.core.pagination import PageQuery
 from slotline.core.schema_types import Id
+from slotline.domains.availability.schemas import SuggestionPage
 from slotline.domains.idempotency.service import run_idempotent
-from slotline.domains.reservations import approvals, queries, service
+from slotline.domains.reservations import actions, approvals, extensions, queries, service
 from slotline.domains.reservations.schemas import (
     ApprovalPage,
-    Rejection,
+    ApprovedReservation,
+    BulkRejection,
+    BulkResult,
+    ReasonedStatusChange,
     Reservation,
     ReservationCreate,
     ReservationDetail,
@@ -22,7 +22,7 @@ from slotline.domains.reservations.schemas import (
     ReservationUpdate,
     StatusChange,
 )
-from slotline.domains.reservations.transitions import change_status
+from slotline.domains.reservations.transition_table import CANCEL, REJECT, RELEASE
 
 router = APIRouter(tags=["reservations"])
 
@@ -47,6 +47,11 @@ async def create_reservation(
     )
 
 
+@router.post("/reservations/reject")
+async def reject_reservations(context: Writer, body: BulkRejection) -> BulkResult:
+    return await actions.reject_reservations(context, body)
+
+
 @router.get("/reservations/{reservation_id}")
 async def get_reservation(context: Reader, reservation_id: Id) -> ReservationDetail:
     return await queries.get_reservation(context, reservation_id)
@@ -63,23 +68,43 @@ async def edit_reservation(
 async def cancel_reservation(
     context: Writer, reservation_id: Id, body: StatusChange = StatusChange()
 ) -> Reservation:
-    return await change_status(context, reservation_id, "cancelled", version=body.version)
+    return await actions.change_reservation(context, reservation_id, CANCEL, body.version)
 
 
 @router.post("/reservations/{reservation_id}/approve")
 async def approve_reservation(
     context: Writer, reservation_id: Id, body: StatusChange = StatusChange()
-) -> Reservation:
-    return await change_status(context, reservation_id, "approved", version=body.version)
+) -> ApprovedReservation:
+    return await actions.approve_reservation(context, reservation_id, body.version)
 
 
 @router.post("/reservations/{reservation_id}/reject")
 async def reject_reservation(
-    context: Writer, reservation_id: Id, body: Rejection = Rejection()
+    context: Writer, reservation_id: Id, body: ReasonedStatusChange = ReasonedStatusChange()
 ) -> Reservation:
-    return await change_status(
-        context, reservation_id, "rejected", version=body.version, reason=body.reason
+    return await actions.change_reservation(
+        context, reservation_id, REJECT, body.version, body.reason
     )
+
+
+@router.post("/reservations/{reservation_id}/release")
+async def release_reservation(
+    context: Writer, reservation_id: Id, body: ReasonedStatusChange = ReasonedStatusChange()
+) -> Reservation:
+    return await actions.change_reservation(
+        context, reservation_id, RELEASE, body.version, body.reason
+    )
+
+
+@router.post("/reservations/{reservation_id}/check-in")
+async def check_in_reservation(context: Writer, reservation_id: Id) -> Reservation:
+    return await actions.check_in_reservation(context, reservation_id)
+
+
+@router.get("/reservations/{reservation_id}/extensions")
+async def list_extensions(context: Reader, reservation_id: Id) -> SuggestionPage:
+    items = await extensions.list_extensions(context, reservation_id)
+    return SuggestionPage(items=items, next_cursor=None)
 
 
 @router.get("/approvals")

@@ -1,19 +1,17 @@
 from fastapi import APIRouter
 
-from slotline.api.dependencies import (
-    IdempotencyKey,
-    Reader,
-    Writer,
-)
+from slotline.api.dependencies import IdempotencyKey, Reader, Writer
 from slotline.core.schema_types import Id
 from slotline.domains.idempotency.service import run_idempotent
-from slotline.domains.series import service
+from slotline.domains.reservations.transition_table import CANCEL, REJECT, RELEASE
+from slotline.domains.series import actions, service
 from slotline.domains.series.schemas import (
+    ApprovedSeries,
     CreatedSeries,
+    ReasonedSeriesStatusChange,
     Series,
     SeriesCreate,
     SeriesPreview,
-    SeriesRejection,
     SeriesResult,
     SeriesStatusChange,
 )
@@ -44,24 +42,25 @@ async def get_series(context: Reader, series_id: Id) -> Series:
 async def cancel_series(
     context: Writer, series_id: Id, body: SeriesStatusChange = SeriesStatusChange()
 ) -> SeriesResult:
-    return await service.change_series_status(
-        context, series_id, "cancelled", occurrences=body.occurrences
-    )
+    return await actions.change_series(context, series_id, CANCEL, body.occurrences)
 
 
 @router.post("/{series_id}/approve")
 async def approve_series(
     context: Writer, series_id: Id, body: SeriesStatusChange = SeriesStatusChange()
-) -> SeriesResult:
-    return await service.change_series_status(
-        context, series_id, "approved", occurrences=body.occurrences
-    )
+) -> ApprovedSeries:
+    return await actions.approve_series(context, series_id, body.occurrences)
 
 
 @router.post("/{series_id}/reject")
 async def reject_series(
-    context: Writer, series_id: Id, body: SeriesRejection = SeriesRejection()
+    context: Writer, series_id: Id, body: ReasonedSeriesStatusChange = ReasonedSeriesStatusChange()
 ) -> SeriesResult:
-    return await service.change_series_status(
-        context, series_id, "rejected", occurrences=body.occurrences, reason=body.reason
-    )
+    return await actions.change_series(context, series_id, REJECT, body.occurrences, body.reason)
+
+
+@router.post("/{series_id}/release")
+async def release_series(
+    context: Writer, series_id: Id, body: ReasonedSeriesStatusChange = ReasonedSeriesStatusChange()
+) -> SeriesResult:
+    return await actions.change_series(context, series_id, RELEASE, body.occurrences, body.reason)

@@ -1,8 +1,9 @@
 """Half-open time intervals, [start, end), in UTC."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
+from typing import TypeVar
 
 MINUTE = timedelta(minutes=1)
 
@@ -27,6 +28,20 @@ class Interval:
 
     def extend_over(self, other: "Interval") -> "Interval":
         return Interval(min(self.start, other.start), max(self.end, other.end))
+
+
+IntervalT = TypeVar("IntervalT", bound=Interval)
+
+
+def merge_intervals(intervals: Iterable[IntervalT]) -> list[IntervalT]:
+    """Join those that overlap or adjoin, in time order. A run keeps its first's other fields."""
+    runs: list[IntervalT] = []
+    for interval in sorted(intervals, key=lambda item: item.start):
+        if not runs or interval.start > runs[-1].end:
+            runs.append(interval)
+        elif interval.end > runs[-1].end:
+            runs[-1] = replace(runs[-1], end=interval.end)
+    return runs
 
 
 def list_gaps(window: Interval, intervals: Iterable[Interval]) -> list[Interval]:

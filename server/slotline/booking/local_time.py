@@ -9,7 +9,8 @@ from zoneinfo import ZoneInfo
 from dateutil.tz import datetime_exists
 
 from slotline.booking.intervals import MINUTE, Interval, list_gaps
-from slotline.core.schema_types import ApiModel
+from slotline.core.errors import FieldErrorCode, InvalidFieldError
+from slotline.core.schema_types import MAX_TIME, MIN_TIME, ApiModel
 
 WEEK = timedelta(weeks=1)
 
@@ -52,19 +53,38 @@ def list_closed_hours(
     """Return the parts of `window` outside `periods`. No periods means always open."""
     if not periods:
         return []
-    first_day = window.start.astimezone(zone).date()
-    day_count = (window.end.astimezone(zone).date() - first_day).days + 1
-    days = (first_day + timedelta(days=offset) for offset in range(day_count))
     open_intervals = (
         Interval(
             convert_local_minute(day, period.opens_minute, zone),
             convert_local_minute(day, period.closes_minute, zone),
         )
-        for day in days
+        for day in list_days(zone, window)
         for period in periods
         if period.weekday == day.isoweekday()
     )
     return list_gaps(window, open_intervals)
+
+
+def build_period(first_day: date | None, last_day: date | None, zone: ZoneInfo) -> Interval:
+    """Return the days, both included. None is open-ended."""
+    if first_day and last_day and last_day < first_day:
+        message = f"{last_day} is before {first_day}"
+        raise InvalidFieldError("lastDay", FieldErrorCode.NOT_AFTER_START, message)
+
+    def convert_day(day: date, minute: int) -> datetime:
+        return convert_local_minute(min(max(day, MIN_TIME.date()), MAX_TIME.date()), minute, zone)
+
+    return Interval(
+        convert_day(first_day, 0) if first_day else MIN_TIME,
+        convert_day(last_day, 24 * 60) if last_day else MAX_TIME,
+    )
+
+
+def list_days(zone: ZoneInfo, interval: Interval) -> list[date]:
+    """Return the local dates from that of the start to that of the end."""
+    first_day = interval.start.astimezone(zone).date()
+    day_count = (interval.end.astimezone(zone).date() - first_day).days + 1
+    return [first_day + timedelta(days=offset) for offset in range(day_count)]
 
 
 def list_weeks(zone: ZoneInfo, interval: Interval) -> list[Interval]:

@@ -1,16 +1,18 @@
 """Every booking rule. Create, edit, series, search, suggestions and approve all use these."""
 
-from collections.abc import Iterable
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any, NamedTuple
 
 from pydantic_core import to_jsonable_python
 
-from slotline.booking.intervals import Interval
+from slotline.booking.intervals import Interval, list_gaps, merge_intervals
 from slotline.booking.local_time import list_closed_hours, list_weeks
-from slotline.booking.schedule import Booking, BookingPolicy, Schedule
+from slotline.booking.schedule import Booking, BookingPolicy, Requester, Schedule
 from slotline.core.clock import floor_to_minute
 from slotline.core.errors import FieldError, FieldErrorCode, InvalidFieldError
+
+# Covers the local day of a moment in any time zone, on a 25-hour day too.
+LOCAL_DAY_MARGIN = timedelta(hours=26)
 
 
 class Violation(NamedTuple):
@@ -22,32 +24,47 @@ class Violation(NamedTuple):
 
 
 def find_violation(
-    policy: BookingPolicy, schedule: Schedule, interval: Interval, *, user_id: int, now: datetime
+    policy: BookingPolicy,
+    schedule: Schedule,
+    interval: Interval,
+    requester: Requester,
+    now: datetime,
 ) -> Violation | None:
-    """Return the first rule that forbids `user_id` to request `interval`."""
+    """Return the first rule that forbids `requester` to request `interval`."""
     return (
-        check_not_past(interval, now)
+        check_allowed_groups(policy, requester)
+        or check_not_past(interval, now)
         or check_duration(policy, interval)
         or _check_advance_limit(policy, interval, now)
         or _check_opening_hours(policy, interval)
         or _check_blackouts(schedule, interval)
         or _check_approved_overlap(schedule, interval)
         or _check_pending_overlap(policy, schedule, interval)
-        or _check_buffer(policy, schedule.list_blocking(policy), interval)
-        or _check_quota(policy, schedule, interval, user_id)
+        or _check_buffer(policy, schedule.list_blocking(policy), interval, requester.id)
+        or _check_quota(policy, schedule, interval, requester.id)
     )
 
 
 def find_approval_conflict(
-    policy: BookingPolicy, schedule: Schedule, interval: Interval
+    policy: BookingPolicy, schedule: Schedule, interval: Interval, owner_id: int
 ) -> FieldError | None:
     """Return what forbids approving `interval`. The other rules apply only when requesting."""
     violation = (
         _check_approved_overlap(schedule, interval)
         or _check_blackouts(schedule, interval)
-        or _check_buffer(policy, schedule.approved, interval)
+        or _check_buffer(policy, schedule.approved, interval, owner_id)
     )
     return violation.error if violation else None
+
+
+def check_allowed_groups(policy: BookingPolicy, requester: Requester) -> Violation | None:
+    groups = policy.allowed_groups
+    if not groups or not requester.group_names.isdisjoint(groups):
+        return None
+    message = f"Only members of these groups can reserve this resource: {', '.join(groups)}"
+    return _build_violation(
+        "resourceId", FieldErrorCode.NOT_IN_ALLOWED_GROUP, message, groups=groups
+    )
 
 
 def check_order(interval: Interval) -> Violation | None:
@@ -97,7 +114,9 @@ def _check_opening_hours(policy: BookingPolicy, interval: Interval) -> Violation
     closed_intervals = list_closed_hours(policy.opening_periods, zone, interval)
     if not closed_intervals:
         return None
-    weekday = closed_intervals[0].start.astimezone(zone).isoweekday()
+    closed_start = closed_intervals[0].start
+    nearby = Interval(closed_start, closed_start).pad(LOCAL_DAY_MARGIN)
+    weekday = closed_start.astimezone(zone).isoweekday()
     hours = [
         period.format_hours() for period in policy.opening_periods if period.weekday == weekday
     ]
@@ -108,6 +127,8 @@ def _check_opening_hours(policy: BookingPolicy, interval: Interval) -> Violation
         f"Outside opening hours ({hours_text or 'closed all day'}, {zone.key})",
         timeZone=zone.key,
         hours=hours,
+        start=closed_start,
+        openIntervals=list_gaps(nearby, list_closed_hours(policy.opening_periods, zone, nearby)),
     )
 
 
@@ -144,13 +165,25 @@ def _check_pending_overlap(
 
 
 def _check_buffer(
-    policy: BookingPolicy, bookings: Iterable[Booking], interval: Interval
+    policy: BookingPolicy, bookings: list[Booking], interval: Interval, owner_id: int
 ) -> Violation | None:
     minutes = policy.buffer_minutes
-    if minutes == 0 or not any(map(interval.pad(policy.buffer).overlaps, bookings)):
+    if minutes == 0:
+        return None
+    neighbours = list(filter(interval.pad(policy.buffer).overlaps, bookings))
+    if policy.allows_extension:
+        neighbours = _exclude_own_run(neighbours, interval, owner_id)
+    if not neighbours:
         return None
     message = f"This resource needs {minutes} minutes between reservations"
     return _build_violation("start", FieldErrorCode.BUFFER_CONFLICT, message, bufferMinutes=minutes)
+
+
+def _exclude_own_run(bookings: list[Booking], interval: Interval, owner_id: int) -> list[Booking]:
+    """Drop the owner's bookings that adjoin `interval`, directly or through one another."""
+    own_bookings = [booking for booking in bookings if booking.user_id == owner_id]
+    [run] = filter(interval.overlaps, merge_intervals([interval, *own_bookings]))
+    return [item for item in bookings if item.user_id != owner_id or not item.overlaps(run)]
 
 
 def _check_quota(
@@ -159,11 +192,8 @@ def _check_quota(
     quota = policy.weekly_quota_minutes
     if quota is None:
         return None
-    own_bookings = [
-        booking for booking in schedule.approved + schedule.pending if booking.user_id == user_id
-    ]
     for week in list_weeks(policy.organisation.time_zone, interval):
-        remaining = max(0, quota - sum(map(week.count_shared_minutes, own_bookings)))
+        remaining = schedule.count_remaining_minutes(quota, week, user_id)
         if week.count_shared_minutes(interval) > remaining:
             return _build_violation(
                 "end",

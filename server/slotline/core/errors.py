@@ -22,6 +22,9 @@ class ErrorCode(StrEnum):
     BUFFER_CONFLICT = auto()
     IN_BLACKOUT = auto()
     RESOURCE_INACTIVE = auto()
+    RELEASE_NOT_ALLOWED = auto()
+    ALREADY_ENDED = auto()
+    CHECK_IN_NOT_OPEN = auto()
     VALIDATION_FAILED = auto()
     BODY_TOO_LARGE = auto()
     REQUEST_TIMEOUT = auto()
@@ -66,6 +69,10 @@ class FieldErrorCode(StrEnum):
     USER_INACTIVE = auto()
     PUBLIC_URL_MISSING = auto()
     OCCURRENCES_UNAVAILABLE = auto()
+    OCCURRENCES_OVERLAP = auto()
+    TOO_MANY_OCCURRENCES = auto()
+    NO_OCCURRENCES = auto()
+    NOT_IN_ALLOWED_GROUP = auto()
     INCORRECT_PASSWORD = auto()
     PASSWORD_UNCHANGED = auto()
     INVALID_IMAGE = auto()
@@ -87,6 +94,9 @@ _STATUS_AND_MESSAGE = {
     ErrorCode.BUFFER_CONFLICT: (409, "Too close to an approved reservation"),
     ErrorCode.IN_BLACKOUT: (409, "The resource is closed at this time"),
     ErrorCode.RESOURCE_INACTIVE: (409, "This resource is no longer available"),
+    ErrorCode.RELEASE_NOT_ALLOWED: (409, "This reservation cannot be released"),
+    ErrorCode.ALREADY_ENDED: (409, "This reservation has already ended"),
+    ErrorCode.CHECK_IN_NOT_OPEN: (409, "Check-in is not open for this reservation"),
     ErrorCode.BODY_TOO_LARGE: (413, "The request body is too large"),
     ErrorCode.VALIDATION_FAILED: (422, "The request is invalid"),
     ErrorCode.RATE_LIMITED: (429, "Too many requests"),

@@ -18,6 +18,7 @@ from slotline.core.config import Settings
 from slotline.core.database import Database
 from slotline.domains.context import AppContext
 from slotline.domains.mail.delivery import drain_outbox
+from slotline.domains.reservations.no_shows import release_no_shows
 from slotline.domains.waitlist.offers import offer_freed_slots
 from slotline.jobs.broker import ReconnectingScheduler, build_database_broker_config
 from slotline.jobs.cleanup import delete_consumed_tasks, delete_expired_rows
@@ -26,6 +27,7 @@ Job = Callable[[AppContext], Awaitable[None]]
 
 MAIL_INTERVAL = timedelta(minutes=1)
 WAITLIST_INTERVAL = timedelta(minutes=1)
+NO_SHOW_INTERVAL = timedelta(minutes=1)
 CLEANUP_INTERVAL = timedelta(hours=1)
 QUEUE_NAME = "slotline"
 
@@ -68,6 +70,7 @@ def create_celery(settings: Settings, clock: Clock) -> Celery:
     )
     _schedule_job(celery, drain_outbox, MAIL_INTERVAL, settings, clock)
     _schedule_job(celery, offer_freed_slots, WAITLIST_INTERVAL, settings, clock)
+    _schedule_job(celery, release_no_shows, NO_SHOW_INTERVAL, settings, clock)
     _schedule_job(celery, delete_expired_rows, CLEANUP_INTERVAL, settings, clock)
     if settings.broker_url is not None:
         celery.conf.update(broker_url=settings.broker_url)

@@ -1,7 +1,16 @@
 from datetime import datetime
 from typing import Any, Literal, get_args
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Text, literal_column, text
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Integer,
+    Text,
+    false,
+    literal_column,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -16,7 +25,19 @@ from slotline.models.base import (
 
 ReservationStatus = Literal["pending", "approved", "rejected", "cancelled"]
 FinalStatus = Literal["approved", "rejected", "cancelled"]
-EventType = Literal["requested", "edited", "approved", "rejected", "cancelled"]
+EventType = Literal[
+    "requested",
+    "edited",
+    "approved",
+    "auto_approved",
+    "rejected",
+    "cancelled",
+    "released",
+    "ended_early",
+    "checked_in",
+    "no_show",
+    "imported",
+]
 
 MAX_DESCRIPTION_LENGTH = 500
 MAX_REASON_LENGTH = 200
@@ -73,10 +94,12 @@ class ReservationRow(Base):
     start_at: Mapped[datetime]
     end_at: Mapped[datetime]
     description: Mapped[str | None]
+    description_shared: Mapped[bool] = mapped_column(server_default=false())
     status: Mapped[ReservationStatus] = mapped_column(Text, server_default="pending")
     reviewed_by: Mapped[int | None] = mapped_column(ForeignKey("users.id"))
     reviewed_at: Mapped[datetime | None]
     reject_reason: Mapped[str | None]
+    checked_in_at: Mapped[datetime | None]
     version: Mapped[int] = mapped_column(Integer, server_default="1")
     created_at: Mapped[DefaultNow]
     updated_at: Mapped[DefaultNow]
@@ -94,7 +117,7 @@ class ReservationEventRow(Base):
     id: Mapped[PrimaryKey]
     reservation_id: Mapped[int] = mapped_column(ForeignKey("reservations.id"), index=True)
     type: Mapped[EventType] = mapped_column(Text)
-    # NULL is the operator.
+    # NULL is the operator, or the server itself.
     actor_id: Mapped[int | None] = mapped_column(ForeignKey("users.id"))
     occurred_at: Mapped[DefaultNow]
     start_at: Mapped[datetime]

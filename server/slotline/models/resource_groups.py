@@ -1,10 +1,19 @@
 from typing import Literal, get_args
 
-from sqlalchemy import ColumnElement, ForeignKey, SQLColumnExpression, Text, exists
+from sqlalchemy import (
+    ColumnElement,
+    ForeignKey,
+    Label,
+    SQLColumnExpression,
+    Text,
+    exists,
+    func,
+    select,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
-from slotline.models.base import Base, build_choice_constraint
-from slotline.models.groups import GroupMemberRow
+from slotline.models.base import Base, build_choice_constraint, order_by_name
+from slotline.models.groups import GroupMemberRow, GroupRow
 from slotline.models.resources import ResourceRow
 
 GroupKind = Literal["allowed", "automatic"]
@@ -48,3 +57,17 @@ def filter_allowed(user_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
 def filter_automatic(user_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
     """Match the resources that approve the requests of `user_id` automatically."""
     return (ResourceRow.approval == "automatic") | filter_group_member("automatic", user_id)
+
+
+def _select_group_names(kind: GroupKind) -> Label[list[str]]:
+    names = (
+        select(GroupRow.name)
+        .join(ResourceGroupRow)
+        .where(_filter_kind(kind))
+        .order_by(order_by_name(GroupRow.name))
+    )
+    return func.array(names.scalar_subquery()).label(f"{kind}_groups")
+
+
+ALLOWED_GROUPS = _select_group_names("allowed")
+AUTOMATIC_GROUPS = _select_group_names("automatic")

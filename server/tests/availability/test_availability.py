@@ -34,18 +34,37 @@ async def test_reservations_are_listed_by_status_and_unclipped(client, factory, 
     pending = await factory.create_reservation(resource, member)
     await factory.create_reservation(resource, member, status="rejected")
 
+    label = {"userId": member.id, "userDisplayName": "Maria Member", "description": None}
     assert await get_day_availability(client, member, resource) == {
         "resourceId": resource.id,
-        "approved": [{"reservationId": approved.id, "start": evening, "end": format_time("06:00")}],
+        "approved": [
+            {"reservationId": approved.id, "start": evening, "end": format_time("06:00"), **label}
+        ],
         "pending": [
             {
                 "reservationId": pending.id,
                 "start": format_time("10:00"),
                 "end": format_time("11:00"),
+                **label,
             }
         ],
         "closed": [],
+        "quotaWeeks": [],
     }
+
+
+async def test_quota_counts_the_callers_whole_week(client, factory, member, other_member):
+    resource = await factory.create_resource(weekly_quota_minutes=150)
+    await factory.create_reservation(
+        resource, member, "2027-02-05T10:00:00Z", "2027-02-05T11:00:00Z"
+    )
+    await factory.create_reservation(resource, other_member)
+
+    availability = await get_day_availability(client, member, resource)
+
+    assert availability["quotaWeeks"] == [
+        {"start": "2027-02-01T00:00:00Z", "end": "2027-02-08T00:00:00Z", "remainingMinutes": 90}
+    ]
 
 
 async def test_hours_outside_opening_are_closed(client, factory, member, resource):

@@ -23,6 +23,12 @@ async def test_request_past_closing_names_the_hours(client, factory, member, res
     assert get_field_params(response, "start") == {
         "timeZone": "Europe/Bucharest",
         "hours": [{"opensAt": "08:00", "closesAt": "13:00"}],
+        "start": "2027-02-02T11:00:00Z",
+        "openIntervals": [
+            {"start": "2027-02-01T09:00:00Z", "end": "2027-02-01T11:00:00Z"},
+            {"start": "2027-02-02T06:00:00Z", "end": "2027-02-02T11:00:00Z"},
+            {"start": "2027-02-03T06:00:00Z", "end": "2027-02-03T11:00:00Z"},
+        ],
     }
 
 

@@ -53,6 +53,10 @@ ACCESS_TABLE = {
     "cancel_reservation":      (401,  403,  200,  403,  403,  401,  403),
     "approve_reservation":     (401,  403,  403,  403,  200,  401,  403),
     "reject_reservation":      (401,  403,  403,  403,  200,  401,  403),
+    "reject_reservations":     (401,  403,  403,  403,  200,  401,  403),
+    "release_reservation":     (401,  403,  409,  403,  409,  401,  403),
+    "check_in_reservation":    (401,  403,  409,  403,  409,  401,  403),
+    "list_extensions":         (401,  403,  200,  403,  200,  401,  403),
     "list_approvals":          (401,  403,  403,  200,  200,  401,  403),
 
     "preview_series":          (401,  200,  200,  200,  200,  401,  403),
@@ -61,6 +65,7 @@ ACCESS_TABLE = {
     "cancel_series":           (401,  403,  200,  403,  403,  401,  403),
     "approve_series":          (401,  403,  403,  403,  200,  401,  403),
     "reject_series":           (401,  403,  403,  403,  200,  401,  403),
+    "release_series":          (401,  403,  200,  403,  200,  401,  403),
 
     "list_waitlist_entries":   (401,  200,  200,  200,  200,  401,  403),
     "create_waitlist_entry":   (401,  201,  201,  201,  201,  401,  403),
@@ -85,5 +90,18 @@ REJECTED_ACCESS_TABLE = {
     "cancel_series":           (401,  404,  200,  404,  403,  401,  403),
     "approve_series":          (401,  404,  403,  404,  200,  401,  403),
     "reject_series":           (401,  404,  403,  404,  200,  401,  403),
+    "reject_reservations":     (401,  404,  403,  404,  200,  401,  403),
+    "release_reservation":     (401,  404,  409,  404,  409,  401,  403),
+    "check_in_reservation":    (401,  404,  409,  404,  409,  401,  403),
+    "list_extensions":         (401,  404,  200,  404,  200,  401,  403),
+    "release_series":          (401,  404,  200,  404,  200,  401,  403),
+}
+
+# The same reservation after its approval, when check-in is open.
+APPROVED_ACCESS_TABLE = {
+    "edit_reservation":        (401,  403,  409,  403,  403,  401,  403),
+    "cancel_reservation":      (401,  403,  409,  403,  403,  401,  403),
+    "release_reservation":     (401,  403,  200,  403,  200,  401,  403),
+    "check_in_reservation":    (401,  403,  200,  403,  200,  401,  403),
 }
 # fmt: on

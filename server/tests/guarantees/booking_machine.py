@@ -196,7 +196,11 @@ class BookingMachine(RuleBasedStateMachine):
             if self.model.is_visible(item, user_id)
         }
         notifications = self.driver.list_items(user_id, "/notifications?afterId=0&limit=200")
-        received = [(item["type"], item["refId"]) for item in notifications]
+        received = [
+            (item["type"], item["refId"])
+            for item in notifications
+            if item["type"] != "resource_closed"
+        ]
         assert received == self.model.notifications[user_id]
 
     def _build_reservation(self, resource_index, user_index, minutes):

@@ -35,7 +35,11 @@ async def create_user(factory, **values):
 async def create_scenario(factory, owner, administrator):
     """Create a resource of `administrator` with every rule on, and reservations of `owner`."""
     resource = await factory.create_resource(
-        photo_id=secrets.token_hex(), buffer_minutes=5, weekly_quota_minutes=6000
+        photo_id=secrets.token_hex(),
+        buffer_minutes=5,
+        weekly_quota_minutes=6000,
+        allow_release=True,
+        check_in_minutes=10,
     )
     factory.settings.media_directory.mkdir(exist_ok=True)
     build_photo_path(factory.settings.media_directory, resource.photo_id, PhotoSize.CARD).touch()
@@ -67,7 +71,7 @@ def build_request_data(operation_id, scenario, caller):
     window = {"from": times["start"], "to": times["end"]}
     resource = {"resourceId": scenario.resource.id}
     page = {"limit": 10, "cursor": None}
-    reservation = {**resource, **times, "description": "Planning"}
+    reservation = {**resource, **times, "description": "Planning", "descriptionShared": True}
     series = {**reservation, "timeZone": "UTC", "recurrence": RECURRENCE, "skipConflicts": True}
     version = {"version": 1}
     occurrences = {"occurrences": [{"id": scenario.reservation.id, **version}]}
@@ -85,7 +89,11 @@ def build_request_data(operation_id, scenario, caller):
             "location": "Cluj",
             "minCapacity": 4,
         },
-        "list_suggestions": {**times, "excludeReservationId": scenario.reservation.id},
+        "list_suggestions": {
+            **times,
+            "excludeReservationId": scenario.reservation.id,
+            "timeZone": "UTC",
+        },
         "get_photo": {"size": "card"},
     }
     bodies = {
@@ -95,10 +103,18 @@ def build_request_data(operation_id, scenario, caller):
         "send_message": {**resource, "body": "Key is at reception"},
         "mark_notifications_read": {"ids": [1]},
         "create_reservation": reservation,
-        "edit_reservation": {**times, **version, "description": "Review"},
+        "edit_reservation": {
+            **times,
+            **version,
+            "description": "Review",
+            "descriptionShared": True,
+        },
         "approve_reservation": version,
         "reject_reservation": version | reason,
         "cancel_reservation": version,
+        "release_reservation": version | reason,
+        "reject_reservations": {"reservations": occurrences["occurrences"], **reason},
+        "release_series": occurrences | reason,
         "preview_series": series,
         "create_series": series,
         "approve_series": occurrences,

@@ -8,13 +8,19 @@ from sqlalchemy import select
 from slotline.models.metadata import metadata
 from slotline.models.reservations import ReservationRow
 from slotline.models.resources import ResourceAdminRow
-from tests.guarantees.access_table import ACCESS_TABLE, CALLERS, REJECTED_ACCESS_TABLE
+from tests.guarantees.access_table import (
+    ACCESS_TABLE,
+    APPROVED_ACCESS_TABLE,
+    CALLERS,
+    REJECTED_ACCESS_TABLE,
+)
 from tests.guarantees.scenario import (
     build_path_parameters,
     build_request_data,
     create_scenario,
     create_user,
 )
+from tests.support.clock import parse_time
 
 ANONYMOUS = SimpleNamespace(username="nobody", token="", headers={}, feed_secret="unknown")
 # The last two would be allowed everything, as both owner and administrator, but for their state.
@@ -36,6 +42,7 @@ def get_column(table, caller_name):
 
 async def set_up_caller(factory, caller_name, reservation_status="pending"):
     """Return the caller and a scenario in which it has the role `caller_name`."""
+    factory.clock.now = parse_time("09:50")
     if caller_name == "anonymous":
         caller = ANONYMOUS
     else:
@@ -111,8 +118,12 @@ def test_every_route_is_in_the_table(app):
 @pytest.mark.parametrize("caller_name", CALLERS)
 @pytest.mark.parametrize(
     ("reservation_status", "table"),
-    [("pending", ACCESS_TABLE), ("rejected", REJECTED_ACCESS_TABLE)],
-    ids=["pending", "rejected"],
+    [
+        ("pending", ACCESS_TABLE),
+        ("rejected", REJECTED_ACCESS_TABLE),
+        ("approved", APPROVED_ACCESS_TABLE),
+    ],
+    ids=["pending", "rejected", "approved"],
 )
 async def test_statuses_match_the_table(
     factory, routes, get_status, caller_name, reservation_status, table

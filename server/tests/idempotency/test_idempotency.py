@@ -1,6 +1,6 @@
 from slotline.models.notifications import NotificationRow
 from slotline.models.reservations import ReservationRow
-from tests.support.api import get_field_codes, post_reservation
+from tests.support.api import get_field_codes, get_field_params, post_reservation, post_series
 
 
 async def test_repeated_key_returns_the_first_response(client, clock, member, resource):
@@ -47,3 +47,21 @@ async def test_keys_are_scoped_to_the_user(client, member, other_member, resourc
     response = await post_reservation(client, other_member, resource, key="a")
 
     assert response.json()["userId"] == other_member.id
+
+
+async def test_reused_key_names_the_reservation_that_it_created(client, member, resource):
+    first = (await post_reservation(client, member, resource, key="a")).json()
+
+    response = await post_series(client, member, resource, key="a")
+
+    expected = {"reservationId": first["id"], "seriesId": None}
+    assert get_field_params(response, "Idempotency-Key") == expected
+
+
+async def test_reused_key_names_the_series_that_it_created(client, member, resource):
+    series = (await post_series(client, member, resource, key="a")).json()
+
+    response = await post_reservation(client, member, resource, key="a")
+
+    expected = {"reservationId": series["items"][0]["id"], "seriesId": series["seriesId"]}
+    assert get_field_params(response, "Idempotency-Key") == expected

@@ -1,4 +1,12 @@
-from tests.support.api import get_error, get_json, list_ids, list_items, post_action, post_series
+from tests.support.api import (
+    build_times,
+    get_error,
+    get_json,
+    list_ids,
+    list_items,
+    post_action,
+    post_series,
+)
 
 
 async def test_queue_holds_only_pending_rows_of_assigned_resources(
@@ -66,3 +74,79 @@ async def test_series_counts_once_in_waiting_count(client, admin, member, resour
     await post_series(client, member, resource)
 
     assert (await get_json(client, admin, "/approvals"))["waitingCount"] == 2
+
+
+async def test_day_bar_merges_the_other_requests(
+    client, factory, admin, other_member, resource, reservation
+):
+    await factory.create_reservation(resource, other_member, "10:30", "11:30")
+    await factory.create_reservation(resource, other_member, "11:00", "12:00")
+
+    first = (await list_items(client, admin, "/approvals"))[0]
+
+    [run] = first["availability"]["pending"]
+    assert {"start": run["start"], "end": run["end"]} == build_times("10:30", "12:00")
+
+
+async def insert_requests(factory, resource, owner, *, count, step_minutes, minutes):
+    await factory.execute(
+        "INSERT INTO reservations (resource_id, user_id, start_at, end_at)"
+        " SELECT :resource_id, :user_id, start_at, start_at + make_interval(mins => :minutes)"
+        " FROM generate_series(1, :count) AS number, LATERAL (SELECT timestamptz '2027-02-02Z'"
+        " + make_interval(mins => number % 200 * :step_minutes)) AS starts (start_at)",
+        resource_id=resource.id,
+        user_id=owner.id,
+        count=count,
+        step_minutes=step_minutes,
+        minutes=minutes,
+    )
+
+
+async def test_page_stays_small_when_thousands_overlap(client, factory, admin, member, resource):
+    await insert_requests(factory, resource, member, count=5000, step_minutes=0, minutes=60)
+
+    response = await client.get("/approvals", headers=admin.headers)
+
+    assert len(response.content) < 300_000
+    assert [item["overlappingPendingCount"] for item in response.json()["items"]] == [4999] * 50
+
+
+async def test_crowded_days_end_a_page_early_and_skip_nothing(
+    client, factory, admin, member, resource
+):
+    await insert_requests(factory, resource, member, count=100, step_minutes=16, minutes=15)
+
+    responses, params = [], {"limit": 200}
+    while params.get("cursor", True):
+        responses.append(await client.get("/approvals", params=params, headers=admin.headers))
+        params["cursor"] = responses[-1].json()["nextCursor"]
+
+    assert max(len(response.content) for response in responses) < 300_000
+    assert len({item["id"] for page in responses for item in page.json()["items"]}) == 100
+
+
+async def test_detail_warns_only_the_administrator(
+    client, factory, admin, member, other_member, resource, reservation
+):
+    await factory.create_reservation(resource, other_member)
+    await factory.create_blackout(resource)
+
+    path = f"/reservations/{reservation.id}"
+    for_admin, for_owner = [await get_json(client, user, path) for user in (admin, member)]
+
+    assert (for_admin["overlappingPendingCount"], for_admin["conflict"]["code"]) == (
+        1,
+        "in_blackout",
+    )
+    assert (for_owner["overlappingPendingCount"], for_owner["conflict"]) == (0, None)
+
+
+async def test_series_warns_the_administrator_of_each_date(
+    client, factory, admin, member, resource
+):
+    series_id = (await post_series(client, member, resource)).json()["seriesId"]
+    await factory.create_blackout(resource)
+
+    items = await list_items(client, admin, f"/reservations/series/{series_id}")
+
+    assert [item["conflict"] is not None for item in items] == [True, False, False]

@@ -57,3 +57,13 @@ async def test_edit_with_a_stale_version_returns_409(client, member, reservation
 
 async def test_administrator_cannot_edit_anothers_request(client, admin, reservation):
     assert get_error(await put_reservation(client, admin, reservation)) == (403, "forbidden")
+
+
+async def test_description_is_saved_although_the_times_now_break_a_rule(
+    client, factory, member, resource
+):
+    request = await factory.create_reservation(resource, member, "10:00", "13:00")
+
+    response = await put_reservation(client, member, request, "10:00", "13:00", description="Typo")
+
+    assert response.json()["description"] == "Typo"

@@ -123,8 +123,19 @@ async def test_listed_reservation_has_the_fields_of_the_response_model(
         resource, member, status="approved", reviewed_by=admin.id, reviewed_at=reviewed_at
     )
     detail = (await client.get(f"/reservations/{reservation.id}", headers=member.headers)).json()
-    del detail["history"]
+    del detail["history"], detail["conflict"], detail["overlappingPendingCount"]
 
     response = await client.get("/reservations", headers=member.headers)
 
     assert response.json() == {"items": [detail], "nextCursor": None}
+
+
+async def test_ids_select_those_that_the_caller_may_see(
+    client, factory, member, other_member, resource, reservation
+):
+    await factory.create_reservation(resource, member)
+    hidden = await factory.create_reservation(resource, other_member, status="rejected")
+
+    listed_ids = await list_ids(client, member, "/reservations", id=[reservation.id, hidden.id])
+
+    assert listed_ids == [reservation.id]

@@ -7,15 +7,13 @@ Without the resource lock, both would have passed their checks by then.
 import asyncio
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import text
 
-from slotline.domains.schedules.policies import lock_policy
-from slotline.domains.spreadsheets.plan import ImportPlan, RowUpdate
-from slotline.domains.spreadsheets.users import apply_user_import
-from slotline.models.accounts import UserRow
+from slotline.domains.membership.deactivation import deactivate_user
 from slotline.models.notifications import NotificationRow
 from slotline.models.reservations import ReservationRow
 from slotline.models.resources import ResourceRow
+from tests.support.accounts import run_as_operator
 from tests.support.api import (
     get_error,
     get_field_codes,
@@ -139,24 +137,25 @@ async def test_concurrent_repeats_of_a_key_create_one_row(
     assert await factory.count_rows(ReservationRow) == 1
 
 
-async def test_import_locks_no_user_while_it_waits_for_a_resource(
-    database, factory, clock, member, other_member, resource
+async def test_request_before_a_deactivation_is_cancelled(
+    client, factory, run_race, member, resource
 ):
-    await factory.create_reservation(resource, other_member)
-    updates = [
-        RowUpdate(user.id, user.username, {"active": False}) for user in (member, other_member)
-    ]
+    response, _ = await run_race(
+        post_reservation(client, member, resource),
+        run_as_operator(factory, deactivate_user, member.id),
+    )
 
-    async def run_import():
-        async with database.begin() as connection:
-            await apply_user_import(connection, ImportPlan(updates=updates), clock(), print)
+    assert (await factory.load_row(ReservationRow, response.json()["id"])).status == "cancelled"
 
-    async with database.begin() as connection:
-        await lock_policy(connection, resource.id)
-        importing = asyncio.create_task(run_import())
-        await wait_for_connections(factory, IS_BLOCKED, 1)
-        lock_free_users = select(UserRow.id).with_for_update(key_share=True, skip_locked=True)
-        unlocked_ids = set(await connection.scalars(lock_free_users))
-    await importing
 
-    assert unlocked_ids == {member.id, other_member.id}
+async def test_request_during_a_deactivation_is_refused(
+    client, factory, run_race, member, reservation
+):
+    other_resource = await factory.create_resource()
+
+    _, response = await run_race(
+        run_as_operator(factory, deactivate_user, member.id),
+        post_reservation(client, member, other_resource),
+    )
+
+    assert get_error(response) == (401, "invalid_token")

@@ -74,3 +74,43 @@ def test_monthly_series_skips_months_without_its_day():
 def test_series_past_the_supported_years_is_refused():
     with pytest.raises(InvalidFieldError, match="before the year 2200"):
         expand_series("2027-02-02T10:00Z", "monthly", 104, interval=99)
+
+
+@pytest.mark.parametrize(
+    ("weekday", "week_of_month", "expected"),
+    [(2, 2, ["02-09", "03-09", "04-13"]), (5, -1, ["02-26", "03-26", "04-30"])],
+    ids=["second Tuesday", "last Friday"],
+)
+def test_monthly_series_follows_a_weekday(weekday, week_of_month, expected):
+    occurrences = expand_series(
+        "2027-02-09T10:00Z", "monthly", 3, weekdays=[weekday], week_of_month=week_of_month
+    )
+
+    assert format_starts(occurrences) == expected
+
+
+def test_until_date_is_local_and_included():
+    occurrences = expand_series("2027-02-01T22:30Z", "daily", None, until_date="2027-02-03")
+
+    assert format_starts(occurrences) == ["02-01", "02-02"]
+
+
+@pytest.mark.parametrize(
+    ("frequency", "count", "fields", "expected_code"),
+    [
+        ("monthly", 3, {"weekdays": [2]}, "invalid"),
+        ("daily", 3, {"weekdays": [2]}, "invalid"),
+        ("weekly", 3, {"weekdays": [2], "week_of_month": 2}, "invalid"),
+        ("monthly", 3, {"week_of_month": 2}, "invalid"),
+        ("monthly", 3, {"weekdays": [2, 3], "week_of_month": 2}, "invalid"),
+        ("daily", 3, {"until_date": "2027-03-01"}, "invalid"),
+        ("daily", None, {}, "invalid"),
+        ("daily", None, {"until_date": "2027-02-08"}, "no_occurrences"),
+        ("daily", None, {"until_date": "9999-12-31"}, "too_many_occurrences"),
+    ],
+)
+def test_options_that_cannot_be_followed_are_refused(frequency, count, fields, expected_code):
+    with pytest.raises(InvalidFieldError) as raised:
+        expand_series("2027-02-09T10:00Z", frequency, count, **fields)
+
+    assert raised.value.field_errors["recurrence"].code == expected_code

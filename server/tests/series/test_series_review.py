@@ -1,7 +1,9 @@
+from types import SimpleNamespace
+
 import pytest
 
 from slotline.models.notifications import NotificationRow
-from tests.support.api import get_error, get_field_codes, get_json, post_series
+from tests.support.api import get_error, get_field_codes, get_json, post_series, put_reservation
 
 
 @pytest.fixture
@@ -36,10 +38,10 @@ async def test_approval_has_a_result_for_each_occurrence(
     ]
 
 
-async def test_occurrences_that_overlap_each_other_are_not_both_approved(client, factory, member):
-    resource = await factory.create_resource(max_booking_minutes=3000)
-    admin = await factory.create_admin(resource)
-    series = (await post_series(client, member, resource, "10:00", "2027-02-03T12:00:00Z")).json()
+async def test_occurrences_that_overlap_each_other_are_not_both_approved(
+    client, admin, member, series
+):
+    await put_reservation(client, member, SimpleNamespace(**series["items"][1]), "10:30", "11:30")
 
     response = await post_series_action(client, admin, series, "approve")
 
@@ -94,6 +96,13 @@ async def test_series_hides_cancelled_occurrences_from_others(client, member, ot
     assert body == {
         "seriesId": series["seriesId"],
         "timeZone": "Europe/Bucharest",
-        "recurrence": {"frequency": "daily", "interval": 1, "weekdays": None, "occurrenceCount": 3},
-        "items": series["items"][1:],
+        "recurrence": {
+            "frequency": "daily",
+            "interval": 1,
+            "weekdays": None,
+            "occurrenceCount": 3,
+        },
+        "items": [
+            {**item, "conflict": None, "overlappingPendingCount": 0} for item in series["items"][1:]
+        ],
     }

@@ -5,7 +5,7 @@ from pydantic import Field, with_config
 from typing_extensions import TypedDict
 
 from slotline.core.pagination import Page
-from slotline.core.schema_types import ApiModel, Id, MinuteTimestamp, Timestamp
+from slotline.core.schema_types import ApiModel, Id, MinuteTimestamp, Timestamp, TimeZoneName
 
 ClosedKind = Literal["hours", "blackout", "buffer", "advance_limit"]
 
@@ -18,6 +18,13 @@ class ReservedInterval(TypedDict):
     end: datetime
 
 
+@with_config(ApiModel.model_config)
+class LabelledInterval(ReservedInterval):
+    user_id: int
+    user_display_name: str
+    description: str | None
+
+
 class ClosedInterval(TypedDict):
     start: datetime
     end: datetime
@@ -25,11 +32,25 @@ class ClosedInterval(TypedDict):
     reason: str | None
 
 
-class Availability(ApiModel):
+class Timeline(ApiModel):
     resource_id: int
     approved: list[ReservedInterval]
     pending: list[ReservedInterval]
     closed: list[ClosedInterval]
+
+
+class QuotaWeek(ApiModel):
+    start: datetime
+    end: datetime
+    remaining_minutes: int
+
+
+class Availability(ApiModel):
+    resource_id: int
+    approved: list[LabelledInterval]
+    pending: list[LabelledInterval]
+    closed: list[ClosedInterval]
+    quota_weeks: list[QuotaWeek] = Field(description="The caller's. Empty without a quota.")
 
 
 class AvailabilityPage(Page[Availability]):
@@ -56,3 +77,7 @@ class SuggestionQuery(ApiModel):
     start: MinuteTimestamp
     end: MinuteTimestamp
     exclude_reservation_id: Id | None = None
+    owner_id: Id | None = None
+    time_zone: TimeZoneName | None = Field(
+        default=None, description="Where it should be daytime. The default is the organisation's."
+    )

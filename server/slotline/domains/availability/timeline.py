@@ -8,28 +8,34 @@ from slotline.booking.intervals import Interval
 from slotline.booking.local_time import list_closed_hours
 from slotline.booking.schedule import Booking, BookingPolicy, Schedule
 from slotline.domains.availability.schemas import (
-    Availability,
     ClosedInterval,
     ClosedKind,
     ReservedInterval,
+    Timeline,
 )
 
 
-def build_availability(
+def build_timeline(
     policy: BookingPolicy, schedule: Schedule, window: Interval, now: datetime
-) -> Availability:
+) -> Timeline:
     """Describe `window`. `schedule` must cover it, padded by the policy's buffer."""
+    return Timeline(
+        resource_id=policy.resource_id,
+        approved=_list_reserved_intervals(schedule.approved, window),
+        pending=_list_reserved_intervals(schedule.pending, window),
+        closed=list_closed_intervals(policy, schedule, window, now),
+    )
+
+
+def list_closed_intervals(
+    policy: BookingPolicy, schedule: Schedule, window: Interval, now: datetime
+) -> list[ClosedInterval]:
     closed = [
         ClosedInterval(start=interval.start, end=interval.end, kind=kind, reason=reason)
         for interval, kind, reason in iterate_closures(policy, schedule, window, now)
         if interval.overlaps(window)
     ]
-    return Availability(
-        resource_id=policy.resource_id,
-        approved=_list_reserved_intervals(schedule.approved, window),
-        pending=_list_reserved_intervals(schedule.pending, window),
-        closed=sorted(closed, key=itemgetter("start")),
-    )
+    return sorted(closed, key=itemgetter("start"))
 
 
 def iterate_closures(

@@ -7,7 +7,7 @@ from slotline.core.errors import ApiError, ErrorCode
 from slotline.domains.blackouts.changes import BLACKOUT_COLUMNS, create_blackouts, delete_blackouts
 from slotline.domains.blackouts.schemas import Blackout, BlackoutRequest, CreatedBlackout
 from slotline.domains.context import RequestContext, WriteContext
-from slotline.domains.reservations.statements import SELECT_RESERVATIONS, fetch_reservations
+from slotline.domains.reservations.selects import SELECT_RESERVATIONS, fetch_reservations
 from slotline.domains.resources.closures import filter_affected
 from slotline.domains.schedules.access import get_active_resource_name, require_administrator
 from slotline.models.blackouts import BlackoutRow

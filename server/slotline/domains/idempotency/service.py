@@ -1,6 +1,7 @@
 import hashlib
+import json
 from collections.abc import Awaitable, Callable
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
@@ -53,7 +54,7 @@ async def run_idempotent(
         if stored is None:
             raise
         if stored.request_hash != request_hash:
-            raise _build_reuse_error() from None
+            raise _build_reuse_error(_find_created_ids(stored.response_json)) from None
         return response_type.model_validate_json(stored.response_json)
 
 
@@ -61,9 +62,19 @@ def _hash_request(body: ApiModel) -> bytes:
     return hashlib.sha256(f"{type(body).__name__}:{body.model_dump_json()}".encode()).digest()
 
 
-def _build_reuse_error() -> InvalidFieldError:
+def _find_created_ids(response_json: str) -> dict[str, Any]:
+    """Name the reservation, or the first of the series, that a stored response created."""
+    response = json.loads(response_json)
+    if "seriesId" not in response:
+        return {}
+    first = response.get("items", [response])[0]
+    return {"reservationId": first["id"], "seriesId": response["seriesId"]}
+
+
+def _build_reuse_error(params: dict[str, Any] | None = None) -> InvalidFieldError:
     return InvalidFieldError(
         "Idempotency-Key",
         FieldErrorCode.IDEMPOTENCY_KEY_REUSED,
         "This Idempotency-Key was already used with another request body",
+        params,
     )

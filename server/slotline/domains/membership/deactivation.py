@@ -17,7 +17,7 @@ from slotline.domains.membership.holdings import (
     list_held_reservations,
     list_solely_administered_resources,
 )
-from slotline.domains.reservations.operator import cancel_pending_reservations_of_user
+from slotline.domains.reservations.operator import cancel_requests_of_users
 from slotline.models.accounts import UserRow
 from slotline.models.filters import filter_by_ids
 from slotline.models.reservations import IS_APPROVED, IS_PENDING, ReservationRow
@@ -71,13 +71,7 @@ async def deactivate_users(
     transaction = context.connection
     unreviewed_resources = await list_solely_administered_resources(transaction, user_ids)
     # Resources and reservations are locked before the users' rows.
-    cancelled_requests = [
-        request
-        for user_id in user_ids
-        for request in await cancel_pending_reservations_of_user(
-            transaction, user_id, now=context.now
-        )
-    ]
+    cancelled_requests = await cancel_requests_of_users(context, user_ids)
     await _set_active(context, user_ids, active=False, by_directory=by_directory)
     # Revocation keeps a later activation from reviving a session, a feed or a link.
     session_count = await revoke_access(transaction, user_ids, context.now)

@@ -1,28 +1,24 @@
 """An administrator's queue of pending requests."""
 
-from datetime import timedelta
-
 from sqlalchemy import bindparam, distinct, func, select, tuple_
 
-from slotline.booking.intervals import Interval
-from slotline.booking.rules import find_approval_conflict
-from slotline.booking.schedule import BookingPolicy, Schedule
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.pagination import PageQuery, split_page
-from slotline.domains.availability.timeline import build_availability
+from slotline.domains.availability.timeline import build_timeline
 from slotline.domains.context import RequestContext
+from slotline.domains.reservations.assessments import assess_requests, get_day_bar_window
 from slotline.domains.reservations.queries import CURSOR_KEY, build_cursor_parameters
 from slotline.domains.reservations.schemas import Approval, ApprovalPage, Reservation
-from slotline.domains.reservations.statements import SELECT_RESERVATIONS, fetch_reservations
-from slotline.domains.schedules.access import build_caller_parameters, filter_administered
-from slotline.domains.schedules.policies import load_policies
-from slotline.domains.schedules.queries import load_schedules
+from slotline.domains.reservations.selects import SELECT_RESERVATIONS, fetch_reservations
+from slotline.domains.schedules.access import build_caller_parameters
+from slotline.domains.schedules.requesters import load_group_names
+from slotline.domains.schedules.visibility import IS_ADMINISTERED
 from slotline.models.reservations import IS_PENDING, ReservationRow
 
-# Covers the local day of the start in any time zone, on a 25-hour day too.
-DAY_BAR_MARGIN = timedelta(hours=26)
+# Each item carries a day bar, so a page ends early when the days are crowded.
+MAX_PAGE_BYTES = 250_000
 
-_IS_IN_QUEUE = IS_PENDING & filter_administered(ReservationRow.resource_id)
+_IS_IN_QUEUE = IS_PENDING & IS_ADMINISTERED
 _SORT_COLUMNS = (ReservationRow.created_at, ReservationRow.id)
 _SELECT_FIRST_PAGE = (
     SELECT_RESERVATIONS.where(_IS_IN_QUEUE).order_by(*_SORT_COLUMNS).limit(bindparam("limit"))
@@ -42,47 +38,30 @@ async def list_approvals(context: RequestContext, query: PageQuery) -> ApprovalP
         _SELECT_FIRST_PAGE if query.cursor is None else _SELECT_NEXT_PAGE,
         {**caller, **build_cursor_parameters(query.cursor), "limit": query.limit + 1},
     )
-    reservations, next_cursor = split_page(
-        fetch_reservations(result), query.limit, lambda item: (item.created_at, item.id)
-    )
+    requests = fetch_reservations(result)
+    items = await _build_approvals(context, requests[: query.limit])
+    _, next_cursor = split_page(requests, len(items), lambda item: (item.created_at, item.id))
     return ApprovalPage(
-        items=await _build_approvals(context, reservations),
+        items=items,
         next_cursor=next_cursor,
         waiting_count=(await context.connection.execute(_COUNT_WAITING, caller)).scalar_one(),
     )
 
 
-async def _build_approvals(
-    context: RequestContext, reservations: list[Reservation]
-) -> list[Approval]:
-    resource_ids = {item.resource_id for item in reservations}
-    policies = {
-        policy.resource_id: policy
-        for policy in await load_policies(context.connection, resource_ids)
-    }
-    windows = []
-    for item in reservations:
-        window = _get_day_bar_window(item).extend_over(item.interval)
-        windows.append((item.resource_id, window.pad(policies[item.resource_id].buffer)))
-    schedules = await load_schedules(context.connection, windows)
-    return [
-        _build_approval(context, item, policies[item.resource_id], schedule)
-        for item, schedule in zip(reservations, schedules, strict=True)
-    ]
-
-
-def _build_approval(
-    context: RequestContext, reservation: Reservation, policy: BookingPolicy, schedule: Schedule
-) -> Approval:
-    others = schedule.exclude_pending(reservation.id, reservation.user_id)
-    day_bar_window = _get_day_bar_window(reservation)
-    return Approval(
-        **dict(reservation),
-        overlapping_pending_count=others.count_pending_overlaps(reservation.interval),
-        conflict=find_approval_conflict(policy, schedule, reservation.interval),
-        availability=build_availability(policy, schedule, day_bar_window, context.now),
-    )
-
-
-def _get_day_bar_window(reservation: Reservation) -> Interval:
-    return Interval(reservation.start - DAY_BAR_MARGIN, reservation.start + DAY_BAR_MARGIN)
+async def _build_approvals(context: RequestContext, requests: list[Reservation]) -> list[Approval]:
+    """Describe as many of `requests` as fit in MAX_PAGE_BYTES, and at least the first."""
+    assessments = await assess_requests(context.connection, requests)
+    group_names = await load_group_names(context.connection, {item.user_id for item in requests})
+    approvals: list[Approval] = []
+    byte_count = 0
+    for request, policy, schedule in (assessments[item.id] for item in requests):
+        approval = Approval(
+            **dict(request),
+            user_groups=group_names[request.user_id],
+            availability=build_timeline(policy, schedule, get_day_bar_window(request), context.now),
+        )
+        byte_count += len(approval.model_dump_json().encode())
+        if approvals and byte_count > MAX_PAGE_BYTES:
+            break
+        approvals.append(approval)
+    return approvals

@@ -1,93 +1,91 @@
-"""The first steps of every change to existing reservations: lock, then check access."""
+"""The first steps of every change to existing reservations: check access, then lock."""
 
-from typing import Literal, NamedTuple
+from collections.abc import Collection, Sequence
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, RowMapping, bindparam, select
 
 from slotline.booking.schedule import BookingPolicy
+from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.domains.context import WriteContext
 from slotline.domains.reservations.schemas import Reservation
-from slotline.domains.reservations.statements import (
-    IS_VISIBLE,
+from slotline.domains.reservations.selects import (
+    HAS_LISTED_ID,
     SELECT_RESERVATIONS,
-    AnySelect,
+    START_ORDER,
     fetch_reservations,
 )
-from slotline.domains.schedules.access import build_caller_parameters, filter_administered
-from slotline.domains.schedules.policies import lock_policy
+from slotline.domains.reservations.transition_table import Party
+from slotline.domains.schedules.access import build_caller_parameters
+from slotline.domains.schedules.policies import lock_policies, lock_resources
+from slotline.domains.schedules.visibility import IS_ADMINISTERED, IS_OWNED, IS_VISIBLE
 from slotline.models.reservations import ReservationRow
 
-RequiredRole = Literal["owner", "administrator"]
+# The last two columns are named for a Party.
+_SELECT_ACCESS = select(
+    ReservationRow.id,
+    ReservationRow.resource_id,
+    IS_OWNED.label("owner"),
+    IS_ADMINISTERED.label("administrator"),
+).where(IS_VISIBLE)
+_SELECT_ACCESS_BY_ID = _SELECT_ACCESS.where(HAS_LISTED_ID)
+_SELECT_ACCESS_BY_SERIES = _SELECT_ACCESS.where(ReservationRow.series_id == bindparam("series_id"))
+_LOCK_ROWS = SELECT_RESERVATIONS.order_by(*START_ORDER).with_for_update(
+    key_share=True, of=ReservationRow
+)
+_LOCK_ROWS_BY_ID = _LOCK_ROWS.where(HAS_LISTED_ID)
 
 
 class LockedReservations(NamedTuple):
-    policy: BookingPolicy
     reservations: list[Reservation]
+    policies_by_resource: dict[int, BookingPolicy]
+    # What the caller is to all of them.
+    party: Party
 
 
-class _LockStatements(NamedTuple):
-    select_access: AnySelect
-    lock_rows: AnySelect
-
-
-def _build_lock_statements(is_target: ColumnElement[bool]) -> _LockStatements:
-    select_access = select(
-        ReservationRow.resource_id,
-        (ReservationRow.user_id == bindparam("caller_id")).label("owner"),
-        filter_administered(ReservationRow.resource_id).label("administrator"),
-    ).where(is_target, IS_VISIBLE)
-    lock_rows = (
-        SELECT_RESERVATIONS.where(is_target, ReservationRow.resource_id == bindparam("resource_id"))
-        .order_by(ReservationRow.start_at, ReservationRow.id)
-        .with_for_update(key_share=True, of=ReservationRow)
-    )
-    return _LockStatements(select_access, lock_rows)
-
-
-_BY_ID = _build_lock_statements(ReservationRow.id == bindparam("target_id"))
-_BY_SERIES = _build_lock_statements(ReservationRow.series_id == bindparam("target_id"))
-
-
-async def lock_reservation(
-    context: WriteContext, reservation_id: int, role: RequiredRole
+async def lock_reservations(
+    context: WriteContext, reservation_ids: Collection[int], parties: Sequence[Party]
 ) -> LockedReservations:
-    return await _lock_rows(context, _BY_ID, reservation_id, role)
+    """Raise not_found unless the caller sees all, and forbidden unless they are of `parties`."""
+    parameters = {"reservation_ids": list(reservation_ids), **build_caller_parameters(context.user)}
+    rows = (await context.connection.execute(_SELECT_ACCESS_BY_ID, parameters)).mappings().all()
+    if len(rows) < len(reservation_ids):
+        raise ApiError(ErrorCode.NOT_FOUND)
+    return await _lock_rows(context.connection, rows, parties)
 
 
 async def lock_series(
-    context: WriteContext, series_id: int, role: RequiredRole
+    context: WriteContext, series_id: int, parties: Sequence[Party]
 ) -> LockedReservations:
-    return await _lock_rows(context, _BY_SERIES, series_id, role)
+    parameters = {"series_id": series_id, **build_caller_parameters(context.user)}
+    rows = (await context.connection.execute(_SELECT_ACCESS_BY_SERIES, parameters)).mappings().all()
+    if not rows:
+        raise ApiError(ErrorCode.NOT_FOUND)
+    return await _lock_rows(context.connection, rows, parties)
 
 
-def find_state_error(reservation: Reservation, expected_version: int | None) -> ApiError | None:
-    """Return why a locked reservation can no longer be changed, if it cannot."""
-    if reservation.status == "cancelled":
-        return ApiError(ErrorCode.ALREADY_CANCELLED)
-    if reservation.status != "pending":
-        return ApiError(ErrorCode.ALREADY_REVIEWED)
-    if expected_version not in (None, reservation.version):
-        return ApiError(ErrorCode.VERSION_MISMATCH)
-    return None
+async def lock_matching_reservations(
+    connection: Transaction, condition: ColumnElement[bool]
+) -> list[Reservation]:
+    """Lock for the operator or the server, whose access has no limit."""
+    matches = SELECT_RESERVATIONS.with_only_columns(ReservationRow.resource_id).where(condition)
+    resource_ids = (await connection.scalars(matches.distinct())).all()
+    await lock_resources(connection, resource_ids)
+    statement = _LOCK_ROWS.where(condition, ReservationRow.resource_id.in_(resource_ids))
+    return fetch_reservations(await connection.execute(statement))
 
 
 async def _lock_rows(
-    context: WriteContext, statements: _LockStatements, target_id: int, role: RequiredRole
+    connection: Transaction, access_rows: Sequence[RowMapping], parties: Sequence[Party]
 ) -> LockedReservations:
-    connection = context.connection
-    parameters = {"target_id": target_id, **build_caller_parameters(context.user)}
-    access_rows = (await connection.execute(statements.select_access, parameters)).mappings().all()
-    if not access_rows:
-        raise ApiError(ErrorCode.NOT_FOUND)
-    if not all(row[role] for row in access_rows):
+    party = next((name for name in parties if all(row.get(name) for row in access_rows)), None)
+    if party is None:
         raise ApiError(ErrorCode.FORBIDDEN)
-
-    policy = await lock_policy(connection, access_rows[0]["resource_id"])
-    result = await connection.execute(
-        statements.lock_rows, {"target_id": target_id, "resource_id": policy.resource_id}
-    )
-    reservations = fetch_reservations(result)
-    if not reservations:
+    policies = await lock_policies(connection, {row["resource_id"] for row in access_rows})
+    parameters = {"reservation_ids": [row["id"] for row in access_rows]}
+    reservations = fetch_reservations(await connection.execute(_LOCK_ROWS_BY_ID, parameters))
+    # Direct SQL can delete a row, or move it to a resource that is not locked.
+    if sum(item.resource_id in policies for item in reservations) < len(access_rows):
         raise ApiError(ErrorCode.NOT_FOUND)
-    return LockedReservations(policy, reservations)
+    return LockedReservations(reservations, policies, party)

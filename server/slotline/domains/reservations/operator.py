@@ -1,83 +1,100 @@
 """Cancellations by the server operator, who is not a user."""
 
-from datetime import datetime
-from typing import Annotated
+from collections.abc import Collection
 
-from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, and_, select
 
-from slotline.core.database import Transaction
-from slotline.core.errors import ApiError, ErrorCode
-from slotline.core.schema_types import constrain_text
-from slotline.domains.notifications.events import notify_reservation_reviewed
-from slotline.domains.reservations.notifications import summarize_reservations
-from slotline.domains.reservations.schemas import Reservation
-from slotline.domains.reservations.statements import set_status
-from slotline.domains.schedules.policies import lock_resources
-from slotline.models.reservations import IS_PENDING, MAX_REASON_LENGTH, ReservationRow
-
-_REQUIRED_REASON: TypeAdapter[str] = TypeAdapter(
-    Annotated[str, constrain_text(min_length=1, max_length=MAX_REASON_LENGTH)]
+from slotline.booking.local_time import build_period
+from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
+from slotline.domains.activity.service import record_activity
+from slotline.domains.context import OperatorContext
+from slotline.domains.organisation.service import load_organisation_settings
+from slotline.domains.reservations.locking import lock_matching_reservations
+from slotline.domains.reservations.schemas import (
+    Reservation,
+    ReservationCancellation,
+    ReservationReference,
 )
+from slotline.domains.reservations.transition_table import CANCEL, CANCEL_AS_OPERATOR
+from slotline.domains.reservations.transitions import OPERATOR, apply_transition
+from slotline.domains.schedules.policies import lock_resources
+from slotline.models.filters import filter_by_ids
+from slotline.models.reservations import IS_PENDING, ReservationRow
+from slotline.models.resources import ResourceRow
 
 
-async def cancel_reservation_as_operator(
-    connection: Transaction,
-    reservation_id: int,
-    *,
-    reason: str,
-    now: datetime,
-    mail_enabled: bool,
-) -> Reservation:
-    """Cancel a pending or approved reservation and notify its owner."""
-    reason = _parse_reason(reason)
-    statuses = await _lock_statuses(connection, ReservationRow.id == reservation_id)
-    status = statuses.get(reservation_id)
-    if status is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"Reservation {reservation_id} does not exist")
-    if status in ("cancelled", "rejected"):
-        code = ErrorCode.ALREADY_CANCELLED if status == "cancelled" else ErrorCode.ALREADY_REVIEWED
-        raise ApiError(code, f"Reservation {reservation_id} was already {status}")
-
-    [reservation] = await set_status(
-        connection, [reservation_id], "cancelled", actor_id=None, now=now, reason=reason
-    )
-    await notify_reservation_reviewed(
-        connection,
-        summarize_reservations([reservation]),
-        owner_id=reservation.user_id,
-        status="cancelled",
-        actor_display_name=None,
-        reason=reason,
-        now=now,
-        mail_enabled=mail_enabled,
-    )
-    return reservation
-
-
-async def cancel_pending_reservations_of_user(
-    connection: Transaction, user_id: int, *, now: datetime
+async def cancel_reservations(
+    context: OperatorContext, fields: ReservationCancellation
 ) -> list[Reservation]:
-    """Cancel without notifying. Call it before updating the user's row, which is locked last."""
-    statuses = await _lock_statuses(connection, IS_PENDING & (ReservationRow.user_id == user_id))
-    return await set_status(connection, list(statuses), "cancelled", actor_id=None, now=now)
-
-
-async def _lock_statuses(connection: Transaction, is_target: ColumnElement[bool]) -> dict[int, str]:
-    """Lock the targets' resources and then the targets, and return each target's status."""
-    await lock_resources(connection, select(ReservationRow.resource_id).where(is_target))
-    result = await connection.execute(
-        select(ReservationRow.id, ReservationRow.status)
-        .where(is_target)
-        .with_for_update(key_share=True)
+    """Cancel all that `fields` select and notify the owners. A dry run returns them unchanged."""
+    selected = await lock_matching_reservations(
+        context.connection, await _build_condition(context, fields)
     )
-    return {row.id: row.status for row in result}
+    _check_references(fields.reservations, selected)
+    if fields.dry_run or not selected:
+        return selected
+
+    resource_names = {item.resource_name for item in selected}
+    await record_activity(
+        context,
+        "reservation.cancel",
+        resource_names.pop() if len(resource_names) == 1 else "",
+        subject_id=selected[0].id if len(selected) == 1 else None,
+        details={"count": len(selected), "reason": fields.reason},
+    )
+    return await apply_transition(context, CANCEL_AS_OPERATOR, selected, OPERATOR, fields.reason)
 
 
-def _parse_reason(text: str) -> str:
-    try:
-        return _REQUIRED_REASON.validate_python(text)
-    except ValidationError as error:
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED, f"The reason must have 1 to {MAX_REASON_LENGTH} characters"
-        ) from error
+async def cancel_requests_of_users(
+    context: OperatorContext, user_ids: Collection[int]
+) -> list[Reservation]:
+    """Cancel the pending requests of users who are about to be deactivated.
+
+    Every resource is locked, so a concurrent create is either cancelled here or waits, and then
+    finds its owner inactive.
+    """
+    await lock_resources(context.connection, select(ResourceRow.id))
+    is_owned = filter_by_ids(ReservationRow.user_id, user_ids)
+    requests = await lock_matching_reservations(context.connection, IS_PENDING & is_owned)
+    return await apply_transition(context, CANCEL, requests, OPERATOR)
+
+
+async def _build_condition(
+    context: OperatorContext, fields: ReservationCancellation
+) -> ColumnElement[bool]:
+    conditions = []
+    for column, value in (
+        (ReservationRow.series_id, fields.series_id),
+        (ReservationRow.user_id, fields.user_id),
+        (ReservationRow.resource_id, fields.resource_id),
+    ):
+        if value is not None:
+            conditions.append(column == value)
+    if fields.first_day or fields.last_day:
+        zone = (await load_organisation_settings(context.connection)).time_zone
+        period = build_period(fields.first_day, fields.last_day, zone)
+        conditions += [ReservationRow.end_at > period.start, ReservationRow.start_at < period.end]
+
+    if fields.reservations:
+        ids = [item.id for item in fields.reservations]
+        return and_(filter_by_ids(ReservationRow.id, ids), *conditions)
+    if not conditions:
+        message = "Select reservations by id, series, user, resource or dates"
+        raise InvalidFieldError("reservations", FieldErrorCode.REQUIRED, message)
+    # What has ended is history, which only its id can cancel.
+    is_cancellable = ReservationRow.status.in_(CANCEL_AS_OPERATOR.sources)
+    return and_(is_cancellable, ReservationRow.end_at > context.now, *conditions)
+
+
+def _check_references(references: list[ReservationReference], selected: list[Reservation]) -> None:
+    selected_by_id = {item.id: item for item in selected}
+    for reference in references:
+        params = {"reservationId": reference.id}
+        reservation = selected_by_id.get(reference.id)
+        if reservation is None:
+            message = f"Reservation {reference.id} does not exist in the selection"
+            raise ApiError(ErrorCode.NOT_FOUND, message, params=params)
+        if error := CANCEL_AS_OPERATOR.find_state_error(reservation, reference.version):
+            is_stale = error.code == ErrorCode.VERSION_MISMATCH
+            cause = "has changed" if is_stale else f"was already {reservation.status}"
+            raise ApiError(error.code, f"Reservation {reference.id} {cause}", params=params)

@@ -1,64 +1,48 @@
-"""The SQL that reads and writes reservations. Each write also records its history event."""
+"""The SQL that writes reservations. Each write also records and publishes its event."""
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from typing import Any
 
-from pydantic import TypeAdapter
+from asyncpg import ExclusionViolationError
 from sqlalchemy import (
     BigInteger,
+    Boolean,
     ColumnElement,
     DateTime,
     FromClause,
     Insert,
-    Result,
-    Select,
     Text,
     Update,
-    any_,
     bindparam,
+    case,
     func,
     insert,
     select,
     update,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import IntegrityError
 
 from slotline.booking.intervals import Interval
-from slotline.core.database import Transaction, fetch_dicts
+from slotline.core.database import Transaction
+from slotline.core.errors import ApiError, ErrorCode
+from slotline.core.events import build_notify_call
+from slotline.core.pagination import MAX_PAGE_SIZE
 from slotline.domains.context import WriteContext
 from slotline.domains.reservations.schemas import Reservation, ReservationCreate, ReservationUpdate
-from slotline.domains.schedules.access import filter_administered
+from slotline.domains.reservations.selects import (
+    HAS_LISTED_ID,
+    AnySelect,
+    fetch_reservations,
+    select_reservations,
+)
+from slotline.domains.reservations.transition_table import ACTOR_ID, NOW, REASON, Transition
 from slotline.models.accounts import UserRow
 from slotline.models.base import bind_array
-from slotline.models.reservations import (
-    IS_PENDING_OR_APPROVED,
-    FinalStatus,
-    ReservationEventRow,
-    ReservationRow,
-)
-from slotline.models.resources import ResourceRow
+from slotline.models.reservations import EventType, ReservationEventRow, ReservationRow
 
-AnySelect = Select[*tuple[Any, ...]]
-
-_RESERVATION_LIST = TypeAdapter(list[Reservation])
 _TIMESTAMP = DateTime(timezone=True)
-_NOW = bindparam("now", type_=_TIMESTAMP)
-_ACTOR_ID = bindparam("event_actor_id", type_=BigInteger)
-_REASON = bindparam("event_reason", type_=Text)
-
-
-def _select_reservations(source: FromClause) -> AnySelect:
-    """Select the fields of the Reservation schema from the table, or from a write's result."""
-    row = source.c
-    columns: dict[str, ColumnElement[Any] | AnySelect] = {
-        **dict(row.items()),
-        "start": row.start_at,
-        "end": row.end_at,
-        "resource_name": select(ResourceRow.name).where(ResourceRow.id == row.resource_id),
-        "user_display_name": select(UserRow.display_name).where(UserRow.id == row.user_id),
-    }
-    return select(*(columns[name].label(name) for name in Reservation.model_fields))
 
 
 def _record_event(write: Insert | Update) -> AnySelect:
@@ -67,75 +51,90 @@ def _record_event(write: Insert | Update) -> AnySelect:
     event_values = {
         "reservation_id": written.c.id,
         "type": bindparam("event_type", type_=Text),
-        "actor_id": _ACTOR_ID,
-        "occurred_at": _NOW,
+        "actor_id": ACTOR_ID,
+        "occurred_at": NOW,
         "start_at": written.c.start_at,
         "end_at": written.c.end_at,
-        "reason": _REASON,
+        "reason": REASON,
     }
     events = insert(ReservationEventRow).from_select(
         list(event_values), select(*event_values.values())
     )
-    return _select_reservations(written).add_cte(events.cte("events")).order_by("start", "id")
+    return (
+        select_reservations(written)
+        .add_columns(_build_socket_event(written))
+        .add_cte(events.cte("events"))
+        .order_by("start", "id")
+    )
 
 
-SELECT_RESERVATIONS = _select_reservations(ReservationRow.__table__)
-# Execute with build_caller_parameters.
-IS_VISIBLE = (
-    IS_PENDING_OR_APPROVED
-    | (ReservationRow.user_id == bindparam("caller_id"))
-    | filter_administered(ReservationRow.resource_id)
-)
+def _build_socket_event(written: FromClause) -> ColumnElement[None]:
+    """A resource's rows all publish the same payload, which PostgreSQL delivers once."""
+    resource_id = written.c.resource_id
+    row_count = func.count().over(partition_by=resource_id)
+    ids = func.array_agg(written.c.id).over(partition_by=resource_id)
+    return build_notify_call(
+        "reservations_changed",
+        resourceId=resource_id,
+        reservationIds=case((row_count <= MAX_PAGE_SIZE, ids)),
+    )
 
 
 _NEW_VALUES = {
     "resource_id": bindparam("new_resource_id", type_=BigInteger),
-    "user_id": _ACTOR_ID,
+    "user_id": UserRow.id,
     "series_id": bindparam("new_series_id", type_=BigInteger),
     "start_at": func.unnest(bind_array("starts", _TIMESTAMP)),
     "end_at": func.unnest(bind_array("ends", _TIMESTAMP)),
     "description": bindparam("new_description", type_=Text),
-    "created_at": _NOW,
-    "updated_at": _NOW,
+    "description_shared": bindparam("new_description_shared", type_=Boolean),
+    "checked_in_at": bindparam("new_checked_in_at", type_=_TIMESTAMP),
+    "created_at": NOW,
+    "updated_at": NOW,
 }
 _INSERT = _record_event(
-    insert(ReservationRow).from_select(list(_NEW_VALUES), select(*_NEW_VALUES.values()))
+    insert(ReservationRow).from_select(
+        list(_NEW_VALUES),
+        select(*_NEW_VALUES.values()).where(UserRow.id == bindparam("owner_id"), UserRow.active),
+    )
 )
-
 _UPDATE = (
     update(ReservationRow)
-    .where(ReservationRow.id == any_(bindparam("reservation_ids", type_=ARRAY(BigInteger))))
-    .values(version=ReservationRow.version + 1, updated_at=_NOW)
+    .where(HAS_LISTED_ID)
+    .values(version=ReservationRow.version + 1, updated_at=NOW)
 )
 _EDIT = _record_event(
     _UPDATE.values(
         start_at=bindparam("new_start"),
         end_at=bindparam("new_end"),
         description=bindparam("new_description"),
+        description_shared=bindparam("new_description_shared"),
+        checked_in_at=None,
     )
 )
-_REVIEW = _UPDATE.values(reviewed_by=_ACTOR_ID, reviewed_at=_NOW)
-_SET_STATUS = {
-    "approved": _record_event(_REVIEW.values(status="approved")),
-    "rejected": _record_event(_REVIEW.values(status="rejected", reject_reason=_REASON)),
-    "cancelled": _record_event(_UPDATE.values(status="cancelled")),
-}
 
 
-def fetch_reservations(result: Result[*tuple[Any, ...]]) -> list[Reservation]:
-    return _RESERVATION_LIST.validate_python(fetch_dicts(result), by_alias=False, by_name=True)
+@cache
+def _build_transition_statement(transition: Transition) -> AnySelect:
+    return _record_event(_UPDATE.values(status=transition.target, **transition.columns))
 
 
 async def insert_reservations(
     context: WriteContext,
     request: ReservationCreate,
     intervals: Sequence[Interval],
-    series_id: int | None = None,
+    *,
+    series_id: int | None,
+    checked_in_at: datetime | None,
 ) -> list[Reservation]:
+    """Return the new pending rows, or none if the owner is not an active user."""
     parameters = {
+        "owner_id": request.owner_id or context.user.id,
         "new_resource_id": request.resource_id,
         "new_series_id": series_id,
         "new_description": request.description,
+        "new_description_shared": request.description_shared,
+        "new_checked_in_at": checked_in_at,
         "starts": [interval.start for interval in intervals],
         "ends": [interval.end for interval in intervals],
         **_build_event_parameters("requested", context.user.id, context.now),
@@ -144,36 +143,47 @@ async def insert_reservations(
 
 
 async def update_reservation(
-    context: WriteContext, reservation_id: int, changes: ReservationUpdate
+    context: WriteContext, reservation: Reservation, changes: ReservationUpdate
 ) -> Reservation:
+    is_shared = changes.description_shared
     parameters = {
-        "reservation_ids": [reservation_id],
+        "reservation_ids": [reservation.id],
         "new_start": changes.start,
         "new_end": changes.end,
         "new_description": changes.description,
+        "new_description_shared": reservation.description_shared
+        if is_shared is None
+        else is_shared,
         **_build_event_parameters("edited", context.user.id, context.now),
     }
     return fetch_reservations(await context.connection.execute(_EDIT, parameters))[0]
 
 
-async def set_status(
+async def write_transition(
     connection: Transaction,
-    reservation_ids: list[int],
-    status: FinalStatus,
+    transition: Transition,
+    reservations: Sequence[Reservation],
     *,
     actor_id: int | None,
     now: datetime,
     reason: str | None = None,
 ) -> list[Reservation]:
     parameters = {
-        "reservation_ids": reservation_ids,
-        **_build_event_parameters(status, actor_id, now, reason),
+        "reservation_ids": [item.id for item in reservations],
+        **_build_event_parameters(transition.event, actor_id, now, reason),
     }
-    return fetch_reservations(await connection.execute(_SET_STATUS[status], parameters))
+    try:
+        result = await connection.execute(_build_transition_statement(transition), parameters)
+    except IntegrityError as error:
+        # An import or direct SQL can store an approved row without taking the resource lock.
+        if isinstance(error.driver_exception, ExclusionViolationError):
+            raise ApiError(ErrorCode.APPROVED_CONFLICT) from error
+        raise
+    return fetch_reservations(result)
 
 
 def _build_event_parameters(
-    event_type: str, actor_id: int | None, now: datetime, reason: str | None = None
+    event_type: EventType, actor_id: int | None, now: datetime, reason: str | None = None
 ) -> dict[str, Any]:
     return {
         "event_type": event_type,

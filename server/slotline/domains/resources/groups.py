@@ -2,29 +2,13 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import Label, delete, func, insert, select
+from sqlalchemy import delete, insert, select
 
 from slotline.core.database import Transaction
 from slotline.core.errors import FieldErrorCode, InvalidFieldError
 from slotline.core.operator_lookup import filter_by_name
-from slotline.models.base import order_by_name
 from slotline.models.groups import GroupRow
 from slotline.models.resource_groups import GroupKind, ResourceGroupRow
-from slotline.models.resources import ResourceRow
-
-
-def _select_group_names(kind: GroupKind) -> Label[list[str]]:
-    names = (
-        select(GroupRow.name)
-        .join(ResourceGroupRow)
-        .where(ResourceGroupRow.resource_id == ResourceRow.id, ResourceGroupRow.kind == kind)
-        .order_by(order_by_name(GroupRow.name))
-    )
-    return func.array(names.scalar_subquery()).label(f"{kind}_groups")
-
-
-ALLOWED_GROUPS = _select_group_names("allowed")
-AUTOMATIC_GROUPS = _select_group_names("automatic")
 
 
 async def replace_groups(

@@ -8,10 +8,10 @@ from slotline.booking.local_time import OpeningPeriod
 from slotline.core.database import Transaction, fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.operator_lookup import filter_by_name
-from slotline.domains.resources.groups import ALLOWED_GROUPS, AUTOMATIC_GROUPS
 from slotline.domains.schedules.policies import OPENING_PERIODS, lock_resources
 from slotline.models.accounts import UserRow
 from slotline.models.base import order_by_name
+from slotline.models.resource_groups import ALLOWED_GROUPS, AUTOMATIC_GROUPS
 from slotline.models.resources import Approval, ResourceAdminRow, ResourceRow
 
 

@@ -10,12 +10,16 @@ from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFie
 from slotline.core.operator_lookup import filter_by_name
 from slotline.domains.availability.search import search_free_resources
 from slotline.domains.context import RequestContext
-from slotline.domains.resources.groups import ALLOWED_GROUPS, AUTOMATIC_GROUPS
 from slotline.domains.resources.schemas import Resource, ResourceQuery
 from slotline.domains.schedules.policies import OPENING_PERIODS
 from slotline.models.accounts import UserRow
 from slotline.models.base import order_by_name
-from slotline.models.resource_groups import filter_allowed, filter_automatic
+from slotline.models.resource_groups import (
+    ALLOWED_GROUPS,
+    AUTOMATIC_GROUPS,
+    filter_allowed,
+    filter_automatic,
+)
 from slotline.models.resources import FavoriteRow, ResourceAdminRow, ResourceRow
 
 _ADMINISTRATOR_JSON = func.json_build_object(

@@ -17,6 +17,7 @@ from slotline.domains.organisation.service import (
     load_organisation_settings,
     parse_organisation_settings,
 )
+from slotline.models.resource_groups import ALLOWED_GROUPS, AUTOMATIC_GROUPS
 from slotline.models.resources import OpeningPeriodRow, ResourceRow
 
 _PERIOD_COLUMNS = (
@@ -41,16 +42,25 @@ _SELECT_POLICIES = select(
     ResourceRow.max_advance_days,
     ResourceRow.weekly_quota_minutes,
     OPENING_PERIODS,
+    (ResourceRow.approval == "automatic").label("is_automatic"),
+    ResourceRow.allow_release,
+    ResourceRow.check_in_minutes,
+    ALLOWED_GROUPS,
+    AUTOMATIC_GROUPS,
 ).order_by(ResourceRow.id)
 _SELECT_ACTIVE_POLICIES = _SELECT_POLICIES.where(ResourceRow.active)
 _SELECT_POLICIES_BY_ID = _SELECT_POLICIES.where(
     ResourceRow.id == any_(bindparam("resource_ids", type_=ARRAY(BigInteger)))
 )
-_SELECT_POLICY = _SELECT_POLICIES.add_columns(SETTINGS_JSON.label("settings")).where(
+_SETTINGS = SETTINGS_JSON.label("settings")
+_SELECT_POLICY = _SELECT_POLICIES.add_columns(_SETTINGS).where(
     ResourceRow.id == bindparam("resource_id")
 )
 # FOR NO KEY UPDATE: a plain FOR UPDATE would deadlock with foreign key checks.
 _LOCK_POLICY = _SELECT_POLICY.with_for_update(key_share=True, of=ResourceRow)
+_LOCK_POLICIES = _SELECT_POLICIES_BY_ID.add_columns(_SETTINGS).with_for_update(
+    key_share=True, of=ResourceRow
+)
 
 
 async def lock_policy(connection: Transaction, resource_id: int) -> BookingPolicy:
@@ -61,6 +71,14 @@ async def lock_policy(connection: Transaction, resource_id: int) -> BookingPolic
     """
     result = await connection.execute(_LOCK_POLICY, {"resource_id": resource_id})
     return _build_single_policy(fetch_dicts(result))
+
+
+async def lock_policies(
+    connection: Transaction, resource_ids: Collection[int]
+) -> dict[int, BookingPolicy]:
+    """Like lock_policy for several resources, which are locked in id order."""
+    result = await connection.execute(_LOCK_POLICIES, {"resource_ids": list(resource_ids)})
+    return {row["resource_id"]: _build_single_policy([row]) for row in fetch_dicts(result)}
 
 
 async def lock_resources(

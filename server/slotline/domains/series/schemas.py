@@ -1,25 +1,46 @@
-from datetime import datetime
+from datetime import date, datetime
+from operator import not_
 from typing import Annotated, Literal
 
-from pydantic import Field, StrictBool
+from pydantic import BeforeValidator, ConfigDict, Field, StrictBool
 
-from slotline.core.errors import ErrorSummary, FieldError
-from slotline.core.schema_types import ApiModel, BodyId, TimeZoneName
-from slotline.domains.reservations.schemas import Reason, Reservation, ReservationCreate, Version
+from slotline.core.errors import FieldError
+from slotline.core.schema_types import ApiModel, TimeZoneName
+from slotline.domains.reservations.schemas import (
+    AssessedReservation,
+    Reason,
+    Reservation,
+    ReservationCreate,
+    ReservationReference,
+    TransitionResult,
+)
 
 MAX_OCCURRENCE_COUNT = 104
 MAX_INTERVAL = 99
 
 IsoWeekday = Annotated[int, Field(ge=1, le=7, strict=True)]
+# Pydantic alone would also accept a number, as a Unix time.
+LocalDate = Annotated[date, BeforeValidator(lambda value: date.fromisoformat(str(value)))]
 
 
 class Recurrence(ApiModel):
+    model_config = ConfigDict(extra="forbid")
+
     frequency: Literal["daily", "weekly", "monthly"]
     interval: int = Field(default=1, ge=1, le=MAX_INTERVAL, strict=True)
     weekdays: Annotated[list[IsoWeekday], Field(max_length=7)] | None = Field(
-        default=None, description="Only for weekly. The default is the weekday of the start."
+        default=None,
+        description="For weekly, by default the weekday of the start. One, with weekOfMonth.",
     )
-    occurrence_count: int = Field(ge=1, le=MAX_OCCURRENCE_COUNT, strict=True)
+    week_of_month: Literal[1, 2, 3, 4, -1] | None = Field(
+        default=None, exclude_if=not_, description="For monthly. -1 is the last."
+    )
+    occurrence_count: int | None = Field(default=None, ge=1, le=MAX_OCCURRENCE_COUNT, strict=True)
+    until_date: LocalDate | None = Field(
+        default=None,
+        exclude_if=not_,
+        description="Instead of occurrenceCount: the last local date, included.",
+    )
 
 
 class SeriesCreate(ReservationCreate):
@@ -55,29 +76,26 @@ class Series(ApiModel):
     series_id: int
     time_zone: str
     recurrence: Recurrence
-    items: list[Reservation]
-
-
-class OccurrenceReference(ApiModel):
-    id: BodyId
-    version: Version | None = None
+    items: list[AssessedReservation]
 
 
 class SeriesStatusChange(ApiModel):
     occurrences: (
-        Annotated[list[OccurrenceReference], Field(max_length=MAX_OCCURRENCE_COUNT)] | None
-    ) = Field(default=None, description="The default is every pending occurrence.")
+        Annotated[list[ReservationReference], Field(max_length=MAX_OCCURRENCE_COUNT)] | None
+    ) = Field(
+        default=None,
+        description="By default every pending occurrence; in a release, every approved one ahead.",
+    )
 
 
-class SeriesRejection(SeriesStatusChange):
+class ReasonedSeriesStatusChange(SeriesStatusChange):
     reason: Reason | None = None
-
-
-class OccurrenceResult(ApiModel):
-    reservation: Reservation
-    error: ErrorSummary | None
 
 
 class SeriesResult(ApiModel):
     series_id: int
-    results: list[OccurrenceResult]
+    results: list[TransitionResult]
+
+
+class ApprovedSeries(SeriesResult):
+    competing_requests: list[Reservation]

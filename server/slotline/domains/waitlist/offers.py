@@ -8,14 +8,13 @@ from sqlalchemy import BigInteger, any_, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from slotline.booking.intervals import MINUTE, Interval
-from slotline.booking.rules import find_violation
 from slotline.booking.schedule import BookingPolicy
 from slotline.core.clock import floor_to_minute
 from slotline.domains.context import AnyWriteContext, AppContext, OperatorContext
 from slotline.domains.notifications.schemas import NotificationParams
 from slotline.domains.notifications.sending import NotificationDraft, send_notifications
 from slotline.domains.schedules.policies import load_policies, lock_resources
-from slotline.domains.schedules.queries import load_request_schedules
+from slotline.domains.schedules.violations import find_violations
 from slotline.models.accounts import UserRow
 from slotline.models.resources import ResourceRow
 from slotline.models.waitlist import WaitlistEntryRow
@@ -111,14 +110,12 @@ async def _find_offers(context: AnyWriteContext, entries: list[_Entry]) -> dict[
         for entry in entries
         for candidate in _list_candidates(entry, policies_by_id[entry.resource_id], context.now)
     ]
-    schedules = await load_request_schedules(
-        context.connection, [(candidate.policy, candidate.interval) for candidate in candidates]
-    )
+    requests = [(policy, interval, entry.user_id) for entry, policy, interval in candidates]
+    violations = await find_violations(context.connection, requests, context.now)
     offers: dict[int, _Offer] = {}
-    for candidate, schedule in zip(candidates, schedules, strict=True):
-        entry, policy, interval = candidate
-        if not find_violation(policy, schedule, interval, user_id=entry.user_id, now=context.now):
-            offers.setdefault(entry.id, candidate)
+    for candidate, violation in zip(candidates, violations, strict=True):
+        if violation is None:
+            offers.setdefault(candidate.entry.id, candidate)
     return offers
 
 

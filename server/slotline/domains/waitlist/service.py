@@ -3,13 +3,12 @@
 from sqlalchemy import bindparam, delete, insert, select
 
 from slotline.booking.intervals import Interval
-from slotline.booking.rules import find_violation
 from slotline.booking.schedule import BookingPolicy
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.domains.context import RequestContext, WriteContext
 from slotline.domains.schedules.policies import lock_policy, require_active
-from slotline.domains.schedules.queries import load_request_schedules
+from slotline.domains.schedules.violations import find_violations
 from slotline.domains.waitlist.schemas import WaitlistEntry, WaitlistEntryCreate
 from slotline.models.resources import ResourceRow
 from slotline.models.waitlist import WaitlistEntryRow
@@ -101,8 +100,8 @@ async def delete_entry(context: WriteContext, entry_id: int) -> None:
 async def _require_waitable(
     context: WriteContext, policy: BookingPolicy, interval: Interval
 ) -> None:
-    [schedule] = await load_request_schedules(context.connection, [(policy, interval)])
-    violation = find_violation(policy, schedule, interval, user_id=context.user.id, now=context.now)
+    request = (policy, interval, context.user.id)
+    [violation] = await find_violations(context.connection, [request], context.now)
     if violation is None:
         raise InvalidFieldError(
             "start", FieldErrorCode.ALREADY_AVAILABLE, "This time can be reserved now"

@@ -1,0 +1,55 @@
+import pytest
+
+from slotline.models.resources import ResourceRow
+from tests.support.api import (
+    get_error,
+    get_field_codes,
+    get_json,
+    list_items,
+    post_reservation,
+    post_series,
+)
+
+
+@pytest.mark.parametrize("post_request", [post_reservation, post_series])
+async def test_member_cannot_name_another_owner(
+    client, member, other_member, resource, post_request
+):
+    response = await post_request(client, member, resource, ownerId=other_member.id)
+
+    assert get_error(response) == (403, "forbidden")
+
+
+async def test_history_names_the_administrator_beside_the_owner(client, admin, member, resource):
+    created = (await post_reservation(client, admin, resource, ownerId=member.id)).json()
+
+    detail = await get_json(client, member, f"/reservations/{created['id']}")
+
+    assert (detail["userId"], detail["history"][0]["actorId"]) == (member.id, admin.id)
+
+
+async def test_owner_is_told(client, admin, member, resource):
+    await post_series(client, admin, resource, ownerId=member.id)
+
+    [notification] = await list_items(client, member, "/notifications")
+
+    assert (notification["type"], notification["params"]["actorDisplayName"]) == (
+        "reservation_assigned",
+        "Andrei Admin",
+    )
+
+
+async def test_owners_quota_applies(client, factory, admin, member, resource, reservation):
+    await factory.update_row(ResourceRow, resource.id, weekly_quota_minutes=60)
+
+    response = await post_reservation(client, admin, resource, "14:00", "15:00", ownerId=member.id)
+
+    assert get_field_codes(response) == {"end": "quota_exceeded"}
+
+
+async def test_inactive_owner_is_refused(client, factory, admin, resource):
+    leaver = await factory.create_user(active=False)
+
+    response = await post_reservation(client, admin, resource, ownerId=leaver.id)
+
+    assert get_field_codes(response) == {"ownerId": "invalid"}
