@@ -30,11 +30,27 @@ function createStubData(getNow) {
     type: 'Room',
     description: 'Second floor. Seats 12.',
     maxBookingMinutes: 120,
+    location: null,
+    capacity: null,
+    icon: null,
+    canReserve: true,
+    isInstant: false,
+    isFavorite: false,
     active: true,
     administrators: [{ id: administrator.id, displayName: administrator.displayName }],
     photoId: null,
     pendingOverlapCount: null,
-    rules: { openingHours: [], bufferMinutes: 0, maxAdvanceDays: null, weeklyQuotaMinutes: null },
+    rules: {
+      openingHours: [],
+      bufferMinutes: 0,
+      maxAdvanceDays: null,
+      weeklyQuotaMinutes: null,
+      approval: 'manual',
+      allowRelease: false,
+      checkInMinutes: null,
+      allowedGroups: [],
+      automaticGroups: [],
+    },
   };
 
   function appendRow(rows, values) {

@@ -134,7 +134,11 @@ const ROUTES = {
   }),
   'GET /approvals': listApprovals,
 
-  'GET /messages': ({ data, query }) => createPage(selectByAfterId(data.messages, query)),
+  'GET /messages': ({ data, query }) =>
+    createPage(selectByAfterId(data.messages, query), {
+      subscription: 'default',
+      isRecipient: true,
+    }),
   'POST /messages': ({ data, user, body }) => data.addMessage(user, body),
 
   'GET /notifications': (request) =>
