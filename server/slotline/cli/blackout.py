@@ -10,7 +10,7 @@ from slotline.domains.blackouts import operator
 from slotline.domains.blackouts.schemas import BlackoutFields
 from slotline.domains.context import OperatorContext
 from slotline.domains.organisation.service import load_organisation_settings
-from slotline.domains.resources.records import get_resource_by_name, list_resource_records
+from slotline.domains.resources.records import get_resource_by_name, list_active_resource_ids
 
 
 @click.group()
@@ -42,7 +42,7 @@ async def add_blackouts(
         raise click.UsageError("Give either NAMES or --all-resources.")
     connection = context.connection
     if all_resources:
-        resource_ids = {item.id for item in await list_resource_records(connection) if item.active}
+        resource_ids = set(await list_active_resource_ids(connection))
     else:
         resource_ids = {(await get_resource_by_name(connection, name)).id for name in names}
 

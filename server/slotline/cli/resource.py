@@ -9,6 +9,7 @@ from slotline.cli.formatting import format_table
 from slotline.cli.options import select_given_options
 from slotline.cli.transaction import run_in_transaction
 from slotline.cli.user_lookup import resolve_user_id
+from slotline.domains.calendar_feed.resource_feed import create_resource_feed, revoke_resource_feed
 from slotline.domains.context import OperatorContext
 from slotline.domains.resources import administrators, operator
 from slotline.domains.resources.operator_schemas import ResourceChanges, ResourceFields
@@ -116,6 +117,19 @@ async def activate_resource(context: OperatorContext, name: str) -> str:
     """Offer a deactivated resource again."""
     await operator.activate_resource(context, await _get_id(context, name))
     return f"Activated the resource {name}."
+
+
+@resource.command("feed")
+@click.argument("name")
+@click.option("--revoke", is_flag=True, help="Turn the feed off.")
+@run_in_transaction
+async def replace_feed(context: OperatorContext, name: str, revoke: bool) -> str:
+    """Print the path of a new secret calendar feed, which replaces the previous one."""
+    resource_id = await _get_id(context, name)
+    if revoke:
+        await revoke_resource_feed(context, resource_id)
+        return f"Revoked the calendar feed of {name}."
+    return await create_resource_feed(context, resource_id)
 
 
 async def _get_id(context: OperatorContext, name: str) -> int:

@@ -60,6 +60,7 @@ class FieldErrorCode(StrEnum):
     ALREADY_EXISTS = auto()
     ADMIN_ROLE_REQUIRED = auto()
     UNKNOWN_GROUP = auto()
+    INVALID_HOURS = auto()
     PERIODS_OVERLAP = auto()
     USERNAME_TAKEN = auto()
     GROUP_NAME_TAKEN = auto()

@@ -76,7 +76,7 @@ def bind_array(name: str, item_type: TypeEngine[Any]) -> ColumnElement[Any]:
     return select(bindparam(name, type_=ARRAY(item_type))).scalar_subquery()
 
 
-def order_by_name(column: SQLColumnExpression[str]) -> ColumnElement[str]:
+def order_by_name(column: SQLColumnExpression[Any]) -> ColumnElement[Any]:
     """Return the sort key for "ălbum, Lab 2, Lab 10, Șura, Zona", whatever the database's locale.
 
     A migration creates the collation.

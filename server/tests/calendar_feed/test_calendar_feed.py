@@ -5,6 +5,9 @@ from icalendar import Calendar
 
 from slotline.models.accounts import UserRow
 from slotline.models.reservations import ReservationRow
+from slotline.models.resources import ResourceRow
+from tests.support.api import post_action
+from tests.support.blackouts import delete_blackout
 from tests.support.clock import parse_time
 
 
@@ -111,3 +114,75 @@ async def test_stored_value_does_not_open_the_feed(client, factory, member, feed
     stored_value = (await factory.load_row(UserRow, member.id)).calendar_feed_hash
 
     assert (await client.get(f"/calendar/{stored_value}.ics")).status_code == 404
+
+
+async def test_feed_states_its_refresh_interval_in_both_forms(client, feed_path):
+    lines = (await client.get(feed_path)).text.splitlines()
+
+    assert {"REFRESH-INTERVAL;VALUE=DURATION:PT15M", "X-PUBLISHED-TTL:PT15M"} <= set(lines)
+
+
+async def test_empty_feed_has_a_component(client, feed_path):
+    calendar = Calendar.from_ical((await client.get(feed_path)).content)
+
+    assert [component.name for component in calendar.subcomponents] == ["VTIMEZONE"]
+
+
+async def test_event_has_the_location_and_capacity(client, factory, member, feed_path):
+    resource = await factory.create_resource(location="Cluj, floor 2", capacity=8)
+    await factory.create_reservation(resource, member)
+
+    [event] = await read_events(client, feed_path)
+
+    assert (event["location"], event["description"]) == ("Cluj, floor 2", "Capacity: 8")
+
+
+@pytest.mark.parametrize(("language", "word"), [("en", "Closed"), ("ro", "Închis")])
+async def test_event_in_a_blackout_says_so(
+    client, factory, resource, member, approved_reservation, feed_path, language, word
+):
+    await factory.update_row(UserRow, member.id, language=language)
+    await factory.create_blackout(resource, reason="Painting")
+
+    [event] = await read_events(client, feed_path)
+
+    assert (event["status"], event["summary"], event["description"]) == (
+        "TENTATIVE",
+        f"{word}: Boardroom",
+        f"{word}: Painting",
+    )
+
+
+async def test_removing_the_blackout_confirms_the_event_again(
+    client, factory, admin, resource, approved_reservation, feed_path
+):
+    await delete_blackout(client, admin, resource, await factory.create_blackout(resource))
+
+    [event] = await read_events(client, feed_path)
+
+    assert (event["status"], event["summary"]) == ("CONFIRMED", "Boardroom")
+
+
+async def test_deactivation_closes_only_the_events_ahead(
+    client, factory, clock, resource, member, approved_reservation, feed_path
+):
+    await factory.create_reservation(resource, member, "14:00", "15:00", status="approved")
+    clock.now = parse_time("12:00")
+
+    await factory.update_row(ResourceRow, resource.id, active=False)
+
+    statuses = [event["status"] for event in await read_events(client, feed_path)]
+    assert statuses == ["CONFIRMED", "TENTATIVE"]
+
+
+@pytest.mark.parametrize(("now", "expected_ends"), [("09:00", []), ("10:20", ["10:21"])])
+async def test_feed_follows_a_release(
+    client, factory, clock, resource, member, approved_reservation, feed_path, now, expected_ends
+):
+    await factory.update_row(ResourceRow, resource.id, allow_release=True)
+    clock.now = parse_time(now)
+
+    await post_action(client, member, approved_reservation, "release")
+
+    ends = [event.end for event in await read_events(client, feed_path)]
+    assert ends == [parse_time(end) for end in expected_ends]

@@ -102,3 +102,17 @@ async def test_unknown_icon_is_refused(run_command, resource):
     result = await run_command("resource update Boardroom --icon rocket")
 
     assert "icon: 'rocket' is invalid" in result.stderr
+
+
+async def test_feed_prints_a_path_that_is_served(run_command, client, resource):
+    path = (await run_command("resource feed Boardroom")).stdout.strip()
+
+    assert (await client.get(path)).status_code == 200
+
+
+async def test_revoked_feed_returns_404(run_command, client, resource):
+    path = (await run_command("resource feed Boardroom")).stdout.strip()
+
+    await run_command("resource feed Boardroom --revoke")
+
+    assert (await client.get(path)).status_code == 404

@@ -1,10 +1,10 @@
 """One row of every kind, and a valid request to each route that uses every parameter."""
 
-import hashlib
 import secrets
 from types import SimpleNamespace
 from typing import NamedTuple
 
+from slotline.domains.calendar_feed.feed_secrets import hash_secret
 from slotline.domains.photos.images import PhotoSize
 from slotline.domains.photos.storage import build_photo_path
 from slotline.models.reservations import SeriesRow
@@ -26,15 +26,16 @@ class RequestData(NamedTuple):
 async def create_user(factory, **values):
     """Return a signed-in user who has a calendar feed."""
     secret = secrets.token_urlsafe()
-    feed_hash = hashlib.sha256(secret.encode()).hexdigest()
-    user = await factory.create_user(calendar_feed_hash=feed_hash, **values)
+    user = await factory.create_user(calendar_feed_hash=hash_secret(secret), **values)
     user.feed_secret = secret
     return user
 
 
 async def create_scenario(factory, owner, administrator):
     """Create a resource of `administrator` with every rule on, and reservations of `owner`."""
+    feed_secret = secrets.token_urlsafe()
     resource = await factory.create_resource(
+        calendar_feed_hash=hash_secret(feed_secret),
         photo_id=secrets.token_hex(),
         buffer_minutes=5,
         weekly_quota_minutes=6000,
@@ -48,6 +49,7 @@ async def create_scenario(factory, owner, administrator):
     series = await factory.insert_row(SeriesRow, time_zone="UTC", recurrence=RECURRENCE)
     return SimpleNamespace(
         resource=resource,
+        feed_secret=feed_secret,
         series=series,
         reservation=await factory.create_reservation(resource, owner, series_id=series.id),
         blackout=await factory.create_blackout(resource, "20:00", "21:00"),
@@ -62,6 +64,7 @@ def build_path_parameters(scenario, caller):
         "series_id": scenario.series.id,
         "blackout_id": scenario.blackout.id,
         "entry_id": scenario.waitlist_entry.id,
+        "resource_secret": scenario.feed_secret,
         "secret": caller.feed_secret,
     }
 
@@ -94,6 +97,7 @@ def build_request_data(operation_id, scenario, caller):
             "excludeReservationId": scenario.reservation.id,
             "timeZone": "UTC",
         },
+        "get_resource_feed": {"language": "ro"},
         "get_photo": {"size": "card"},
     }
     bodies = {

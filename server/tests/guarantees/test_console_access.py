@@ -7,8 +7,11 @@ from fastapi.routing import iter_route_contexts
 from sqlalchemy import select
 
 from slotline.console.session import SESSION_COOKIE, create_form_token
+from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.storage import write_photo
 from slotline.models.groups import GroupRow
 from slotline.models.metadata import metadata
+from slotline.models.resources import ResourceRow
 from tests.support.browser import Browser
 
 # Each caller but the first has a console session, as a former operator would.
@@ -45,7 +48,9 @@ def routes(app):
 
 
 @pytest.fixture
-async def path_parameters(factory, resource, member, admin, reservation):
+async def path_parameters(factory, settings, resource, member, admin, reservation):
+    photo_id = await write_photo(settings.media_directory, dict.fromkeys(PhotoSize, b""))
+    await factory.update_row(ResourceRow, resource.id, photo_id=photo_id)
     return {
         "resource_id": resource.id,
         "user_id": member.id,

@@ -42,7 +42,7 @@ async def create_blackouts(
     actor_id: int | None,
 ) -> CreatedBlackouts:
     """Close each resource, and tell the owners of the reservations, which stay unchanged."""
-    _validate_times(request, context.now)
+    validate_times(request, context.now)
     if not resource_ids:
         return CreatedBlackouts([], [])
     connection = context.connection
@@ -81,7 +81,7 @@ async def delete_blackouts(
     return deleted
 
 
-def _validate_times(request: BlackoutCreate, now: datetime) -> None:
+def validate_times(request: BlackoutCreate, now: datetime) -> None:
     if violation := check_order(request.interval):
         raise violation.build_exception()
     if request.end <= now:

@@ -13,11 +13,11 @@ from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFie
 from slotline.core.schema_types import MAX_TIME, MIN_TIME
 from slotline.domains.activity.schemas import ActivityAction
 from slotline.domains.activity.service import record_activity
-from slotline.domains.blackouts.changes import create_blackouts, delete_blackouts
+from slotline.domains.blackouts.changes import create_blackouts, delete_blackouts, validate_times
 from slotline.domains.blackouts.schemas import Blackout, BlackoutCreate, BlackoutFields
 from slotline.domains.context import OperatorContext
 from slotline.domains.organisation.service import load_organisation_settings
-from slotline.domains.resources.closures import AffectedReservation
+from slotline.domains.resources.closures import AffectedReservation, list_affected_reservations
 from slotline.models.blackouts import BlackoutRow
 from slotline.models.resources import ResourceRow
 
@@ -38,6 +38,17 @@ async def add_blackouts(
     created = await create_blackouts(context, resource_ids, request, actor_id=context.operator_id)
     await _record_blackouts(context, "blackout.create", created.blackouts, names)
     return created.affected
+
+
+async def preview_blackouts(
+    connection: AsyncConnection,
+    resource_ids: Collection[int],
+    request: BlackoutCreate,
+    now: datetime,
+) -> list[AffectedReservation]:
+    """Return the reservations that add_blackouts would affect."""
+    validate_times(request, now)
+    return await list_affected_reservations(connection, resource_ids, request.interval, now)
 
 
 async def resolve_blackout_times(
@@ -70,6 +81,14 @@ async def list_blackouts(
     if resource_id is not None:
         statement = statement.where(BlackoutRow.resource_id == resource_id)
     return [ListedBlackout(*row) for row in await connection.execute(statement)]
+
+
+async def list_matching_blackout_ids(connection: AsyncConnection, blackout: Blackout) -> list[int]:
+    """Return the blackouts of all resources with the times and the reason of `blackout`."""
+    statement = select(BlackoutRow.id).filter_by(
+        start_at=blackout.start, end_at=blackout.end, reason=blackout.reason
+    )
+    return list(await connection.scalars(statement))
 
 
 async def remove_blackouts(context: OperatorContext, blackout_ids: Collection[int]) -> None:

@@ -1,6 +1,7 @@
 """A resource's blackouts, as its members and administrators see and change them."""
 
 from sqlalchemy import BigInteger, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
@@ -33,7 +34,8 @@ async def list_blackouts(context: RequestContext, resource_id: int) -> list[Blac
 async def get_blackout(
     context: RequestContext, resource_id: int, blackout_id: int
 ) -> CreatedBlackout:
-    blackout = await _get_administered_blackout(context, resource_id, blackout_id)
+    await require_administrator(context, resource_id)
+    blackout = await load_blackout(context.connection, resource_id, blackout_id)
     return await _add_affected_reservations(context, blackout)
 
 
@@ -46,16 +48,16 @@ async def create_blackout(context: WriteContext, request: BlackoutRequest) -> Cr
 
 
 async def delete_blackout(context: WriteContext, resource_id: int, blackout_id: int) -> None:
-    await _get_administered_blackout(context, resource_id, blackout_id)
+    await require_administrator(context, resource_id)
+    await load_blackout(context.connection, resource_id, blackout_id)
     await delete_blackouts(context, [blackout_id], actor_id=context.user.id)
 
 
-async def _get_administered_blackout(
-    context: RequestContext, resource_id: int, blackout_id: int
+async def load_blackout(
+    connection: AsyncConnection, resource_id: int, blackout_id: int
 ) -> Blackout:
-    await require_administrator(context, resource_id)
     parameters = {"resource_id": resource_id, "blackout_id": blackout_id}
-    rows = fetch_dicts(await context.connection.execute(_SELECT_BLACKOUT, parameters))
+    rows = fetch_dicts(await connection.execute(_SELECT_BLACKOUT, parameters))
     if not rows:
         raise ApiError(ErrorCode.NOT_FOUND)
     return Blackout.model_validate(rows[0])

@@ -1,13 +1,35 @@
-from datetime import timedelta
-from typing import Any
+"""Writes a feed as iCalendar (RFC 5545)."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 from uuid import UUID, uuid5
 
-from icalendar import Calendar, Event, vText
+from icalendar import Calendar, Event, Timezone, vDuration, vText
 
 REFRESH_INTERVAL = timedelta(minutes=15)
 
 _UID_NAMESPACE = UUID("5d0f3c0e-6a3b-4f0c-9a57-0c1f6f3b8e21")
-_EVENT_STATUS = {"pending": "TENTATIVE", "approved": "CONFIRMED"}
+
+
+@dataclass(frozen=True, kw_only=True)
+class FeedEvent:
+    # Unique within one server. With `created_at`, it is unique across servers too.
+    key: str
+    created_at: datetime
+    updated_at: datetime
+    sequence: int
+    start: datetime
+    end: datetime
+    is_confirmed: bool
+    summary: str
+    location: str | None
+    description_lines: list[str | None]
+
+
+@dataclass(frozen=True)
+class Feed:
+    name: str
+    events: list[FeedEvent]
 
 
 class LiteralText(vText):
@@ -17,29 +39,36 @@ class LiteralText(vText):
         return rb"\\".join(vText(part).to_ical() for part in self.split("\\"))
 
 
-def render_calendar(reservations: list[dict[str, Any]]) -> bytes:
+def render_calendar(feed: Feed) -> bytes:
     calendar = Calendar()
     calendar.add("prodid", "-//Slotline//Reservations//EN")
     calendar.add("version", "2.0")
-    calendar.calendar_name = "Slotline"
-    calendar.refresh_interval = REFRESH_INTERVAL
-    for reservation in reservations:
-        calendar.add_component(_build_event(reservation))
+    calendar.add("name", LiteralText(feed.name))
+    calendar.add("refresh-interval", vDuration(REFRESH_INTERVAL), {"VALUE": "DURATION"})
+    # Outlook and Google read these in place of the two properties of RFC 7986 above.
+    calendar.add("x-wr-calname", LiteralText(feed.name))
+    calendar.add("x-published-ttl", vDuration(REFRESH_INTERVAL))
+    for event in feed.events:
+        calendar.add_component(_build_component(event))
+    if not feed.events:
+        # A calendar must have at least one component (RFC 5545, section 3.6).
+        calendar.add_component(Timezone.from_tzid("UTC"))
     content: bytes = calendar.to_ical()
     return content
 
 
-def _build_event(reservation: dict[str, Any]) -> Event:
-    event = Event()
-    # The creation time keeps the UID unique across servers, and when a restore reuses an id.
-    identity = f"{reservation['id']}/{reservation['created_at'].isoformat()}"
-    event.add("uid", str(uuid5(_UID_NAMESPACE, identity)))
-    event.add("sequence", reservation["version"])
-    event.add("dtstamp", reservation["updated_at"])
-    event.add("dtstart", reservation["start_at"])
-    event.add("dtend", reservation["end_at"])
-    event.add("status", _EVENT_STATUS[reservation["status"]])
-    event.add("summary", LiteralText(reservation["resource_name"]))
-    if reservation["description"] is not None:
-        event.add("description", LiteralText(reservation["description"]))
-    return event
+def _build_component(event: FeedEvent) -> Event:
+    component = Event()
+    identity = f"{event.key}/{event.created_at.isoformat()}"
+    component.add("uid", str(uuid5(_UID_NAMESPACE, identity)))
+    component.add("sequence", event.sequence)
+    component.add("dtstamp", event.updated_at)
+    component.add("dtstart", event.start)
+    component.add("dtend", event.end)
+    component.add("status", "CONFIRMED" if event.is_confirmed else "TENTATIVE")
+    component.add("summary", LiteralText(event.summary))
+    if event.location is not None:
+        component.add("location", LiteralText(event.location))
+    if description := "\n".join(line for line in event.description_lines if line):
+        component.add("description", LiteralText(description))
+    return component

@@ -1,42 +1,32 @@
-"""A user's private feed. Only a hash of its secret is stored, so a backup does not reveal it."""
+"""A user's private feed of their own reservations."""
 
-import hashlib
-import secrets
-from datetime import datetime, timedelta
-from typing import Any
+from datetime import datetime
 
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
+from slotline.domains.calendar_feed.events import HISTORY_PERIOD, SELECT_FEED_ROWS, build_event
+from slotline.domains.calendar_feed.feed_secrets import generate_secret, hash_secret
+from slotline.domains.calendar_feed.ical import Feed
+from slotline.domains.calendar_feed.texts import FEED_TEXTS
 from slotline.domains.context import WriteContext
 from slotline.domains.schedules.windows import WINDOW_START, filter_ends_after
 from slotline.models.accounts import UserRow
-from slotline.models.reservations import IS_PENDING_OR_APPROVED, ReservationRow
-from slotline.models.resources import ResourceRow
+from slotline.models.reservations import ReservationRow
 
-HISTORY_PERIOD = timedelta(days=90)
-
-_SELECT_OWNER_ID = select(UserRow.id).where(
+_SELECT_OWNER = select(UserRow.id, UserRow.language).where(
     UserRow.calendar_feed_hash == bindparam("feed_hash"), UserRow.active
 )
-_SELECT_RESERVATIONS = (
-    select(ReservationRow.__table__, ResourceRow.name.label("resource_name"))
-    .join_from(ReservationRow, ResourceRow)
-    .where(
-        ReservationRow.user_id == bindparam("user_id"),
-        filter_ends_after(WINDOW_START),
-        IS_PENDING_OR_APPROVED,
-    )
-    .order_by(ReservationRow.start_at, ReservationRow.id)
+_SELECT_RESERVATIONS = SELECT_FEED_ROWS.where(
+    ReservationRow.user_id == bindparam("user_id"), filter_ends_after(WINDOW_START)
 )
 
 
 async def create_feed_secret(context: WriteContext) -> str:
     """Return a new secret, which replaces the previous one."""
-    secret = secrets.token_urlsafe(32)
-    await _store_feed_hash(context, _hash_secret(secret))
+    secret = generate_secret()
+    await _store_feed_hash(context, hash_secret(secret))
     return secret
 
 
@@ -44,14 +34,23 @@ async def revoke_feed_secret(context: WriteContext) -> None:
     await _store_feed_hash(context, None)
 
 
-async def list_feed_reservations(
-    connection: AsyncConnection, secret: str, now: datetime
-) -> list[dict[str, Any]]:
-    user_id = await connection.scalar(_SELECT_OWNER_ID, {"feed_hash": _hash_secret(secret)})
-    if user_id is None:
+async def load_user_feed(connection: AsyncConnection, secret: str, now: datetime) -> Feed:
+    owner = (await connection.execute(_SELECT_OWNER, {"feed_hash": hash_secret(secret)})).first()
+    if owner is None:
         raise ApiError(ErrorCode.NOT_FOUND)
-    parameters = {"user_id": user_id, "window_start": now - HISTORY_PERIOD}
-    return fetch_dicts(await connection.execute(_SELECT_RESERVATIONS, parameters))
+    parameters = {"user_id": owner.id, "window_start": now - HISTORY_PERIOD}
+    events = [
+        build_event(
+            row,
+            FEED_TEXTS[owner.language],
+            now,
+            key=str(row.id),
+            summary=row.resource_name,
+            description=row.description,
+        )
+        for row in await connection.execute(_SELECT_RESERVATIONS, parameters)
+    ]
+    return Feed("Slotline", events)
 
 
 async def _store_feed_hash(context: WriteContext, feed_hash: str | None) -> None:
@@ -64,7 +63,3 @@ async def _store_feed_hash(context: WriteContext, feed_hash: str | None) -> None
             calendar_feed_revoked_at=None,
         )
     )
-
-
-def _hash_secret(secret: str) -> str:
-    return hashlib.sha256(secret.encode()).hexdigest()

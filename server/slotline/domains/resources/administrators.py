@@ -1,9 +1,11 @@
 """How the operator assigns a resource's administrators."""
 
 from collections.abc import Collection
+from typing import NamedTuple
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.domains.activity.service import record_activity
@@ -11,7 +13,27 @@ from slotline.domains.context import OperatorContext
 from slotline.domains.resources.changes import publish_resource_changes
 from slotline.domains.resources.records import lock_resource_record
 from slotline.models.accounts import UserRow
+from slotline.models.base import order_by_name
 from slotline.models.resources import ResourceAdminRow
+
+
+class Candidate(NamedTuple):
+    id: int
+    username: str
+    display_name: str
+    active: bool
+
+
+async def list_candidates(
+    connection: AsyncConnection, assigned_ids: Collection[int]
+) -> list[Candidate]:
+    """Return the users with the admin role who are active or among `assigned_ids`, by name."""
+    statement = (
+        select(UserRow.id, UserRow.username, UserRow.display_name, UserRow.active)
+        .where(UserRow.role == "admin", UserRow.active | UserRow.id.in_(assigned_ids))
+        .order_by(order_by_name(UserRow.display_name))
+    )
+    return [Candidate(*row) for row in await connection.execute(statement)]
 
 
 async def assign_administrator(context: OperatorContext, resource_id: int, user_id: int) -> None:

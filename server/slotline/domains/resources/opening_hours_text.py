@@ -14,7 +14,7 @@ from slotline.models.resources import (
 WEEKDAY_NAMES = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
 _DAY = f"({'|'.join(WEEKDAY_NAMES)})"
 _DAY_RANGE_PATTERN = re.compile(f"{_DAY}(?:-{_DAY})?")
-_TIME_RANGE_PATTERN = re.compile(r"(\d\d?):([0-5]\d)-(\d\d?):([0-5]\d)")
+_TIME_RANGE_PATTERN = re.compile(r"(\d\d?):([0-5]\d)\s*[-–]\s*(\d\d?):([0-5]\d)")
 
 
 def parse_opening_hours(entries: Iterable[str]) -> list[OpeningPeriod]:
@@ -24,11 +24,22 @@ def parse_opening_hours(entries: Iterable[str]) -> list[OpeningPeriod]:
     return periods
 
 
-def validate_opening_periods(periods: Iterable[OpeningPeriod]) -> None:
+def parse_day_hours(weekday_name: str, text: str) -> list[OpeningPeriod]:
+    """Parse "08:00-12:00, 13:00-18:00", or "" for a closed day. An error names `weekday_name`."""
+    weekday = WEEKDAY_NAMES.index(weekday_name) + 1
+    try:
+        periods = _parse_times(weekday, text) if text.strip() else []
+    except ValueError as error:
+        raise InvalidFieldError(weekday_name, FieldErrorCode.INVALID_HOURS, str(error)) from error
+    validate_opening_periods(periods, weekday_name)
+    return periods
+
+
+def validate_opening_periods(periods: Iterable[OpeningPeriod], field: str = "openingHours") -> None:
     for earlier, later in pairwise(sorted(periods)):
         if earlier.weekday == later.weekday and later.opens_minute < earlier.closes_minute:
             raise InvalidFieldError(
-                "openingHours",
+                field,
                 FieldErrorCode.PERIODS_OVERLAP,
                 f"The opening hours overlap on {WEEKDAY_NAMES[later.weekday - 1]}",
                 {"weekday": later.weekday},
@@ -38,25 +49,33 @@ def validate_opening_periods(periods: Iterable[OpeningPeriod]) -> None:
 def format_opening_hours(periods: Iterable[OpeningPeriod]) -> list[str]:
     """Return entries that parse_opening_hours accepts."""
     days_by_times = defaultdict(list)
-    for weekday, opens_minute, closes_minute in periods:
-        times = f"{format_minute(opens_minute)}-{format_minute(closes_minute)}"
-        days_by_times[times].append(WEEKDAY_NAMES[weekday - 1])
+    for period in periods:
+        days_by_times[_format_times(period)].append(WEEKDAY_NAMES[period.weekday - 1])
     return [f"{','.join(days)} {times}" for times, days in days_by_times.items()]
+
+
+def format_day_hours(periods: Iterable[OpeningPeriod], weekday: int) -> str:
+    """Return the text that parse_day_hours accepts."""
+    return ", ".join(_format_times(period) for period in periods if period.weekday == weekday)
+
+
+def _format_times(period: OpeningPeriod) -> str:
+    return f"{format_minute(period.opens_minute)}-{format_minute(period.closes_minute)}"
 
 
 def _parse_entry(entry: str) -> list[OpeningPeriod]:
     days, _, times = entry.strip().lower().partition(" ")
     try:
         return [
-            OpeningPeriod(weekday, *_parse_time_range(time_range.strip()))
+            period
             for day_range in days.split(",")
             for weekday in _parse_day_range(day_range)
-            for time_range in times.split(",")
+            for period in _parse_times(weekday, times)
         ]
     except ValueError as error:
         raise InvalidFieldError(
             "openingHours",
-            FieldErrorCode.INVALID,
+            FieldErrorCode.INVALID_HOURS,
             f'{entry!r} is invalid: {error}. An example: "mon-fri 08:00-18:00"',
         ) from error
 
@@ -70,6 +89,10 @@ def _parse_day_range(day_range: str) -> list[int]:
     # A range such as sun-thu continues past the end of the week.
     day_count = (last_index - first_index) % 7 + 1
     return [(first_index + offset) % 7 + 1 for offset in range(day_count)]
+
+
+def _parse_times(weekday: int, times: str) -> list[OpeningPeriod]:
+    return [OpeningPeriod(weekday, *_parse_time_range(part.strip())) for part in times.split(",")]
 
 
 def _parse_time_range(time_range: str) -> tuple[int, int]:

@@ -67,6 +67,10 @@ async def list_resource_records(
     return [ResourceRecord.model_validate(row) for row in rows]
 
 
+async def list_active_resource_ids(connection: AsyncConnection) -> list[int]:
+    return list(await connection.scalars(select(ResourceRow.id).where(ResourceRow.active)))
+
+
 async def get_resource_record(connection: AsyncConnection, resource_id: int) -> ResourceRecord:
     records = await list_resource_records(connection, ResourceRow.id == resource_id)
     if not records:

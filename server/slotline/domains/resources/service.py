@@ -25,7 +25,7 @@ from slotline.models.resources import FavoriteRow, ResourceAdminRow, ResourceRow
 _ADMINISTRATOR_JSON = func.json_build_object(
     literal_column("'id'"), UserRow.id, literal_column("'display_name'"), UserRow.display_name
 )
-_ADMINISTRATORS = (
+ADMINISTRATORS = (
     select(
         func.json_agg(
             aggregate_order_by(_ADMINISTRATOR_JSON, order_by_name(UserRow.display_name)), type_=JSON
@@ -40,7 +40,7 @@ _FAVORITE_IDS = select(FavoriteRow.resource_id).where(FavoriteRow.user_id == _CA
 _SELECT_RESOURCES = (
     select(
         *ResourceRow.__table__.columns,
-        _ADMINISTRATORS,
+        ADMINISTRATORS,
         OPENING_PERIODS,
         ALLOWED_GROUPS,
         AUTOMATIC_GROUPS,

@@ -1,0 +1,3 @@
+{% extends "confirm_layout.html" %}
+
+{% block overline %}<a href="{{ url('resources', resource.id) }}">{{ resource.name }}</a>{% endblock %}
