@@ -3,49 +3,47 @@ from datetime import date
 import click
 
 from slotline.cli.csv_output import open_csv_output
-from slotline.cli.options import (
-    first_day_option,
-    last_day_option,
-    output_encoding_option,
-)
-from slotline.cli.transaction import run_in_transaction
-from slotline.domains.context import OperatorContext
-from slotline.domains.reports.period import load_period
-from slotline.domains.spreadsheets import reservations, resources, users
+from slotline.cli.options import first_day_option, last_day_option, output_encoding_option
+from slotline.cli.transaction import CommandContext, run_with_database
+from slotline.domains.reports.period import filter_overlaps, load_period
+from slotline.domains.spreadsheets import exports
 
 
 @click.group("export")
 def export_csv() -> None:
-    """Write CSV to standard output."""
+    """Write CSV to standard output, in the format that `import` reads."""
 
 
 @export_csv.command("users")
 @output_encoding_option
-@run_in_transaction
-async def export_users(context: OperatorContext, encoding: str) -> None:
-    """Export users in the format that `import users` reads."""
+@run_with_database
+async def export_users(command: CommandContext, encoding: str) -> None:
+    """Export users with their groups."""
     with open_csv_output(encoding) as output:
-        await users.export_users(context.connection, output)
+        async with command.database.connect() as connection:
+            await exports.export_users(connection, output)
 
 
 @export_csv.command("resources")
 @output_encoding_option
-@run_in_transaction
-async def export_resources(context: OperatorContext, encoding: str) -> None:
-    """Export resources in the format that `import resources` reads."""
+@run_with_database
+async def export_resources(command: CommandContext, encoding: str) -> None:
+    """Export resources with their administrators, opening hours and rules."""
     with open_csv_output(encoding) as output:
-        await resources.export_resources(context.connection, output)
+        async with command.database.connect() as connection:
+            await exports.export_resources(connection, output)
 
 
 @export_csv.command("reservations")
 @first_day_option
 @last_day_option
 @output_encoding_option
-@run_in_transaction
+@run_with_database
 async def export_reservations(
-    context: OperatorContext, first_day: date | None, last_day: date | None, encoding: str
+    command: CommandContext, first_day: date | None, last_day: date | None, encoding: str
 ) -> None:
     """Export reservations of every status, with times in UTC."""
-    period = await load_period(context.connection, first_day, last_day)
     with open_csv_output(encoding) as output:
-        await reservations.export_reservations(context.connection, period, output)
+        async with command.database.begin() as transaction:
+            period = await load_period(transaction, first_day, last_day)
+            await exports.export_reservations(transaction, output, filter_overlaps(period))

@@ -1,9 +1,8 @@
-import csv
-import io
+from tests.support.import_files import parse_csv
 
 
 async def read_csv_output(run_command, command_line):
-    return list(csv.DictReader(io.StringIO((await run_command(command_line)).stdout)))
+    return parse_csv((await run_command(command_line)).stdout)
 
 
 async def load_hours(run_command, options=""):
@@ -32,6 +31,30 @@ async def test_usage_counts_only_the_local_days_of_the_period(
     hours = await load_hours(run_command, "--from 2027-03-28 --to 2027-03-28")
 
     assert hours["Boardroom"] == "23.00"
+
+
+async def test_time_inside_a_blackout_is_not_usage(
+    run_command, factory, resource, approved_reservation
+):
+    await factory.create_blackout(resource, "10:45", "12:00")
+
+    assert await load_hours(run_command) == {"Boardroom": "0.75", "member1": "0.75"}
+
+
+async def test_member_of_two_groups_counts_in_both(run_command, approved_reservation):
+    await run_command("import users -", stdin='username,groups\nmember1,"Lab; Sales"\n')
+
+    assert await load_hours(run_command, "--by group") == {"Lab": "1.00", "Sales": "1.00"}
+
+
+async def test_members_of_no_group_share_a_row_without_a_name(run_command, approved_reservation):
+    assert await load_hours(run_command, "--by group") == {"": "1.00"}
+
+
+async def test_unknown_table_is_refused(run_command):
+    result = await run_command("report usage --by resource,floor")
+
+    assert "write one or more of resource,user,group" in result.stderr
 
 
 async def test_usage_is_printed_as_tables(run_command, factory, resource, member):

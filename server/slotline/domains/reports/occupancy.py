@@ -16,6 +16,7 @@ from slotline.booking.local_time import OpeningPeriod, list_closed_hours
 from slotline.domains.organisation.service import load_organisation_settings
 from slotline.domains.reports.used_time import BLACKOUT_TIME, USED_TIME, build_period_parameters
 from slotline.domains.schedules.policies import OPENING_PERIODS
+from slotline.models.base import order_by_name
 from slotline.models.resources import ResourceRow
 
 # Reservations share few distinct times, so grouping by time leaves little to do in Python.
@@ -26,7 +27,7 @@ _SELECT_SLOT_RESOURCES = select(
 ).group_by(*_SLOT, USED_TIME.c.sign)
 _SELECT_RESOURCES = select(
     ResourceRow.id, ResourceRow.name, ResourceRow.active, OPENING_PERIODS
-).order_by(ResourceRow.name)
+).order_by(order_by_name(ResourceRow.name))
 _SELECT_BLACKOUTS = select(BLACKOUT_TIME)
 
 

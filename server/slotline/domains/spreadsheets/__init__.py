@@ -1,1 +1,1 @@
-"""CSV import and export."""
+"""Imports spreadsheets and calendars, and exports CSV."""

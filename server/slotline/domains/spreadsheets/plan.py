@@ -1,107 +1,148 @@
-"""Compares a table with the stored rows, so that an import is validated before it writes."""
+"""What an import would do, worked out before it writes anything."""
 
-from collections.abc import Callable, Iterator, Sequence
+import hashlib
+from collections import Counter
+from collections.abc import Callable, Iterator, Mapping
+from contextlib import contextmanager
 from dataclasses import dataclass, field
-from typing import Any, Generic, TypeVar
+from typing import Any, Generic, Literal, TypeVar, get_args
 
-from pydantic import ValidationError
-from pydantic.alias_generators import to_camel, to_snake
+from pydantic import BaseModel, ValidationError
+from pydantic.alias_generators import to_camel
+from sqlalchemy.exc import IntegrityError
 
-from slotline.core.operator_fields import describe_field_error, normalize_name
-from slotline.core.schema_types import ApiModel
-from slotline.domains.spreadsheets.reader import InvalidFileError, Row, RowError, Table
+from slotline.core.operator_fields import describe_field_error
+from slotline.domains.spreadsheets.limits import MAX_INVALID_ROW_COUNT
+from slotline.domains.spreadsheets.problems import (
+    InvalidCellError,
+    InvalidFileError,
+    Problem,
+    create_problem,
+)
+from slotline.domains.spreadsheets.progress import ProgressCallback, track_progress
+from slotline.domains.spreadsheets.reader import Row, Table
 
-PROGRESS_INTERVAL_ROWS = 250
+RecordT = TypeVar("RecordT")
+ModelT = TypeVar("ModelT", bound=BaseModel)
+ValueT = TypeVar("ValueT")
+Outcome = Literal["new", "changed", "unchanged"]
 
-FieldsT = TypeVar("FieldsT", bound=ApiModel)
-ItemT = TypeVar("ItemT")
-ProgressCallback = Callable[[int, int], None]
 
+@dataclass(slots=True)
+class PlannedRow(Generic[RecordT]):
+    number: int
+    record: RecordT
+    stored_id: int | None = None
+    previous: Mapping[str, Any] | None = None
+    """The stored value of each field that changes."""
 
-@dataclass(frozen=True)
-class RowUpdate:
-    row_id: int
-    name: str
-    changes: dict[str, Any]
+    @property
+    def outcome(self) -> Outcome:
+        if self.stored_id is None:
+            return "new"
+        return "changed" if self.previous else "unchanged"
 
 
 @dataclass
-class ImportPlan(Generic[FieldsT]):
-    creations: list[FieldsT] = field(default_factory=list)
-    updates: list[RowUpdate] = field(default_factory=list)
-    unchanged_count: int = 0
+class ImportPlan(Generic[RecordT]):
+    file_name: str
+    fields: list[str]
+    """The attributes of a record that the file fills."""
+    rows: list[PlannedRow[RecordT]] = field(default_factory=list)
+    invalid_rows: list[Row] = field(default_factory=list)
+    warnings: list[Problem] = field(default_factory=list)
+
+    @property
+    def has_too_many_errors(self) -> bool:
+        return len(self.invalid_rows) >= MAX_INVALID_ROW_COUNT
+
+    def count_outcomes(self) -> dict[str, int]:
+        counts = Counter(row.outcome for row in self.rows)
+        return {outcome: counts[outcome] for outcome in get_args(Outcome)}
+
+    def list_new_records(self) -> list[RecordT]:
+        return [row.record for row in self.rows if row.stored_id is None]
+
+    def index_changed_records(self, field_name: str) -> dict[int, RecordT]:
+        """Return, by stored id, the records in which `field_name` changes."""
+        return {
+            row.stored_id: row.record
+            for row in self.rows
+            if row.stored_id is not None and field_name in (row.previous or ())
+        }
+
+    def compute_digest(self) -> str:
+        """Return a value that differs between two plans unless they make the same changes."""
+        digest = hashlib.sha256()
+        for row in self.rows:
+            digest.update(repr(row).encode())
+        return digest.hexdigest()
+
+    def require_valid(self) -> None:
+        rows = sorted(self.invalid_rows, key=lambda row: row.number)
+        problems = [problem for row in rows for problem in row.problems]
+        if self.has_too_many_errors:
+            problems.append(create_problem("too_many_errors", limit=MAX_INVALID_ROW_COUNT))
+        if problems:
+            raise InvalidFileError(problems)
 
 
-def build_name_key(name: str) -> str:
-    return normalize_name(name).lower()
+class RowParser:
+    """Parses one row, and collects its problems so that all of them are reported at once."""
 
+    def __init__(self, row: Row) -> None:
+        self.number = row.number
+        self.cells = row.cells
+        self.problems: list[Problem] = []
 
-def plan_import(
-    table: Table,
-    fields_type: type[FieldsT],
-    key_field: str,
-    stored_rows: list[dict[str, Any]],
-    validation_context: object = None,
-) -> ImportPlan[FieldsT]:
-    """Match rows to `stored_rows` by `key_field`, or raise InvalidFileError with every error."""
-    stored_rows_by_key = {build_name_key(row[key_field]): row for row in stored_rows}
-    key_column = to_camel(key_field)
-    plan: ImportPlan[FieldsT] = ImportPlan()
-    errors = list(table.errors)
-    first_row_numbers: dict[str, int] = {}
+    def add_problem(self, column: str | None, problem: Problem) -> None:
+        if all(other.column != column for other in self.problems):
+            self.problems.append(problem.locate(self.number, column))
 
-    for row in table.rows:
-        name = row.cells[key_column]
-        key = build_name_key(name)
-        if key and first_row_numbers.setdefault(key, row.number) != row.number:
-            message = f"{name!r} is already in row {first_row_numbers[key]}"
-            errors.append(RowError(row.number, key_column, message))
+    def parse_cell(self, column: str, parse_text: Callable[[str], ValueT]) -> ValueT | None:
+        """Return None if `parse_text` refuses the cell. An absent column is an empty cell."""
         try:
-            fields = fields_type.model_validate(_select_values(row), context=validation_context)
+            return parse_text(self.cells.get(column, ""))
+        except InvalidCellError as error:
+            self.add_problem(column, error.problem)
+            return None
+
+    def validate_values(self, model: type[ModelT], values: Mapping[str, Any]) -> ModelT | None:
+        try:
+            return model.model_validate(values)
         except ValidationError as error:
-            errors.extend(
-                RowError(
-                    row.number, to_camel(str(details["loc"][0])), describe_field_error(details)
-                )
-                for details in error.errors()
-            )
+            for details in error.errors():
+                column = to_camel(str(details["loc"][0]))
+                is_missing = details["type"] == "missing" or details["input"] == ""
+                code = "required" if is_missing else details["type"]
+                problem = Problem(code, describe_field_error(details), details.get("ctx", {}))
+                self.add_problem(column, problem)
+            return None
+
+
+def fill_plan(
+    plan: ImportPlan[RecordT],
+    table: Table,
+    plan_row: Callable[[RowParser], PlannedRow[RecordT] | None],
+    report_progress: ProgressCallback,
+) -> None:
+    """Add the rows of `table`. `plan_row` may return None once it has added a problem."""
+    plan.warnings += table.list_warnings()
+    for row in track_progress(table.iterate_rows(), "checking", report_progress):
+        parser = RowParser(row)
+        planned_row = None if row.problems else plan_row(parser)
+        if planned_row and not parser.problems:
+            plan.rows.append(planned_row)
             continue
-
-        stored_row = stored_rows_by_key.get(key)
-        if stored_row is None:
-            plan.creations.append(fields)
-        elif changes := _find_changes(fields, stored_row, key_field):
-            plan.updates.append(RowUpdate(stored_row["id"], name, changes))
-        else:
-            plan.unchanged_count += 1
-
-    if errors:
-        raise InvalidFileError.from_row_errors(errors)
-    # Rows are locked in id order, as in every other write.
-    plan.updates.sort(key=lambda update: update.row_id)
-    return plan
+        plan.invalid_rows.append(row._replace(problems=row.problems or parser.problems))
+        if plan.has_too_many_errors:
+            return
 
 
-def track_progress(items: Sequence[ItemT], report_progress: ProgressCallback) -> Iterator[ItemT]:
-    for done_count, item in enumerate(items, start=1):
-        yield item
-        if done_count % PROGRESS_INTERVAL_ROWS == 0:
-            report_progress(done_count, len(items))
-
-
-def _select_values(row: Row) -> dict[str, str]:
-    # An empty cell must not demote or reactivate anything: in these columns it changes nothing.
-    return {
-        to_snake(column): value
-        for column, value in row.cells.items()
-        if value or column not in ("role", "active")
-    }
-
-
-def _find_changes(fields: ApiModel, stored_row: dict[str, Any], key_field: str) -> dict[str, Any]:
-    """Return the given values that differ. The key keeps its stored spelling."""
-    return {
-        name: value
-        for name, value in fields
-        if name in fields.model_fields_set and name != key_field and value != stored_row[name]
-    }
+@contextmanager
+def refuse_concurrent_changes() -> Iterator[None]:
+    """A plan is made without locks, so a constraint catches what has changed since."""
+    try:
+        yield
+    except IntegrityError as error:
+        raise InvalidFileError.from_code("changed_meanwhile") from error

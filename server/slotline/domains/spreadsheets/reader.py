@@ -1,161 +1,145 @@
-"""Reads a table from CSV as spreadsheets save it."""
+"""Finds the table in a file, and reads its rows."""
 
-import csv
-import io
-from collections.abc import Collection, Iterator
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from functools import cached_property
+from typing import NamedTuple
 
-from slotline.core.errors import ApiError, ErrorCode
+from slotline.domains.spreadsheets.columns import ColumnMatcher, Columns, build_title_key
+from slotline.domains.spreadsheets.conversion.records import Record
 from slotline.domains.spreadsheets.formulas import unescape_formulas
+from slotline.domains.spreadsheets.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
+from slotline.domains.spreadsheets.problems import InvalidFileError, Problem, create_problem
+from slotline.domains.spreadsheets.records import iterate_header_candidates, iterate_records_below
+from slotline.domains.spreadsheets.sources import Source
 
-DELIMITERS = (",", ";", "\t")
-MAX_TITLE_LINES = 50
-
-
-@dataclass(frozen=True)
-class RowError:
-    row_number: int
-    column: str | None
-    message: str
-
-    def __str__(self) -> str:
-        column = f", column {self.column}" if self.column else ""
-        return f"Row {self.row_number}{column}: {self.message}"
+_FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!"}
+# Zero-width space, directional marks, word joiner and byte-order mark.
+_INVISIBLE_CHARACTERS = "\u200b\u200e\u200f\u2060\ufeff"
 
 
-class InvalidFileError(ApiError):
-    """The file cannot be imported. The message lists every cause, one per line."""
-
-    def __init__(self, causes: str) -> None:
-        super().__init__(ErrorCode.VALIDATION_FAILED, f"Nothing was imported.\n{causes}")
-
-    @classmethod
-    def from_row_errors(cls, errors: Collection[RowError]) -> "InvalidFileError":
-        sorted_errors = sorted(errors, key=lambda error: error.row_number)
-        return cls("\n".join(str(error) for error in sorted_errors))
-
-
-@dataclass(frozen=True)
-class Row:
+class Row(NamedTuple):
     number: int
-    """The row's number as a spreadsheet shows it."""
     cells: dict[str, str]
+    problems: Sequence[Problem] = ()
+    """Why the cells cannot be trusted."""
 
 
 @dataclass(frozen=True)
 class Table:
-    rows: list[Row]
-    ignored_columns: list[str]
-    errors: list[RowError]
-    """Rows that could not be split into the header's columns; they are not in `rows`."""
+    source: Source
+    encoding: str
+    header: Record
+    columns: Columns
+    matcher: ColumnMatcher
+    other_sheets: list[str]
+
+    @property
+    def titles(self) -> list[str]:
+        return self.header.values
+
+    @cached_property
+    def column_indexes(self) -> dict[str, int]:
+        """The index in `titles` of each column that the file has."""
+        return self.matcher.match_titles(self.titles)
+
+    def require_columns(self, *alternatives: Sequence[str]) -> None:
+        """Validate the header, which must have one column of each of `alternatives`."""
+        self.matcher.validate_header(self.titles)
+        missing_columns = [
+            columns[0] for columns in alternatives if self.column_indexes.keys().isdisjoint(columns)
+        ]
+        if missing_columns:
+            code = "missing_columns" if self.column_indexes else "no_header"
+            raise InvalidFileError.from_code(code, columns=", ".join(missing_columns))
+
+    def list_warnings(self) -> list[Problem]:
+        return [
+            *self.source.warnings,
+            *(
+                create_problem("ignored_sheet", sheet=sheet, used=self.header.section)
+                for sheet in self.other_sheets
+            ),
+            *(
+                create_problem("ignored_column", title=title, columns=", ".join(self.columns))
+                for index, title in enumerate(self.titles)
+                if title and index not in self.column_indexes.values()
+            ),
+        ]
+
+    def iterate_rows(self) -> Iterator[Row]:
+        """Yield the rows below the header, except empty ones and repetitions of the header."""
+        title_keys = [build_title_key(title) for title in self.titles]
+        first_index = min(self.column_indexes.values(), default=0)
+        row_count = 0
+        for record in iterate_records_below(self.source, self.encoding, self.header):
+            values = [_trim_value(value) for value in record.values]
+            if not any(values):
+                continue
+            row_count += 1
+            if row_count > MAX_ROW_COUNT:
+                raise InvalidFileError.from_code("too_many_rows", limit=MAX_ROW_COUNT)
+            problems = self._check_length(values)
+            values += [""] * (len(self.titles) - len(values))
+            if values[first_index] and build_title_key(values[first_index]) in title_keys:
+                keys = [build_title_key(value) for value in values[: len(title_keys)]]
+                if keys == title_keys:
+                    continue
+                if len(set(filter(None, keys)).intersection(title_keys)) > 1:
+                    problems = [create_problem("different_header")]
+            yield self._build_row(record.number, values, problems)
+
+    def _check_length(self, values: list[str]) -> list[Problem]:
+        if len(values) < len(self.titles):
+            return [create_problem("missing_cells", title=self.titles[len(values)])]
+        extra_values = [value for value in values[len(self.titles) :] if value]
+        # Only in CSV can a stray delimiter have moved the cells. A workbook has notes there.
+        if extra_values and self.source.format == "csv":
+            return [create_problem("extra_cell", value=extra_values[-1])]
+        return []
+
+    def _build_row(self, number: int, values: list[str], problems: list[Problem]) -> Row:
+        cells = {column: values[index] for column, index in self.column_indexes.items()}
+        if self.source.format != "calendar":
+            cells = {column: unescape_formulas(text) for column, text in cells.items()}
+            problems += [
+                create_problem("formula_error", value=text).locate(number, column)
+                for column, text in cells.items()
+                if text in _FORMULA_ERRORS
+            ]
+        return Row(number, cells, [problem.locate(number) for problem in problems])
 
 
-@dataclass(frozen=True)
-class _Header:
-    line_index: int
-    delimiter: str
-    titles: list[str]
+def find_table(
+    source: Source, columns: Columns, *, encoding: str = "utf-8", choices: Mapping[str, str]
+) -> Table:
+    """Take as the header the first row that names the most columns, or else the widest row.
 
-
-def decode_file(content: bytes, encoding: str) -> str:
-    try:
-        return content.decode(encoding)
-    except UnicodeError as error:
-        raise InvalidFileError(
-            f"The file is not valid {encoding} ({error}). Save it as CSV UTF-8, or name its "
-            "encoding with --encoding, for example --encoding cp1250 or --encoding utf-16."
-        ) from error
-
-
-def read_table(text: str, columns: Collection[str], required_columns: Collection[str]) -> Table:
-    """Return the rows below the header, with cells keyed by the names in `columns`."""
-    lines = io.StringIO(text, newline=None).readlines()
-    header = _find_header(lines, required_columns)
-    column_indexes = _index_columns(header, columns)
-    ignored_columns = [
-        title
-        for index, title in enumerate(header.titles)
-        if title and index not in column_indexes.values()
-    ]
-
-    rows, errors = [], []
-    for row_number, values in _iterate_records(lines, header):
-        if len(values) > len(header.titles):
-            message = (
-                f"{values[-1]!r} is beyond the last column. "
-                f"Put a value that contains {header.delimiter!r} in double quotes."
-            )
-            errors.append(RowError(row_number, None, message))
-        elif values and values != header.titles:
-            padded_values = values + [""] * (len(header.titles) - len(values))
-            cells = {
-                column: unescape_formulas(padded_values[index])
-                for column, index in column_indexes.items()
-            }
-            rows.append(Row(row_number, cells))
-    return Table(rows, ignored_columns, errors)
-
-
-def _normalize_title(title: str) -> str:
-    return "".join(character for character in title.lower() if character.isalnum())
-
-
-def _trim_values(values: list[str]) -> list[str]:
-    """Strip each value and drop the empty ones at the end of the row."""
-    trimmed_values = [value.strip() for value in values]
-    while trimmed_values and not trimmed_values[-1]:
-        trimmed_values.pop()
-    return trimmed_values
-
-
-def _find_header(lines: list[str], required_columns: Collection[str]) -> _Header:
-    """Return the first line that names every required column, which also fixes the delimiter."""
-    missing_columns = list(required_columns)
-    for line_index, line in enumerate(lines[:MAX_TITLE_LINES]):
-        for delimiter in DELIMITERS:
-            record = line[: csv.field_size_limit()]
-            [titles] = csv.reader([record], delimiter=delimiter, skipinitialspace=True)
-            keys = {_normalize_title(title) for title in titles}
-            absent = [name for name in required_columns if _normalize_title(name) not in keys]
-            if not absent:
-                return _Header(line_index, delimiter, _trim_values(titles))
-            missing_columns = min(missing_columns, absent, key=len)
-    if len(missing_columns) < len(required_columns):
-        raise InvalidFileError(f"The header row lacks the columns: {', '.join(missing_columns)}.")
-    raise InvalidFileError(
-        f"No header row with the columns {', '.join(required_columns)} was found. The file must "
-        "be CSV separated by commas, semicolons or tabs; if it is not UTF-8, pass --encoding."
+    This also fixes the delimiter of CSV, and the sheet of a workbook.
+    """
+    matcher = ColumnMatcher(columns, choices)
+    header, best_score = Record(",", 0, []), (0, 0)
+    sections: dict[str, None] = {}
+    for record in iterate_header_candidates(source, encoding):
+        sections[record.section] = None
+        titles = _trim_titles(record.values[:MAX_COLUMN_COUNT])
+        match_count = len(matcher.match_titles(titles))
+        score = (match_count, 0 if match_count > 1 else sum(map(bool, titles)))
+        if score > best_score:
+            header, best_score = record._replace(values=titles), score
+    other_sheets = [name for name in sections if name != header.section]
+    return Table(
+        source, encoding, header, columns, matcher, [] if source.format == "csv" else other_sheets
     )
 
 
-def _index_columns(header: _Header, columns: Collection[str]) -> dict[str, int]:
-    keys = [_normalize_title(title) for title in header.titles]
-    column_indexes = {}
-    for column in columns:
-        key = _normalize_title(column)
-        if keys.count(key) > 1:
-            raise InvalidFileError(f"The header row has the column {column} more than once.")
-        if key in keys:
-            column_indexes[column] = keys.index(key)
-    return column_indexes
+def _trim_value(value: str) -> str:
+    return value.strip().strip(_INVISIBLE_CHARACTERS).strip()
 
 
-def _iterate_records(lines: list[str], header: _Header) -> Iterator[tuple[int, list[str]]]:
-    # Without strict, an unclosed quote would swallow the following rows into one cell.
-    records = csv.reader(
-        lines[header.line_index + 1 :],
-        delimiter=header.delimiter,
-        skipinitialspace=True,
-        strict=True,
-    )
-    row_number = header.line_index + 2
-    try:
-        for values in records:
-            yield row_number, _trim_values(values)
-            row_number += 1
-    except csv.Error as error:
-        message = (
-            f"A quoted value is malformed ({error}). It must end with a double quote directly "
-            "before the delimiter, and a double quote inside it must be doubled."
-        )
-        raise InvalidFileError.from_row_errors([RowError(row_number, None, message)]) from error
+def _trim_titles(values: list[str]) -> list[str]:
+    """Put each title on one line, and drop the empty ones at the end of the row."""
+    titles = [" ".join(_trim_value(value).split()) for value in values]
+    while titles and not titles[-1]:
+        titles.pop()
+    return titles

@@ -1,0 +1,1 @@
+"""Converts workbooks and calendars to rows of text, in a process of its own."""

@@ -1,0 +1,15 @@
+"""The limits of an import. docs/importing.md states them."""
+
+MEGABYTE = 1024 * 1024
+
+MAX_FILE_MEGABYTES = 100
+MAX_UNPACKED_MEGABYTES = 300
+MAX_ROW_COUNT = 250_000
+MAX_COLUMN_COUNT = 500
+MAX_LINE_LENGTH = 1_000_000
+MAX_INVALID_ROW_COUNT = 1_000
+MAX_OCCURRENCE_COUNT = 10_000
+
+CONVERTER_MEMORY_MEGABYTES = 400
+# The longest pause in the converter's output, not its total time.
+CONVERTER_TIMEOUT_SECONDS = 20
