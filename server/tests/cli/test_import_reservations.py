@@ -6,6 +6,7 @@ from sqlalchemy import delete
 from slotline.models.accounts import UserRow
 from slotline.models.notifications import NotificationRow
 from slotline.models.reservations import ReservationEventRow, ReservationRow
+from slotline.models.resources import ResourceRow
 from tests.support.import_files import (
     build_calendar,
     build_event,
@@ -129,11 +130,19 @@ async def test_nobody_is_notified(import_file, factory, admin):
     assert counts == [2, 0]
 
 
-async def test_history_shows_the_request_and_its_approval(import_file, factory):
+async def test_history_shows_the_import(import_file, factory):
     await import_file(HEADER + ROW)
 
     events = await factory.execute(ReservationEventRow.__table__.select().order_by("id"))
-    assert [event.type for event in events] == ["requested", "approved"]
+    assert [event.type for event in events] == ["imported"]
+
+
+async def test_reservation_in_progress_needs_no_check_in(import_file, factory, resource):
+    await factory.update_row(ResourceRow, resource.id, check_in_minutes=10)
+
+    await import_file(HEADER + "Boardroom,member1,2027-02-01 09:00,2027-02-01 12:00\n")
+
+    assert await factory.count_rows(ReservationRow, ReservationRow.checked_in_at.is_not(None)) == 1
 
 
 async def test_booking_rules_do_not_apply(import_file, factory, resource):

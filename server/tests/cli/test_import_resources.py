@@ -16,7 +16,7 @@ EVERY_COLUMN = {
     "active": "false",
     "location": "Lab 2",
     "capacity": "3",
-    "icon": "camera",
+    "icon": "microscope",
     "openingHours": "mon,tue 08:00-12:00; mon,tue 13:00-18:00; sat 09:00-12:00",
     "bufferMinutes": "10",
     "maxAdvanceDays": "60",
@@ -150,7 +150,7 @@ async def test_empty_admins_cell_removes_a_demoted_administrator(run_command, fa
 async def test_deactivation_lists_the_reservations_ahead(run_command, approved_reservation):
     result = await run_command("import resources -", stdin="name,active\nBoardroom,false\n")
 
-    assert f"{approved_reservation.id}  Boardroom" in result.stdout
+    assert "Boardroom  member1   approved" in result.stdout
 
 
 async def test_deactivation_tells_the_owners(run_command, factory, approved_reservation):

@@ -107,7 +107,7 @@ async def test_long_import_reports_progress(run_command):
 async def test_deactivation_lists_the_remaining_reservations(run_command, approved_reservation):
     result = await run_command("import users -", stdin="username,active\nmember1,no\n")
 
-    assert f"{approved_reservation.id}  Boardroom" in result.stderr
+    assert "Boardroom  member1   approved" in result.stderr
 
 
 async def test_deactivating_the_only_administrator_warns(run_command, admin):

@@ -3,8 +3,8 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from slotline.booking.local_time import build_period
 from slotline.domains.reports.occupancy import load_busiest_hours, load_utilisation
-from slotline.domains.reports.period import build_period
 
 UTC = ZoneInfo("UTC")
 # The day of the factory's reservations, a Tuesday.

@@ -1,7 +1,7 @@
 """Finds the table in a file, and reads its rows."""
 
 from collections.abc import Iterator, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cached_property
 from typing import NamedTuple
 
@@ -42,6 +42,10 @@ class Table:
     def column_indexes(self) -> dict[str, int]:
         """The index in `titles` of each column that the file has."""
         return self.matcher.match_titles(self.titles)
+
+    def choose_columns(self, choices: Mapping[str, str]) -> "Table":
+        """Return the table with the same header row and other `choices` of ColumnMatcher."""
+        return replace(self, matcher=ColumnMatcher(self.columns, choices))
 
     def require_columns(self, *alternatives: Sequence[str]) -> None:
         """Validate the header, which must have one column of each of `alternatives`."""

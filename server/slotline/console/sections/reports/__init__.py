@@ -1,3 +1,3 @@
-from fastapi import APIRouter
+from slotline.console.sections.reports.routes import router
 
-router = APIRouter(prefix="/reports")
+__all__ = ["router"]

@@ -1,22 +1,28 @@
-"""Saves a plan of reservations with their history, and notifies nobody.
+"""Saves a plan of reservations, and notifies nobody.
 
 No resource is locked, because a long import would then block every booking. The exclusion
 constraint on approved reservations refuses one that was approved in the meantime.
 """
 
-from sqlalchemy import ARRAY, Insert, bindparam, case, func, insert, literal, select, union_all
+from sqlalchemy import ARRAY, Insert, and_, bindparam, case, func, insert, literal, null, select
 
+from slotline.core.events import build_notify_call
 from slotline.domains.activity.service import record_activity
 from slotline.domains.context import OperatorContext
 from slotline.domains.spreadsheets.plan import ImportPlan, refuse_concurrent_changes
 from slotline.domains.spreadsheets.progress import Progress, ProgressCallback
 from slotline.domains.spreadsheets.reservations.comparison import compare_with_schedules
 from slotline.domains.spreadsheets.reservations.records import ImportedReservation
+from slotline.models.filters import filter_by_ids
 from slotline.models.reservations import ReservationEventRow, ReservationRow
+from slotline.models.resources import ResourceRow
 
 BATCH_ROW_COUNT = 2_500
 
 _TAKE_IMPORT_LOCK = select(func.pg_advisory_xact_lock(func.hashtext("slotline.import")))
+_NOTIFY_OPEN_SCREENS = build_notify_call(
+    "reservations_changed", resourceId=ResourceRow.id, reservationIds=null()
+)
 _FIELDS_BY_COLUMN = {
     "resource_id": "resource_id",
     "user_id": "user_id",
@@ -40,28 +46,23 @@ def _build_insert() -> Insert:
     ]
     given = func.unnest(*arrays).table_valued(*_FIELDS_BY_COLUMN).render_derived().c
     now = bindparam("now", type_=columns.updated_at.type)
+    # Nobody could check in to one in progress, so the worker would release it at once.
+    has_missed_check_in = and_(
+        given.status == "approved",
+        given.start_at <= now,
+        given.end_at > now,
+        given.resource_id.in_(select(ResourceRow.id).where(ResourceRow.check_in_minutes > 0)),
+    )
     values = {column: given[column] for column in _FIELDS_BY_COLUMN} | {
         "created_at": func.coalesce(given.created_at, func.least(given.start_at, now)),
         "updated_at": now,
+        "checked_in_at": case((has_missed_check_in, now)),
     }
     insertion = insert(ReservationRow).from_select(list(values), select(*values.values()))
-    saved = insertion.returning(*columns).cte("saved").c
-
-    times = (saved.start_at, saved.end_at)
-    requests = select(
-        saved.id, literal("requested"), saved.user_id, saved.created_at, *times, literal(None)
-    )
-    outcomes = select(
-        saved.id,
-        saved.status,
-        case((saved.status != "cancelled", saved.reviewed_by)),
-        func.coalesce(saved.reviewed_at, saved.created_at),
-        *times,
-        saved.reject_reason,
-    ).where(saved.status != "pending")
+    saved = insertion.returning(columns.id, columns.start_at, columns.end_at).cte("saved")
     return insert(ReservationEventRow).from_select(
-        ["reservation_id", "type", "actor_id", "occurred_at", "start_at", "end_at", "reason"],
-        union_all(requests, outcomes),
+        ["reservation_id", "start_at", "end_at", "type", "occurred_at"],
+        select(saved, literal("imported"), now),
     )
 
 
@@ -91,6 +92,10 @@ async def apply_reservation_import(
             await context.connection.execute(_INSERT, {**arrays, "now": context.now})
         if len(records) > BATCH_ROW_COUNT:
             report_progress(Progress("saving", offset + len(batch), len(records)))
+    resource_ids = {record.resource_id for record in records}
+    await context.connection.execute(
+        select(_NOTIFY_OPEN_SCREENS).where(filter_by_ids(ResourceRow.id, resource_ids))
+    )
     await record_activity(
         context, "import.reservations", plan.file_name, details=plan.count_outcomes()
     )

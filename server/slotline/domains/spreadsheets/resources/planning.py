@@ -103,7 +103,7 @@ async def plan_resource_import(
 
 async def _load_stored_rows(connection: AsyncConnection) -> list[dict[str, Any]]:
     # Demoted users too, so that a file which omits one removes the assignment.
-    assignments = dict((await connection.execute(_SELECT_ASSIGNMENTS)).tuples().all())
+    assignments = dict((await connection.execute(_SELECT_ASSIGNMENTS)).all())
     return [
         vars(resource)
         | {

@@ -96,9 +96,7 @@ async def _update_columns(context: OperatorContext, plan: ImportPlan[ImportedRes
 
 
 async def _save_administrators(transaction: Transaction, resources: ResourcesById) -> None:
-    user_ids = dict(
-        (await transaction.execute(select(UserRow.username, UserRow.id))).tuples().all()
-    )
+    user_ids = dict((await transaction.execute(select(UserRow.username, UserRow.id))).all())
     rows = [
         {"resource_id": resource_id, "user_id": user_ids.get(username)}
         for resource_id, resource in resources.items()
