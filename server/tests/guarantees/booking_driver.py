@@ -3,8 +3,13 @@
 import asyncio
 from datetime import timedelta
 
-from slotline.domains.context import OperatorContext
-from tests.guarantees.booking_model import BookingModel, ResourceModel
+from slotline.core.schema_types import MAX_TIME
+from slotline.domains.context import AppContext, OperatorContext
+from slotline.domains.reservations.no_shows import release_no_shows
+from slotline.models.uptime import UptimeRow
+from tests.guarantees.booking_model import GROUP_NAME, ResourceModel
+from tests.guarantees.usage_model import UsageModel
+from tests.support.accounts import create_group
 from tests.support.clock import DEFAULT_NOW
 from tests.support.factory import delete_all_rows
 
@@ -51,6 +56,10 @@ class BookingDriver:
 
         self._run(run_in_transaction())
 
+    def release_no_shows(self):
+        factory = self.factory
+        self._run(release_no_shows(AppContext(factory.settings, factory.clock, factory.database)))
+
     def _run(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self.loop).result()
 
@@ -66,4 +75,6 @@ class BookingDriver:
                 resource.name, users[-1].id, resource.max_booking_minutes
             )
         self.users = {user.id: user for user in users}
-        return BookingModel(now=(DEFAULT_NOW - MONDAY) // MINUTE, resources=resources)
+        await create_group(self.factory, GROUP_NAME, users[0])
+        await self.factory.insert_row(UptimeRow, id=1, up_since=MONDAY, last_seen_at=MAX_TIME)
+        return UsageModel((DEFAULT_NOW - MONDAY) // MINUTE, resources, users[0].id)

@@ -50,20 +50,23 @@ class BookingMachine(RuleBasedStateMachine):
     def create_competing_requests(self, requests, rules, blackout_start):
         """Start where a short run can reach a conflict with each rule."""
         for request in requests:
-            self.create_reservation(request, repeat=False)
+            self.create_reservation(request, repeat=False, by_administrator=False)
         self.change_resource_rules(0, rules)
         if blackout_start is not None:
             self.toggle_blackout(0, blackout_start)
         if self.model.reservations:
             self.change_status(0, None, 0, "approve")
 
-    @rule(request=NEW_REQUESTS, repeat=st.booleans())
-    def create_reservation(self, request, repeat):
+    @rule(request=NEW_REQUESTS, repeat=st.booleans(), by_administrator=st.booleans())
+    def create_reservation(self, request, repeat, by_administrator):
         reservation = self._build_reservation(*request)
-        response = self._post_request("/reservations", reservation, {}, repeat)
+        administrator_id = self.model.resources[reservation.resource_id].administrator_id
+        user_id = administrator_id if by_administrator else reservation.owner_id
+        fields = {"ownerId": reservation.owner_id}
+        response = self._post_request(user_id, "/reservations", reservation, fields, repeat)
         assert_error(response, self.model.find_request_error(reservation))
         if response.is_success:
-            self.model.add_reservations([replace(reservation, id=response.json()["id"])])
+            self.model.add_reservations([replace(reservation, id=response.json()["id"])], user_id)
 
     @rule(
         request=NEW_REQUESTS,
@@ -81,39 +84,43 @@ class BookingMachine(RuleBasedStateMachine):
             occurrence = replace(first, minutes=minutes)
             if self.model.find_request_error(occurrence, accepted) is None:
                 accepted.append(occurrence)
-        error = self.model.find_duration_error(first.resource_id, first.minutes)
+        error = self.model.find_group_error(first) or self.model.find_duration_error(
+            first.resource_id, first.minutes
+        )
         if len(accepted) < (1 if skip_conflicts else count):
             error = error or "occurrences_unavailable"
 
         recurrence = {"frequency": frequency, "occurrenceCount": count}
         fields = {"timeZone": "UTC", "recurrence": recurrence, "skipConflicts": skip_conflicts}
-        response = self._post_request("/reservations/series", first, fields, repeat)
+        response = self._post_request(first.owner_id, "/reservations/series", first, fields, repeat)
         assert_error(response, error)
         if response.is_success:
             for occurrence, item in zip(accepted, response.json()["items"], strict=True):
                 occurrence.id, occurrence.series_id = item["id"], item["seriesId"]
-            self.model.add_reservations(accepted)
+            self.model.add_reservations(accepted, first.owner_id)
 
     @precondition(lambda self: self.model.reservations)
     @rule(index=RESERVATION_INDEXES, actor=ACTOR_INDEXES, offset=VERSION_OFFSETS, minutes=INTERVALS)
     def edit_reservation(self, index, actor, offset, minutes):
-        reservation, user_id = self._select_target(self.model.reservations, index, actor, "edit")
+        reservation, user_id = self.select_target(self.model.reservations, index, actor, "edit")
         version = reservation.version + offset
         body = {**format_interval(minutes), "version": version}
         response = self.driver.send_request(user_id, "PUT", f"/reservations/{reservation.id}", body)
+        rule_error = self.model.find_request_error(replace(reservation, minutes=minutes))
         assert_error(
             response,
             self.model.find_access_error([reservation], user_id, "edit")
             or self.model.find_state_error(reservation, "edit", version)
-            or self.model.find_request_error(replace(reservation, minutes=minutes)),
+            or (rule_error if minutes != reservation.minutes else None),
         )
         if response.is_success:
             reservation.minutes, reservation.version = minutes, version + 1
+            reservation.is_checked_in = False
 
     @precondition(lambda self: self.model.reservations)
     @rule(index=RESERVATION_INDEXES, actor=ACTOR_INDEXES, offset=VERSION_OFFSETS, action=ACTIONS)
     def change_status(self, index, actor, offset, action):
-        reservation, user_id = self._select_target(self.model.reservations, index, actor, action)
+        reservation, user_id = self.select_target(self.model.reservations, index, actor, action)
         path = f"/reservations/{reservation.id}/{action}"
         body = {"version": reservation.version + offset}
         assert_error(
@@ -126,7 +133,7 @@ class BookingMachine(RuleBasedStateMachine):
     @rule(index=RESERVATION_INDEXES, actor=ACTOR_INDEXES, action=ACTIONS)
     def change_series_status(self, index, actor, action):
         candidates = [item for item in self.model.reservations if item.series_id]
-        target, user_id = self._select_target(candidates, index, actor, action)
+        target, user_id = self.select_target(candidates, index, actor, action)
         occurrences = [item for item in candidates if item.series_id == target.series_id]
         path = f"/reservations/series/{target.series_id}/{action}"
         response = self.driver.send_request(user_id, "POST", path)
@@ -143,6 +150,8 @@ class BookingMachine(RuleBasedStateMachine):
     def change_resource_rules(self, index, rules):
         resource_id = self.resource_ids[index]
         resource = replace(self.model.resources[resource_id], **rules)
+        if not self.model.resources[resource_id].check_in_minutes:
+            resource.check_in_since = self.model.now
         self.model.resources[resource_id] = resource
         changes = RuleChanges.model_validate(rules)
         open_minutes = resource.open_minutes
@@ -163,11 +172,10 @@ class BookingMachine(RuleBasedStateMachine):
             min_minutes=min_minutes, allow_overlap_pending=allow_overlap, time_zone=zone
         )
         self.driver.run_as_operator(update_settings, changes)
-        self.driver.factory.clock.advance(minutes=elapsed_minutes)
         self.model.min_minutes = min_minutes
         self.model.allow_overlap_pending = allow_overlap
         self.model.utc_offset = UTC_OFFSETS[zone]
-        self.model.now += elapsed_minutes
+        self.advance_time(elapsed_minutes)
 
     @rule(index=RESOURCE_INDEXES, start=BLACKOUT_STARTS)
     def toggle_blackout(self, index, start):
@@ -176,11 +184,17 @@ class BookingMachine(RuleBasedStateMachine):
         if resource.blackouts:
             path = f"{path}/{resource.blackouts.popitem()[0]}"
             self.driver.send_request(resource.administrator_id, "DELETE", path).raise_for_status()
-        else:
+        elif start + 15 > self.model.now:
             minutes = range(start, start + 15)
             body = {**format_interval(minutes), "reason": "Maintenance"}
             response = self.driver.send_request(resource.administrator_id, "POST", path, body)
             resource.blackouts[response.raise_for_status().json()["id"]] = minutes
+            affected = [
+                item
+                for item in self.model.list_held()
+                if item.resource_id == self.resource_ids[index] and self.model.is_in_blackout(item)
+            ]
+            self.model.notify_owners(affected, "resource_closed")
 
     @invariant()
     def check_next_viewer(self):
@@ -196,31 +210,34 @@ class BookingMachine(RuleBasedStateMachine):
             if self.model.is_visible(item, user_id)
         }
         notifications = self.driver.list_items(user_id, "/notifications?afterId=0&limit=200")
-        received = [
-            (item["type"], item["refId"])
-            for item in notifications
-            if item["type"] != "resource_closed"
-        ]
+        received = [(item["type"], item["refId"]) for item in notifications]
         assert received == self.model.notifications[user_id]
+
+    def advance_time(self, minutes):
+        self.driver.factory.clock.advance(minutes=minutes)
+        self.model.now += minutes
 
     def _build_reservation(self, resource_index, user_index, minutes):
         owner_id = self.user_ids[user_index]
         return ReservationModel(self.resource_ids[resource_index], owner_id, minutes)
 
-    def _post_request(self, path, reservation, fields, repeat):
+    def _post_request(self, user_id, path, reservation, fields, repeat):
         """Send a request, and with `repeat` send it again under the same Idempotency-Key."""
         body = {"resourceId": reservation.resource_id, **format_interval(reservation.minutes)}
         headers = {"Idempotency-Key": str(next(self.key_numbers))}
-        arguments = (reservation.owner_id, "POST", path, body | fields, headers)
+        arguments = (user_id, "POST", path, body | fields, headers)
         response = self.driver.send_request(*arguments)
         if repeat:
             assert self.driver.send_request(*arguments).json() == response.json()
         return response
 
-    def _select_target(self, reservations, index, actor_index, action):
-        pending = [item for item in reservations if item.status == "pending"]
-        candidates = pending * 2 + reservations
+    def select_target(self, reservations, index, actor_index, action):
+        likely_status = "approved" if action in ("release", "check-in") else "pending"
+        candidates = [
+            item for item in reservations if item.status == likely_status
+        ] * 4 + reservations
         reservation = candidates[index % len(candidates)]
         if actor_index is None:
-            return reservation, self.model.get_allowed_user_id(reservation, action)
+            allowed_ids = self.model.list_allowed_user_ids(reservation, action)
+            return reservation, allowed_ids[index % len(allowed_ids)]
         return reservation, self.user_ids[actor_index]

@@ -2,7 +2,7 @@
 
 from hypothesis import strategies as st
 
-from tests.guarantees.booking_model import DAY, WEEK
+from tests.guarantees.booking_model import DAY, GROUP_NAME, WEEK
 
 UTC_OFFSETS = {"UTC": 0, "Europe/Bucharest": 120}
 
@@ -21,6 +21,7 @@ ACTOR_INDEXES = st.sampled_from([None] * 16 + [0, 1, 2, 3])
 VERSION_OFFSETS = st.sampled_from([0] * 7 + [-1])
 ACTIONS = st.sampled_from(["approve", "approve", "approve", "reject", "cancel"])
 BLACKOUT_STARTS = st.sampled_from([DAY + 600, DAY + 660, 2 * DAY + 570])
+MINUTES_AFTER_START = st.sampled_from([10, 0, 9, -15, -16, 14, 29, 30])
 NEW_REQUESTS = st.tuples(RESOURCE_INDEXES, USER_INDEXES, INTERVALS)
 RESOURCE_RULES = st.fixed_dictionaries(
     {
@@ -28,5 +29,10 @@ RESOURCE_RULES = st.fixed_dictionaries(
         "max_advance_days": st.sampled_from([0, 0, 0, 2]),
         "weekly_quota_minutes": st.sampled_from([120, 0, 60, 180]),
         "open_minutes": st.sampled_from([range(DAY)] * 3 + [range(570, 750)]),
+        "approval": st.sampled_from(["manual", "automatic"]),
+        "allow_release": st.sampled_from([True, False]),
+        "check_in_minutes": st.sampled_from([10, 10, 0]),
+        "allowed_groups": st.sampled_from([[]] * 5 + [[GROUP_NAME]]),
+        "automatic_groups": st.sampled_from([[]] * 3 + [[GROUP_NAME]]),
     }
 )

@@ -3,7 +3,7 @@ import asyncio
 from hypothesis.stateful import run_state_machine_as_test
 
 from tests.guarantees.booking_driver import BookingDriver
-from tests.guarantees.booking_machine import BookingMachine
+from tests.guarantees.usage_machine import UsageMachine
 
 EXAMPLE_COUNT = 30
 STEP_COUNT = 15
@@ -14,6 +14,6 @@ async def test_api_agrees_with_the_model(client, factory, build_hypothesis_setti
 
     await asyncio.to_thread(
         run_state_machine_as_test,
-        lambda: BookingMachine(driver),
+        lambda: UsageMachine(driver),
         settings=build_hypothesis_settings(EXAMPLE_COUNT, stateful_step_count=STEP_COUNT),
     )
