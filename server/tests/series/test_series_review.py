@@ -100,7 +100,9 @@ async def test_series_hides_cancelled_occurrences_from_others(client, member, ot
             "frequency": "daily",
             "interval": 1,
             "weekdays": None,
+            "weekOfMonth": None,
             "occurrenceCount": 3,
+            "untilDate": None,
         },
         "items": [
             {**item, "conflict": None, "overlappingPendingCount": 0} for item in series["items"][1:]

@@ -19,6 +19,7 @@ MAX_OCCURRENCE_COUNT = 104
 MAX_INTERVAL = 99
 
 IsoWeekday = Annotated[int, Field(ge=1, le=7, strict=True)]
+WeekOfMonth = Literal[1, 2, 3, 4, -1]
 # Pydantic alone would also accept a number, as a Unix time.
 LocalDate = Annotated[date, BeforeValidator(lambda value: date.fromisoformat(str(value)))]
 
@@ -32,7 +33,7 @@ class Recurrence(ApiModel):
         default=None,
         description="For weekly, by default the weekday of the start. One, with weekOfMonth.",
     )
-    week_of_month: Literal[1, 2, 3, 4, -1] | None = Field(
+    week_of_month: WeekOfMonth | None = Field(
         default=None, exclude_if=not_, description="For monthly. -1 is the last."
     )
     occurrence_count: int | None = Field(default=None, ge=1, le=MAX_OCCURRENCE_COUNT, strict=True)
@@ -41,6 +42,13 @@ class Recurrence(ApiModel):
         exclude_if=not_,
         description="Instead of occurrenceCount: the last local date, included.",
     )
+
+
+class SavedRecurrence(Recurrence):
+    """In a response, unlike in a request's hash, a field is present even when it is null."""
+
+    week_of_month: WeekOfMonth | None = None
+    until_date: date | None = None
 
 
 class SeriesCreate(ReservationCreate):
@@ -75,7 +83,7 @@ class CreatedSeries(ApiModel):
 class Series(ApiModel):
     series_id: int
     time_zone: str
-    recurrence: Recurrence
+    recurrence: SavedRecurrence
     items: list[AssessedReservation]
 
 
