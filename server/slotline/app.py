@@ -32,6 +32,8 @@ from slotline.core.database import Database
 from slotline.core.errors import Error
 from slotline.domains.context import AppContext
 from slotline.domains.reservations.uptime import record_uptime
+from slotline.pages.home import router as home_router
+from slotline.pages.password import router as password_router
 from slotline.web.assets import router as assets_router
 from slotline.web.body_limits import BodyLimitsMiddleware
 from slotline.web.headers import ResponseHeadersMiddleware
@@ -56,6 +58,8 @@ ROUTERS = [
     calendar_feed_router,
     health.router,
     assets_router,
+    home_router,
+    password_router,
 ]
 
 

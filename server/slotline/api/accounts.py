@@ -13,6 +13,8 @@ from slotline.domains.accounts.schemas import (
     PreferencesUpdate,
     Session,
 )
+from slotline.domains.invitations import reset
+from slotline.domains.invitations.schemas import PasswordResetRequest, SignInOptions
 from slotline.web.client_address import ClientAddress
 from slotline.web.dependencies import App
 
@@ -22,6 +24,19 @@ router = APIRouter(tags=["account"])
 @router.post("/login")
 async def log_in(app: App, address: ClientAddress, body: LoginRequest) -> Session:
     return await sign_in.log_in(app, address, body)
+
+
+@router.get("/sign-in-options")
+async def get_sign_in_options(app: App) -> SignInOptions:
+    return await reset.load_sign_in_options(app)
+
+
+@router.post("/password-reset", status_code=202)
+async def request_password_reset(
+    app: App, address: ClientAddress, body: PasswordResetRequest
+) -> None:
+    """The answer is the same whether or not the account exists."""
+    await reset.request_password_reset(app, address, body)
 
 
 @router.post("/logout", status_code=204)

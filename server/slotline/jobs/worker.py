@@ -17,7 +17,10 @@ from slotline.core.clock import Clock
 from slotline.core.config import Settings
 from slotline.core.database import Database
 from slotline.domains.context import AppContext
+from slotline.domains.invitations.delivery import send_password_links
+from slotline.domains.invitations.links import can_email_links
 from slotline.domains.mail.delivery import drain_outbox
+from slotline.domains.membership.directory_sync import sync_directory
 from slotline.domains.reservations.no_shows import release_no_shows
 from slotline.domains.waitlist.offers import offer_freed_slots
 from slotline.jobs.broker import ReconnectingScheduler, build_database_broker_config
@@ -28,6 +31,10 @@ Job = Callable[[AppContext], Awaitable[None]]
 MAIL_INTERVAL = timedelta(minutes=1)
 WAITLIST_INTERVAL = timedelta(minutes=1)
 NO_SHOW_INTERVAL = timedelta(minutes=1)
+# Somebody who forgot their password is waiting for this mail.
+PASSWORD_LINK_INTERVAL = timedelta(seconds=15)
+# Short enough that a leaver loses access within an hour even if one run fails.
+DIRECTORY_INTERVAL = timedelta(minutes=25)
 CLEANUP_INTERVAL = timedelta(hours=1)
 QUEUE_NAME = "slotline"
 
@@ -72,6 +79,10 @@ def create_celery(settings: Settings, clock: Clock) -> Celery:
     _schedule_job(celery, offer_freed_slots, WAITLIST_INTERVAL, settings, clock)
     _schedule_job(celery, release_no_shows, NO_SHOW_INTERVAL, settings, clock)
     _schedule_job(celery, delete_expired_rows, CLEANUP_INTERVAL, settings, clock)
+    if can_email_links(settings):
+        _schedule_job(celery, send_password_links, PASSWORD_LINK_INTERVAL, settings, clock)
+    if settings.directory_enabled:
+        _schedule_job(celery, sync_directory, DIRECTORY_INTERVAL, settings, clock)
     if settings.broker_url is not None:
         celery.conf.update(broker_url=settings.broker_url)
     else:

@@ -19,10 +19,19 @@ ACCESS_TABLE = {
     #                           anon. memb. owner other assig. deact. one-time
     "get_health":              (200,  200,  200,  200,  200,  200,  200),
     "get_readiness":           (200,  200,  200,  200,  200,  200,  200),
+    "get_sign_in_options":     (200,  200,  200,  200,  200,  200,  200),
+    "request_password_reset":  (202,  202,  202,  202,  202,  202,  202),
     "log_in":                  (401,  200,  200,  200,  200,  401,  200),
     "get_calendar_feed":       (404,  200,  200,  200,  200,  404,  200),
     "get_resource_feed":       (200,  200,  200,  200,  200,  200,  200),
     "stream_events":           (4401, 101,  101,  101,  101,  4401, 4403),
+
+    "show_home":               (200,  200,  200,  200,  200,  200,  200),
+    "show_resource_link":      (200,  200,  200,  200,  200,  200,  200),
+    "show_reset_form":         (200,  200,  200,  200,  200,  200,  200),
+    "submit_reset_form":       (200,  200,  200,  200,  200,  200,  200),
+    "show_password_form":      (404,  404,  404,  404,  404,  404,  404),
+    "submit_password_form":    (404,  404,  404,  404,  404,  404,  404),
 
     "log_out":                 (401,  204,  204,  204,  204,  401,  204),
     "renew_session":           (401,  200,  200,  200,  200,  401,  200),

@@ -65,6 +65,7 @@ def build_path_parameters(scenario, caller):
         "blackout_id": scenario.blackout.id,
         "entry_id": scenario.waitlist_entry.id,
         "resource_secret": scenario.feed_secret,
+        "token": "unknown",
         "secret": caller.feed_secret,
     }
 
@@ -102,6 +103,7 @@ def build_request_data(operation_id, scenario, caller):
     }
     bodies = {
         "log_in": {"username": caller.username, "password": PASSWORD},
+        "request_password_reset": {"username": caller.username},
         "change_password": {"currentPassword": PASSWORD, "newPassword": "a new password"},
         "update_preferences": {"language": "ro", "emailNotifications": False},
         "send_message": {**resource, "body": "Key is at reception"},

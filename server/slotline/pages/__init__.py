@@ -1,0 +1,1 @@
+"""The pages that anybody can open in a browser. They set no cookie and sign nobody in."""

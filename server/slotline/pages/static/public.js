@@ -1,0 +1,11 @@
+// A second tap would find the link used, and hide the page that says the password was saved.
+document.addEventListener('submit', (event) => {
+  const button = event.target.querySelector('button');
+  if (button.ariaBusy) event.preventDefault();
+  button.ariaBusy = 'true';
+});
+
+// The browser can restore a page as it was left, with its button still busy.
+window.addEventListener('pageshow', () => {
+  document.querySelector('[aria-busy]')?.removeAttribute('aria-busy');
+});
