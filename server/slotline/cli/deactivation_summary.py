@@ -13,8 +13,11 @@ async def format_deactivation(connection: AsyncConnection, deactivation: Deactiv
         f"Pending requests cancelled: {deactivation.cancelled_request_count}",
         await format_remaining_reservations(connection, "Approved ahead", approved),
     ]
-    lines.extend(
+    return "\n".join([*lines, *format_review_warnings(deactivation.unreviewed_resources)])
+
+
+def format_review_warnings(resource_names: list[str]) -> list[str]:
+    return [
         f"Warning: {name} has no active administrator. Run: slotline resource assign"
-        for name in deactivation.unreviewed_resources
-    )
-    return "\n".join(lines)
+        for name in resource_names
+    ]

@@ -3,7 +3,7 @@ from typing import Any, get_args
 
 import click
 
-from slotline.cli.deactivation_summary import format_deactivation
+from slotline.cli.deactivation_summary import format_deactivation, format_review_warnings
 from slotline.cli.formatting import format_table
 from slotline.cli.link_table import format_links
 from slotline.cli.options import select_given_options
@@ -16,6 +16,7 @@ from slotline.domains.accounts.schemas import UserChanges, UserFields
 from slotline.domains.context import OperatorContext
 from slotline.domains.invitations import service as invitations
 from slotline.domains.membership import deactivation
+from slotline.domains.membership.holdings import list_solely_administered_resources
 from slotline.models.accounts import Language, Role
 
 _ROLE = click.Choice(get_args(Role))
@@ -86,8 +87,11 @@ async def list_users(context: OperatorContext) -> str:
 async def update_user(context: OperatorContext, current_username: str, **options: Any) -> str:
     """Change an account's details."""
     changes = UserChanges(**select_given_options(options))
-    await users.update_user(context, await resolve_user_id(context, current_username), changes)
-    return f"Updated the user {current_username}."
+    user_id = await resolve_user_id(context, current_username)
+    resource_names = await list_solely_administered_resources(context.connection, [user_id])
+    updated = await users.update_user(context, user_id, changes)
+    warnings = format_review_warnings(resource_names if updated.role == "member" else [])
+    return "\n".join([f"Updated the user {current_username}.", *warnings])
 
 
 @user.command("set-password")

@@ -118,6 +118,12 @@ async def test_deactivating_the_only_administrator_warns(run_command, admin):
     assert "Warning: Boardroom has no active administrator" in result.stdout
 
 
+async def test_demoting_the_only_administrator_warns(run_command, admin):
+    result = await run_command("user update admin1 --role member")
+
+    assert "Warning: Boardroom has no active administrator" in result.stdout
+
+
 async def test_deactivating_one_of_two_administrators_does_not_warn(
     run_command, factory, resource, admin
 ):

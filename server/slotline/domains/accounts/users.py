@@ -2,7 +2,8 @@
 
 from collections.abc import Mapping, Sequence
 
-from sqlalchemy import ARRAY, BigInteger, exists, func, insert, literal, select, update
+from sqlalchemy import ARRAY, BigInteger, func, insert, literal, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.database import Transaction
 from slotline.core.errors import FieldErrorCode, InvalidFieldError
@@ -15,6 +16,7 @@ from slotline.domains.context import OperatorContext
 from slotline.models.accounts import UserRow
 
 _NO_PASSWORD = {"password_hash": None, "must_change_password": False}
+_SELECT_OPERATOR_IDS = select(UserRow.id).where(UserRow.is_operator, UserRow.active)
 _OPERATORS_LOCK_KEY = func.hashtext("slotline.operators")
 
 
@@ -81,14 +83,17 @@ async def save_user_changes(
             await require_remaining_operator(context, "isOperator")
 
 
+async def is_last_operator(connection: AsyncConnection, user_id: int) -> bool:
+    return list(await connection.scalars(_SELECT_OPERATOR_IDS)) == [user_id]
+
+
 async def require_remaining_operator(context: OperatorContext, field: str) -> None:
     """Refuse a change by which the console would lock everybody out. A command may do that."""
     if context.operator_id is None:
         return
     # Of two operators who remove each other, the second waits here and then sees the first.
     await context.connection.execute(select(func.pg_advisory_xact_lock(_OPERATORS_LOCK_KEY)))
-    has_operator = select(exists().where(UserRow.is_operator, UserRow.active))
-    if not await context.connection.scalar(has_operator):
+    if await context.connection.scalar(_SELECT_OPERATOR_IDS) is None:
         raise InvalidFieldError(
             field, FieldErrorCode.LAST_OPERATOR, "The last operator cannot be removed"
         )

@@ -1,6 +1,7 @@
 """Finds groups and their members."""
 
 from collections.abc import Iterable
+from typing import get_args
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -8,12 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.core.operator_lookup import filter_by_name
+from slotline.core.table_paging import TablePage, TableQuery, load_table_page
 from slotline.domains.accounts.fields import normalize_identifier
 from slotline.domains.groups.schemas import Group, GroupRule
 from slotline.models.accounts import UserRow
 from slotline.models.base import order_by_name
 from slotline.models.groups import GroupMemberRow, GroupRow
-from slotline.models.resource_groups import ResourceGroupRow
+from slotline.models.resource_groups import GroupKind, ResourceGroupRow
 from slotline.models.resources import ResourceRow
 
 MEMBER_COUNT = (
@@ -71,6 +73,11 @@ async def list_group_names_by_user(connection: AsyncConnection) -> dict[int, lis
     return dict(result.all())
 
 
+async def list_group_ids_of_user(connection: AsyncConnection, user_id: int) -> list[int]:
+    statement = select(GroupMemberRow.group_id).where(GroupMemberRow.user_id == user_id)
+    return list(await connection.scalars(statement))
+
+
 async def list_usernames_by_group(connection: AsyncConnection) -> dict[int, list[str]]:
     usernames = (
         select(UserRow.username)
@@ -90,6 +97,28 @@ async def list_group_rules(connection: AsyncConnection, group_id: int) -> list[G
         .order_by(order_by_name(ResourceRow.name), ResourceGroupRow.kind)
     )
     return [GroupRule(*row) for row in await connection.execute(statement)]
+
+
+async def load_groups_page(connection: AsyncConnection, query: TableQuery) -> TablePage:
+    """Each row has the fields of Group, and the resource names `allowed` and `automatic`."""
+    return await load_table_page(
+        connection,
+        SELECT_GROUPS.add_columns(*map(_select_resource_names, get_args(GroupKind))),
+        query,
+        sort_columns={"name": order_by_name(GroupRow.name), "members": MEMBER_COUNT},
+        search_columns=[GroupRow.name],
+        tiebreaker=GroupRow.id,
+    )
+
+
+def _select_resource_names(kind: GroupKind) -> ColumnElement[list[str]]:
+    names = (
+        select(ResourceRow.name)
+        .join(ResourceGroupRow)
+        .where(ResourceGroupRow.group_id == GroupRow.id, ResourceGroupRow.kind == kind)
+        .order_by(order_by_name(ResourceRow.name))
+    )
+    return func.array(names.scalar_subquery()).label(kind)
 
 
 async def _fetch_groups(

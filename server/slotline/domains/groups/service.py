@@ -7,10 +7,16 @@ from sqlalchemy.dialects.postgresql import insert
 
 from slotline.core.database import Transaction
 from slotline.core.errors import FieldErrorCode, InvalidFieldError
+from slotline.domains.accounts.queries import list_users
 from slotline.domains.activity.schemas import ActivityAction
 from slotline.domains.activity.service import diff_fields, record_activity
 from slotline.domains.context import OperatorContext
-from slotline.domains.groups.queries import find_group, get_group, list_group_rules
+from slotline.domains.groups.queries import (
+    find_group,
+    get_group,
+    list_group_ids_of_user,
+    list_group_rules,
+)
 from slotline.domains.groups.schemas import Group, GroupFields
 from slotline.models.accounts import UserRow
 from slotline.models.filters import filter_by_ids
@@ -56,7 +62,8 @@ async def delete_group(context: OperatorContext, group_id: int) -> Group:
 async def add_members(context: OperatorContext, group_id: int, user_ids: Collection[int]) -> int:
     """Return the count of users who were not members yet."""
     group = await get_group(context.connection, group_id)
-    pairs = [(group_id, user_id) for user_id in user_ids]
+    users = await list_users(context.connection, filter_by_ids(UserRow.id, user_ids))
+    pairs = [(group_id, user.id) for user in users]
     added_ids = await _insert_members(context.connection, pairs)
     await _record_members(context, "group.add_members", group, added_ids)
     return len(added_ids)
@@ -73,6 +80,16 @@ async def remove_members(context: OperatorContext, group_id: int, user_ids: Coll
     removed_ids = list(await context.connection.scalars(statement))
     await _record_members(context, "group.remove_members", group, removed_ids)
     return len(removed_ids)
+
+
+async def set_user_groups(
+    context: OperatorContext, user_id: int, group_ids: Collection[int]
+) -> None:
+    current_ids = set(await list_group_ids_of_user(context.connection, user_id))
+    for group_id in sorted(set(group_ids) - current_ids):
+        await add_members(context, group_id, [user_id])
+    for group_id in sorted(current_ids - set(group_ids)):
+        await remove_members(context, group_id, [user_id])
 
 
 async def create_missing_groups(transaction: Transaction, names: Collection[str]) -> dict[str, int]:
