@@ -27,7 +27,7 @@ const INSERT_ACTIVITY = `
 const ACTIVITY = [
   ['60 days', false, 'user.create', 'elena.toma', {}],
   ['59 days', true, 'setting.update', '', { time_zone: { from: 'UTC', to: 'Europe/Bucharest' } }],
-  ['58 days', true, 'import.users', 'staff.xlsx', { created: 7, updated: 1 }],
+  ['58 days', true, 'import.users', 'staff.xlsx', { new: 7, changed: 1 }],
   [
     '9 days',
     true,

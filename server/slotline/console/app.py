@@ -6,25 +6,34 @@ from fastapi import Depends, FastAPI, Request, Response
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from slotline.console import account
+from slotline.console.check_cache import CheckCache
 from slotline.console.error_handlers import add_error_handlers
 from slotline.console.guards import require_own_password
 from slotline.console.rendering import build_redirect
 from slotline.console.sections import (
+    activity,
     groups,
     imports,
     overview,
     people,
     reports,
+    reservations,
     resources,
+    schedule,
+    settings,
 )
 
 SECTION_ROUTERS = [
     overview.router,
+    schedule.router,
+    reservations.router,
     resources.router,
     people.router,
     groups.router,
     imports.router,
     reports.router,
+    activity.router,
+    settings.router,
 ]
 UPLOAD_LIMITS = imports.UPLOAD_LIMITS | resources.UPLOAD_LIMITS
 
@@ -47,7 +56,8 @@ def mount_console(app: FastAPI) -> None:
         redirect_slashes=False,
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
-    console.state = app.state
+    console.state.context = app.state.context
+    console.state.check_cache = CheckCache()
     console.add_middleware(BlankParameterMiddleware)
     add_error_handlers(console)
     console.include_router(account.public_router)

@@ -1,6 +1,6 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.config import Settings
@@ -10,17 +10,18 @@ from slotline.core.revisions import (
     is_schema_current,
     load_current_revision,
 )
+from slotline.domains.checks.attention import (
+    LONG_WAIT_HOURS,
+    list_overdue_requests,
+    list_unadministered_resources,
+)
 from slotline.domains.checks.result import CheckResult
 from slotline.domains.checks.sign_in import check_directory, check_password_links
 from slotline.domains.mail.outbox import load_outbox_backlog
 from slotline.domains.mail.smtp import MailServerError, probe_mail_server
 from slotline.domains.photos.images import PhotoSize
 from slotline.domains.photos.storage import build_photo_path, probe_media_directory
-from slotline.models.accounts import UserRow
-from slotline.models.reservations import IS_PENDING, ReservationRow
-from slotline.models.resources import ResourceAdminRow, ResourceRow
-
-LONG_WAIT_HOURS = 48
+from slotline.models.resources import ResourceRow
 
 
 async def run_checks(settings: Settings, now: datetime) -> list[CheckResult]:
@@ -58,32 +59,15 @@ async def _check_database(
 
 
 async def _check_administrators(connection: AsyncConnection) -> CheckResult:
-    has_administrator = exists().where(
-        ResourceAdminRow.resource_id == ResourceRow.id,
-        ResourceAdminRow.user_id == UserRow.id,
-        UserRow.role == "admin",
-        UserRow.active,
-    )
-    statement = select(ResourceRow.name).where(ResourceRow.active, ~has_administrator)
-    if names := sorted(await connection.scalars(statement)):
+    if names := [item.resource_name for item in await list_unadministered_resources(connection)]:
         detail = f"no active administrator for: {'; '.join(names)}"
         return CheckResult("administrators", "warning", detail)
     return CheckResult("administrators", "ok", "every resource has an active administrator")
 
 
 async def _check_waiting_requests(connection: AsyncConnection, now: datetime) -> CheckResult:
-    statement = (
-        select(ResourceRow.name, func.count())
-        .join(ReservationRow)
-        .where(
-            IS_PENDING,
-            ResourceRow.active,
-            ReservationRow.created_at < now - timedelta(hours=LONG_WAIT_HOURS),
-        )
-        .group_by(ResourceRow.name)
-        .order_by(ResourceRow.name)
-    )
-    counts = [f"{name} ({count})" for name, count in await connection.execute(statement)]
+    overdue = await list_overdue_requests(connection, now)
+    counts = [f"{item.resource_name} ({item.request_count})" for item in overdue]
     if counts:
         detail = f"pending for more than {LONG_WAIT_HOURS} hours: {'; '.join(counts)}"
         return CheckResult("requests", "warning", detail)

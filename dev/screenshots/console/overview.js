@@ -1,0 +1,4 @@
+module.exports = [
+  { name: 'overview', path: '' },
+  { name: 'overview-empty', path: '', organisation: 'empty' },
+];
