@@ -2,23 +2,10 @@
 const { LONG_RESOURCE_NAME } = require('./addEdgeCases');
 const { createError } = require('./stateScenes');
 
-async function openForm(app) {
-  await app.openItem('Boardroom');
-  await app.pressButton('common.reserve');
-}
-
 async function openOwnRequest(app) {
   await app.openTab('Reservations');
   await app.pressButton('reservations.allMine.link');
   await app.openItem(/^Boardroom.*13:00/);
-}
-
-async function openRepeatSheet(app) {
-  await openForm(app);
-  await app.setPickerValue('time.date', '2027-01-12');
-  await app.setPickerValue('time.start', '10:30');
-  await app.pressButton('form.repeat');
-  await app.selectRadio('form.frequency.weekly');
 }
 
 async function openThread(app, resourceName = 'Dacia Spring') {
@@ -45,38 +32,6 @@ const signedOutScenes = {
 };
 
 const memberScenes = {
-  resources: async () => {},
-  'resources-no-match': (app) => app.fillField('resources.search', 'helicopter'),
-  'resource-detail': (app) => app.openItem('Boardroom'),
-  'resource-detail-rules': (app) => app.openItem('Recording studio'),
-  'find-resource': (app) => app.openItem(app.t('search.title')),
-  form: openForm,
-  async 'form-overlap'(app) {
-    await openForm(app);
-    await app.setPickerValue('time.start', '10:30');
-    await app.pressButton('common.save');
-  },
-  async 'form-offline'(app) {
-    await openForm(app);
-    await app.waitForIdle();
-    await app.goOffline();
-  },
-  async 'form-saving'(app) {
-    await openForm(app);
-    await app.holdResponse('/reservations');
-    await app.pressButton('common.save');
-  },
-  async 'form-discard'(app) {
-    await openForm(app);
-    await app.fillField('form.description', 'Quarter review');
-    await app.pressButton('common.back');
-  },
-  'form-repeat': openRepeatSheet,
-  async 'form-series-preview'(app) {
-    await openRepeatSheet(app);
-    await app.pressButton('common.done');
-    await app.pressButton('form.previewDates');
-  },
   async 'form-resource-picker'(app) {
     await app.openTab('Reservations');
     await app.pressButton('common.reserve');

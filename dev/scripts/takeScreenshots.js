@@ -8,6 +8,7 @@ const { launchChromium } = require('../browser/launchChromium');
 const { openApp, takeScreenshot } = require('../browser/openApp');
 const { renderConsoleScenes } = require('../console/renderConsoleScenes');
 const { addEdgeCases } = require('../screenshots/addEdgeCases');
+const { browseScenes } = require('../screenshots/browseScenes');
 const { contentScenes } = require('../screenshots/contentScenes');
 const { createDriver } = require('../screenshots/createDriver');
 const { startPreview } = require('../screenshots/startPreview');
@@ -38,7 +39,9 @@ async function renderScene({ browser, settings, scene, deviceName }) {
 }
 
 async function renderAppScenes(browser, pattern) {
-  const scenes = [...contentScenes, ...stateScenes].filter(({ name }) => pattern.test(name));
+  const scenes = [...browseScenes, ...contentScenes, ...stateScenes].filter(({ name }) =>
+    pattern.test(name),
+  );
   if (scenes.length === 0) return 0;
   const { settings, factories, resetClock, stop } = await startPreview(dayjs(NOW));
   try {

@@ -109,6 +109,7 @@ const ROUTES = {
   'GET /resources/{resource_id}': ({ data, id }) => findById(data.resources, id),
   'GET /resources/{resource_id}/blackouts': () => createPage([]),
   'GET /resources/{resource_id}/suggestions': () => createPage([]),
+  'GET /waitlist': () => createPage([]),
   'GET /availability': ({ data }) =>
     createPage(data.resources.map(({ id }) => getAvailability(data, id))),
 

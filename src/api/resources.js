@@ -11,8 +11,11 @@ export function fetchAvailability(http, { from, to, resourceId }) {
 }
 
 /** @returns {Promise<Schemas['SuggestionPage']>} */
-export function fetchSuggestions(http, resourceId, { start, end, excludeReservationId }) {
-  return http.get(`/resources/${resourceId}/suggestions`, {
-    params: { start, end, excludeReservationId },
-  });
+export function fetchSuggestions(http, resourceId, params) {
+  return http.get(`/resources/${resourceId}/suggestions`, { params });
+}
+
+export function saveFavorite(http, resourceId, isFavorite) {
+  const path = `/me/favorites/${resourceId}`;
+  return isFavorite ? http.put(path) : http.delete(path);
 }

@@ -13,6 +13,8 @@ export function Chip({
   role = 'radio',
   isSelected = false,
   isHalfWidth = false,
+  isRound = false,
+  lineCount = 1,
   ...props
 }) {
   const styles = useStyles();
@@ -26,10 +28,15 @@ export function Chip({
       {...props}
     >
       <View
-        style={[styles.chip, isHalfWidth && styles.narrowPadding, isSelected && styles.selected]}
+        style={[
+          styles.chip,
+          isHalfWidth && styles.narrowPadding,
+          isRound && styles.round,
+          isSelected && styles.selected,
+        ]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={color} numberOfLines={lineCount} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
@@ -65,7 +72,8 @@ const useStyles = createThemedStyles((palette) => ({
   },
   halfWidth: { flexGrow: 1, minWidth: '45%' },
   narrowPadding: { paddingHorizontal: spacing.sm },
+  round: { minWidth: 38, alignSelf: 'center', paddingHorizontal: 0 },
   selected: { borderColor: palette.barApproved, backgroundColor: palette.brand },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 }));

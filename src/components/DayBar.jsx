@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { computeDayBarLayout } from '../utils/resources/dayBarLayout';
-import { Text } from './Text';
+import { Hatching } from './Hatching';
+import { HourTicks } from './HourTicks';
 
 const TRACK_HEIGHT = 10;
 const BAR_HEIGHT = 18;
-// Enough stripes to cover one percent of the bar on the widest phone.
-const STRIPES_PER_PERCENT = 0.6;
 
 /**
  * One day of a resource: approved solid, pending hatched, closed grey, `selection` orange, and a
@@ -16,7 +15,7 @@ const STRIPES_PER_PERCENT = 0.6;
  */
 export function DayBar({ date, availability, selection, now }) {
   const styles = useStyles();
-  const { t, formatDay, formatHour } = useFormatters();
+  const { t, formatDay } = useFormatters();
   const layout = computeDayBarLayout({ date, availability, selection, now });
 
   const renderSegments = (kind) =>
@@ -25,10 +24,7 @@ export function DayBar({ date, availability, selection, now }) {
         key={index}
         style={[styles.segment, styles[kind], { left: `${left}%`, width: `${width}%` }]}
       >
-        {kind === 'pending' &&
-          Array.from({ length: Math.ceil(width * STRIPES_PER_PERCENT) + 1 }, (_, stripeIndex) => (
-            <View key={stripeIndex} style={styles.stripe} />
-          ))}
+        {kind === 'pending' && <Hatching widthPercent={width} height={TRACK_HEIGHT} />}
       </View>
     ));
 
@@ -54,23 +50,7 @@ export function DayBar({ date, availability, selection, now }) {
           <View style={[styles.nowMark, { left: `${layout.nowPercent}%` }]} />
         )}
       </View>
-      <View style={styles.ticks}>
-        {layout.tickHours.map((hour, index) => (
-          <Text
-            key={hour}
-            variant="micro"
-            color="secondaryText"
-            maxFontSizeMultiplier={1.2}
-            style={[
-              styles.tick,
-              index === 0 && styles.firstTick,
-              index === layout.tickHours.length - 1 && styles.lastTick,
-            ]}
-          >
-            {formatHour(hour)}
-          </Text>
-        ))}
-      </View>
+      <HourTicks hours={layout.tickHours} />
     </View>
   );
 }
@@ -88,18 +68,9 @@ const useStyles = createThemedStyles((palette) => ({
   closed: { backgroundColor: palette.barClosed },
   approved: { borderRadius: radii.pill, backgroundColor: palette.barApproved },
   pending: {
-    flexDirection: 'row',
-    gap: spacing.xs,
     overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: palette.warningTint,
-  },
-  stripe: {
-    width: 3,
-    height: 2 * TRACK_HEIGHT,
-    marginTop: -TRACK_HEIGHT / 2,
-    backgroundColor: palette.barPending,
-    transform: [{ rotate: '40deg' }],
   },
   selection: {
     minWidth: spacing.sm,
@@ -116,9 +87,4 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: 1,
     backgroundColor: palette.action,
   },
-  ticks: { flexDirection: 'row' },
-  // The outer ticks take half a column each, which centres the others on their hours.
-  tick: { flex: 2, textAlign: 'center' },
-  firstTick: { flex: 1, textAlign: 'left' },
-  lastTick: { flex: 1, textAlign: 'right' },
 }));

@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 const ICON_COLORS = {
   outlined: 'link',
+  selected: 'accent',
   plain: 'secondaryText',
   primary: 'onAction',
   disabled: 'onDisabled',
@@ -38,6 +39,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.pill,
   },
   outlined: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.divider },
+  selected: { backgroundColor: palette.accentTint, borderWidth: 1, borderColor: palette.action },
   primary: {
     width: sizes.control,
     height: sizes.control,

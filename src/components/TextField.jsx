@@ -23,6 +23,7 @@ export function TextField({
   onBlur,
   style,
   inputStyle,
+  isCompact = false,
   ...inputProps
 }) {
   const fieldStyles = useFieldStyles();
@@ -47,6 +48,7 @@ export function TextField({
       <View
         style={[
           fieldStyles.frame,
+          isCompact && styles.compact,
           accessory && styles.frameWithAccessory,
           isFocused && fieldStyles.focused,
           error && fieldStyles.invalid,
@@ -59,7 +61,12 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isCompact && styles.compact,
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {accessory}
@@ -82,6 +89,7 @@ const useStyles = createThemedStyles((palette) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  compact: { minHeight: sizes.touchTarget },
   multiline: {
     minHeight: 84,
     maxHeight: 180,

@@ -1,14 +1,32 @@
+import { countMinutes, getDayRange, intersectRanges, toTimeRange } from '../utils/time/timeRanges';
+import { MINUTES_PER_HOUR } from '../utils/time/timeUnits';
+import { toDateString } from '../utils/time/wallClock';
 import { createTimeFormatters } from './createTimeFormatters';
 
+// Above this, a limit is hard to read in minutes alone.
+const MAX_PLAIN_MINUTES = 2 * MINUTES_PER_HOUR;
+
+/** The parts of `openIntervals` that lie on the device-local day of `start`. */
+function listLocalOpenRanges({ start, openIntervals }) {
+  const day = getDayRange(toDateString(start));
+  return openIntervals
+    .map((interval) => intersectRanges(toTimeRange(interval), day))
+    .filter((range) => countMinutes(range) > 0);
+}
+
 /** For each field error code whose text has values: those values, from the error's `params`. */
-function createFieldErrorValues({ t, formatDuration, formatInterval, formatOpeningPeriod }) {
+function createFieldErrorValues({ t, formatDuration, formatInterval, formatTimeRange }) {
   const formatMinutes = (count) => t('time.minutes', { count });
 
   return {
     too_short: ({ minLength }) => ({ count: minLength }),
     too_long: ({ maxLength }) => ({ count: maxLength }),
     duration_below_minimum: ({ minMinutes }) => ({ limit: formatMinutes(minMinutes) }),
-    duration_above_maximum: ({ maxMinutes }) => ({ limit: formatMinutes(maxMinutes) }),
+    duration_above_maximum: ({ maxMinutes }) => ({
+      context: maxMinutes > MAX_PLAIN_MINUTES ? 'long' : undefined,
+      limit: formatMinutes(maxMinutes),
+      duration: formatDuration(maxMinutes),
+    }),
     buffer_conflict: ({ bufferMinutes }) => ({ limit: formatMinutes(bufferMinutes) }),
     too_far_ahead: ({ maxAdvanceDays }) => ({ limit: t('time.days', { count: maxAdvanceDays }) }),
     range_too_long: ({ maxDays }) => ({ limit: t('time.days', { count: maxDays }) }),
@@ -16,12 +34,17 @@ function createFieldErrorValues({ t, formatDuration, formatInterval, formatOpeni
       limit: formatDuration(quotaMinutes),
       remaining: formatDuration(remainingMinutes),
     }),
+    not_in_allowed_group: ({ groups }) => ({ groups: groups.join(', ') }),
     in_blackout: ({ reason, start, end }) => ({ reason, interval: formatInterval(start, end) }),
-    outside_opening_hours: ({ hours, timeZone }) => ({
-      context: hours.length === 0 ? 'closed' : undefined,
-      hours: hours.map(formatOpeningPeriod).join(', '),
-      timeZone,
-    }),
+    outside_opening_hours(params) {
+      const ranges = params.openIntervals ? listLocalOpenRanges(params) : null;
+      // A server that sends no `openIntervals` states the hours in its own zone only.
+      if (!ranges) return { context: 'unstated' };
+      return {
+        context: ranges.length === 0 ? 'closed' : undefined,
+        hours: ranges.map(({ start, end }) => formatTimeRange(start, end)).join(', '),
+      };
+    },
   };
 }
 

@@ -71,6 +71,24 @@ test("a user's text in an error is not interpolated", () => {
   expect(english.formatFieldError({ code: 'in_blackout', params })).toContain(params.reason);
 });
 
+test('a long maximum is also stated in days', () => {
+  const error = { code: 'duration_above_maximum', params: { maxMinutes: 4320 } };
+
+  expect(english.formatFieldError(error)).toBe('Too long: the limit is 3 days (4320 minutes)');
+});
+
+test("opening hours are stated for the device's day and zone", () => {
+  const params = {
+    // Monday 01:00 on the device is still Sunday, a closed day, for an organisation in New York.
+    start: '2027-01-17T23:00:00Z',
+    openIntervals: [{ start: '2027-01-18T14:00:00Z', end: '2027-01-18T21:00:00Z' }],
+  };
+
+  const text = english.formatFieldError({ code: 'outside_opening_hours', params });
+
+  expect(replaceFixedSpaces(text)).toBe('Outside opening hours: 16:00 – 23:00');
+});
+
 test('an unknown error code gets the general message', () => {
   expect(english.formatError({ code: 'from_a_newer_server' })).toBe(
     'Something went wrong. Please try again.',

@@ -1,6 +1,18 @@
+/** "on the second Tuesday". `weekOfMonth` is 1 to 4, or -1 for the last. */
+export function formatWeekdayOfMonth(weekOfMonth, weekday, { t }) {
+  return t('recurrence.weekdayOfMonth', {
+    ordinal: t(`recurrence.ordinals.${weekOfMonth}`),
+    weekday: t(`recurrence.weekdays.${weekday}`),
+  });
+}
+
 /** "Every 2 weeks on Monday and Thursday", from the `recurrence` of a series. */
-export function formatRecurrence({ frequency, interval, weekdays }, { t }) {
+export function formatRecurrence({ frequency, interval, weekdays, weekOfMonth }, { t }) {
   const period = t(`series.frequency.${frequency}`, { count: interval ?? 1 });
+  if (weekOfMonth) {
+    const day = formatWeekdayOfMonth(weekOfMonth, weekdays[0], { t });
+    return t('recurrence.periodWithDay', { period, day });
+  }
   if (frequency !== 'weekly' || !weekdays?.length) return period;
 
   const names = [...weekdays].sort().map((weekday) => t(`series.weekdays.${weekday}`));

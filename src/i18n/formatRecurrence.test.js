@@ -12,6 +12,16 @@ test.each([
   ],
   ['en', { frequency: 'monthly', interval: 3 }, 'Every 3 months'],
   ['ro', { frequency: 'weekly', weekdays: [2, 4] }, 'În fiecare săptămână, marțea și joia'],
+  [
+    'en',
+    { frequency: 'monthly', weekOfMonth: 2, weekdays: [2] },
+    'Every month on the second Tuesday',
+  ],
+  [
+    'ro',
+    { frequency: 'monthly', weekOfMonth: -1, weekdays: [5] },
+    'În fiecare lună, în ultima zi de vineri',
+  ],
   ['ro', { frequency: 'daily', interval: 20 }, 'La fiecare 20 de zile'],
 ])('in %s, %j reads "%s"', (language, recurrence, expectedText) => {
   expect(formatRecurrence(recurrence, createI18n(language))).toBe(expectedText);

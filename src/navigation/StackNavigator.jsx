@@ -13,9 +13,13 @@ import { ResourceDetailScreen } from '../screens/resources/detail/ResourceDetail
 import { FindResourceScreen } from '../screens/resources/find/FindResourceScreen';
 import { CalendarFeedScreen } from '../screens/settings/CalendarFeedScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { WaitlistScreen } from '../screens/waitlist/WaitlistScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+// A link to another form opens above the current one, instead of changing its parameters.
+const getFormId = ({ params }) => JSON.stringify(params ?? {});
 
 export function StackNavigator() {
   const { user } = useProfile();
@@ -33,7 +37,12 @@ export function StackNavigator() {
           <Stack.Screen name="AffectedReservations" component={AffectedReservationsScreen} />
           <Stack.Screen name="MyReservations" component={MyReservationsScreen} />
           <Stack.Screen name="Series" component={SeriesScreen} />
-          <Stack.Screen name="ReservationForm" component={ReservationFormScreen} />
+          <Stack.Screen
+            name="ReservationForm"
+            component={ReservationFormScreen}
+            getId={getFormId}
+          />
+          <Stack.Screen name="Waitlist" component={WaitlistScreen} />
           <Stack.Screen name="ReservationDetail" component={ReservationDetailScreen} />
           <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

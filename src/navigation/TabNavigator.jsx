@@ -5,7 +5,7 @@ import { useUnreadCount } from '../hooks/notifications/useUnreadCount';
 import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { ReservationsScreen } from '../screens/reservations/list/ReservationsScreen';
-import { ResourcesScreen } from '../screens/resources/list/ResourcesScreen';
+import { ResourcesScreen } from '../screens/resources/ResourcesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabBar } from './TabBar';
 

@@ -39,10 +39,10 @@ export function createDailyAvailabilityQuery(resourceId) {
 }
 
 /** The bookable slots that are nearest to `start` and equally long. */
-export function createSuggestionsQuery({ resourceId, start, end, excludeReservationId }) {
+export function createSuggestionsQuery({ resourceId, ...params }) {
   return {
-    key: [queryGroups.suggestions, resourceId, start, end, excludeReservationId],
+    key: [queryGroups.suggestions, resourceId, params],
     isPersistent: false,
-    load: (http) => fetchSuggestions(http, resourceId, { start, end, excludeReservationId }),
+    load: (http) => fetchSuggestions(http, resourceId, params),
   };
 }

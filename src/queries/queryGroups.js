@@ -9,6 +9,8 @@ export const queryGroups = {
   blackouts: 'blackouts',
   reservation: 'reservation',
   series: 'series',
+  waitlist: 'waitlist',
+  users: 'users',
   unreadCount: 'unreadCount',
   reservations: 'reservations', // paged
   approvals: 'approvals', // paged
@@ -25,4 +27,5 @@ export const scheduleGroups = [
   queryGroups.series,
   queryGroups.reservations,
   queryGroups.approvals,
+  queryGroups.waitlist,
 ];

@@ -7,6 +7,7 @@ import { createCachePersistence } from '../stores/createCachePersistence';
 import { createConnectionStore } from '../stores/createConnectionStore';
 import { createDeliveryStore } from '../stores/createDeliveryStore';
 import { createDraftStore } from '../stores/createDraftStore';
+import { createLocationStore } from '../stores/createLocationStore';
 import { createQueryCache } from '../stores/createQueryCache';
 
 /**
@@ -55,6 +56,7 @@ export function createAccount({ services, session, onUnauthorized }) {
     connectionStore,
     deliveryStore: createDeliveryStore(),
     draftStore: createDraftStore(storage),
+    locationStore: createLocationStore(storage),
     signal,
     close() {
       abortController.abort();

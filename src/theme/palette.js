@@ -37,6 +37,7 @@ const light = {
   barApproved: '#173B6C',
   barPending: '#C79A1E',
   barClosed: '#B4C0CF',
+  laneClosed: '#CDD6E2',
   barSelection: '#F28C28D9',
 };
 
@@ -72,6 +73,7 @@ const dark = {
   barApproved: '#8FB4EC',
   barPending: '#EBCF7A',
   barClosed: '#4A5A72',
+  laneClosed: '#3D4A5E',
 };
 
 export const palettes = { light, dark };

@@ -11,6 +11,8 @@ const TEXT_PAIRS = [
   ['secondaryOnBrand', 'brand'],
   ['accentOnBrand', 'brand'],
   ['onBrand', 'controlOnBrand'],
+  ['card', 'barApproved'],
+  ['text', 'laneClosed'],
   ['onAction', 'action'],
   ['onDisabled', 'disabled'],
 ];

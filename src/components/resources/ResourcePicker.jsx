@@ -43,7 +43,11 @@ export function ResourcePicker({ resources, value, onChange, variant = 'field', 
       ...(isChip
         ? [{ id: ALL_RESOURCES_ID, name: t('reservations.picker.all'), icon: 'view-grid-outline' }]
         : []),
-      ...(resources ?? []).map(({ id, name, type }) => ({ id, name, icon: getResourceIcon(type) })),
+      ...(resources ?? []).map((resource) => ({
+        id: resource.id,
+        name: resource.name,
+        icon: getResourceIcon(resource),
+      })),
     ],
     [resources, isChip, t],
   );
@@ -93,7 +97,7 @@ export function ResourcePicker({ resources, value, onChange, variant = 'field', 
       <View>
         {menu}
         <Touchable style={[fieldStyles.frame, error && fieldStyles.invalid]} {...triggerProps}>
-          <Icon name={selected ? getResourceIcon(selected.type) : 'view-grid-outline'} size={20} />
+          <Icon name={selected ? getResourceIcon(selected) : 'view-grid-outline'} size={20} />
           <Text variant="input" color={selected ? 'text' : 'secondaryText'} style={styles.name}>
             {text}
           </Text>

@@ -21,12 +21,12 @@ export function ResourceListSkeleton() {
   );
 }
 
-/** The search field, the search card, the type chips and the cards of the Resources tab. */
+/** The search field, the view switch, the filters and the cards of the Resources tab. */
 export function ResourcesTabSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={sizes.control} borderRadius={radii.lg} />
-      <SkeletonBlock height={64} borderRadius={radii.xl} />
+      <SkeletonBlock height={sizes.touchTarget} borderRadius={radii.lg} />
+      <SkeletonBlock height={sizes.touchTarget} borderRadius={radii.md} />
       <SkeletonBlock width="70%" height={36} borderRadius={radii.pill} />
       {[0, 1, 2].map((index) => (
         <Card key={index}>

@@ -1,6 +1,6 @@
 import { normalizeForSearch } from '../../utils/text';
 
-// A resource's type is free text, so its icon is chosen by English and Romanian keywords.
+// A resource's type is free text, so its default icon is chosen by English and Romanian keywords.
 const ICON_PATTERNS = [
   [/\b(bike|bicycle|biciclet)/, 'bike'],
   [/\b(parking|parcar)/, 'parking'],
@@ -12,7 +12,9 @@ const ICON_PATTERNS = [
   [/\b(tool|unelt|scul)/, 'tools'],
 ];
 
-export function getResourceIcon(type) {
+/** The icon that the operator chose, or else one that suits the resource's type. */
+export function getResourceIcon({ icon, type }) {
+  if (icon) return icon;
   const normalizedType = normalizeForSearch(type);
   return ICON_PATTERNS.find(([pattern]) => pattern.test(normalizedType))?.[1] ?? 'cube-outline';
 }

@@ -11,12 +11,15 @@ import inbox from './inbox.json';
 import messages from './messages.json';
 import recovery from './recovery.json';
 import reminders from './reminders.json';
+import recurrence from './recurrence.json';
 import reservations from './reservations.json';
 import resources from './resources.json';
+import schedule from './schedule.json';
 import search from './search.json';
 import series from './series.json';
 import settings from './settings.json';
 import time from './time.json';
+import waitlist from './waitlist.json';
 
 export const en = {
   actions,
@@ -32,10 +35,13 @@ export const en = {
   messages,
   recovery,
   reminders,
+  recurrence,
   reservations,
   resources,
+  schedule,
   search,
   series,
   settings,
   time,
+  waitlist,
 };

@@ -10,17 +10,20 @@ import { isSameDate } from '../../utils/time/wallClock';
 import { useSuggestions } from './useSuggestions';
 
 /** The free slots nearest to a refused `selection`. `onSelect` receives `{start, end}`. */
-export function SlotSuggestions({ resourceId, selection, reservationId, onSelect }) {
-  const { t, formatTimeRange, formatDateTime } = useFormatters();
+export function SlotSuggestions({ resourceId, selection, reservationId, ownerId, onSelect }) {
+  const { t, formatTimeRange, formatInterval } = useFormatters();
   const query = useSuggestions({
     resourceId,
     ...toInterval(selection),
     excludeReservationId: reservationId,
+    ownerId,
   });
   const slots = query.data?.items;
 
-  const formatSlot = ({ start, end }) =>
-    isSameDate(selection.start, start) ? formatTimeRange(start, end) : formatDateTime(start);
+  const isOnSelectedDate = ({ start, end }) =>
+    isSameDate(selection.start, start) && isSameDate(start, end);
+  const formatSlot = (slot) =>
+    (isOnSelectedDate(slot) ? formatTimeRange : formatInterval)(slot.start, slot.end);
 
   // The refusal above is complete without suggestions, so a failure to load them is not shown.
   if (!slots && query.error) return null;
@@ -36,6 +39,7 @@ export function SlotSuggestions({ resourceId, selection, reservationId, onSelect
             key={slot.start}
             role="button"
             isHalfWidth
+            lineCount={2}
             label={formatSlot(slot)}
             onPress={() => onSelect(slot)}
           />

@@ -2,11 +2,10 @@ import { Image } from 'expo-image';
 
 import { IconTile } from '../../components/IconTile';
 import { getResourceIcon } from '../../components/resources/getResourceIcon';
-import { sizes } from '../../theme';
 
-/** A resource's photo, or the icon of its `type` when `photoUri` is absent. */
-export function ResourceTile({ type, photoUri, size = sizes.tile }) {
-  if (!photoUri) return <IconTile icon={getResourceIcon(type)} size={size} />;
+/** A resource's photo, or its icon when `photoUri` is absent. */
+export function ResourceTile({ resource, photoUri, size }) {
+  if (!photoUri) return <IconTile icon={getResourceIcon(resource)} size={size} />;
   return (
     <Image
       source={{ uri: photoUri }}

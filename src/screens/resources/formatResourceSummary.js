@@ -1,9 +1,17 @@
 import { capitalizeText } from '../../utils/text';
 
-/** "Room · up to 2 h" */
-export function formatResourceSummary({ type, maxBookingMinutes }, { t, formatDuration }) {
-  return t('resources.summary', {
-    type: capitalizeText(type),
-    duration: formatDuration(maxBookingMinutes),
-  });
+export function formatCapacity({ capacity }, { t }) {
+  return capacity ? t('resources.seats', { count: capacity }) : null;
+}
+
+/** "Room · 12 seats · up to 2 h" */
+export function formatResourceSummary(resource, formatters) {
+  const { t, formatDuration } = formatters;
+  return [
+    capitalizeText(resource.type),
+    formatCapacity(resource, formatters),
+    t('resources.upTo', { duration: formatDuration(resource.maxBookingMinutes) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

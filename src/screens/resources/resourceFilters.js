@@ -1,24 +1,55 @@
-import { capitalizeText, normalizeForSearch } from '../../utils/text';
+import { capitalizeText, compareNames, normalizeForSearch } from '../../utils/text';
 
-/** The types in use, the most common first. Spellings that differ in case or diacritics are one. */
-export function listResourceTypes(resources) {
-  const typesByKey = new Map();
-  for (const { type } of resources) {
-    const key = normalizeForSearch(type);
-    if (!typesByKey.has(key)) typesByKey.set(key, { key, label: capitalizeText(type), count: 0 });
-    typesByKey.get(key).count += 1;
+const getKey = (text) => (text ? normalizeForSearch(text) : null);
+
+/** The distinct `texts` as `{key, label, count}`, in alphabetical order. Case and diacritics are ignored. */
+function listDistinctTexts(texts) {
+  const options = new Map();
+  for (const text of texts.filter(Boolean)) {
+    const key = getKey(text);
+    if (!options.has(key)) options.set(key, { key, label: capitalizeText(text), count: 0 });
+    options.get(key).count += 1;
   }
-  return [...typesByKey.values()].sort((a, b) => b.count - a.count || a.key.localeCompare(b.key));
+  return [...options.values()].sort((a, b) => compareNames(a.label, b.label));
 }
 
-/** `typeKey` is a key from `listResourceTypes`, or null for every type. */
-export function filterResources(resources, { searchText = '', typeKey }) {
+/**
+ * The types in use, the most common first, and the locations and capacities. A list is empty when
+ * all resources share one value.
+ */
+export function listFilterOptions(resources) {
+  const types = resources.map(({ type }) => type);
+  const locations = resources.map(({ location }) => location);
+  const capacities = resources.map(({ capacity }) => capacity ?? null);
+  const hasChoice = (values) => new Set(values).size > 1;
+
+  return {
+    types: hasChoice(types.map(getKey))
+      ? listDistinctTexts(types).sort((a, b) => b.count - a.count)
+      : [],
+    locations: hasChoice(locations.map(getKey)) ? listDistinctTexts(locations) : [],
+    capacities: hasChoice(capacities)
+      ? [...new Set(capacities.filter(Boolean))].sort((a, b) => a - b)
+      : [],
+  };
+}
+
+/** `typeKey` and `locationKey` are keys from `listFilterOptions`. Null matches every resource. */
+export function filterResources(resources, { searchText = '', typeKey, locationKey, minCapacity }) {
   const searchTerms = normalizeForSearch(searchText).split(/\s+/);
-  return resources.filter(({ name, type }) => {
+  return resources.filter(({ name, type, location, capacity }) => {
     const normalizedName = normalizeForSearch(name);
     return (
       searchTerms.every((term) => normalizedName.includes(term)) &&
-      (typeKey === null || normalizeForSearch(type) === typeKey)
+      (!typeKey || getKey(type) === typeKey) &&
+      (!locationKey || getKey(location) === locationKey) &&
+      (!minCapacity || capacity >= minCapacity)
     );
   });
+}
+
+/** Favourites first, and each part in alphabetical order. */
+export function sortResources(resources) {
+  const getRank = ({ isFavorite }) => (isFavorite ? 0 : 1);
+  return [...resources].sort((a, b) => getRank(a) - getRank(b) || compareNames(a.name, b.name));
 }

@@ -1,32 +1,71 @@
 import dayjs from 'dayjs';
 
-import { listUnavailableIntervals } from '../resources/availability';
-import { getNextStart, toIntervalInput } from '../time/intervalInput';
-import { countMinutes, subtractRanges, toInterval, toTimeRange } from '../time/timeRanges';
+import { listFreeRanges } from '../resources/availability';
+import { findFirstSlot } from '../resources/freeGaps';
+import { getNextStart } from '../time/intervalInput';
+import { countMinutes, toInterval, toTimeRange } from '../time/timeRanges';
 import { MINUTE_MS } from '../time/timeUnits';
+import { addDays, toDateString } from '../time/wallClock';
 import { createSlot, getDaytimeStart } from './defaultSlot';
 import { clampDuration } from './durationLimits';
 
-/** The TimeRange of the given `start` and `end`, or the next daytime slot when either is absent. */
-export function getPreferredSlot({ start, end }, now) {
-  if (start && end) return toTimeRange({ start, end });
-  return createSlot(start ? Date.parse(start) : getDaytimeStart(now), { minMinutes: 0 });
+/** The first free slot from the day of `start`, which is as long as the gap and the quota allow. */
+function findSlotFromDate(start, { searchEnd, ...options }) {
+  for (let date = toDateString(start); date < searchEnd; date = addDays(date, 1)) {
+    const slot = findFirstSlot({ date, ...options });
+    if (slot) return slot;
+  }
+  return undefined;
+}
+
+/** The first free slot that starts no earlier than `slot` and is equally long. */
+function findSlotOfSameLength(slot, { availability, limits, searchEnd }) {
+  const minutes = countMinutes(slot);
+  const [freeRange] = listFreeRanges({
+    range: { start: slot.start, end: dayjs(searchEnd).valueOf() },
+    availability,
+    bufferMinutes: limits.bufferMinutes,
+    minutes,
+  });
+  return freeRange && { start: freeRange.start, end: freeRange.start + minutes * MINUTE_MS };
+}
+
+/** Whether the form's `params` leave the choice of a free time to the app. */
+export function isFlexible({ start, isTimeFlexible }) {
+  return isTimeFlexible ?? !start;
+}
+
+/** Whether the form's `params` name a time that has begun, as the offer of a freed time can. */
+export function hasBegun({ start, end }, now) {
+  return Date.parse(start) <= now && Date.parse(end) > now + MINUTE_MS;
 }
 
 /**
- * The IntervalInput that a new reservation starts with: `preferredSlot` within `limits`. With
- * `availability`, it moves to the first free time that ends by `searchEnd`, if there is one.
+ * The TimeRange of the form's `params`, or its rest after the minute `now` once it has begun.
+ * Without `end` it has the usual length, within `limits`.
  */
-export function getDefaultInterval({ preferredSlot, limits, availability, searchEnd }) {
-  const minutes = clampDuration(countMinutes(preferredSlot), limits);
-  const freeRange =
-    availability &&
-    subtractRanges(
-      { start: preferredSlot.start, end: dayjs(searchEnd).valueOf() },
-      listUnavailableIntervals(availability).map(toTimeRange),
-    ).find((range) => countMinutes(range) >= minutes);
-  const { start } = freeRange ?? preferredSlot;
-  return toIntervalInput(start, start + minutes * MINUTE_MS);
+export function getPreferredSlot({ start, end }, limits, now) {
+  if (hasBegun({ start, end }, now)) return { start: now + MINUTE_MS, end: Date.parse(end) };
+  if (start && end) return toTimeRange({ start, end });
+  return createSlot(start ? Date.parse(start) : getDaytimeStart(now), limits);
+}
+
+/**
+ * The TimeRange that a new reservation starts with. Times that the user chose are kept.
+ * Flexible ones move to the first free time before the date `searchEnd`, if there is one.
+ * @param {object} options
+ * @param {{start?: string, end?: string, isTimeFlexible?: boolean}} options.params
+ * @param {import('../resources/availability').SlotLimits} options.limits
+ */
+export function getDefaultSlot({ params, ...options }) {
+  const { availability, limits, now } = options;
+  const slot = getPreferredSlot(params, limits, now);
+  if (!isFlexible(params) || !availability) return slot;
+  if (!params.end) return findSlotFromDate(slot.start, options) ?? slot;
+
+  const minutes = countMinutes(slot);
+  const isAllowedLength = clampDuration(minutes, limits) === minutes;
+  return (isAllowedLength && findSlotOfSameLength(slot, options)) || slot;
 }
 
 /** The times of `reservation` while they lie ahead, else its time of day on the next possible day. */

@@ -16,14 +16,18 @@ export function getDaytimeRange(date) {
   };
 }
 
-/** A slot of the preferred length from `start`, within `limits`, that ends by `latestEnd`. */
-export function createSlot(start, limits, latestEnd = Infinity) {
-  const minutes = clampDuration(PREFERRED_MINUTES, limits);
-  return { start, end: Math.min(start + minutes * MINUTE_MS, latestEnd) };
+export function getPreferredMinutes(limits) {
+  return clampDuration(PREFERRED_MINUTES, limits);
 }
 
-/** The first start from `now` that lies in the daytime of `date` or of the day after it. */
-export function getDaytimeStart(now, date = toDateString(now)) {
+/** A slot of the preferred length from `start`, within `limits`. */
+export function createSlot(start, limits) {
+  return { start, end: start + getPreferredMinutes(limits) * MINUTE_MS };
+}
+
+/** The first start from `now` that lies in the daytime of today or tomorrow. */
+export function getDaytimeStart(now) {
+  const date = toDateString(now);
   const daytime = getDaytimeRange(date);
   const start = Math.max(daytime.start, getNextStart(now).valueOf());
   return start < daytime.end ? start : getDaytimeRange(addDays(date, 1)).start;

@@ -35,12 +35,17 @@ export function createReservationSchema(getLimits) {
     );
 }
 
-/** The `start`, `end` and `description` of a request, from valid form values. */
-export function toReservationBody({ interval, description }) {
-  return { ...toInterval(resolveIntervalInput(interval)), description: description || null };
+/** The fields that a create and an edit share, from valid form values. */
+export function toReservationBody({ interval, description, descriptionShared }) {
+  const times = toInterval(resolveIntervalInput(interval));
+  return { ...times, description: description || null, descriptionShared };
 }
 
 /** Whether `reservation` already has the values of `body`. */
 export function matchesReservationBody(reservation, body) {
-  return isSameInterval(reservation, body) && reservation.description === body.description;
+  return (
+    isSameInterval(reservation, body) &&
+    reservation.description === body.description &&
+    reservation.descriptionShared === body.descriptionShared
+  );
 }

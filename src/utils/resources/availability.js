@@ -1,10 +1,60 @@
-/** `availability` without the pending request `reservationId`, which is drawn as the selection. */
-export function omitPendingRequest(availability, reservationId) {
-  const pending = availability.pending.filter((request) => request.reservationId !== reservationId);
-  return { ...availability, pending };
+import {
+  countMinutes,
+  filterOverlapping,
+  intersectRanges,
+  padRange,
+  subtractRanges,
+  toTimeRange,
+} from '../time/timeRanges';
+
+/**
+ * What bounds the times that the app offers on one resource.
+ * @typedef {{minMinutes: number, maxMinutes: number, bufferMinutes: number, isAlwaysOpen: boolean}} SlotLimits
+ */
+
+/** @returns {SlotLimits} */
+export function getSlotLimits({ maxBookingMinutes, rules }, minMinutes) {
+  return {
+    minMinutes,
+    maxMinutes: maxBookingMinutes,
+    bufferMinutes: rules.bufferMinutes,
+    isAlwaysOpen: rules.openingHours.length === 0,
+  };
 }
 
-/** Every interval in which the resource is not free. They may overlap. */
-export function listUnavailableIntervals({ approved, pending, closed }) {
-  return [...approved, ...pending, ...closed];
+/** `availability` as it would be without the user's pending request `reservationId`. */
+export function omitPendingRequest(availability, reservationId) {
+  const { pending, quotaWeeks = [] } = availability;
+  const request = pending.find((interval) => interval.reservationId === reservationId);
+  if (!request) return availability;
+
+  const countReturnedMinutes = (week) =>
+    Math.max(0, countMinutes(intersectRanges(toTimeRange(week), toTimeRange(request))));
+  return {
+    ...availability,
+    pending: pending.filter((interval) => interval !== request),
+    quotaWeeks: quotaWeeks.map((week) => ({
+      ...week,
+      remainingMinutes: week.remainingMinutes + countReturnedMinutes(week),
+    })),
+  };
+}
+
+/** The least weekly quota that the user has left in the weeks of `range`; Infinity without a quota. */
+export function getRemainingQuota({ quotaWeeks = [] }, range) {
+  return Math.min(...filterOverlapping(quotaWeeks, range).map((week) => week.remainingMinutes));
+}
+
+/**
+ * The parts of `range` in which a reservation of `minutes` fits, with enough quota left. They keep
+ * the buffer from pending requests too, since the approval of one would rule the other out.
+ */
+export function listFreeRanges({ range, availability, bufferMinutes, minutes }) {
+  const { approved, pending, closed, quotaWeeks = [] } = availability;
+  const unavailableRanges = [
+    ...[...approved, ...pending].map((booking) => padRange(toTimeRange(booking), bufferMinutes)),
+    ...closed.map(toTimeRange),
+    ...quotaWeeks.filter((week) => week.remainingMinutes < minutes).map(toTimeRange),
+  ];
+  return subtractRanges(range, unavailableRanges).filter((part) => countMinutes(part) >= minutes);
 }

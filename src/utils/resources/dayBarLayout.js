@@ -7,7 +7,7 @@ const DEFAULT_END_HOUR = 20;
 const TICK_COUNT = 5;
 
 /** The part of an interval that lies on `date`, in wall-clock hours from 0 to 24, or null. */
-function clipToDate(interval, date) {
+export function clipToDate(interval, date) {
   const { start: dayStart, end: dayEnd } = getDayRange(date);
   const start = dayjs(interval.start);
   const end = dayjs(interval.end);
@@ -19,13 +19,25 @@ function clipToDate(interval, date) {
 }
 
 /** Widens 08:00–20:00 to hold `spans`, to a length that puts every tick on a whole hour. */
-function getHourRange(spans) {
-  const firstHour = Math.floor(
-    Math.min(DEFAULT_START_HOUR, ...spans.map((span) => span.startHour)),
-  );
-  const lastHour = Math.ceil(Math.max(DEFAULT_END_HOUR, ...spans.map((span) => span.endHour)));
+export function getHourRange(spans) {
+  const earliestHour = Math.min(DEFAULT_START_HOUR, ...spans.map((span) => span.startHour));
+  const latestHour = Math.max(DEFAULT_END_HOUR, ...spans.map((span) => span.endHour));
+  const firstHour = Math.floor(earliestHour);
+  const lastHour = Math.min(24, Math.ceil(latestHour));
   const hourCount = Math.ceil((lastHour - firstHour) / (TICK_COUNT - 1)) * (TICK_COUNT - 1);
   return { startHour: Math.min(firstHour, 24 - hourCount), hourCount };
+}
+
+export function listTickHours({ startHour, hourCount }) {
+  const step = hourCount / (TICK_COUNT - 1);
+  return Array.from({ length: TICK_COUNT }, (_, index) => startHour + index * step);
+}
+
+/** The position of `now` in percent of the hour range on `date`, or null when it lies outside. */
+export function getNowPercent({ date, now, startHour, hourCount }) {
+  const span = now && clipToDate({ start: now, end: now }, date);
+  const percent = span ? ((span.startHour - startHour) / hourCount) * 100 : -1;
+  return percent >= 0 && percent <= 100 ? percent : null;
 }
 
 /**
@@ -49,18 +61,12 @@ export function computeDayBarLayout({ date, availability, selection, now }) {
       })
       .filter((segment) => segment.width > 0);
 
-  const nowSpan = now && clipToDate({ start: now, end: now }, date);
-  const nowPercent = nowSpan ? toPercent(nowSpan.startHour) : -1;
-
   return {
     approved: toSegments(approved),
     pending: toSegments(pending),
     closed: toSegments(clipAll(availability?.closed)),
     selection: toSegments(selected),
-    nowPercent: nowPercent >= 0 && nowPercent <= 100 ? nowPercent : null,
-    tickHours: Array.from(
-      { length: TICK_COUNT },
-      (_, index) => startHour + (index * hourCount) / (TICK_COUNT - 1),
-    ),
+    nowPercent: getNowPercent({ date, now, startHour, hourCount }),
+    tickHours: listTickHours({ startHour, hourCount }),
   };
 }

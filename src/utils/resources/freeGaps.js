@@ -1,52 +1,52 @@
-import { createSlot, getDaytimeRange } from '../reservations/defaultSlot';
+import { getDaytimeRange, getPreferredMinutes } from '../reservations/defaultSlot';
 import { getNextStart } from '../time/intervalInput';
-import {
-  countMinutes,
-  getDayRange,
-  intersectRanges,
-  subtractRanges,
-  toTimeRange,
-} from '../time/timeRanges';
+import { countMinutes, getDayRange, intersectRanges } from '../time/timeRanges';
+import { MINUTE_MS } from '../time/timeUnits';
+import { getRemainingQuota, listFreeRanges } from './availability';
 
-/** @typedef {{minMinutes: number, maxMinutes: number, isAlwaysOpen: boolean}} SlotLimits */
-
-/** @returns {SlotLimits} */
-export function getSlotLimits({ maxBookingMinutes, rules }, minMinutes) {
-  return {
-    minMinutes,
-    maxMinutes: Math.min(maxBookingMinutes, rules.weeklyQuotaMinutes ?? Infinity),
-    isAlwaysOpen: rules.openingHours.length === 0,
-  };
+/** The slot of `gap.slotMinutes` that lies in `gap` and starts nearest to `preferredStart`. */
+export function createSlotInGap(gap, preferredStart) {
+  const durationMs = gap.slotMinutes * MINUTE_MS;
+  const start = Math.max(gap.start, Math.min(preferredStart, gap.end - durationMs));
+  return { start, end: start + durationMs };
 }
 
 /**
- * The parts of `date` that can still be reserved, each with the `slot` that prefills the form.
- * A resource that is always open offers its nights only when it has no gap in the daytime.
+ * The parts of `date` that the user can still reserve, each with the `slot` that prefills the form.
+ * On a resource that is always open, that slot is the one nearest to the daytime.
  * @param {object} options
- * @param {{start: string, end: string}[]} options.unavailableIntervals
- * @param {SlotLimits} options.limits
+ * @param {import('./availability').SlotLimits} options.limits
  */
-export function findFreeGaps({ date, unavailableIntervals, limits, now }) {
-  if (limits.maxMinutes < limits.minMinutes) return [];
-  const isLongEnough = (range) => countMinutes(range) >= limits.minMinutes;
+export function findFreeGaps({ date, availability, limits, now }) {
+  const { minMinutes, maxMinutes, bufferMinutes, isAlwaysOpen } = limits;
+  if (maxMinutes < minMinutes) return [];
   const upcoming = intersectRanges(getDayRange(date), {
     start: getNextStart(now).valueOf(),
     end: Infinity,
   });
-  const gaps = subtractRanges(upcoming, unavailableIntervals.map(toTimeRange)).filter(isLongEnough);
+  const preferredStart = isAlwaysOpen ? getDaytimeRange(date).start : upcoming.start;
 
-  const daytime = getDaytimeRange(date);
-  const daytimeGaps = gaps.filter((gap) => isLongEnough(intersectRanges(gap, daytime)));
-  const prefersDaytime = limits.isAlwaysOpen && daytimeGaps.length > 0;
+  return listFreeRanges({ range: upcoming, availability, bufferMinutes, minutes: minMinutes }).map(
+    (range) => {
+      const slotMinutes = Math.min(
+        getPreferredMinutes(limits),
+        countMinutes(range),
+        getRemainingQuota(availability, range),
+      );
+      return {
+        ...range,
+        isFromDayStart: range.start === upcoming.start,
+        isUntilDayEnd: range.end === upcoming.end,
+        slotMinutes,
+        slot: createSlotInGap({ ...range, slotMinutes }, preferredStart),
+      };
+    },
+  );
+}
 
-  return (prefersDaytime ? daytimeGaps : gaps).map((gap) => ({
-    ...gap,
-    isFromDayStart: gap.start === upcoming.start,
-    isUntilDayEnd: gap.end === upcoming.end,
-    slot: createSlot(
-      prefersDaytime ? Math.max(gap.start, daytime.start) : gap.start,
-      limits,
-      gap.end,
-    ),
-  }));
+/** The slot of the first gap that reaches into the daytime of `date`, or else of its first gap. */
+export function findFirstSlot(options) {
+  const slots = findFreeGaps(options).map(({ slot }) => slot);
+  const daytime = getDaytimeRange(options.date);
+  return slots.find(({ end }) => end > daytime.start) ?? slots[0];
 }

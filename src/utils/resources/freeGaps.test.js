@@ -1,22 +1,37 @@
 import { toTimeString } from '../time/wallClock';
-import { findFreeGaps, getSlotLimits } from './freeGaps';
+import { findFirstSlot, findFreeGaps } from './freeGaps';
 
 const date = '2027-01-11';
 const formatRange = ({ start, end }) => `${toTimeString(start)}-${toTimeString(end)}`;
 
-/** `busy` holds ranges such as "10:00-11:00". */
-function findGaps({ busy = [], now = '2027-01-10T12:00', ...limits }) {
-  return findFreeGaps({
-    date,
-    now: Date.parse(now),
-    limits: { minMinutes: 15, maxMinutes: 120, isAlwaysOpen: true, ...limits },
-    unavailableIntervals: busy.map((range) => {
-      const [start, end] = range.split('-');
-      return { start: `${date}T${start}`, end: `${date}T${end}` };
-    }),
-  });
+function parseRange(range) {
+  const [start, end] = range.split('-');
+  return { start: `${date}T${start}`, end: `${date}T${end}` };
 }
 
+/** `busy` and `pending` hold ranges such as "10:00-11:00". */
+function createOptions({
+  busy = [],
+  pending = [],
+  remainingMinutes,
+  now = '2027-01-10T12:00',
+  ...limits
+}) {
+  const week = { start: `${date}T00:00`, end: '2027-01-18T00:00', remainingMinutes };
+  return {
+    date,
+    now: Date.parse(now),
+    limits: { minMinutes: 15, maxMinutes: 120, bufferMinutes: 0, isAlwaysOpen: true, ...limits },
+    availability: {
+      approved: busy.map(parseRange),
+      pending: pending.map(parseRange),
+      closed: [],
+      quotaWeeks: remainingMinutes === undefined ? [] : [week],
+    },
+  };
+}
+
+const findGaps = (options) => findFreeGaps(createOptions(options));
 const listGaps = (options) => findGaps(options).map(formatRange);
 const listSlots = (options) => findGaps(options).map(({ slot }) => formatRange(slot));
 
@@ -52,8 +67,16 @@ test('a maximum below the minimum leaves no gap', () => {
   expect(listGaps({ minMinutes: 60, maxMinutes: 30 })).toEqual([]);
 });
 
-test('a resource that is always open hides its night gaps behind a daytime gap', () => {
-  expect(listGaps({ busy: ['07:00-12:00', '14:00-21:00'] })).toEqual(['12:00-14:00']);
+test('a resource that is always open offers its morning and evening beside a daytime gap', () => {
+  expect(listSlots({ busy: ['08:00-12:00', '13:00-20:00'] })).toEqual([
+    '07:00-08:00',
+    '12:00-13:00',
+    '20:00-21:00',
+  ]);
+});
+
+test('the first slot of a day is in its daytime, although the night before is free', () => {
+  expect(formatRange(findFirstSlot(createOptions({ busy: ['08:00-12:00'] })))).toBe('12:00-13:00');
 });
 
 test('a resource that is always open offers the night when its daytime is over', () => {
@@ -64,7 +87,17 @@ test('a resource with opening hours offers its first open hour, however early', 
   expect(listSlots({ isAlwaysOpen: false, busy: ['00:00-06:00'] })).toEqual(['06:00-07:00']);
 });
 
-test('a weekly quota below the maximum limits the slot', () => {
-  const resource = { maxBookingMinutes: 120, rules: { weeklyQuotaMinutes: 45, openingHours: [] } };
-  expect(getSlotLimits(resource, 15).maxMinutes).toBe(45);
+test('gaps keep the buffer from a pending request', () => {
+  expect(listGaps({ pending: ['10:00-11:00'], bufferMinutes: 15 })).toEqual([
+    '00:00-09:45',
+    '11:15-00:00',
+  ]);
+});
+
+test('a slot is no longer than the quota that is left', () => {
+  expect(listSlots({ remainingMinutes: 45 })).toEqual(['08:00-08:45']);
+});
+
+test('less quota than the minimum leaves no gap', () => {
+  expect(listGaps({ remainingMinutes: 10 })).toEqual([]);
 });

@@ -1,16 +1,15 @@
-import { createSlot, getDaytimeStart } from '../reservations/defaultSlot';
+import { isActive } from '../reservations/statuses';
 import { createOverlapFilter, getDayRange, subtractRanges, toTimeRange } from '../time/timeRanges';
 import { addDays, toDateString } from '../time/wallClock';
-import { listUnavailableIntervals } from './availability';
-import { findFreeGaps } from './freeGaps';
-
-const LISTED_STATUSES = ['pending', 'approved'];
+import { getRemainingQuota } from './availability';
+import { findFirstSlot, findFreeGaps } from './freeGaps';
 
 /** Splits one resource's availability into `dayCount` days from `firstDate`, with the date as id. */
-export function splitAvailabilityByDay({ approved, pending, closed }, firstDate, dayCount) {
-  const [selectApproved, selectPending, selectClosed] = [approved, pending, closed].map(
-    createOverlapFilter,
-  );
+export function splitAvailabilityByDay(availability, firstDate, dayCount) {
+  const selectApproved = createOverlapFilter(availability.approved);
+  const selectPending = createOverlapFilter(availability.pending);
+  const selectClosed = createOverlapFilter(availability.closed);
+  const selectQuotaWeeks = createOverlapFilter(availability.quotaWeeks ?? []);
   return Array.from({ length: dayCount }, (_, index) => {
     const date = addDays(firstDate, index);
     const day = getDayRange(date);
@@ -19,6 +18,7 @@ export function splitAvailabilityByDay({ approved, pending, closed }, firstDate,
       approved: selectApproved(day),
       pending: selectPending(day),
       closed: selectClosed(day),
+      quotaWeeks: selectQuotaWeeks(day),
     };
   });
 }
@@ -32,9 +32,7 @@ export function listLoadedDays({ dailyAvailability, reservations, hasMoreReserva
   const isComplete = (date) =>
     !hasMoreReservations ||
     (reservations.length > 0 && date < toDateString(reservations.at(-1).start));
-  const selectReservations = createOverlapFilter(
-    reservations.filter(({ status }) => LISTED_STATUSES.includes(status)),
-  );
+  const selectReservations = createOverlapFilter(reservations.filter(isActive));
 
   return dailyAvailability
     .filter(({ id: date }) => date >= today && isComplete(date))
@@ -45,10 +43,10 @@ export function listLoadedDays({ dailyAvailability, reservations, hasMoreReserva
     }));
 }
 
-/** The gaps of a loaded day. Its rows count too, since they can be newer than its availability. */
-function findDayGaps({ date, availability, reservations }, limits, now) {
-  const unavailableIntervals = [...listUnavailableIntervals(availability), ...reservations];
-  return findFreeGaps({ date, unavailableIntervals, limits, now });
+/** The options of `findFreeGaps`. A day's rows count too: they can be newer than its availability. */
+function getGapOptions({ date, availability, reservations }, limits, now) {
+  const approved = [...availability.approved, ...reservations];
+  return { date, availability: { ...availability, approved }, limits, now };
 }
 
 /** The reservations, blackouts and gaps of a day that are not over at `now`, in time order. */
@@ -65,25 +63,30 @@ export function listDayEntries(day, limits, now) {
   return [
     ...createEntries('blackout', blackouts),
     ...createEntries('reservation', day.reservations),
-    ...createEntries('gap', findDayGaps(day, limits, now)),
+    ...createEntries('gap', findFreeGaps(getGapOptions(day, limits, now))),
   ]
     .filter(({ end }) => end > now)
     .sort((a, b) => a.start - b.start);
 }
 
 /**
- * The slot that Reserve opens the form with: the first gap of `date`, or its morning when it has no
- * gap or `day` is not loaded. It is null when that would be on another date.
+ * The slot that Reserve opens the form with: the first free one of the loaded `days` from `date`.
+ * It is undefined when they have none.
  */
-export function chooseSlot({ date, day, limits, now }) {
-  const [firstGap] = day ? findDayGaps(day, limits, now) : [];
-  const slot = firstGap?.slot ?? createSlot(getDaytimeStart(now, date), limits);
-  return toDateString(slot.start) === date ? slot : null;
+export function chooseSlot({ date, days, limits, now }) {
+  for (const day of days.filter((loadedDay) => loadedDay.date >= date)) {
+    const slot = findFirstSlot(getGapOptions(day, limits, now));
+    if (slot) return slot;
+  }
+  return undefined;
 }
 
-/** @returns {'closed' | 'notOpenYet' | 'noTimeLeft'} Why a day without entries has no gap. */
-export function getEmptyDayReason({ date, availability: { closed } }) {
+/** @returns {'closed' | 'notOpenYet' | 'quotaUsed' | 'noTimeLeft'} Why a day has no gap. */
+export function getEmptyDayReason({ date, availability }, { minMinutes }) {
+  const { closed } = availability;
+  const day = getDayRange(date);
   const hours = closed.filter(({ kind }) => kind === 'hours').map(toTimeRange);
-  if (subtractRanges(getDayRange(date), hours).length === 0) return 'closed';
-  return closed.some(({ kind }) => kind === 'advance_limit') ? 'notOpenYet' : 'noTimeLeft';
+  if (subtractRanges(day, hours).length === 0) return 'closed';
+  if (closed.some(({ kind }) => kind === 'advance_limit')) return 'notOpenYet';
+  return getRemainingQuota(availability, day) < minMinutes ? 'quotaUsed' : 'noTimeLeft';
 }

@@ -8,16 +8,20 @@ import {
 
 const today = '2027-01-11';
 const now = Date.parse(`${today}T09:30`);
-const limits = { minMinutes: 15, maxMinutes: 120, isAlwaysOpen: true };
+const limits = { minMinutes: 15, maxMinutes: 120, bufferMinutes: 0, isAlwaysOpen: true };
 
 function createReservation(start, end, status = 'approved') {
   return { id: Date.parse(start), start, end, status };
 }
 
 /** Three days from `today`. */
-function listDays({ closed = [], ...options } = {}) {
+function listDays({ closed = [], quotaWeeks = [], ...options } = {}) {
   return listLoadedDays({
-    dailyAvailability: splitAvailabilityByDay({ approved: [], pending: [], closed }, today, 3),
+    dailyAvailability: splitAvailabilityByDay(
+      { approved: [], pending: [], closed, quotaWeeks },
+      today,
+      3,
+    ),
     reservations: [],
     hasMoreReservations: false,
     today,
@@ -58,15 +62,21 @@ test.each([
   ['buffer', 'noTimeLeft'],
 ])('a day covered by kind=%s is empty for reason=%s', (kind, expectedReason) => {
   const [day] = listDays({ closed: [{ start: `${today}T00:00`, end: '2027-01-12T00:00', kind }] });
-  expect(getEmptyDayReason(day)).toBe(expectedReason);
+  expect(getEmptyDayReason(day, limits)).toBe(expectedReason);
 });
 
-test('the slot of a day that is not loaded is in its morning', () => {
-  const slot = chooseSlot({ date: '2027-06-01', limits, now });
-  expect(slot.start).toBe(Date.parse('2027-06-01T08:00'));
+test('a day in a week without quota is empty for reason=quotaUsed', () => {
+  const quotaWeeks = [{ start: `${today}T00:00`, end: '2027-01-18T00:00', remainingMinutes: 0 }];
+  const [day] = listDays({ quotaWeeks });
+  expect(getEmptyDayReason(day, limits)).toBe('quotaUsed');
 });
 
-test('today has no slot at the end of the evening', () => {
-  const [day] = listDays();
-  expect(chooseSlot({ date: today, day, limits, now: Date.parse(`${today}T23:50`) })).toBeNull();
+test('the slot for a closed day is on the next open one', () => {
+  const closed = [{ start: '2027-01-12T00:00', end: '2027-01-13T00:00', kind: 'blackout' }];
+  const slot = chooseSlot({ date: '2027-01-12', days: listDays({ closed }), limits, now });
+  expect(slot.start).toBe(Date.parse('2027-01-13T08:00'));
+});
+
+test('a day that is not loaded has no slot', () => {
+  expect(chooseSlot({ date: '2027-06-01', days: listDays(), limits, now })).toBeUndefined();
 });

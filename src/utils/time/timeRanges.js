@@ -23,6 +23,11 @@ export function intersectRanges(first, second) {
   return { start: Math.max(first.start, second.start), end: Math.min(first.end, second.end) };
 }
 
+/** `range`, extended by `minutes` at both ends. */
+export function padRange({ start, end }, minutes) {
+  return { start: start - minutes * MINUTE_MS, end: end + minutes * MINUTE_MS };
+}
+
 /** Whether two API objects have the same `start` and `end`, in any notation. */
 export function isSameInterval(first, second) {
   return (

@@ -98,7 +98,7 @@ test('saving again after a lost response succeeds without a second edit', async 
   await setPickerValue('End', '11:45');
   app.loseNextResponse('PUT');
   await press('Save');
-  await screen.findByText('The server is unreachable');
+  await screen.findByRole('alert');
   await app.advanceTime(2000);
 
   await press('Save');

@@ -7,14 +7,19 @@ import {
   openNewForm,
   openReservation,
   press,
+  setPickerValue,
   setTimes,
   setUpServer,
 } from '../../support';
 
 const server = setUpServer();
 
-async function launchRepeatSheet({ date = '2027-01-12', frequency = 'Weekly' } = {}) {
-  const team = await createTeam(server);
+async function launchRepeatSheet({
+  date = '2027-01-12',
+  frequency = 'Weekly',
+  resourceValues,
+} = {}) {
+  const team = await createTeam(server, resourceValues);
   const app = await launchApp({ server, user: team.ana });
   await openNewForm();
   await setTimes(date, '09:00', '10:00');
@@ -64,11 +69,77 @@ test('a weekly series keeps its local time across a DST change', async () => {
   expect(await fetchStarts(ana)).toEqual(['2027-03-22T07:00:00Z', '2027-03-29T06:00:00Z']);
 });
 
-test('the preview gives the reason for an unavailable date, which can be skipped', async () => {
+test('a monthly series on the second Tuesday runs until its end date', async () => {
+  const { ana } = await launchRepeatSheet({ date: '2027-02-09', frequency: 'Monthly' });
+  await press('On the second Tuesday', 'radio');
+  await press('Until a date', 'radio');
+  await setPickerValue('Repeat until', '2027-04-13');
+  await openPreview();
+
+  await press('Request 3 dates');
+  await screen.findByText('3 dates requested');
+
+  expect(await fetchStarts(ana)).toEqual([
+    '2027-02-09T07:00:00Z',
+    '2027-03-09T07:00:00Z',
+    '2027-04-13T06:00:00Z',
+  ]);
+});
+
+test('a series whose dates would overlap each other is refused with that cause', async () => {
+  await launchRepeatSheet({ frequency: 'Daily', resourceValues: { maxBookingMinutes: 4320 } });
+  await press('Done');
+  await setPickerValue('End date', '2027-01-14');
+
+  await press('Preview dates');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Each date would start before/);
+});
+
+test('the preview gives the reason for an unavailable date', async () => {
+  const { radu, createReservation } = await launchRepeatSheet();
+  await createReservation({ user: radu, ...SECOND_TUESDAY });
+
+  await openPreview();
+
+  expect(screen.getByText('Overlaps an approved reservation')).toBeOnTheScreen();
+});
+
+test('a date that is taken while others are being skipped is named after saving', async () => {
+  const { radu, createReservation } = await launchRepeatSheet();
+  await createReservation({ user: radu, ...SECOND_TUESDAY });
+  await openPreview();
+  await createReservation({
+    user: radu,
+    start: '2027-01-26T09:00',
+    end: '2027-01-26T10:00',
+    status: 'approved',
+  });
+
+  await press('Skip 1, request 3 dates');
+  await screen.findByRole('heading', { name: '2 dates requested, 2 skipped' });
+
+  expect(screen.getByText(/^Tue 26 Jan/)).toBeOnTheScreen();
+});
+
+test('an edit form that opens its series is not left under the next form', async () => {
+  const { ana, createSeries } = await createTeam(server);
+  await createSeries({ frequency: 'daily', occurrenceCount: 2 });
+  await launchApp({ server, user: ana });
+  await openReservation(/Wed 13 Jan/);
+
+  await press('Recurring reservation');
+  await screen.findByRole('heading', { name: 'Recurring reservation' });
+
+  expect(
+    screen.queryByText('Edit reservation', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
+});
+
+test('an unavailable date can be skipped', async () => {
   const { ana, radu, createReservation } = await launchRepeatSheet();
   await createReservation({ user: radu, ...SECOND_TUESDAY });
   await openPreview();
-  expect(screen.getByText('Overlaps an approved reservation')).toBeOnTheScreen();
 
   await press('Skip 1, request 3 dates');
   await screen.findByText('3 dates requested, 1 skipped');
@@ -96,7 +167,7 @@ test('requesting again after a lost response creates one series', async () => {
   await openPreview();
   app.loseNextResponse('POST');
   await press('Request 4 dates');
-  await screen.findByText('The server is unreachable');
+  await screen.findByText('Saving again will not create a duplicate.');
   await app.advanceTime(2000);
 
   await press('Request 4 dates');

@@ -46,9 +46,9 @@ test('a type with no result offers the other types', async () => {
   await reserveRoom('approved');
   await openSearch();
   await press('Room', 'radio');
-  await screen.findByText('Nothing of this type is available then');
+  await screen.findByText('Nothing that matches the filters is available then');
 
-  await press('Show all types');
+  await press('Clear the filters');
 
   expect(screen.getByRole('button', { name: 'Reserve Dacia Spring' })).toBeOnTheScreen();
 });
@@ -65,6 +65,18 @@ test('a result opens the form with the searched times', async () => {
   expect(await fetchOwnReservations(team.ana)).toMatchObject([
     { resourceId: team.resource.id, start: '2027-01-14T12:10:00Z', end: '2027-01-14T13:10:00Z' },
   ]);
+});
+
+test('a searched time keeps its length when the saved maximum is out of date', async () => {
+  await openSearch();
+  await server.query('UPDATE resources SET max_booking_minutes = 240');
+  await setPickerValue('End', '12:45');
+
+  await press('Reserve Boardroom');
+  await press('Save');
+
+  await screen.findByText('Request sent');
+  expect(await fetchOwnReservations(team.ana)).toMatchObject([{ end: '2027-01-11T10:45:00Z' }]);
 });
 
 test('a start in the past is explained instead of giving results', async () => {

@@ -56,10 +56,22 @@ test('a removed photo is gone from the screen and the server', async () => {
 
   await press('Photo');
   await press('Remove photo');
+  await press('Yes, remove it');
 
   await screen.findByText('Photo removed');
   expect(screen.queryByLabelText(PHOTO_LABEL)).not.toBeOnTheScreen();
   expect((await team.mihai.api.get(`/resources/${team.resource.id}`)).photoId).toBeNull();
+});
+
+test('a photo stays when its removal is not confirmed', async () => {
+  const app = await uploadPhoto();
+
+  await press('Photo');
+  await press('Remove photo');
+  await press('Keep the photo');
+  await app.waitForRequests();
+
+  expect(app.requests.filter(({ method }) => method === 'DELETE')).toEqual([]);
 });
 
 test('a file that is not an image is refused with the cause', async () => {

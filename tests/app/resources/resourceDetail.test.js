@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTeam, fetchOwnReservations, launchApp, press, setUpServer } from '../../support';
 
@@ -107,6 +107,81 @@ test('Reserve opens the form on the selected day', async () => {
 
   expect(await screen.findByRole('button', { name: 'Date' })).toHaveAccessibilityValue({
     text: 'Wednesday, 20 January',
+  });
+});
+
+test('Reserve on a closed day opens the form on the next free time', async () => {
+  const team = await createTeam(server);
+  await server.createBlackout({
+    resource: team.resource,
+    start: '2027-01-12T00:00',
+    end: '2027-01-13T11:00',
+  });
+  await openRoom(team.ana);
+  await press('Tuesday, 12 January', 'radio');
+
+  await press('Reserve');
+  await press('Save');
+
+  await screen.findByText('Request sent');
+  expect(await fetchOwnReservations(team.ana)).toMatchObject([{ start: '2027-01-13T09:00:00Z' }]);
+});
+
+test('the days that show while the list scrolls to the next week are not selected', async () => {
+  const team = await createTeam(server);
+  await openRoom(team.ana);
+  const reportVisibleDays = (...dates) =>
+    fireEvent(screen.getByRole('heading', { name: 'Today' }), 'viewableItemsChanged', {
+      viewableItems: dates.map((date) => ({ item: { date } })),
+    });
+  await press('Next week');
+
+  reportVisibleDays('2027-01-18');
+  reportVisibleDays('2027-01-17');
+
+  expect(screen.getByRole('radio', { name: 'Monday, 18 January' })).toBeChecked();
+});
+
+describe('with a weekly quota of 150 minutes', () => {
+  async function openRoomAfterBooking(end) {
+    const team = await createTeam(server, { maxBookingMinutes: 180, weeklyQuotaMinutes: 150 });
+    await team.createReservation({ start: '2027-01-14T10:00', end: `2027-01-14T${end}` });
+    await openRoom(team.ana);
+  }
+
+  test('each day shows what is left', async () => {
+    await openRoomAfterBooking('12:00');
+
+    expect(screen.getAllByText('30 min left for the week')[0]).toBeOnTheScreen();
+  });
+
+  test('a week that has used it up offers no gap', async () => {
+    await openRoomAfterBooking('12:30');
+
+    expect(screen.queryByRole('button', { name: /^Tomorrow, Free/ })).not.toBeOnTheScreen();
+  });
+});
+
+describe('limited to a group that the member is not in', () => {
+  async function openRestrictedRoom() {
+    const allowedGroups = [await server.createGroup({ name: 'Trained' })];
+    await openRoom((await createTeam(server, { allowedGroups })).ana);
+  }
+
+  test('the resource gives the reason and whom to ask', async () => {
+    await openRestrictedRoom();
+
+    expect(
+      screen.getByText('Only members of the group Trained can reserve this'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Ask Mihai Ionescu for access.')).toBeOnTheScreen();
+  });
+
+  test('Reserve and the gaps are disabled', async () => {
+    await openRestrictedRoom();
+
+    expect(screen.getByRole('button', { name: 'Reserve' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Tomorrow, Free all day' })).toBeDisabled();
   });
 });
 

@@ -62,6 +62,41 @@ test('every card gets its current status from one availability request', async (
   expect(app.requests.filter(({ url }) => url.includes('/availability'))).toHaveLength(1);
 });
 
+test('a card shows the location, the capacity and instant booking', async () => {
+  await createResource({ name: 'Library', location: 'Annex', capacity: 6, approval: 'automatic' });
+  await launchApp({ server, user: member });
+
+  expect(await screen.findByRole('button', { name: 'Library' })).toHaveAccessibilityValue({
+    text: /Room · 6 seats · up to 2\sh, Annex, Instant$/,
+  });
+});
+
+test('the chosen location still applies after a restart', async () => {
+  await createResource({ name: 'Boardroom', location: 'Head office' });
+  await createResource({ name: 'Library', location: 'Annex' });
+  const app = await launchApp({ server, user: member });
+  await press('Location');
+  await press('Annex', 'radio');
+
+  await app.relaunch();
+
+  expect(await screen.findByText('Library')).toBeOnTheScreen();
+  expect(screen.queryByText('Boardroom')).not.toBeOnTheScreen();
+});
+
+test("a favourite is listed first on the account's other phone", async () => {
+  await createRoomAndVehicle();
+  await launchApp({ server, user: member });
+  await press('Sala de Ședințe');
+  await press('Add to favourites');
+  await screen.findByRole('button', { name: 'Remove from favourites' });
+
+  await launchApp({ server, user: member });
+
+  const [firstName] = await screen.findAllByText(/^(Dacia Spring|Sala de Ședințe)$/);
+  expect(firstName).toHaveTextContent('Sala de Ședințe');
+});
+
 test('the search ignores case and diacritics', async () => {
   await createRoomAndVehicle();
   await launchApp({ server, user: member });

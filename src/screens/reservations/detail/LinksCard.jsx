@@ -18,7 +18,7 @@ export function LinksCard({ reservation: { id, resourceId, seriesId }, resource,
       route: ['ReservationForm', { reservationId: id }],
     },
     resource && {
-      icon: getResourceIcon(resource.type),
+      icon: getResourceIcon(resource),
       label: t('detail.viewResource'),
       route: ['ResourceDetail', { resourceId }],
     },

@@ -9,12 +9,13 @@ import { useCancellation } from '../../../hooks/reservations/useCancellation';
 import { useSeries } from '../../../hooks/reservations/useSeries';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { isFinalStatusError } from '../../../utils/reservations/reservationAccess';
+import { isPending } from '../../../utils/reservations/statuses';
 
 /** The button for every pending occurrence of a series. It is absent when only one is left. */
 function CancelSeriesButton({ seriesId, onPress, ...props }) {
   const { t, formatError } = useFormatters();
   const { data: series, error } = useSeries(seriesId);
-  const occurrences = series?.items.filter(({ status }) => status === 'pending');
+  const occurrences = series?.items.filter(isPending);
 
   if (!series && error) return <Text color="danger">{formatError(error)}</Text>;
   if (!series) return <Button isBusy variant="danger" label={t('common.loading')} />;

@@ -1,18 +1,24 @@
-import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
 import { ResourcePicker } from '../../../components/resources/ResourcePicker';
-import { getDefaultInterval, getPreferredSlot } from '../../../utils/reservations/defaultInterval';
+import { RestrictionNotice } from '../../../components/resources/RestrictionNotice';
+import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
+import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
+import { getPreferredSlot, hasBegun } from '../../../utils/reservations/defaultInterval';
 import { toReservationBody } from '../../../utils/reservations/reservationInput';
+import { isInstantFor, isRestricted } from '../../../utils/resources/resourceAccess';
+import { toIntervalInput } from '../../../utils/time/intervalInput';
+import { CreateFlowSheet } from './CreateFlowSheet';
 import { FormLayout } from './FormLayout';
+import { OwnerField } from './OwnerField';
 import { DEFAULT_RECURRENCE, toApiRecurrence } from './recurrence';
 import { RepeatField } from './RepeatField';
-import { SeriesPreviewSheet } from './SeriesPreviewSheet';
+import { useCreateFlow } from './useCreateFlow';
 import { useDefaultInterval } from './useDefaultInterval';
-import { useDurationLimits, useReservationForm } from './useReservationForm';
-import { useCreateReservation, useCreateSeries, usePreviewSeries } from './useSaveReservation';
+import { useResourceLimits, useReservationForm } from './useReservationForm';
 
 function ResourceField({ control, resources, onChange }) {
   const { t } = useTranslation();
@@ -24,7 +30,7 @@ function ResourceField({ control, resources, onChange }) {
       error={fieldState.error && t(fieldState.error.message)}
       onChange={(resourceId) => {
         field.onChange(resourceId);
-        onChange();
+        onChange(resourceId);
       }}
     />
   );
@@ -35,103 +41,116 @@ function ResourceField({ control, resources, onChange }) {
   );
 }
 
+/** `owner` is null while the user books for themselves. */
+function createDefaultValues(params, limits, now) {
+  const { start, end } = getPreferredSlot(params, limits, now);
+  return {
+    resourceId: params.resourceId ?? null,
+    owner: null,
+    interval: toIntervalInput(start, end),
+    description: params.description ?? '',
+    descriptionShared: params.descriptionShared ?? false,
+    recurrence: DEFAULT_RECURRENCE,
+  };
+}
+
+function toCreateBody(values) {
+  const { resourceId, owner, recurrence, interval } = values;
+  return {
+    resourceId,
+    ownerId: owner?.id,
+    ...toReservationBody(values),
+    recurrence: recurrence.frequency ? toApiRecurrence(recurrence, interval.startDate) : undefined,
+  };
+}
+
 export function CreateForm({ params, resources }) {
   const { t } = useTranslation();
-  const getLimits = useDurationLimits(resources);
-  const [preferredSlot] = useState(() => getPreferredSlot(params, Date.now()));
+  const { user } = useProfile();
+  const getLimits = useResourceLimits(resources);
+  const now = useCurrentMinute();
   const { form, guard, showSavedReservation } = useReservationForm({
     getLimits,
-    defaultValues: {
-      resourceId: params.resourceId ?? null,
-      interval: getDefaultInterval({ preferredSlot, limits: getLimits(params.resourceId) }),
-      description: params.description ?? '',
-      recurrence: DEFAULT_RECURRENCE,
-    },
+    defaultValues: createDefaultValues(params, getLimits(params.resourceId), now),
   });
   const { control } = form;
-  const [resourceId, frequency] = useWatch({
+  const [resourceId, owner, frequency] = useWatch({
     control,
-    name: ['resourceId', 'recurrence.frequency'],
+    name: ['resourceId', 'owner', 'recurrence.frequency'],
   });
+  const resource = resources.find(({ id }) => id === resourceId);
+  const isInstant = Boolean(resource) && isInstantFor(resource, owner);
   const limits = getLimits(resourceId);
-  const isFlexible = params.isTimeFlexible ?? !params.start;
-  const lockInterval = useDefaultInterval({ form, resourceId, preferredSlot, limits, isFlexible });
-
-  const creation = useCreateReservation();
-  const seriesPreview = usePreviewSeries();
-  const seriesCreation = useCreateSeries();
-  const [preview, setPreview] = useState(null);
-  const mutation = frequency ? seriesPreview : creation;
-
-  async function saveReservation(body) {
-    const result = await creation.run(body);
-    if (result.data) showSavedReservation(result.data, t('form.requested'));
-    return result;
-  }
-
-  async function showPreview(body) {
-    const result = await seriesPreview.run(body);
-    if (result.data || result.error) setPreview(result.data ?? null);
-    return result;
-  }
-
-  async function saveSeries(skipConflicts) {
-    const { data, error } = await seriesCreation.run({ ...preview.body, skipConflicts });
-    if (data) {
-      setPreview(null);
-      const skippedCount = data.skippedOccurrences.length;
-      const key = skippedCount > 0 ? 'form.seriesRequestedWithSkipped' : 'form.seriesRequested';
-      showSavedReservation(data.items[0], t(key, { count: data.items.length, skippedCount }));
-    }
-    // Another reservation has taken a date since the preview.
-    if (error?.fieldErrors?.recurrence) await showPreview(preview.body);
-  }
+  const lockInterval = useDefaultInterval({ form, resourceId, params, limits, now });
+  const flow = useCreateFlow(showSavedReservation);
+  const mutation = frequency ? flow.seriesPreview : flow.creation;
 
   function handleSubmit(values) {
     // A repeated Save must send the same times, although the first one may have occupied them.
     lockInterval();
-    const body = { resourceId, ...toReservationBody(values) };
-    if (!frequency) return saveReservation(body);
-    seriesCreation.clearError();
-    return showPreview({
-      ...body,
-      recurrence: toApiRecurrence(values.recurrence, values.interval.startDate),
-    });
+    return flow.submitBody(toCreateBody(values));
   }
 
-  function clearErrors() {
-    creation.clearError();
-    seriesPreview.clearError();
+  function handleResourceChange(newResourceId) {
+    if (!isAdministratorOf(user, newResourceId)) form.setValue('owner', null);
+    flow.clearErrors();
   }
+
+  // The waitlist now holds the times, so leaving the form does not discard them.
+  function handleWaitlistJoined() {
+    lockInterval();
+    form.reset(
+      { ...form.formState.defaultValues, resourceId, interval: form.getValues('interval') },
+      { keepValues: true },
+    );
+  }
+
+  function getSubmitLabel() {
+    if (frequency) return t('form.previewDates');
+    return t(isInstant ? 'form.book' : 'common.save');
+  }
+
+  const header = (
+    <>
+      {!params.resourceId && (
+        <ResourceField control={control} resources={resources} onChange={handleResourceChange} />
+      )}
+      {isAdministratorOf(user, resourceId) && (
+        <OwnerField control={control} onChange={flow.clearErrors} />
+      )}
+      {resource && isRestricted(resource) && !owner && <RestrictionNotice resource={resource} />}
+      {hasBegun(params, now) && !form.formState.dirtyFields.interval && (
+        <Notice tone="brand" message={t('form.startMoved')} />
+      )}
+    </>
+  );
 
   return (
     <FormLayout
       title={t('form.createTitle')}
-      subtitle={resources.find(({ id }) => id === params.resourceId)?.name}
+      subtitle={params.resourceId && resource?.name}
       form={form}
       guard={guard}
       limits={limits}
+      isInstant={isInstant}
       mutation={mutation}
-      errorDetail={creation.error?.isOfflineCause && t('form.safeToRetry')}
-      submitLabel={frequency && t('form.previewDates')}
-      header={
-        !params.resourceId && (
-          <ResourceField control={control} resources={resources} onChange={clearErrors} />
-        )
+      errorDetail={
+        mutation === flow.creation && mutation.error?.isOfflineCause && t('form.safeToRetry')
       }
-      options={<RepeatField control={control} onChange={clearErrors} />}
+      submitLabel={getSubmitLabel()}
+      header={header}
+      options={
+        <RepeatField
+          control={control}
+          error={flow.seriesPreview.error?.fieldErrors?.recurrence}
+          onChange={flow.clearErrors}
+        />
+      }
       onIntervalChange={lockInterval}
+      onWaitlistJoined={owner ? undefined : handleWaitlistJoined}
       onSubmit={handleSubmit}
     >
-      {preview && (
-        <SeriesPreviewSheet
-          occurrences={preview.occurrences}
-          error={seriesCreation.error}
-          isBusy={seriesCreation.isPending || seriesPreview.isPending}
-          onConfirm={saveSeries}
-          onClose={() => setPreview(null)}
-        />
-      )}
+      <CreateFlowSheet flow={flow} isInstant={isInstant} />
     </FormLayout>
   );
 }

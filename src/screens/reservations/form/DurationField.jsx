@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '../../../components/Chip';
+import { QuotaTag } from '../../../components/resources/QuotaTag';
 import { Text } from '../../../components/Text';
 import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -8,12 +9,18 @@ import { spacing } from '../../../theme';
 import { clampDuration, listDurationOptions } from '../../../utils/reservations/durationLimits';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../utils/time/timeUnits';
 
-/** The current duration beside the maximum, and chips that set it. `minutes` may be null. */
-export function DurationField({ minutes, limits, onChange }) {
+/**
+ * The current duration beside the maximum, and chips that set it. `minutes` may be null, and
+ * `remainingQuota` is Infinity without a weekly quota.
+ */
+export function DurationField({ minutes, limits, remainingQuota, onChange }) {
   const { t, formatDuration } = useFormatters();
   const isNarrow = useIsNarrow();
   const { maxMinutes } = limits;
   const isMaximumInHours = maxMinutes >= MINUTES_PER_HOUR && maxMinutes < MINUTES_PER_DAY;
+  const options = listDurationOptions(
+    remainingQuota < maxMinutes ? { ...limits, maxMinutes: remainingQuota } : limits,
+  );
 
   return (
     <View style={styles.field}>
@@ -37,7 +44,7 @@ export function DurationField({ minutes, limits, onChange }) {
         )}
       </View>
       <ChipGroup role="radiogroup" aria-label={t('form.duration')}>
-        {listDurationOptions(limits).map((option) => (
+        {options.map((option) => (
           <Chip
             key={option}
             isHalfWidth={isNarrow}
@@ -47,12 +54,14 @@ export function DurationField({ minutes, limits, onChange }) {
           />
         ))}
       </ChipGroup>
+      <QuotaTag remainingMinutes={remainingQuota} requiredMinutes={minutes} style={styles.quota} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  quota: { alignSelf: 'flex-start' },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { LinkRow } from '../../../components/LinkRow';
 import { Notice } from '../../../components/Notice';
+import { ClosureNotice } from '../../../components/reservations/ClosureNotice';
 import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useResource } from '../../../hooks/resources/useResources';
@@ -16,17 +17,19 @@ import {
 } from '../../../utils/reservations/reservationAccess';
 import { toReservationBody } from '../../../utils/reservations/reservationInput';
 import { toIntervalInput } from '../../../utils/time/intervalInput';
+import { useLatestCallback } from '../../../utils/useLatestCallback';
 import { CancelSheet } from './CancelSheet';
 import { FormLayout } from './FormLayout';
-import { useDurationLimits, useReservationForm } from './useReservationForm';
+import { useReservationForm, useResourceLimits } from './useReservationForm';
 import { useUpdateReservation } from './useSaveReservation';
 
-function toFormValues({ resourceId, version, start, end, description }) {
+function toFormValues({ resourceId, version, start, end, description, descriptionShared }) {
   return {
     resourceId,
     version,
     interval: toIntervalInput(start, end),
     description: description ?? '',
+    descriptionShared: descriptionShared ?? false,
   };
 }
 
@@ -39,7 +42,7 @@ export function EditForm({ reservation }) {
   const { id, resourceId, seriesId } = reservation;
   // A deactivated resource is absent; its pending reservations can still be cancelled.
   const resource = useResource(resourceId).data;
-  const getLimits = useDurationLimits(resource ? [resource] : []);
+  const getLimits = useResourceLimits(resource ? [resource] : []);
   const { form, guard, showSavedReservation } = useReservationForm({
     getLimits,
     defaultValues: toFormValues(reservation),
@@ -49,10 +52,10 @@ export function EditForm({ reservation }) {
   const [isCancelling, setIsCancelling] = useState(false);
 
   // An untouched form follows the server. The first change fixes the `version` that Save sends.
-  const resetForm = useEffectEvent(() => form.reset(toFormValues(reservation)));
+  const resetForm = useLatestCallback(() => form.reset(toFormValues(reservation)));
   useEffect(() => {
     if (!isDirty) resetForm();
-  }, [isDirty, reservation.version]);
+  }, [isDirty, reservation.version, resetForm]);
 
   function showReadOnlyView(errorCode) {
     // After the user has left the form, `replace` would remove the screen that is open instead.
@@ -64,10 +67,10 @@ export function EditForm({ reservation }) {
   const finalErrorCode = getFinalStatusErrorCode(reservation);
   const mustLeave =
     !canEditReservation(reservation, user) && !isDirty && !isCancelling && isFocused;
-  const leaveForm = useEffectEvent(() => showReadOnlyView(finalErrorCode));
+  const leaveForm = useLatestCallback(() => showReadOnlyView(finalErrorCode));
   useEffect(() => {
     if (mustLeave) leaveForm();
-  }, [mustLeave]);
+  }, [mustLeave, leaveForm]);
 
   async function handleSubmit(values) {
     const result = await update.run({ id, version: values.version }, toReservationBody(values));
@@ -100,8 +103,12 @@ export function EditForm({ reservation }) {
         t('form.savedElsewhere', { interval: formatInterval(reservation.start, reservation.end) })
       }
       header={
-        finalErrorCode &&
-        !isCancelling && <Notice tone="warning" message={formatError({ code: finalErrorCode })} />
+        <>
+          <ClosureNotice reservation={reservation} />
+          {finalErrorCode && !isCancelling && (
+            <Notice tone="warning" message={formatError({ code: finalErrorCode })} />
+          )}
+        </>
       }
       options={
         seriesId && (
@@ -111,7 +118,8 @@ export function EditForm({ reservation }) {
               icon="repeat"
               label={t('series.title')}
               value={t('form.onlyThisDateChanges')}
-              onPress={() => navigation.navigate('Series', { seriesId })}
+              // The Series screen takes the place of this form, since it opens forms of its own.
+              onPress={() => navigation.popTo('Series', { seriesId })}
             />
           </>
         )

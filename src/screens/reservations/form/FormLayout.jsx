@@ -6,7 +6,6 @@ import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DiscardSheet } from '../../../components/ConfirmSheet';
-import { FormTextField } from '../../../components/FormTextField';
 import { NavigationBar } from '../../../components/NavigationBar';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -15,7 +14,7 @@ import { WriteNotice } from '../../../components/WriteNotice';
 import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useServices } from '../../../hooks/useRuntime';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { MAX_DESCRIPTION_LENGTH } from '../../../utils/reservations/reservationInput';
+import { DescriptionFields } from './DescriptionFields';
 import { IntervalCard } from './IntervalCard';
 
 function hasIntervalError(error) {
@@ -34,12 +33,14 @@ export function FormLayout({
   guard,
   limits,
   reservationId,
+  isInstant,
   mutation,
   errorDetail,
   submitLabel,
   header,
   options,
   onIntervalChange,
+  onWaitlistJoined,
   onSubmit,
   children,
 }) {
@@ -50,7 +51,8 @@ export function FormLayout({
   const scrollViewRef = useRef(null);
   const intervalOffsetRef = useRef(0);
   const descriptionError = mutation.error?.fieldErrors?.description;
-  const isErrorInline = hasIntervalError(mutation.error) || descriptionError;
+  const isErrorInline =
+    hasIntervalError(mutation.error) || descriptionError || mutation.error?.fieldErrors?.recurrence;
 
   function scrollToError(offset) {
     Keyboard.dismiss();
@@ -62,6 +64,7 @@ export function FormLayout({
     const { error } = await onSubmit(values);
     if (hasIntervalError(error)) scrollToError(intervalOffsetRef.current);
     else if (error?.fieldErrors?.description) form.setFocus('description');
+    else if (error?.fieldErrors?.recurrence) scrollViewRef.current?.scrollToEnd();
   }
 
   // react-hook-form itself focuses an invalid description.
@@ -81,30 +84,30 @@ export function FormLayout({
       <NavigationBar title={title} subtitle={subtitle} onBack={navigation.goBack} />
       <ScrollContent ref={scrollViewRef}>
         {header}
-        <View onLayout={({ nativeEvent }) => (intervalOffsetRef.current = nativeEvent.layout.y)}>
+        <View
+          testID="interval-card"
+          onLayout={({ nativeEvent }) => (intervalOffsetRef.current = nativeEvent.layout.y)}
+        >
           <IntervalCard
             control={form.control}
             limits={limits}
             reservationId={reservationId}
+            isInstant={isInstant}
             saveError={mutation.error}
             onChange={handleIntervalChange}
+            onWaitlistJoined={onWaitlistJoined}
           />
         </View>
         <Card>
-          <FormTextField
-            multiline
+          <DescriptionFields
             control={form.control}
-            name="description"
-            label={t('form.description')}
-            placeholder={t('form.descriptionPlaceholder')}
-            maxLength={MAX_DESCRIPTION_LENGTH}
             error={descriptionError && formatFieldError(descriptionError)}
             onChangeText={hasIntervalError(mutation.error) ? undefined : mutation.clearError}
           />
           {options}
         </Card>
         <Text variant="caption" color="secondaryText" style={styles.hint}>
-          {t('form.reviewHint')}
+          {t(isInstant ? 'form.instantHint' : 'form.reviewHint')}
         </Text>
         {children}
       </ScrollContent>

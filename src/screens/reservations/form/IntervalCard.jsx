@@ -2,30 +2,43 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { Card, Divider } from '../../../components/Card';
 import { IntervalFields } from '../../../components/IntervalFields';
-import { Notice } from '../../../components/Notice';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { validateReservationInterval } from '../../../utils/reservations/reservationInput';
-import { omitPendingRequest } from '../../../utils/resources/availability';
+import { getRemainingQuota, omitPendingRequest } from '../../../utils/resources/availability';
 import {
   resolveIntervalInput,
   setDuration,
   toIntervalInput,
 } from '../../../utils/time/intervalInput';
-import { filterOverlapping } from '../../../utils/time/timeRanges';
+import { getDayRange } from '../../../utils/time/timeRanges';
 import { toDateString } from '../../../utils/time/wallClock';
-import { DurationField } from './DurationField';
-import { SelectionBars } from './SelectionBars';
 import { SlotSuggestions } from '../SlotSuggestions';
+import { ConflictNotice } from './ConflictNotice';
+import { DurationField } from './DurationField';
+import { findConflict, isPendingConflict } from './findConflict';
+import { SelectionBars } from './SelectionBars';
 import { useNearbyAvailability } from './useNearbyAvailability';
+import { WaitlistOffer } from './WaitlistOffer';
 
-/** The times of the form, with their errors, the day bar and the duration. */
-export function IntervalCard({ control, limits, reservationId, saveError, onChange }) {
-  const { t } = useFormatters();
-  const { allowOverlapPending } = useProfile().config;
+const TAKEN_ERROR_CODES = ['overlaps_approved', 'overlaps_pending', 'buffer_conflict'];
+
+/**
+ * The times of the form, with their errors, the day bar and the duration. With `onWaitlistJoined`,
+ * a time that is taken offers the waitlist.
+ */
+export function IntervalCard({
+  control,
+  limits,
+  reservationId,
+  isInstant,
+  saveError,
+  onChange,
+  onWaitlistJoined,
+}) {
+  const { user } = useProfile();
   const now = useCurrentMinute();
-  const resourceId = useWatch({ control, name: 'resourceId' });
+  const [resourceId, owner] = useWatch({ control, name: ['resourceId', 'owner'] });
   const { field } = useController({ control, name: 'interval' });
   const interval = field.value;
   const { start, end, minutes } = resolveIntervalInput(interval);
@@ -34,13 +47,25 @@ export function IntervalCard({ control, limits, reservationId, saveError, onChan
   const nearby = useNearbyAvailability(resourceId, interval.startDate);
   const availability =
     nearby.availability && omitPendingRequest(nearby.availability, reservationId);
-  const overlapCount =
-    selection && availability ? filterOverlapping(availability.pending, selection).length : 0;
+  // The server reports the quota of the caller only.
+  const remainingQuota =
+    availability && !owner
+      ? getRemainingQuota(availability, getDayRange(interval.startDate))
+      : Infinity;
 
   const serverErrors = saveError?.fieldErrors ?? {};
   const errors = { ...serverErrors, ...validateReservationInterval(interval, limits) };
-  // After a lost response, the overlapping request may be the one that this form saved.
-  const showsOverlap = overlapCount > 0 && !saveError && !errors.start && !errors.end;
+  const { bufferMinutes } = limits;
+  // After a lost response, the conflict may be with the reservation that this form saved.
+  const canConflict = availability && selection && !saveError && !errors.start && !errors.end;
+  const conflict = canConflict
+    ? findConflict({ availability, selection, bufferMinutes, userId: user.id })
+    : undefined;
+
+  const isRefused = Boolean(serverErrors.start) || serverErrors.end?.code === 'quota_exceeded';
+  const needsOtherTime = isRefused || (conflict && !isPendingConflict(conflict));
+  const isTaken =
+    TAKEN_ERROR_CODES.includes(serverErrors.start?.code) || conflict?.type === 'approved';
 
   function changeInterval(newInterval) {
     field.onChange(newInterval);
@@ -55,21 +80,24 @@ export function IntervalCard({ control, limits, reservationId, saveError, onChan
         minimumDate={toDateString(now)}
         onChange={changeInterval}
       >
-        {serverErrors.start && selection && (
+        {conflict && (
+          <ConflictNotice conflict={conflict} bufferMinutes={bufferMinutes} isInstant={isInstant} />
+        )}
+        {needsOtherTime && selection && (
           <SlotSuggestions
             resourceId={resourceId}
             selection={selection}
             reservationId={reservationId}
+            ownerId={owner?.id}
             onSelect={(slot) => changeInterval(toIntervalInput(slot.start, slot.end))}
           />
         )}
-        {showsOverlap && (
-          <Notice
-            tone="warning"
-            message={t('form.pendingOverlap', { count: overlapCount })}
-            detail={t(
-              allowOverlapPending ? 'form.pendingOverlapAllowed' : 'form.pendingOverlapRefused',
-            )}
+        {isTaken && selection && onWaitlistJoined && (
+          <WaitlistOffer
+            key={`${resourceId}-${selection.start}-${selection.end}`}
+            resourceId={resourceId}
+            selection={selection}
+            onJoined={onWaitlistJoined}
           />
         )}
       </IntervalFields>
@@ -85,6 +113,7 @@ export function IntervalCard({ control, limits, reservationId, saveError, onChan
       <DurationField
         minutes={minutes}
         limits={limits}
+        remainingQuota={remainingQuota}
         onChange={(newMinutes) => changeInterval(setDuration(interval, newMinutes))}
       />
     </Card>

@@ -1,29 +1,18 @@
-import dayjs from 'dayjs';
-
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
-import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
-import {
-  FREQUENCIES,
-  getSelectedWeekdays,
-  MAX_INTERVAL,
-  MAX_OCCURRENCE_COUNT,
-  MIN_OCCURRENCE_COUNT,
-} from './recurrence';
+import { MonthlyOptions } from './MonthlyOptions';
+import { FREQUENCIES, MAX_INTERVAL } from './recurrence';
+import { RepeatEndFields } from './RepeatEndFields';
 import { Stepper } from './Stepper';
 import { WeekdayPicker } from './WeekdayPicker';
 
-const COMMON_OCCURRENCE_COUNTS = [4, 12, 26, 52, MAX_OCCURRENCE_COUNT];
-const SHORTEST_MONTH_DAYS = 28;
-
 function RecurrenceFields({ recurrence, startDate, onChange }) {
   const { t } = useFormatters();
-  const { frequency, interval, occurrenceCount } = recurrence;
-  const dayOfMonth = dayjs(startDate).date();
+  const { frequency, interval } = recurrence;
   return (
     <>
       <Stepper
@@ -36,33 +25,20 @@ function RecurrenceFields({ recurrence, startDate, onChange }) {
       />
       {frequency === 'weekly' && (
         <WeekdayPicker
-          weekdays={getSelectedWeekdays(recurrence, startDate)}
-          onChange={(weekdays) => onChange({ weekdays })}
+          recurrence={recurrence}
+          startDate={startDate}
+          onChange={(extraWeekdays) => onChange({ extraWeekdays })}
         />
       )}
-      {frequency === 'monthly' && dayOfMonth > SHORTEST_MONTH_DAYS && (
-        <Notice tone="brand" message={t('form.shortMonths', { dayOfMonth })} />
+      {frequency === 'monthly' && (
+        <MonthlyOptions
+          recurrence={recurrence}
+          startDate={startDate}
+          onChange={(monthlyMode) => onChange({ monthlyMode })}
+        />
       )}
       <Divider />
-      <Stepper
-        label={t('form.occurrenceCount')}
-        text={t('series.dateCount', { count: occurrenceCount })}
-        value={occurrenceCount}
-        min={MIN_OCCURRENCE_COUNT}
-        max={MAX_OCCURRENCE_COUNT}
-        onChange={(value) => onChange({ occurrenceCount: value })}
-      />
-      <ChipGroup role="radiogroup" aria-label={t('form.occurrenceCount')}>
-        {COMMON_OCCURRENCE_COUNTS.map((count) => (
-          <Chip
-            key={count}
-            label={String(count)}
-            aria-label={t('series.dateCount', { count })}
-            isSelected={count === occurrenceCount}
-            onPress={() => onChange({ occurrenceCount: count })}
-          />
-        ))}
-      </ChipGroup>
+      <RepeatEndFields recurrence={recurrence} startDate={startDate} onChange={onChange} />
     </>
   );
 }

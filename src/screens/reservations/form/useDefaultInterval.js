@@ -1,28 +1,40 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { getDefaultInterval } from '../../../utils/reservations/defaultInterval';
+import {
+  getDefaultSlot,
+  getPreferredSlot,
+  isFlexible,
+} from '../../../utils/reservations/defaultInterval';
+import { toIntervalInput } from '../../../utils/time/intervalInput';
 import { toDateString } from '../../../utils/time/wallClock';
+import { useLatestCallback } from '../../../utils/useLatestCallback';
 import { useNearbyAvailability } from './useNearbyAvailability';
 
 /**
- * Keeps the default interval within `limits` and, when `isFlexible`, on a free time.
- * Returns `lockInterval()`, after which the interval changes only by the user's input.
+ * Keeps the form's times at `getDefaultSlot` while the availability loads and time passes.
+ * Returns `lockInterval()`, after which they change only by the user's input.
  */
-export function useDefaultInterval({ form, resourceId, preferredSlot, limits, isFlexible }) {
-  const nearby = useNearbyAvailability(resourceId, toDateString(preferredSlot.start));
-  const availability = isFlexible ? nearby.availability : undefined;
+export function useDefaultInterval({ form, resourceId, params, limits, now }) {
+  const preferredDate = toDateString(getPreferredSlot(params, limits, now).start);
+  const {
+    availability,
+    isCurrent,
+    endDate: searchEnd,
+  } = useNearbyAvailability(resourceId, preferredDate);
   const isLockedRef = useRef(false);
 
-  const applyDefault = useEffectEvent(() => {
+  const applyDefault = useLatestCallback(() => {
     if (isLockedRef.current) return;
-    const searchEnd = nearby.endDate;
-    form.resetField('interval', {
-      defaultValue: getDefaultInterval({ preferredSlot, limits, availability, searchEnd }),
-    });
+    const slot = getDefaultSlot({ params, limits, availability, searchEnd, now });
+    form.resetField('interval', { defaultValue: toIntervalInput(slot.start, slot.end) });
+    // Once a free time is chosen from the server's state, a later booking must not move it unseen.
+    isLockedRef.current = Boolean(
+      isFlexible(params) && params.resourceId && availability && isCurrent,
+    );
   });
   useEffect(() => {
     applyDefault();
-  }, [limits.maxMinutes, availability]);
+  }, [applyDefault, limits.maxMinutes, availability, isCurrent, now]);
 
   return function lockInterval() {
     isLockedRef.current = true;

@@ -15,5 +15,9 @@ export function useNearbyAvailability(resourceId, date) {
     resourceId,
     isEnabled: Boolean(resourceId),
   });
-  return { availability: query.data?.items[0], endDate: addDays(monday, DAY_COUNT) };
+  return {
+    availability: query.data?.items[0],
+    isCurrent: !query.isStale && !query.isFetching,
+    endDate: addDays(monday, DAY_COUNT),
+  };
 }

@@ -7,14 +7,15 @@ import { useNotificationPermission } from '../../../hooks/notifications/useNotif
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useToast } from '../../../hooks/useToast';
 import { createReservationSchema } from '../../../utils/reservations/reservationInput';
+import { getSlotLimits } from '../../../utils/resources/availability';
 
-/** Returns `getLimits(resourceId)`, the DurationLimits of one of `resources`. */
-export function useDurationLimits(resources) {
+/** Returns `getLimits(resourceId)`: the SlotLimits of one of `resources`, or else the minimum. */
+export function useResourceLimits(resources) {
   const { minMinutes } = useProfile().config;
-  return (resourceId) => ({
-    minMinutes,
-    maxMinutes: resources.find(({ id }) => id === resourceId)?.maxBookingMinutes,
-  });
+  return function getLimits(resourceId) {
+    const resource = resources.find(({ id }) => id === resourceId);
+    return resource ? getSlotLimits(resource, minMinutes) : { minMinutes };
+  };
 }
 
 /** What creating and editing share: the validated form, its discard guard and the exit on success. */
@@ -33,7 +34,10 @@ export function useReservationForm({ defaultValues, getLimits }) {
     toast.showSuccess(message);
     // The user may have left the form while the request was running.
     if (!navigation.isFocused()) return;
-    navigation.popTo('Tabs', { screen: 'Reservations', params: { savedReservation } });
+    // A notification can open this form above another one, whose input must stay.
+    const forms = navigation.getState().routes.filter(({ name }) => name === 'ReservationForm');
+    if (forms.length > 1) navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Reservations', params: { savedReservation } });
     requestPermission();
   }
 

@@ -1,20 +1,53 @@
+import { useState } from 'react';
+
 import { ApiError } from '../../../api/convertApiError';
 import { createReservation, fetchReservation, updateReservation } from '../../../api/reservations';
 import { createSeries, previewSeries } from '../../../api/series';
 import { useScheduleMutation } from '../../../hooks/reservations/useScheduleMutation';
-import { useIdempotentWrite } from '../../../hooks/useIdempotentWrite';
 import { useServices } from '../../../hooks/useRuntime';
-import { applyReservation } from '../../../queries/reservationCopies';
+import { applyReservation, applyReservations } from '../../../queries/reservationCopies';
 import { matchesReservationBody } from '../../../utils/reservations/reservationInput';
 
-/** `run(body)` creates a reservation. Repeating it after a lost response creates no second one. */
-export function useCreateReservation() {
-  const writeOnce = useIdempotentWrite();
-  return useScheduleMutation(async ({ http, cache }, body) => {
-    const reservation = await writeOnce(body, (key) => createReservation(http, body, key));
-    applyReservation(cache, reservation);
-    return reservation;
+/** Resolves with `{earlierAttempt}` when `error` says that the key has saved a different body. */
+async function fetchEarlierAttempt({ http, cache }, error) {
+  const keyError = Object.values(error.fieldErrors ?? {}).find(
+    ({ code }) => code === 'idempotency_key_reused',
+  );
+  if (!keyError) throw error;
+  const earlierAttempt = await fetchReservation(http, keyError.params.reservationId);
+  applyReservation(cache, earlierAttempt);
+  return { earlierAttempt };
+}
+
+/**
+ * The two writes of one form. They share one idempotency key, so the form saves at most once,
+ * whatever changes in it after a lost response. `run(body)` resolves with `{reservation}` or
+ * `{series}`, or with `{earlierAttempt}`, the reservation that a different body has saved.
+ */
+export function useCreation() {
+  const [idempotencyKey] = useState(useServices().createUuid);
+
+  const creation = useScheduleMutation(async (account, body) => {
+    try {
+      const reservation = await createReservation(account.http, body, idempotencyKey);
+      applyReservation(account.cache, reservation);
+      return { reservation };
+    } catch (error) {
+      return fetchEarlierAttempt(account, error);
+    }
   });
+
+  const seriesCreation = useScheduleMutation(async (account, body) => {
+    try {
+      const series = await createSeries(account.http, body, idempotencyKey);
+      applyReservations(account.cache, series.items);
+      return { series };
+    } catch (error) {
+      return fetchEarlierAttempt(account, error);
+    }
+  });
+
+  return { creation, seriesCreation };
 }
 
 /** `run({id, version}, body)` edits a reservation. A mismatch has `params.currentVersion`. */
@@ -47,15 +80,5 @@ export function usePreviewSeries() {
     const body = { ...seriesBody, timeZone: locale.getTimeZone() };
     const { occurrences } = await previewSeries(http, body);
     return { body, occurrences };
-  });
-}
-
-/** `run(body)` creates a series. Repeating it after a lost response creates no second one. */
-export function useCreateSeries() {
-  const writeOnce = useIdempotentWrite();
-  return useScheduleMutation(async ({ http, cache }, body) => {
-    const series = await writeOnce(body, (key) => createSeries(http, body, key));
-    applyReservation(cache, series.items[0]);
-    return series;
   });
 }

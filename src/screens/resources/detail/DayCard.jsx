@@ -5,23 +5,16 @@ import { Card } from '../../../components/Card';
 import { DayBar } from '../../../components/DayBar';
 import { Notice } from '../../../components/Notice';
 import { ReservationRow } from '../../../components/reservations/ReservationRow';
+import { QuotaTag } from '../../../components/resources/QuotaTag';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
 import { getDayRange } from '../../../utils/time/timeRanges';
 import { toDateString } from '../../../utils/time/wallClock';
+import { formatClosedPeriod } from '../formatDayPeriods';
 import { GapRow } from './GapRow';
+import { getRemainingQuota } from '../../../utils/resources/availability';
 import { getEmptyDayReason, listDayEntries } from '../../../utils/resources/resourceDays';
-
-function formatClosure(blackout, date, { t, formatTime, formatTimeRange }) {
-  const day = getDayRange(date);
-  const isFromDayStart = blackout.start <= day.start;
-  const isUntilDayEnd = blackout.end >= day.end;
-  if (isFromDayStart && isUntilDayEnd) return t('resources.closure.allDay');
-  if (isFromDayStart) return t('resources.closure.until', { time: formatTime(blackout.end) });
-  if (isUntilDayEnd) return t('resources.closure.from', { time: formatTime(blackout.start) });
-  return t('resources.closure.between', { range: formatTimeRange(blackout.start, blackout.end) });
-}
 
 /** One day from `listLoadedDays`: its bar, then its reservations, blackouts and free gaps. */
 export const DayCard = memo(function DayCard({
@@ -29,7 +22,8 @@ export const DayCard = memo(function DayCard({
   limits,
   now,
   userId,
-  isOffline,
+  actionLabel,
+  canReserve,
   onReserve,
   onOpenReservation,
 }) {
@@ -54,7 +48,7 @@ export const DayCard = memo(function DayCard({
         key={entry.key}
         tone="neutral"
         icon="calendar-remove-outline"
-        message={formatClosure(entry, date, formatters)}
+        message={formatClosedPeriod(entry, date, formatters)}
         detail={entry.item.reason}
         style={styles.blackout}
       />
@@ -64,7 +58,8 @@ export const DayCard = memo(function DayCard({
         key={key}
         gap={item}
         isToday={date === toDateString(now)}
-        isDisabled={isOffline}
+        actionLabel={actionLabel}
+        isDisabled={!canReserve}
         onPress={() => onReserve(item.slot)}
       />
     ),
@@ -72,15 +67,21 @@ export const DayCard = memo(function DayCard({
 
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="heading">
-        {formatDay(date)}
-      </Text>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">
+          {formatDay(date)}
+        </Text>
+        <QuotaTag
+          remainingMinutes={getRemainingQuota(day.availability, getDayRange(date))}
+          requiredMinutes={limits.minMinutes}
+        />
+      </View>
       <DayBar date={date} availability={day.availability} now={now} />
       {entries.length > 0 ? (
         <View>{entries.map((entry) => entryRenderers[entry.type](entry))}</View>
       ) : (
         <Text color="secondaryText" style={styles.emptyText}>
-          {t(`resources.emptyDay.${getEmptyDayReason(day)}`)}
+          {t(`resources.emptyDay.${getEmptyDayReason(day, limits)}`)}
         </Text>
       )}
     </Card>
@@ -93,6 +94,13 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.xl,
     marginBottom: spacing.md,
     paddingBottom: spacing.md,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
   },
   blackout: { marginVertical: spacing.xs },
   emptyText: { paddingVertical: spacing.xs },

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { DayListSkeleton } from '../../../components/resources/ResourceSkeletons';
 import { useListProps } from '../../../components/useListProps';
-import { spacing } from '../../../theme';
+import { createThemedStyles, spacing } from '../../../theme';
 import { useDayScrolling } from './useDayScrolling';
-import { WeekStrip } from './WeekStrip';
+import { WeekStrip } from '../WeekStrip';
 
 const STRIP_ROW = { date: null };
 // The list's header is its child 0, which makes the strip child 1.
@@ -31,6 +31,7 @@ function UnloadedDays({ query }) {
  * that are not loaded are a skeleton or an error, never an empty day.
  */
 export function DayList({ query, today, selectedDate, header, renderDay, onSelect, onScroll }) {
+  const styles = useStyles();
   const { days } = query;
   const { jumpToDate, measureStrip, listProps } = useDayScrolling({ days, onSelect });
   const rows = useMemo(() => [STRIP_ROW, ...days], [days]);
@@ -47,6 +48,7 @@ export function DayList({ query, today, selectedDate, header, renderDay, onSelec
         reservedDates={reservedDates}
         onSelect={jumpToDate}
         onLayout={measureStrip}
+        style={styles.strip}
       />
     ) : (
       renderDay(item)
@@ -77,8 +79,13 @@ export function DayList({ query, today, selectedDate, header, renderDay, onSelec
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
+  strip: {
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.md,
+    backgroundColor: palette.screen,
+  },
   content: { paddingBottom: spacing.lg },
   header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
   footer: { paddingHorizontal: spacing.xl },
-});
+}));

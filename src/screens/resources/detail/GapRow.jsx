@@ -4,19 +4,10 @@ import { Touchable } from '../../../components/Touchable';
 import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
-
-function formatGap({ start, end, isFromDayStart, isUntilDayEnd }, isToday, formatters) {
-  const { t, formatTime, formatTimeRange } = formatters;
-  if (isFromDayStart && isUntilDayEnd) {
-    return t(isToday ? 'resources.gap.restOfDay' : 'resources.gap.allDay');
-  }
-  if (isFromDayStart) return t('resources.gap.until', { time: formatTime(end) });
-  if (isUntilDayEnd) return t('resources.gap.from', { time: formatTime(start) });
-  return t('resources.gap.between', { range: formatTimeRange(start, end) });
-}
+import { formatGap } from '../formatDayPeriods';
 
 /** A gap from `findFreeGaps`. Pressing it starts a reservation. */
-export function GapRow({ gap, isToday, isDisabled, onPress }) {
+export function GapRow({ gap, isToday, actionLabel, isDisabled, onPress }) {
   const styles = useStyles();
   const formatters = useFormatters();
   const { t, formatDay } = formatters;
@@ -39,7 +30,7 @@ export function GapRow({ gap, isToday, isDisabled, onPress }) {
       </Text>
       {hasActionText && (
         <Text aria-hidden variant="strong" color={color}>
-          {t('common.reserve')}
+          {actionLabel}
         </Text>
       )}
     </Touchable>

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { WriteNotice } from '../../../components/WriteNotice';
@@ -16,23 +18,36 @@ export function PhotoSheet({ resource, photoUri, onClose }) {
   const toast = useToast();
   const isOffline = useIsOffline();
   const { choosePhoto, removePhoto } = usePhotoChange(resource.id);
-  const error = choosePhoto.error ?? removePhoto.error;
-  const isDisabled = isOffline || choosePhoto.isPending || removePhoto.isPending;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isDisabled = isOffline || choosePhoto.isPending;
 
   async function changePhoto(mutation, successMessage) {
-    choosePhoto.clearError();
-    removePhoto.clearError();
     const { data } = await mutation.run();
     if (!data || data.isCancelled) return;
     toast.showSuccess(successMessage);
     onClose();
   }
 
+  if (isConfirming) {
+    return (
+      <ConfirmSheet
+        title={t('resources.photo.removeTitle')}
+        message={t('resources.photo.removeMessage')}
+        confirmLabel={t('resources.photo.confirmRemove')}
+        dismissLabel={t('resources.photo.keep')}
+        error={removePhoto.error}
+        isBusy={removePhoto.isPending}
+        isOffline={isOffline}
+        onConfirm={() => changePhoto(removePhoto, t('resources.photo.removed'))}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet title={t('resources.photo.title')} onClose={onClose}>
       <ResourcePhoto resource={resource} photoUri={photoUri} style={styles.preview} />
       <Text color="secondaryText">{t('resources.photo.hint')}</Text>
-      <WriteNotice error={error} isOffline={isOffline} />
+      <WriteNotice error={choosePhoto.error} isOffline={isOffline} />
       <Button
         icon="image-plus"
         label={t(resource.photoId ? 'resources.photo.replace' : 'resources.photo.choose')}
@@ -44,9 +59,8 @@ export function PhotoSheet({ resource, photoUri, onClose }) {
         <Button
           variant="danger"
           label={t('resources.photo.remove')}
-          isBusy={removePhoto.isPending}
           isDisabled={isDisabled}
-          onPress={() => changePhoto(removePhoto, t('resources.photo.removed'))}
+          onPress={() => setIsConfirming(true)}
         />
       ) : null}
     </Sheet>

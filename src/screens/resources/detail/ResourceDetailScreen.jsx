@@ -9,19 +9,22 @@ import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { DayListSkeleton } from '../../../components/resources/ResourceSkeletons';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { useProfile } from '../../../hooks/account/useProfile';
+import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
 import { useOpenReservation } from '../../../hooks/reservations/useOpenReservation';
 import { useResource } from '../../../hooks/resources/useResources';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
-import { getSlotLimits } from '../../../utils/resources/freeGaps';
-import { chooseSlot } from '../../../utils/resources/resourceDays';
 import { toInterval } from '../../../utils/time/timeRanges';
 import { toDateString } from '../../../utils/time/wallClock';
 import { useLatestCallback } from '../../../utils/useLatestCallback';
 import { DayCard } from './DayCard';
 import { DayList } from './DayList';
+import { getDaytimeRange } from '../../../utils/reservations/defaultSlot';
+import { getSlotLimits } from '../../../utils/resources/availability';
+import { isInstantFor, isRestricted } from '../../../utils/resources/resourceAccess';
+import { chooseSlot } from '../../../utils/resources/resourceDays';
+import { FavoriteButton } from './FavoriteButton';
 import { ResourceOverview } from './ResourceOverview';
 import { useResourceDays } from './useResourceDays';
 
@@ -47,13 +50,28 @@ function ResourceSchedule({ resource, resourceQuery, daysQuery, now, navigation 
   }, [selectedDay, days, loadMoreDays]);
 
   const reserveSlot = useCallback(
-    (slot) => navigation.navigate('ReservationForm', { resourceId, ...(slot && toInterval(slot)) }),
+    (slot) => navigation.navigate('ReservationForm', { resourceId, ...toInterval(slot) }),
     [navigation, resourceId],
   );
 
+  /** Without a free slot in the loaded days, the form looks for one from the selected date. */
+  function reserveFirstSlot() {
+    const slot = chooseSlot({ date: selectedDate, days, limits, now });
+    if (slot) return reserveSlot(slot);
+    const start =
+      selectedDate === today ? undefined : toInterval(getDaytimeRange(selectedDate)).start;
+    navigation.navigate('ReservationForm', { resourceId, start, isTimeFlexible: true });
+  }
+
+  // An administrator who is outside the allowed groups can still book for someone else.
+  const canReserve = !isOffline && (!isRestricted(resource) || isAdministratorOf(user, resourceId));
+  const actionLabel = t(isInstantFor(resource) ? 'form.book' : 'common.reserve');
+
   return (
     <Screen>
-      <NavigationBar title={isScrolled && resource.name} onBack={navigation.goBack} />
+      <NavigationBar title={isScrolled && resource.name} onBack={navigation.goBack}>
+        <FavoriteButton resource={resource} />
+      </NavigationBar>
       <QueryBanner query={daysQuery.data ? daysQuery : { ...resourceQuery, error: null }} />
       <DayList
         query={{
@@ -66,14 +84,15 @@ function ResourceSchedule({ resource, resourceQuery, daysQuery, now, navigation 
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
         }
-        header={<ResourceOverview resource={resource} />}
+        header={<ResourceOverview resource={resource} now={now} />}
         renderDay={(day) => (
           <DayCard
             day={day}
             limits={limits}
             now={now}
             userId={user.id}
-            isOffline={isOffline}
+            actionLabel={actionLabel}
+            canReserve={canReserve}
             onReserve={reserveSlot}
             onOpenReservation={openReservation}
           />
@@ -89,11 +108,9 @@ function ResourceSchedule({ resource, resourceQuery, daysQuery, now, navigation 
             style={styles.messagesButton}
           />
           <Button
-            label={t('common.reserve')}
-            isDisabled={isOffline}
-            onPress={() =>
-              reserveSlot(chooseSlot({ date: selectedDate, day: selectedDay, limits, now }))
-            }
+            label={actionLabel}
+            isDisabled={!canReserve}
+            onPress={reserveFirstSlot}
             style={styles.reserveButton}
           />
         </View>

@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { RestrictionNotice } from '../../../components/resources/RestrictionNotice';
 import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
 import { useServices } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme';
+import { isRestricted } from '../../../utils/resources/resourceAccess';
 import { useResourcePhoto } from '../useResourcePhoto';
+import { CheckInCard } from './CheckInCard';
 import { PhotoSheet } from './PhotoSheet';
 import { ResourceHero } from './ResourceHero';
 
-/** The hero card, and under it the controls of the resource's administrators. */
-export function ResourceOverview({ resource }) {
+/** The hero card, and what applies to this user: Check in, a restriction, an administrator's controls. */
+export function ResourceOverview({ resource, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, config } = useProfile();
@@ -25,7 +28,9 @@ export function ResourceOverview({ resource }) {
 
   return (
     <View style={styles.overview}>
+      <CheckInCard resourceId={resource.id} now={now} />
       <ResourceHero resource={resource} photoUri={photoUri} foreignTimeZone={foreignTimeZone} />
+      {isRestricted(resource) && <RestrictionNotice resource={resource} />}
       {isAdministratorOf(user, resource.id) && (
         <View style={styles.buttons}>
           <Button

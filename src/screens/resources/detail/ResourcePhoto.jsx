@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { getResourceIcon } from '../../../components/resources/getResourceIcon';
 import { createThemedStyles } from '../../../theme';
 
-/** A resource's wide photo. The type icon fills its frame until there is a `photoUri`. */
+/** A resource's wide photo. Its icon fills its frame until there is a `photoUri`. */
 export function ResourcePhoto({ resource, photoUri, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,7 +21,7 @@ export function ResourcePhoto({ resource, photoUri, style }) {
           style={styles.image}
         />
       ) : (
-        <Icon name={getResourceIcon(resource.type)} size={48} color="link" />
+        <Icon name={getResourceIcon(resource)} size={48} color="link" />
       )}
     </View>
   );

@@ -21,12 +21,13 @@ import { createDaytimeInput } from '../../../utils/reservations/defaultSlot';
 import { resolveIntervalInput } from '../../../utils/time/intervalInput';
 import { toInterval } from '../../../utils/time/timeRanges';
 import { toDateString } from '../../../utils/time/wallClock';
-import { filterResources, listResourceTypes } from '../resourceFilters';
-import { TypeChips } from '../TypeChips';
+import { FilterChips } from '../FilterChips';
+import { filterResources, sortResources } from '../resourceFilters';
+import { useResourceFilters } from '../useResourceFilters';
 import { useResourcePhoto } from '../useResourcePhoto';
 import { FreeResourceCard } from './FreeResourceCard';
 import { validateSearchInput } from './searchInput';
-import { useFreeResources } from './useFreeResources';
+import { useFreeResources, useSaveResult } from './useFreeResources';
 
 function ResultItem(props) {
   return <FreeResourceCard photoUri={useResourcePhoto(props.resource)} {...props} />;
@@ -36,7 +37,6 @@ export function FindResourceScreen({ navigation }) {
   const { t } = useFormatters();
   const { minMinutes } = useProfile().config;
   const now = useCurrentMinute();
-  const [typeKey, setTypeKey] = useState(null);
   const [input, setInput] = useState(() => createDaytimeInput(now, { minMinutes }));
 
   const errors = validateSearchInput(input, { minMinutes, now });
@@ -46,16 +46,20 @@ export function FindResourceScreen({ navigation }) {
     [isValid, input],
   );
   const query = useFreeResources(interval);
-  const resourceList = useResources({ isEnabled: false }).data;
-  const types = useMemo(() => listResourceTypes(resourceList?.items ?? []), [resourceList]);
+  const filters = useResourceFilters(useResources({ isEnabled: false }).data?.items);
   const freeResources = query.data?.items ?? [];
-  const results = filterResources(freeResources, { typeKey }).sort(
+  const results = sortResources(filterResources(freeResources, filters.values)).sort(
     (a, b) => a.pendingOverlapCount - b.pendingOverlapCount,
   );
 
+  const saveResource = useSaveResult();
   const reserveResource = useCallback(
-    ({ id }) => navigation.navigate('ReservationForm', { resourceId: id, ...interval }),
-    [navigation, interval],
+    (resource) => {
+      // The form checks the times against the saved resource, which may be older than this result.
+      saveResource(resource);
+      navigation.navigate('ReservationForm', { resourceId: resource.id, ...interval });
+    },
+    [navigation, interval, saveResource],
   );
 
   function renderEmptyState() {
@@ -63,19 +67,19 @@ export function FindResourceScreen({ navigation }) {
       return <EmptyState icon="clock-edit-outline" title={t('search.invalidInterval')} />;
     }
     if (!query.data) return <QueryPlaceholder query={query} skeleton={<ResourceListSkeleton />} />;
-    const hasOtherTypes = freeResources.length > 0;
+    const hasOtherResults = freeResources.length > 0;
     return (
       <EmptyState
         icon="calendar-search"
-        title={t(hasOtherTypes ? 'search.noneOfType' : 'search.none')}
+        title={t(hasOtherResults ? 'search.noneWithFilters' : 'search.none')}
         message={t('search.noneHint')}
       >
-        {hasOtherTypes && (
+        {hasOtherResults && (
           <Button
             isCompact
             variant="secondary"
-            label={t('search.showAllTypes')}
-            onPress={() => setTypeKey(null)}
+            label={t('search.clearFilters')}
+            onPress={filters.clearFilters}
           />
         )}
       </EmptyState>
@@ -92,7 +96,7 @@ export function FindResourceScreen({ navigation }) {
           onChange={setInput}
         />
       </Card>
-      <TypeChips types={types} value={typeKey} onChange={setTypeKey} />
+      <FilterChips filters={filters} />
       {results.length > 0 && (
         <Text role="heading" variant="heading">
           {t('search.resultCount', { count: results.length })}

@@ -5,10 +5,12 @@ import { Card } from '../../../components/Card';
 import { DayBar } from '../../../components/DayBar';
 import { DayBarSkeleton } from '../../../components/resources/ResourceSkeletons';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
 import { toDateString } from '../../../utils/time/wallClock';
 import { formatResourceSummary } from '../formatResourceSummary';
+import { listResourceTraits } from '../listResourceTraits';
 import { ResourceHeading } from '../ResourceHeading';
 import { getCurrentStatus } from './currentStatus';
 import { CurrentStatusTag, formatCurrentStatus } from './CurrentStatusTag';
@@ -23,10 +25,13 @@ export const ResourceCard = memo(function ResourceCard({
   onPress,
 }) {
   const formatters = useFormatters();
+  const isNarrow = useIsNarrow();
   const status = availability && getCurrentStatus(availability, now);
   const details = [
     status && formatCurrentStatus(status, now, formatters),
     formatResourceSummary(resource, formatters),
+    ...listResourceTraits(resource, formatters).map(({ text }) => text),
+    resource.isFavorite && formatters.t('resources.favorite'),
     resource.description,
   ];
 
@@ -35,13 +40,13 @@ export const ResourceCard = memo(function ResourceCard({
       aria-label={resource.name}
       aria-valuetext={details.filter(Boolean).join(', ')}
       onPress={() => onPress(resource)}
-      style={styles.card}
+      style={[styles.card, isNarrow && styles.narrowCard]}
     >
       <ResourceHeading resource={resource} photoUri={photoUri}>
         {status && <CurrentStatusTag status={status} now={now} />}
       </ResourceHeading>
       {resource.description ? (
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+        <Text variant="caption" color="secondaryText" numberOfLines={isNarrow ? 1 : 2}>
           {resource.description}
         </Text>
       ) : null}
@@ -53,4 +58,5 @@ export const ResourceCard = memo(function ResourceCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.md },
+  narrowCard: { gap: spacing.xs, marginBottom: spacing.sm, padding: spacing.md },
 });

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+
+/** Stands in for the resources when the search or the filters exclude all of them. */
+export function NoMatchState({ onClear }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="magnify" title={t('resources.noMatch')} message={t('resources.noMatchHint')}>
+      <Button isCompact variant="secondary" label={t('resources.clearFilters')} onPress={onClear} />
+    </EmptyState>
+  );
+}

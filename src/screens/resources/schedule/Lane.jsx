@@ -1,0 +1,130 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
+import { getSlotLimits } from '../../../utils/resources/availability';
+import { getNowPercent } from '../../../utils/resources/dayBarLayout';
+import { isRestricted } from '../../../utils/resources/resourceAccess';
+import { toDateString } from '../../../utils/time/wallClock';
+import { formatCapacity } from '../formatResourceSummary';
+import { ResourceName } from '../ResourceName';
+import { BookingSegment, ClosedSegment, GapSegment } from './LaneSegment';
+import { getSlotAt, listLaneSegments } from './scheduleLayout';
+
+// Segments stand in time order, for screen readers; this is the order in which they are drawn.
+const Z_INDICES = { gap: 0, closed: 1, pending: 2, approved: 3 };
+
+/** One resource's day on `axis`: its name, then a list of its reservations, closures and gaps. */
+export const Lane = memo(function Lane({
+  resource,
+  availability,
+  date,
+  axis,
+  now,
+  userId,
+  minMinutes,
+  isOffline,
+  onOpenResource,
+  onOpenBooking,
+  onReserve,
+}) {
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const limits = getSlotLimits(resource, minMinutes);
+  const segments = listLaneSegments({ date, axis, availability, limits, now });
+  const nowPercent = getNowPercent({ date, now, ...axis });
+  const note = isRestricted(resource)
+    ? formatters.t('resources.restriction.tag')
+    : formatCapacity(resource, formatters);
+
+  function reserveGap(gap, fraction) {
+    onReserve(
+      resource,
+      fraction === undefined ? gap.slot : getSlotAt({ gap, fraction, date, axis }),
+    );
+  }
+
+  function renderSegment(segment) {
+    if (segment.type === 'closed') return <ClosedSegment segment={segment} date={date} />;
+    if (segment.type === 'gap') {
+      return (
+        <GapSegment
+          segment={segment}
+          isToday={date === toDateString(now)}
+          isDisabled={isOffline}
+          onPress={reserveGap}
+        />
+      );
+    }
+    return (
+      <BookingSegment segment={segment} isOwn={segment.userId === userId} onPress={onOpenBooking} />
+    );
+  }
+
+  return (
+    <View>
+      <Touchable
+        aria-label={resource.name}
+        aria-valuetext={note ?? undefined}
+        hitSlop={{ top: spacing.sm }}
+        onPress={() => onOpenResource(resource)}
+        style={styles.title}
+      >
+        <ResourceName resource={resource} variant="strong" lineCount={1} />
+        <Text variant="caption" color="secondaryText">
+          {note}
+        </Text>
+      </Touchable>
+      <View
+        role="list"
+        aria-label={formatters.t('schedule.lane', { name: resource.name })}
+        style={styles.track}
+      >
+        {segments.map((segment) => (
+          <View
+            key={`${segment.type}-${segment.reservationId ?? `${segment.start}-${segment.reason}`}`}
+            role="listitem"
+            style={[
+              styles.segment,
+              {
+                left: `${segment.left}%`,
+                width: `${segment.width}%`,
+                zIndex: Z_INDICES[segment.type],
+              },
+            ]}
+          >
+            {renderSegment(segment)}
+          </View>
+        ))}
+        {nowPercent !== null && (
+          <View aria-hidden style={[styles.nowMark, { left: `${nowPercent}%` }]} />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((palette) => ({
+  title: {
+    minHeight: sizes.touchTarget - spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  track: { height: sizes.touchTarget, borderRadius: radii.sm, backgroundColor: palette.screen },
+  segment: { position: 'absolute', top: 0, bottom: 0, minWidth: spacing.sm },
+  nowMark: {
+    position: 'absolute',
+    top: -2,
+    bottom: -2,
+    width: 2,
+    marginLeft: -1,
+    zIndex: Z_INDICES.approved + 1,
+    pointerEvents: 'none',
+    backgroundColor: palette.action,
+  },
+}));

@@ -1,0 +1,123 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+
+import { Hatching } from '../../../components/Hatching';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
+import { isSameDate } from '../../../utils/time/wallClock';
+import { formatClosedPeriod, formatGap } from '../formatDayPeriods';
+
+// A narrower segment, in percent of the lane, has no room for a word.
+const MIN_LABELLED_WIDTH = 7;
+const MIN_DESCRIBED_WIDTH = 30;
+const MAX_LABEL_SCALE = 1.3;
+
+function SegmentLabel({ segment, text, color }) {
+  const styles = useStyles();
+  if (!text || segment.width < MIN_LABELLED_WIDTH) return null;
+  return (
+    <Text
+      variant="microStrong"
+      color={color}
+      numberOfLines={1}
+      ellipsizeMode="clip"
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      style={styles.label}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** `onPress` receives where it was pressed, from 0 to 1; nothing when a screen reader did. */
+export function GapSegment({ segment, isToday, isDisabled, onPress }) {
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const widthRef = useRef(0);
+  const fractionRef = useRef(undefined);
+
+  function rememberPosition({ nativeEvent: { locationX } }) {
+    const fraction = locationX / widthRef.current;
+    fractionRef.current = Number.isFinite(fraction) ? fraction : undefined;
+  }
+
+  function handlePress() {
+    onPress(segment, fractionRef.current);
+    fractionRef.current = undefined;
+  }
+
+  return (
+    <Touchable
+      aria-label={formatGap(segment, isToday, formatters)}
+      accessibilityHint={formatters.t('resources.gap.hint')}
+      disabled={isDisabled}
+      onLayout={({ nativeEvent }) => (widthRef.current = nativeEvent.layout.width)}
+      onPressIn={rememberPosition}
+      onPress={handlePress}
+      style={[styles.block, !isDisabled && styles.gap]}
+    />
+  );
+}
+
+export function ClosedSegment({ segment, date }) {
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const { reason } = segment;
+  const period = formatClosedPeriod(segment, date, formatters);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={reason ? `${period}: ${reason}` : period}
+      style={[styles.block, styles.closed]}
+    >
+      <SegmentLabel
+        segment={segment}
+        text={reason && formatters.t('schedule.closed', { reason })}
+        color="text"
+      />
+    </View>
+  );
+}
+
+const LABEL_COLORS = { approved: 'card', pending: 'text', own: 'onAction' };
+
+export function BookingSegment({ segment, isOwn, onPress }) {
+  const styles = useStyles();
+  const { t, formatTimeRange, formatInterval } = useFormatters();
+  const { type, start, end, width, description, userDisplayName = '' } = segment;
+  const owner = isOwn ? t('common.you') : userDisplayName;
+  const times = isSameDate(start, end) ? formatTimeRange(start, end) : formatInterval(start, end);
+  const [firstName] = owner.split(' ');
+  const hasDescription = description && width >= MIN_DESCRIBED_WIDTH;
+  const variant = isOwn && type === 'approved' ? 'own' : type;
+
+  return (
+    <Touchable
+      aria-label={[times, owner, t(`common.status.${type}`)].filter(Boolean).join(', ')}
+      aria-valuetext={description ?? undefined}
+      onPress={() => onPress(segment)}
+      style={[styles.block, styles[variant], isOwn && type === 'pending' && styles.ownPending]}
+    >
+      {type === 'pending' && <Hatching isFaint widthPercent={width} height={sizes.touchTarget} />}
+      <SegmentLabel
+        segment={segment}
+        text={hasDescription ? `${firstName} · ${description}` : firstName}
+        color={LABEL_COLORS[variant]}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  block: { flex: 1, justifyContent: 'center', overflow: 'hidden', borderRadius: radii.sm },
+  gap: { backgroundColor: palette.brandTint },
+  closed: { backgroundColor: palette.laneClosed },
+  approved: { marginVertical: 2, marginRight: 1, backgroundColor: palette.barApproved },
+  own: { marginVertical: 2, marginRight: 1, backgroundColor: palette.action },
+  pending: { marginVertical: 2, marginRight: 1, backgroundColor: palette.warningTint },
+  ownPending: { borderWidth: 2, borderColor: palette.action },
+  label: { paddingLeft: spacing.xs },
+}));

@@ -1,0 +1,79 @@
+import dayjs from 'dayjs';
+
+import { clipToDate, getHourRange } from '../../../utils/resources/dayBarLayout';
+import { createSlotInGap, findFreeGaps } from '../../../utils/resources/freeGaps';
+import { getDayRange, mergeRanges, toTimeRange } from '../../../utils/time/timeRanges';
+import { MINUTES_PER_HOUR } from '../../../utils/time/timeUnits';
+
+const SNAP_MINUTES = 30;
+// Today's axis shows at least this much of what lies ahead.
+const LOOKAHEAD_HOURS = 2;
+
+/** The part of a span that the axis must show: all of it, or one hour when it meets a midnight. */
+function getRequiredSpan({ startHour, endHour }) {
+  if (startHour === 0) return { startHour: Math.max(0, endHour - 1), endHour };
+  return endHour === 24 ? { startHour, endHour: startHour + 1 } : { startHour, endHour };
+}
+
+/**
+ * The hours that every lane spans, as `{startHour, hourCount}`. It widens until each reservation is
+ * visible, but one that runs through the night does not stretch it to midnight. `currentHour` is
+ * null unless `date` is today.
+ */
+export function computeAxis({ date, availabilities, currentHour }) {
+  const spans = availabilities
+    .flatMap(({ approved, pending }) => [...approved, ...pending])
+    .map((interval) => clipToDate(interval, date))
+    .filter((span) => span && span.endHour - span.startHour < 24)
+    .map(getRequiredSpan);
+  if (currentHour !== null) {
+    const hour = currentHour + LOOKAHEAD_HOURS;
+    spans.push({ startHour: hour, endHour: hour });
+  }
+  return getHourRange(spans);
+}
+
+/** The blackouts, and all other closed time joined into runs, as `{start, end, reason?}`. */
+function listClosures({ closed }) {
+  const blackouts = closed.filter(({ kind }) => kind === 'blackout');
+  const others = closed.filter(({ kind }) => kind === 'hours' || kind === 'advance_limit');
+  return [
+    ...mergeRanges(others.map(toTimeRange)),
+    ...blackouts.map((blackout) => ({ ...toTimeRange(blackout), reason: blackout.reason })),
+  ];
+}
+
+/**
+ * What one lane shows, in time order: `{type, start, end, left, width}` with the position in
+ * percent of `axis`. `type` is "closed", "gap", "pending" or "approved". The other properties are
+ * those of the gap or of the API's interval.
+ */
+export function listLaneSegments({ date, axis, availability, limits, now }) {
+  const toPercent = (hour) =>
+    Math.min(100, Math.max(0, ((hour - axis.startHour) / axis.hourCount) * 100));
+  const createSegments = (type, ranges) =>
+    ranges.flatMap((range) => {
+      const span = clipToDate(range, date);
+      if (!span) return [];
+      const left = toPercent(span.startHour);
+      const width = toPercent(span.endHour) - left;
+      return width > 0 ? [{ ...range, type, left, width }] : [];
+    });
+  const { resourceId } = availability;
+  const parseTimes = (interval) => ({ ...interval, resourceId, ...toTimeRange(interval) });
+
+  return [
+    ...createSegments('closed', listClosures(availability)),
+    ...createSegments('gap', findFreeGaps({ date, availability, limits, now })),
+    ...createSegments('pending', availability.pending.map(parseTimes)),
+    ...createSegments('approved', availability.approved.map(parseTimes)),
+  ].sort((a, b) => a.start - b.start);
+}
+
+/** The slot in the segment `gap` from the half hour at `fraction`, 0 to 1, of its width. */
+export function getSlotAt({ gap, fraction, date, axis }) {
+  const hour = axis.startHour + ((gap.left + fraction * gap.width) / 100) * axis.hourCount;
+  const minutes = Math.floor((hour * MINUTES_PER_HOUR) / SNAP_MINUTES) * SNAP_MINUTES;
+  // Setting the minute counts wall-clock time from midnight, as the axis does.
+  return createSlotInGap(gap, dayjs(getDayRange(date).start).minute(minutes).valueOf());
+}

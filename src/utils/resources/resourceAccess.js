@@ -1,0 +1,12 @@
+/** Whether the resource is limited to groups that the user is not in. A saved one may not say. */
+export function isRestricted(resource) {
+  return resource.canReserve === false;
+}
+
+/**
+ * Whether a reservation is certain to need no review. `owner` is another user, whose groups the app
+ * does not know, or null for the signed-in user.
+ */
+export function isInstantFor(resource, owner = null) {
+  return owner ? resource.rules.approval === 'automatic' : Boolean(resource.isInstant);
+}
