@@ -3,9 +3,11 @@ from typing import Any, Literal, get_args
 
 from sqlalchemy import (
     CheckConstraint,
+    ColumnElement,
     ForeignKey,
     Index,
     Integer,
+    SQLColumnExpression,
     Text,
     false,
     literal_column,
@@ -126,6 +128,10 @@ class ReservationEventRow(Base):
 
 
 # Literals, because the plan of a prepared statement uses a partial index only for a constant.
+def filter_pending_or_approved(status: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    return status.in_([literal_column("'pending'"), literal_column("'approved'")])
+
+
 IS_PENDING = ReservationRow.status == literal_column("'pending'")
 IS_APPROVED = ReservationRow.status == literal_column("'approved'")
 IS_PENDING_OR_APPROVED = ReservationRow.status.in_(

@@ -13,9 +13,10 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
+    literal_column,
     select,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, INTERVAL
 
 from slotline.core.database import fetch_dicts
 from slotline.domains.reservations.schemas import Reservation
@@ -31,6 +32,7 @@ AnySelect = Select[*tuple[Any, ...]]
 START_ORDER = (ReservationRow.start_at, ReservationRow.id)
 HAS_LISTED_ID = ReservationRow.id == any_(bindparam("reservation_ids", type_=ARRAY(BigInteger)))
 
+_MINUTE = literal_column("interval '1 minute'", INTERVAL)
 _RESERVATION_LIST = TypeAdapter(list[Reservation])
 
 
@@ -59,7 +61,7 @@ def select_reservations(source: FromClause, **replacements: ColumnElement[Any]) 
 def build_check_in_deadline(source: FromClause) -> ColumnElement[Any]:
     """Return when the reservation becomes a no-show, or NULL if it cannot become one."""
     row = source.c
-    grace_period = func.make_interval(0, 0, 0, 0, 0, ResourceRow.check_in_minutes)
+    grace_period = _MINUTE * ResourceRow.check_in_minutes
     deadline = func.greatest(row.start_at, row.reviewed_at) + grace_period
     awaits_check_in = (
         ResourceRow.check_in_minutes.is_not(None)

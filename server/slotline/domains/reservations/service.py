@@ -10,9 +10,9 @@ from slotline.booking.rules import find_violation
 from slotline.booking.schedule import BookingPolicy, Requester, Schedule
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.domains.context import WriteContext
+from slotline.domains.notifications.reservation_drafts import build_draft
 from slotline.domains.notifications.sending import NotificationDraft, send_notifications
 from slotline.domains.reservations.locking import lock_reservations
-from slotline.domains.reservations.notifications import build_draft
 from slotline.domains.reservations.schemas import Reservation, ReservationCreate, ReservationUpdate
 from slotline.domains.reservations.statements import (
     insert_reservations,

@@ -9,10 +9,10 @@ from asyncpg import ExclusionViolationError
 from sqlalchemy import (
     BigInteger,
     Boolean,
-    ColumnElement,
     DateTime,
     FromClause,
     Insert,
+    ScalarSelect,
     Text,
     Update,
     bindparam,
@@ -62,22 +62,22 @@ def _record_event(write: Insert | Update) -> AnySelect:
     )
     return (
         select_reservations(written)
-        .add_columns(_build_socket_event(written))
+        .add_columns(_publish_changes(written))
         .add_cte(events.cte("events"))
         .order_by("start", "id")
     )
 
 
-def _build_socket_event(written: FromClause) -> ColumnElement[None]:
-    """A resource's rows all publish the same payload, which PostgreSQL delivers once."""
-    resource_id = written.c.resource_id
-    row_count = func.count().over(partition_by=resource_id)
-    ids = func.array_agg(written.c.id).over(partition_by=resource_id)
-    return build_notify_call(
+def _publish_changes(written: FromClause) -> ScalarSelect[int]:
+    """Return a column that publishes one event for each resource, with its ids unless many."""
+    notify_call = build_notify_call(
         "reservations_changed",
-        resourceId=resource_id,
-        reservationIds=case((row_count <= MAX_PAGE_SIZE, ids)),
+        resourceId=written.c.resource_id,
+        reservationIds=case((func.count() <= MAX_PAGE_SIZE, func.array_agg(written.c.id))),
     )
+    published = select(notify_call).group_by(written.c.resource_id).cte("published")
+    # PostgreSQL runs a SELECT in a WITH clause only if something reads it.
+    return select(func.count()).select_from(published).scalar_subquery()
 
 
 _NEW_VALUES = {

@@ -5,8 +5,8 @@ from typing import NamedTuple
 
 from slotline.domains.context import AnyWriteContext, SessionUser
 from slotline.domains.notifications.read_state import mark_requests_read
+from slotline.domains.notifications.reservation_drafts import build_draft, group_by_series
 from slotline.domains.notifications.sending import NotificationDraft, send_notifications
-from slotline.domains.reservations.notifications import build_draft, group_by_series
 from slotline.domains.reservations.schemas import Reservation
 from slotline.domains.reservations.statements import write_transition
 from slotline.domains.reservations.transition_table import Party, Transition

@@ -1,6 +1,5 @@
 """The reservations that a blackout or a deactivation affects, and what their owners are told."""
 
-from collections import defaultdict
 from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
@@ -12,7 +11,7 @@ from slotline.booking.intervals import Interval
 from slotline.core.schema_types import MAX_TIME
 from slotline.domains.context import AnyWriteContext
 from slotline.domains.notifications.read_state import withdraw_notifications
-from slotline.domains.notifications.schemas import NotificationParams
+from slotline.domains.notifications.reservation_drafts import build_draft, group_by_series
 from slotline.domains.notifications.sending import NotificationDraft
 from slotline.domains.schedules.windows import filter_ends_after
 from slotline.models.accounts import UserRow
@@ -95,11 +94,10 @@ def build_closure_drafts(
     affected: list[AffectedReservation], reason: str | None
 ) -> list[NotificationDraft]:
     """Return one `resource_closed` for each series, and for each reservation outside a series."""
-    groups = defaultdict(list)
-    for item in affected:
-        key = (item.user_id, item.series_id, item.id if item.series_id is None else None)
-        groups[key].append(item)
-    return [_build_closure_draft(group, reason) for group in groups.values()]
+    return [
+        build_draft("resource_closed", group, recipient_ids=[group[0].user_id], reason=reason)
+        for group in group_by_series(affected)
+    ]
 
 
 async def withdraw_closure_notifications(
@@ -111,22 +109,4 @@ async def withdraw_closure_notifications(
         NotificationRow.type == "resource_closed",
         NotificationRow.resource_id.in_(resource_ids),
         _REFERS_TO_OPEN_RESERVATION,
-    )
-
-
-def _build_closure_draft(group: list[AffectedReservation], reason: str | None) -> NotificationDraft:
-    first = group[0]
-    return NotificationDraft(
-        type="resource_closed",
-        ref_id=first.id,
-        resource_id=first.resource_id,
-        params=NotificationParams(
-            resource_name=first.resource_name,
-            start=first.start,
-            end=first.end,
-            reason=reason,
-            series_id=first.series_id,
-            occurrence_count=None if first.series_id is None else len(group),
-        ),
-        recipient_ids=[first.user_id],
     )

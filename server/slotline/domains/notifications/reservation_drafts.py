@@ -1,17 +1,37 @@
 """Drafts of notifications about reservations."""
 
 from collections.abc import Iterable, Sequence
-from typing import Any
+from datetime import datetime
+from typing import Any, Protocol, TypeVar
 
 from slotline.domains.notifications.schemas import NotificationParams
 from slotline.domains.notifications.sending import NotificationDraft
-from slotline.domains.reservations.schemas import Reservation
 from slotline.models.notifications import NotificationType
 
 
-def group_by_series(reservations: Iterable[Reservation]) -> list[list[Reservation]]:
+class ReservationSummary(Protocol):
+    @property
+    def id(self) -> int: ...
+    @property
+    def resource_id(self) -> int: ...
+    @property
+    def resource_name(self) -> str: ...
+    @property
+    def user_id(self) -> int: ...
+    @property
+    def series_id(self) -> int | None: ...
+    @property
+    def start(self) -> datetime: ...
+    @property
+    def end(self) -> datetime: ...
+
+
+SummaryT = TypeVar("SummaryT", bound=ReservationSummary)
+
+
+def group_by_series(reservations: Iterable[SummaryT]) -> list[list[SummaryT]]:
     """Return one group for each series and owner, and one for each single reservation."""
-    groups: dict[object, list[Reservation]] = {}
+    groups: dict[object, list[SummaryT]] = {}
     for item in reservations:
         key = item.id if item.series_id is None else (item.series_id, item.user_id)
         groups.setdefault(key, []).append(item)
@@ -20,7 +40,7 @@ def group_by_series(reservations: Iterable[Reservation]) -> list[list[Reservatio
 
 def build_draft(
     notification_type: NotificationType,
-    group: Sequence[Reservation],
+    group: Sequence[ReservationSummary],
     *,
     recipient_ids: Sequence[int] = (),
     to_administrators: bool = False,
