@@ -100,6 +100,13 @@ def test_long_description_is_cut_to_the_stored_limit():
     assert len(description) == MAX_DESCRIPTION_LENGTH
 
 
+@pytest.mark.parametrize("line_end", [b"\n", b"\r", b" \r\n"])
+def test_other_line_ends_give_the_same_rows(line_end):
+    content = build_calendar(build_event(*MONDAY, "LOCATION:Van"))
+
+    assert convert_content(content.replace(b"\r\n", line_end)) == convert_content(content)
+
+
 def test_line_folded_inside_a_letter_is_read():
     content = build_calendar(build_event(*MONDAY, "LOCATION:Dubă"))
 

@@ -51,7 +51,7 @@ def test_local_time_takes_the_offset_of_its_own_date():
         ("25 March 09:00", None, "invalid_time"),
         ("March 2027", None, "invalid_time"),
         ("09:00", None, "invalid_time"),
-        ("46471.375", None, "invalid_time"),
+        ("46471.375", None, "serial_date"),
         ("2027-03-25 09:00 EST", None, "invalid_time"),
         ("2027-02-30 09:00", None, "invalid_time"),
         ("1899-12-30 09:00", None, "invalid_time"),

@@ -22,7 +22,17 @@
 }
 
 .import-options {
-  grid-template-columns: repeat(auto-fill, minmax(min(13rem, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
+}
+
+.import-options .field {
+  flex: 1 1 9rem;
+  max-width: 16rem;
+}
+
+.import-options .button {
+  margin-left: auto;
 }
 
 .import-fields + .import-options {
@@ -52,7 +62,19 @@
   outline: 2px solid;
 }
 
+.import-rows td:not(:first-child, .import-result) {
+  min-width: 5.5rem;
+  overflow-wrap: anywhere;
+}
+
+.import-details {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-2) var(--space-6);
+}
+
 .import-rows del {
+  margin-right: var(--space-1);
   color: var(--color-secondary-text);
 }
 
@@ -67,7 +89,9 @@
 }
 
 .import-result .tag {
-  max-width: 20rem;
+  display: block;
+  width: fit-content;
+  max-width: 16rem;
   margin-block: 0.125rem;
 }
 
@@ -90,11 +114,12 @@
 .import-progress {
   position: fixed;
   z-index: 1;
-  top: 5rem;
-  left: 50%;
-  width: min(24rem, 90vw);
-  translate: -50%;
-  border-color: var(--color-outline);
+  right: var(--space-4);
+  bottom: 6rem;
+  width: min(22rem, 100vw - 2rem);
+  border-color: var(--color-brand);
+  background: var(--color-brand);
+  color: var(--color-on-brand);
   font-weight: 500;
 }
 
@@ -102,39 +127,5 @@
   width: 100%;
   margin-top: var(--space-2);
   accent-color: var(--color-action);
-}
-
-/* The result and the buttons stay in view beside a wide table and below a long one. */
-@media screen and (min-width: 56rem) {
-  .import-rows :is(th, td):last-child {
-    position: sticky;
-    right: 0;
-    background: var(--color-card);
-  }
-
-  .import-rows td {
-    white-space: nowrap;
-  }
-
-  .import-rows td:nth-last-child(2),
-  .import-result .tag {
-    white-space: normal;
-  }
-
-  .import-result .tag {
-    display: block;
-    width: max-content;
-  }
-
-  .import-actions {
-    position: sticky;
-    bottom: 0;
-    margin-block: calc(-1 * var(--space-3));
-    padding-block: var(--space-3);
-    background: var(--color-screen);
-  }
-
-  html:has(.import-actions) {
-    scroll-padding-bottom: 6rem;
-  }
+  color-scheme: light;
 }

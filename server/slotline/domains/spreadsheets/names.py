@@ -12,14 +12,14 @@ from slotline.domains.spreadsheets.problems import Problem, create_problem
 ValueT = TypeVar("ValueT")
 
 _LIST_SEPARATOR = re.compile(f"[{NAME_SEPARATORS}\n]")
-# Older Romanian keyboards and cp1250 have a cedilla in place of the comma below.
-_COMMA_BELOW = str.maketrans("şţ", "șț")
+# cp1250 has a cedilla in place of the comma below, and autocorrection curls an apostrophe.
+_LOOKALIKES = str.maketrans("şţ’–", "șț'-")
 
 
 @lru_cache(maxsize=4096)
 def build_name_key(name: str) -> str:
     """Return one key for the spellings of a name that look alike."""
-    return normalize_identifier(name).lower().translate(_COMMA_BELOW)
+    return normalize_identifier(name).lower().translate(_LOOKALIKES)
 
 
 def sort_names(names: Iterable[str]) -> list[str]:

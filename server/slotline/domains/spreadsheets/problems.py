@@ -67,6 +67,7 @@ MESSAGES = {
     "invalid_integer": "{value!r} is invalid: write a whole number in digits only, such as 120",
     "invalid_opening_hours": "{detail}",
     "invalid_time": "{value!r} is invalid: write a date and time such as 2027-03-25 09:30",
+    "serial_date": "{value!r} is a spreadsheet's day number. Format the column as dates.",
     "ambiguous_date": (
         "{value!r} could be day-first or month-first. Write it as YYYY-MM-DD, or pass "
         "--date-order day-first or --date-order month-first."

@@ -23,7 +23,8 @@ def iterate_header_candidates(source: Source, encoding: str) -> Iterator[Record]
     if source.format == "csv":
         lines = islice(_iterate_lines(source.content, encoding), MAX_TITLE_ROWS)
         for number, line in enumerate(lines, start=1):
-            if "\0" in line:
+            # UTF-16 without a byte-order mark is valid UTF-8, with a NUL beside each letter.
+            if line.count("\0") > len(line) / 3:
                 raise InvalidFileError.from_code("wrong_encoding", encoding=encoding)
             for delimiter in DELIMITERS:
                 text = line[: csv.field_size_limit()]

@@ -23,6 +23,7 @@ _TIME = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 _NUMERIC_DATE = re.compile(r"(\d{4}|\d\d?)[./-] ?(\d\d?)[./-] ?(\d{4}|\d\d?)\.?")
+_SERIAL_DATE = re.compile(r"\d{5}(?:[.,]\d+)?")
 # A part that the text omits takes its value from the default, and so differs between these.
 _DEFAULT_DATES = (datetime(2000, 1, 1, tzinfo=UTC), datetime(2004, 3, 2, tzinfo=UTC))
 
@@ -62,6 +63,8 @@ def round_to_minute(moment: datetime) -> datetime:
 
 @lru_cache(maxsize=4096)
 def _parse_date(text: str, date_order: DateOrder | None) -> date:
+    if _SERIAL_DATE.fullmatch(text):
+        raise InvalidCellError("serial_date", value=text)
     match = _NUMERIC_DATE.fullmatch(text)
     if not match:
         return _parse_date_with_month_name(text)

@@ -14,6 +14,7 @@ from slotline.domains.spreadsheets.reader import Row
 from slotline.domains.spreadsheets.writer import format_value
 from slotline.web.formatting import Formatter
 
+# For a refused cell, which can have any length.
 MAX_CELL_LENGTH = 80
 
 _RESULT_ORDER = ["error", "changed", "new", "unchanged"]
@@ -21,6 +22,7 @@ _CHOICE_FIELDS = {"role", "approval", "status"}
 
 
 class PreviewCell(NamedTuple):
+    column: str
     text: str
     previous_text: str | None = None
     is_invalid: bool = False
@@ -50,7 +52,11 @@ def _present_row(page: PageRequest, fields: list[str], row: Row | PlannedRow[Any
     if isinstance(row, Row):
         invalid_columns = {problem.column for problem in row.problems}
         cells = [
-            PreviewCell(_shorten_text(row.cells.get(column, "")), None, column in invalid_columns)
+            PreviewCell(
+                column,
+                _shorten_text(row.cells.get(column, "")),
+                is_invalid=column in invalid_columns,
+            )
             for column in map(to_camel, fields)
         ]
         messages = [describe_problem(problem, page.translate) for problem in row.problems]
@@ -58,6 +64,7 @@ def _present_row(page: PageRequest, fields: list[str], row: Row | PlannedRow[Any
     previous = row.previous or {}
     cells = [
         PreviewCell(
+            to_camel(field),
             _format_field(page, field, getattr(row.record, field)),
             _format_field(page, field, previous[field]) if field in previous else None,
         )
@@ -73,7 +80,7 @@ def _format_field(page: PageRequest, field: str, value: object) -> str:
         return page.translate("common.yes" if value else "common.no")
     if field in _CHOICE_FIELDS:
         return page.translate(f"{'common' if field == 'status' else 'imports'}.{field}.{value}")
-    return _shorten_text(format_value(value))
+    return format_value(value)
 
 
 def _shorten_text(text: str) -> str:

@@ -82,7 +82,7 @@
   {% call(row) ui.table(report_page, columns, t(text_key ~ ".tab")) %}
   <td>
     {% if row.console_path %}<a href="{{ url(row.console_path) }}">{{ row.name }}</a>{% else %}{{ row.name }}{% endif %}
-    {% if row.username %}<span class="caption">{{ row.username }}</span>{% endif %}
+    {% if row.username %}<p class="caption">{{ row.username }}</p>{% endif %}
   </td>
   {% for name, value in row.figures.items() %}<td class="numeric">{{ figure(value, units[name]) }}</td>{% endfor %}
   {% endcall %}

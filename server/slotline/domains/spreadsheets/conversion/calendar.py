@@ -52,6 +52,8 @@ class EventGroup(NamedTuple):
 
 def convert_calendar(content: bytes, last_year: int) -> Iterator[Record | Problem]:
     """Yield the occurrences and then the warnings. An endless event stops after `last_year`."""
+    if b"\n" not in content:
+        content = content.replace(b"\r", b"\n")
     calendar = _parse_without_events(content)
     counts: Counter[str] = Counter()
     problems = []
@@ -80,10 +82,15 @@ def _parse_without_events(content: bytes) -> Calendar:
     if not _CALENDAR_END.search(content[-1000:]):
         raise InvalidFileError.from_code("truncated_calendar")
     try:
-        text = _FOLD.sub(b"", _EVENT.sub(b"", content)).decode("utf-8-sig").strip()
+        text = _decode_lines(_EVENT.sub(b"", content))
         return Calendar.from_ical(text, multiple=True)[0]
     except (IndexError, *_PARSE_ERRORS) as error:
         raise InvalidFileError.from_code("unreadable_calendar", detail=str(error)[:200]) from error
+
+
+def _decode_lines(content: bytes) -> str:
+    lines = _FOLD.sub(b"", content).decode("utf-8-sig").strip().split("\n")
+    return "\n".join(line.rstrip() for line in lines)
 
 
 def _group_events(content: bytes) -> list[EventGroup]:
@@ -100,7 +107,7 @@ def _group_events(content: bytes) -> list[EventGroup]:
 
 def _parse_event(content: bytes) -> Any:
     """Parse one event, and refuse what the libraries would silently reinterpret."""
-    event: Any = Component.from_ical(_FOLD.sub(b"", content).decode())
+    event: Any = Component.from_ical(_decode_lines(content))
     for name, detail in event.errors:
         if name in (None, "DTSTART", "DTEND", "DURATION", "RRULE", "RDATE", "EXDATE"):
             raise InvalidCellError("invalid_event", detail=f"{name or 'line'}: {detail[:200]}")

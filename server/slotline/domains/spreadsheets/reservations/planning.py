@@ -157,7 +157,9 @@ class _RowPlanner:
         end_date = cells.get("endDate") or (start_text if end_text else "")
         cells["start"], cells["end"] = start_text, _join_date_and_time(end_date, end_text)
         start = parser.parse_cell("start", self._parse_minute)
-        end = parser.parse_cell("end", self._parse_minute)
+        # An end that takes its date from a refused start would only repeat the error.
+        has_end = start is not None or end_date != start_text or bool(split_date(end_text))
+        end = parser.parse_cell("end", self._parse_minute) if has_end else None
         if start and end and end <= start:
             parser.add_problem("end", create_problem("not_after_start"))
         if end and not has_time(cells["end"]):
