@@ -7,7 +7,8 @@ from slotline.core.pagination import PageQuery
 from slotline.core.schema_types import Id
 from slotline.domains.availability.schemas import SuggestionPage
 from slotline.domains.idempotency.service import run_idempotent
-from slotline.domains.reservations import actions, approvals, extensions, queries, service
+from slotline.domains.reservations import actions, approvals, extensions, owners, queries, service
+from slotline.domains.reservations.owners import UserQuery, UserSummaryPage
 from slotline.domains.reservations.schemas import (
     ApprovalPage,
     ApprovedReservation,
@@ -110,3 +111,8 @@ async def list_extensions(context: Reader, reservation_id: Id) -> SuggestionPage
 @router.get("/approvals")
 async def list_approvals(context: Reader, query: Annotated[PageQuery, Query()]) -> ApprovalPage:
     return await approvals.list_approvals(context, query)
+
+
+@router.get("/users")
+async def search_users(context: Reader, query: Annotated[UserQuery, Query()]) -> UserSummaryPage:
+    return UserSummaryPage(items=await owners.search_users(context, query), next_cursor=None)

@@ -67,6 +67,7 @@ ACCESS_TABLE = {
     "release_reservation":     (401,  403,  409,  403,  409,  401,  403),
     "check_in_reservation":    (401,  403,  409,  403,  409,  401,  403),
     "list_extensions":         (401,  403,  200,  403,  200,  401,  403),
+    "search_users":            (401,  403,  403,  200,  200,  401,  403),
     "list_approvals":          (401,  403,  403,  200,  200,  401,  403),
 
     "preview_series":          (401,  200,  200,  200,  200,  401,  403),

@@ -99,6 +99,7 @@ def build_request_data(operation_id, scenario, caller):
             "timeZone": "UTC",
         },
         "get_resource_feed": {"language": "ro"},
+        "search_users": {"search": "user", "limit": 10},
         "get_photo": {"size": "card"},
     }
     bodies = {

@@ -5,6 +5,7 @@ from tests.support.api import (
     get_error,
     get_field_codes,
     get_json,
+    list_ids,
     list_items,
     post_reservation,
     post_series,
@@ -53,3 +54,26 @@ async def test_inactive_owner_is_refused(client, factory, admin, resource):
     response = await post_reservation(client, admin, resource, ownerId=leaver.id)
 
     assert get_field_codes(response) == {"ownerId": "invalid"}
+
+
+@pytest.mark.parametrize("search", ["stefan", "ȘTEFAN", "s.pop"])
+async def test_owner_is_found_by_name_or_username(client, factory, admin, member, search):
+    owner = await factory.create_user(display_name="Ștefan Pop", username="s.pop")
+
+    assert await list_ids(client, admin, "/users", search=search) == [owner.id]
+
+
+async def test_search_lists_active_users_alphabetically(client, factory, admin):
+    await factory.create_user(display_name="Zoe")
+    await factory.create_user(display_name="Ștefan")
+    await factory.create_user(display_name="Leaver", active=False)
+
+    items = await list_items(client, admin, "/users")
+
+    assert [item["displayName"] for item in items] == ["Andrei Admin", "Ștefan", "Zoe"]
+
+
+async def test_administrator_without_a_resource_cannot_search(client, factory):
+    unassigned = await factory.create_admin()
+
+    assert get_error(await client.get("/users", headers=unassigned.headers)) == (403, "forbidden")

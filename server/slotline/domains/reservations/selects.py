@@ -7,6 +7,7 @@ from sqlalchemy import (
     BigInteger,
     ColumnElement,
     FromClause,
+    Interval,
     Result,
     Select,
     any_,
@@ -16,7 +17,7 @@ from sqlalchemy import (
     literal_column,
     select,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, INTERVAL
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from slotline.core.database import fetch_dicts
 from slotline.domains.reservations.schemas import Reservation
@@ -32,7 +33,7 @@ AnySelect = Select[*tuple[Any, ...]]
 START_ORDER = (ReservationRow.start_at, ReservationRow.id)
 HAS_LISTED_ID = ReservationRow.id == any_(bindparam("reservation_ids", type_=ARRAY(BigInteger)))
 
-_MINUTE = literal_column("interval '1 minute'", INTERVAL)
+_MINUTE = literal_column("interval '1 minute'", Interval)
 _RESERVATION_LIST = TypeAdapter(list[Reservation])
 
 
@@ -61,7 +62,7 @@ def select_reservations(source: FromClause, **replacements: ColumnElement[Any]) 
 def build_check_in_deadline(source: FromClause) -> ColumnElement[Any]:
     """Return when the reservation becomes a no-show, or NULL if it cannot become one."""
     row = source.c
-    grace_period = _MINUTE * ResourceRow.check_in_minutes
+    grace_period = ResourceRow.check_in_minutes * _MINUTE
     deadline = func.greatest(row.start_at, row.reviewed_at) + grace_period
     awaits_check_in = (
         ResourceRow.check_in_minutes.is_not(None)
