@@ -51,12 +51,12 @@ module.exports = [
       await page.getByRole('alert').waitFor();
     },
   },
-  createScene('resources-blackouts', STUDIO, '/blackouts'),
+  createScene('resources-blackouts', 'Projector', '/blackouts'),
   {
     name: 'resources-blackout-removal',
     path: 'resources',
     async run(page) {
-      await openResource(page, STUDIO, '/blackouts');
+      await openResource(page, 'Projector', '/blackouts');
       await page.locator('.list .button').first().click();
     },
   },

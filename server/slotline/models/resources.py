@@ -92,7 +92,8 @@ class ResourceRow(Base):
     approval: Mapped[Approval] = mapped_column(Text, server_default="manual")
     allow_release: Mapped[bool] = mapped_column(server_default=false())
     check_in_minutes: Mapped[int | None] = mapped_column(Integer)
-    # When check-in was last turned on or shortened. It does not apply to what began earlier.
+    # When check-in was last turned on or shortened, or a closure was lifted. It does not apply to
+    # reservations that began earlier.
     check_in_since: Mapped[DefaultNow]
     calendar_feed_hash: Mapped[str | None] = mapped_column(unique=True)
 

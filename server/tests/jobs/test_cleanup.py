@@ -6,6 +6,9 @@ from slotline.domains.context import AppContext
 from slotline.jobs.cleanup import delete_expired_rows
 from slotline.models.accounts import PasswordAttemptRow, SessionRow
 from slotline.models.idempotency import IdempotencyKeyRow
+from slotline.models.waitlist import WaitlistEntryRow
+from tests.support.clock import parse_time
+from tests.support.waitlist import create_waitlist_entry
 
 
 async def test_only_expired_sessions_are_deleted(settings, clock, database, factory, member):
@@ -49,3 +52,15 @@ async def test_only_expired_password_attempts_are_deleted(settings, clock, datab
 
     addresses = (await factory.execute(select(PasswordAttemptRow.client_address))).scalars()
     assert list(addresses) == ["192.0.2.2"]
+
+
+async def test_only_ended_waitlist_entries_are_deleted(
+    settings, clock, database, factory, resource, member
+):
+    await create_waitlist_entry(factory, resource, member, "09:00", "10:00")
+    current = await create_waitlist_entry(factory, resource, member, "09:00", "11:00")
+    clock.now = parse_time("10:00")
+
+    await delete_expired_rows(AppContext(settings, clock, database))
+
+    assert list((await factory.execute(select(WaitlistEntryRow.id))).scalars()) == [current.id]

@@ -1,12 +1,17 @@
 import asyncio
 import json
+from types import SimpleNamespace
 
 import httpx
 import pytest
 from websockets.asyncio.client import connect
 
 from slotline.api.live.hub import MAX_SOCKETS_PER_USER
-from tests.support.api import post_message
+from slotline.domains.resources.operator_rules import set_rules
+from slotline.domains.resources.operator_schemas import RuleChanges
+from tests.support.accounts import run_as_operator
+from tests.support.api import post_action, post_message, post_reservation
+from tests.support.blackouts import post_blackout
 from tests.support.notifications import create_notification, notify_owner
 from tests.support.outage import take_database_offline
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
@@ -42,6 +47,44 @@ async def test_notification_reaches_its_recipient(factory, open_socket, resource
     await create_notification(factory, resource, member)
 
     assert await receive_event(websocket) == {"type": "notification_new", "threadId": None}
+
+
+async def test_notification_of_a_message_names_its_thread(
+    client, open_socket, resource, member, admin
+):
+    websocket = await open_socket(admin.token)
+
+    await post_message(client, member, resource)
+
+    await receive_event(websocket)
+    assert await receive_event(websocket) == {"type": "notification_new", "threadId": resource.id}
+
+
+async def test_blackout_reaches_every_user(client, open_socket, resource, member, admin):
+    websocket = await open_socket(member.token)
+
+    await post_blackout(client, admin, resource)
+
+    assert await receive_event(websocket) == {"type": "resource_changed", "resourceId": resource.id}
+
+
+async def test_rule_change_reaches_every_user(factory, open_socket, resource, member):
+    websocket = await open_socket(member.token)
+
+    await run_as_operator(factory, set_rules, resource.id, RuleChanges(buffer_minutes=5))
+
+    assert await receive_event(websocket) == {"type": "resource_changed", "resourceId": resource.id}
+
+
+async def test_cancellation_tells_administrators_that_the_request_is_read(
+    client, open_socket, resource, member, admin
+):
+    request = SimpleNamespace(**(await post_reservation(client, member, resource)).json())
+    websocket = await open_socket(admin.token)
+
+    await post_action(client, member, request, "cancel")
+
+    assert "notifications_read" in [await receive_event_type(websocket) for _ in range(2)]
 
 
 async def test_notification_does_not_reach_another_user(

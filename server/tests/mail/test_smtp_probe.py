@@ -32,13 +32,13 @@ def logins():
 async def tls_settings(settings, authority, logins):
     """Settings for a server that requires STARTTLS and the password in CREDENTIALS."""
 
-    def authenticate(_server, _session, _envelope, _mechanism, credentials):
+    def check_login(_server, _session, _envelope, _mechanism, credentials):
         logins.append(credentials.login)
         return AuthResult(success=credentials.password == b"smtp password", handled=False)
 
     tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     authority.issue_cert("127.0.0.1").configure_cert(tls_context)
-    async with SmtpServer(tls_context=tls_context, authenticator=authenticate) as server:
+    async with SmtpServer(tls_context=tls_context, authenticator=check_login) as server:
         values = server.get_settings() | CREDENTIALS | {"smtp_security": "starttls"}
         yield settings.model_copy(update=values)
 

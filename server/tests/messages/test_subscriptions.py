@@ -5,7 +5,7 @@ from tests.support.notifications import list_recipient_ids
 
 
 @pytest.fixture
-def subscribe(client, resource):
+def set_subscription(client, resource):
     async def put_subscription(user, state, resource_id=resource.id):
         path = f"/resources/{resource_id}/subscription"
         return await client.put(path, json={"state": state}, headers=user.headers)
@@ -14,9 +14,9 @@ def subscribe(client, resource):
 
 
 async def test_follower_without_a_reservation_is_notified(
-    client, factory, resource, member, other_member, subscribe
+    client, factory, resource, member, other_member, set_subscription
 ):
-    await subscribe(other_member, "following")
+    await set_subscription(other_member, "following")
 
     await post_message(client, member, resource)
 
@@ -24,9 +24,9 @@ async def test_follower_without_a_reservation_is_notified(
 
 
 async def test_muted_administrator_is_not_notified(
-    client, factory, resource, member, admin, subscribe
+    client, factory, resource, member, admin, set_subscription
 ):
-    await subscribe(admin, "muted")
+    await set_subscription(admin, "muted")
 
     await post_message(client, member, resource)
 
@@ -34,18 +34,20 @@ async def test_muted_administrator_is_not_notified(
 
 
 async def test_default_restores_the_usual_recipients(
-    client, factory, resource, member, admin, subscribe
+    client, factory, resource, member, admin, set_subscription
 ):
-    await subscribe(admin, "muted")
-    await subscribe(admin, "default")
+    await set_subscription(admin, "muted")
+    await set_subscription(admin, "default")
 
     await post_message(client, member, resource)
 
     assert await list_recipient_ids(factory) == [admin.id]
 
 
-async def test_subscription_applies_to_one_thread(client, factory, member, other_member, subscribe):
-    await subscribe(other_member, "following")
+async def test_subscription_applies_to_one_thread(
+    client, factory, member, other_member, set_subscription
+):
+    await set_subscription(other_member, "following")
 
     await post_message(client, member, await factory.create_resource())
 
@@ -61,17 +63,17 @@ async def test_subscription_applies_to_one_thread(client, factory, member, other
     ],
 )
 async def test_page_reports_the_callers_subscription(
-    client, resource, member, subscribe, states, expected
+    client, resource, member, set_subscription, states, expected
 ):
     for state in states:
-        await subscribe(member, state)
+        await set_subscription(member, state)
 
     page = await get_json(client, member, "/messages", resourceId=resource.id)
 
     assert (page["subscription"], page["isRecipient"]) == expected
 
 
-async def test_inactive_resource_returns_404(factory, member, subscribe):
+async def test_inactive_resource_returns_404(factory, member, set_subscription):
     resource = await factory.create_resource(active=False)
 
-    assert get_error(await subscribe(member, "following", resource.id)) == (404, "not_found")
+    assert get_error(await set_subscription(member, "following", resource.id)) == (404, "not_found")

@@ -64,7 +64,10 @@ async def test_history_pages_newest_first(client, member, notification_ids):
         [notification_ids[2], notification_ids[1]],
         [notification_ids[0]],
     )
-    assert second.json()["nextCursor"] is None
+
+
+async def test_last_page_has_no_cursor(client, member, notification_ids):
+    assert (await get_page(client, member, limit=3)).json()["nextCursor"] is None
 
 
 async def test_poll_returns_later_ids_in_ascending_order(client, member, notification_ids):
@@ -110,10 +113,15 @@ async def test_unread_count_excludes_read_notifications(client, member, notifica
 
 
 async def test_read_by_ids_marks_only_those(client, member, notification_ids):
+    await mark_read(client, member, ids=[notification_ids[1]])
+
+    assert await list_unread_ids(client, member) == [notification_ids[0], notification_ids[2]]
+
+
+async def test_read_returns_the_unread_count(client, member, notification_ids):
     response = await mark_read(client, member, ids=[notification_ids[1]])
 
     assert response.json() == {"unreadCount": 2}
-    assert await list_unread_ids(client, member) == [notification_ids[0], notification_ids[2]]
 
 
 async def test_read_by_max_id_leaves_newer_notifications_unread(client, member, notification_ids):

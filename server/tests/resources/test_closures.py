@@ -5,10 +5,11 @@ from types import SimpleNamespace
 import pytest
 
 from slotline.domains.resources.operator import activate_resource, deactivate_resource
+from slotline.models.resources import ResourceRow
 from tests.support.accounts import run_as_operator
-from tests.support.api import post_series
+from tests.support.api import get_json, post_series
 from tests.support.blackouts import delete_blackout, post_blackout
-from tests.support.clock import format_time
+from tests.support.clock import format_time, parse_time
 from tests.support.notifications import list_notifications, list_recipient_ids
 
 
@@ -115,3 +116,16 @@ async def test_reactivation_marks_the_notification_read(
     await run_as_operator(factory, activate_resource, resource.id)
 
     assert (await list_closures())[0]["readAt"] is not None
+
+
+async def test_lifted_closure_asks_no_check_in_of_a_reservation_in_progress(
+    client, factory, clock, admin, member, resource, approved_reservation
+):
+    await factory.update_row(ResourceRow, resource.id, check_in_minutes=10, check_in_since=clock())
+    blackout = await factory.create_blackout(resource)
+    clock.now = parse_time("10:30")
+
+    await delete_blackout(client, admin, resource, blackout)
+
+    body = await get_json(client, member, f"/reservations/{approved_reservation.id}")
+    assert body["checkInDeadline"] is None

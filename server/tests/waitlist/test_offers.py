@@ -8,8 +8,8 @@ from slotline.domains.settings.operator import SettingChanges, update_settings
 from slotline.domains.waitlist.offers import offer_freed_slots
 from slotline.models.reservations import ReservationRow
 from slotline.models.resources import ResourceRow
-from tests.support.accounts import run_as_operator
-from tests.support.api import build_times, list_ids
+from tests.support.accounts import create_group, run_as_operator
+from tests.support.api import build_times, list_ids, post_action, put_reservation
 from tests.support.blackouts import delete_blackout
 from tests.support.clock import parse_time
 from tests.support.notifications import list_notifications
@@ -33,6 +33,62 @@ async def list_offers(client, factory, resource, other_member):
 @pytest.fixture
 def run_job(settings, clock, database):
     return lambda: offer_freed_slots(AppContext(settings, clock, database))
+
+
+async def test_release_offers_the_time(
+    client, factory, resource, member, approved_reservation, list_offers
+):
+    await factory.update_row(ResourceRow, resource.id, allow_release=True)
+
+    await post_action(client, member, approved_reservation, "release")
+
+    assert await list_offers() == FULL_INTERVAL
+
+
+@pytest.mark.parametrize(("buffer_minutes", "start"), [(0, "10:21"), (10, "10:31")])
+async def test_ending_early_offers_the_rest(
+    client,
+    factory,
+    clock,
+    resource,
+    member,
+    approved_reservation,
+    list_offers,
+    buffer_minutes,
+    start,
+):
+    await factory.update_row(
+        ResourceRow, resource.id, allow_release=True, buffer_minutes=buffer_minutes
+    )
+    clock.now = parse_time("10:20")
+
+    await post_action(client, member, approved_reservation, "release")
+
+    assert await list_offers() == [build_times(start, "11:00")]
+
+
+async def test_rejection_offers_the_time(client, factory, admin, reservation, list_offers):
+    await factory.set_setting("allow_overlap_pending", "false")
+
+    await post_action(client, admin, reservation, "reject")
+
+    assert await list_offers() == FULL_INTERVAL
+
+
+async def test_edit_offers_the_time(client, factory, member, reservation, list_offers):
+    await factory.set_setting("allow_overlap_pending", "false")
+
+    await put_reservation(client, member, reservation, "12:00", "13:00")
+
+    assert await list_offers() == FULL_INTERVAL
+
+
+async def test_member_outside_the_allowed_groups_gets_no_offer(factory, resource, list_offers):
+    await create_group(factory, "Trained")
+
+    await run_as_operator(factory, set_rules, resource.id, RuleChanges(allowed_groups=["Trained"]))
+
+    assert await list_offers() == []
 
 
 async def test_removed_blackout_offers_the_time(client, factory, admin, resource, list_offers):

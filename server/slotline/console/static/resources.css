@@ -8,6 +8,14 @@
   min-width: 0;
 }
 
+.resource-location {
+  min-width: 7.5rem;
+}
+
+.resource-groups .choices {
+  grid-template-columns: minmax(0, 1fr);
+}
+
 .resource-tags {
   display: flex;
   flex-wrap: wrap;
@@ -57,6 +65,11 @@
   cursor: pointer;
 }
 
+.icon-picker .icon {
+  width: 1.5rem;
+  height: 1.5rem;
+}
+
 .icon-picker label:first-child {
   grid-column: span 2;
 }
@@ -66,9 +79,8 @@
 }
 
 .icon-picker label:has(:checked) {
-  background: var(--color-action);
-  color: var(--color-on-action);
-  box-shadow: inset 0 0 0 2px var(--color-on-action);
+  background: var(--color-bar-approved);
+  color: var(--color-on-bar-approved);
 }
 
 .icon-picker label:has(:focus-visible) {

@@ -14,8 +14,8 @@ from slotline.domains.resources.changes import announce_availability_changes
 from slotline.domains.resources.closures import (
     AffectedReservation,
     build_closure_drafts,
+    lift_closures,
     list_affected_reservations,
-    withdraw_closure_notifications,
 )
 from slotline.domains.schedules.policies import lock_resources
 from slotline.models.blackouts import BlackoutRow
@@ -76,7 +76,7 @@ async def delete_blackouts(
     if unknown_ids := set(blackout_ids).difference(blackout.id for blackout in deleted):
         raise ApiError(ErrorCode.NOT_FOUND, f"No blackout has the id {min(unknown_ids)}")
     resource_ids = {blackout.resource_id for blackout in deleted}
-    await withdraw_closure_notifications(context, resource_ids)
+    await lift_closures(context, resource_ids)
     await announce_availability_changes(context, resource_ids, actor_id=actor_id)
     return deleted
 

@@ -21,6 +21,7 @@ from slotline.domains.mail.outbox import load_outbox_backlog
 from slotline.domains.mail.smtp import MailServerError, probe_mail_server
 from slotline.domains.photos.images import PhotoSize
 from slotline.domains.photos.storage import build_photo_path, probe_media_directory
+from slotline.models.base import order_by_name
 from slotline.models.resources import ResourceRow
 
 
@@ -82,7 +83,9 @@ async def _check_photos(connection: AsyncConnection, settings: Settings) -> Chec
         detail = f"{directory} is not a writable directory: {error.strerror}"
         return CheckResult("photos", "error", detail)
 
-    statement = select(ResourceRow.name, ResourceRow.photo_id).order_by(ResourceRow.name)
+    statement = select(ResourceRow.name, ResourceRow.photo_id).order_by(
+        order_by_name(ResourceRow.name)
+    )
     names = [
         name
         for name, photo_id in await connection.execute(statement)

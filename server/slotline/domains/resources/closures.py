@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, exists, literal, select
+from sqlalchemy import ColumnElement, exists, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.intervals import Interval
@@ -100,10 +100,15 @@ def build_closure_drafts(
     ]
 
 
-async def withdraw_closure_notifications(
-    context: AnyWriteContext, resource_ids: Collection[int]
-) -> None:
-    """Mark each `resource_closed` whose closure was lifted as read, so that it is not mailed."""
+async def lift_closures(context: AnyWriteContext, resource_ids: Collection[int]) -> None:
+    """Undo what a closure that no longer applies would still do to the owners."""
+    # An owner who stayed away from a closed resource is not a no-show.
+    await context.connection.execute(
+        update(ResourceRow)
+        .where(ResourceRow.id.in_(resource_ids))
+        .values(check_in_since=context.now)
+    )
+    # A notification that is read is not mailed.
     await withdraw_notifications(
         context,
         NotificationRow.type == "resource_closed",

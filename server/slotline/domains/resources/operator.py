@@ -16,8 +16,8 @@ from slotline.domains.resources.changes import (
 from slotline.domains.resources.closures import (
     AffectedReservation,
     build_closure_drafts,
+    lift_closures,
     list_remaining_reservations,
-    withdraw_closure_notifications,
 )
 from slotline.domains.resources.operator_schemas import ResourceChanges, ResourceFields
 from slotline.domains.resources.records import (
@@ -96,7 +96,7 @@ async def deactivate_resources(
 async def activate_resources(context: OperatorContext, resource_ids: Collection[int]) -> None:
     """The caller holds the locks of `resource_ids`, and records the activity."""
     changed_ids = await _set_active(context, resource_ids, active=True)
-    await withdraw_closure_notifications(context, changed_ids)
+    await lift_closures(context, changed_ids)
     await announce_availability_changes(context, changed_ids, actor_id=context.operator_id)
 
 
@@ -107,8 +107,7 @@ async def _set_active(
     statement = (
         update(ResourceRow)
         .where(filter_by_ids(ResourceRow.id, resource_ids), ResourceRow.active != active)
-        # Nobody can be expected to check in while a resource is hidden.
-        .values(active=active, check_in_since=context.now)
+        .values(active=active)
         .returning(ResourceRow.id)
     )
     return set(await context.connection.scalars(statement))

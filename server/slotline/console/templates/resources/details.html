@@ -15,7 +15,7 @@
     {% if resource.photo_id %}
     {{ parts.photo(resource) }}
     {% else %}
-    <div class="resource-photo tone-brand">{{ icon(resource.icon or "image-outline") }}</div>
+    <div class="resource-photo tone-brand">{{ parts.resource_icon(resource) }}</div>
     {% endif %}
     {{ ui.file_field(form, "file", t("resources.photo.file"), t("resources.photo.hint"), max_photo_bytes, accept="image/jpeg,image/png,image/webp", required=true) }}
     <div class="row">

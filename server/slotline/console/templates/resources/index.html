@@ -23,21 +23,21 @@
   {% call(row) ui.table(table, [
     ("name", t("resources.fields.name")),
     ("location", t("resources.fields.location")),
-    ("capacity", t("resources.fields.capacity"), "numeric"),
+    ("capacity", t("resources.fields.capacity")),
     (none, t("resources.administrators.title")),
     (none, t("resources.rules.title")),
   ], t("navigation.resources")) %}
   <td>
     <div class="resource-name">
-      <span class="icon-tile tone-{{ 'brand' if row.active else 'neutral' }}">{{ icon(row.icon or "cube-outline") }}</span>
+      <span class="icon-tile tone-{{ 'brand' if row.active else 'neutral' }}">{{ parts.resource_icon(row) }}</span>
       <div>
         <a href="{{ url('resources', row.id) }}">{{ row.name }}</a>
         <p class="caption">{{ row.type }} · {{ t("resources.up_to", duration=format.duration(row.max_booking_minutes)) }}</p>
       </div>
     </div>
   </td>
-  <td>{{ row.location or "" }}</td>
-  <td class="numeric">{{ format.number(row.capacity) if row.capacity }}</td>
+  <td class="resource-location">{{ row.location or "" }}</td>
+  <td>{{ format.number(row.capacity) if row.capacity }}</td>
   <td>
     {% if row.administrators %}
     {{ row.administrators|join(", ", attribute="display_name") }}

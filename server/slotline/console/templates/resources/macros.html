@@ -41,6 +41,15 @@
 </fieldset>
 {% endmacro %}
 
+{% macro resource_icon(resource) %}
+{% set icons_by_type = {
+  "room": "door-open", "sală": "door-open",
+  "vehicle": "car-outline", "vehicul": "car-outline",
+  "equipment": "projector", "echipament": "projector",
+} %}
+{{ icon(resource.icon or icons_by_type.get(resource.type|lower, "cube-outline")) }}
+{% endmacro %}
+
 {% macro photo(resource) %}
 <img class="resource-photo" src="{{ url('resources', resource.id, 'photo', v=resource.photo_id) }}" alt="{{ t('resources.photo.alt', name=resource.name) }}">
 {% endmacro %}

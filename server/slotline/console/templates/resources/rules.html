@@ -32,7 +32,7 @@
   {% for group in groups %}
   {% set _ = options.append((group.name, group.name, t("resources.rules.member_count", count=group.member_count))) %}
   {% endfor %}
-  <div class="grid">
+  <div class="grid resource-groups">
     {{ ui.checkbox_group(form, "allowed_groups", t("resources.rules.allowed_groups"), options, t("resources.rules.allowed_groups_hint")) }}
     {{ ui.checkbox_group(form, "automatic_groups", t("resources.rules.automatic_groups"), options, t("resources.rules.automatic_groups_hint")) }}
   </div>
