@@ -43,7 +43,7 @@ async def test_group_is_renamed(browser, factory, group):
 async def test_candidates_omit_the_members(browser, group, other_member):
     page = await browser.open(f"groups/{group.id}/add")
 
-    assert page.list_texts(".person .caption") == ["member2", "operator1"]
+    assert page.list_texts(".username") == ["member2", "operator1"]
 
 
 async def test_selected_people_are_added(browser, group, other_member):
@@ -51,7 +51,7 @@ async def test_selected_people_are_added(browser, group, other_member):
 
     page = await browser.submit(page, "Add selected", user_ids=[other_member.id])
 
-    assert page.list_texts(".person .caption") == ["member1", "member2"]
+    assert page.list_texts(".username") == ["member1", "member2"]
 
 
 async def test_empty_selection_is_refused(browser, group):

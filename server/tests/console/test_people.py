@@ -20,7 +20,7 @@ async def add_person(browser, **values):
 
 
 async def list_usernames(browser, query=""):
-    return (await browser.open(f"people{query}")).list_texts(".person .caption")
+    return (await browser.open(f"people{query}")).list_texts(".username")
 
 
 async def test_search_ignores_diacritics(browser, factory):

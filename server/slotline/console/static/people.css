@@ -6,6 +6,7 @@
 
 .person > div {
   min-width: 0;
+  overflow-wrap: anywhere;
 }
 
 .avatar {
@@ -36,6 +37,18 @@
   gap: var(--space-2);
   padding-left: 3.75rem;
   list-style: none;
+}
+
+.held-reservations li {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: var(--space-4);
+}
+
+.held-reservations a {
+  min-width: 11rem;
+  font-weight: 500;
+  text-decoration: none;
 }
 
 @media (max-width: 72rem) {

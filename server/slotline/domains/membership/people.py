@@ -77,7 +77,6 @@ async def load_people_page(
         query,
         sort_columns={
             "name": order_by_name(UserRow.display_name),
-            "email": func.lower(UserRow.email),
             "role": UserRow.role,
             "status": status,
         },

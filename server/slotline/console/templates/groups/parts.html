@@ -7,7 +7,7 @@
 {% endmacro %}
 
 {# A searchable table of people, whose selected rows are posted to `action`. #}
-{% macro selection_table(action, caption, button_label, variant) %}
+{% macro selection_table(action, caption, button_label, variant, hint=none) %}
 {{ ui.filter_bar(query, t("people.search")) }}
 {% call(form) ui.form(action) %}
 <input type="hidden" name="user_ids[]" value="">
@@ -23,7 +23,12 @@
 <td>{{ row.group_names|join(", ") }}</td>
 <td class="nowrap">{{ people.status_tag(row.status) }}</td>
 {% endcall %}
-{% if table.rows %}<div class="row selection-actions">{{ ui.button(button_label, variant) }}</div>{% endif %}
+{% if table.rows %}
+<div class="row selection-actions">
+  {{ ui.button(button_label, variant) }}
+  {% if hint %}<p class="caption">{{ hint }}</p>{% endif %}
+</div>
+{% endif %}
 {% endcall %}
 {% endmacro %}
 

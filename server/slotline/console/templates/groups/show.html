@@ -13,7 +13,7 @@
   <section class="card stack">
     {% if group.member_count %}
     <h2>{{ t("groups.member_count", count=group.member_count) }}</h2>
-    {{ groups.selection_table(url("groups", group.id, "remove"), t("groups.members"), t("groups.remove_selected"), "danger") }}
+    {{ groups.selection_table(url("groups", group.id, "remove"), t("groups.members"), t("groups.remove_selected"), "danger", t("groups.remove_hint")) }}
     {% else %}
     {% call ui.empty_state("account-multiple-outline", t("groups.no_members")) %}
     {{ ui.link_button(t("groups.add_people"), url("groups", group.id, "add"), icon_name="account-plus-outline") }}

@@ -26,13 +26,11 @@
   {% endif %}
   {% call(row) ui.table(table, [
     ("name", t("people.name")),
-    ("email", t("people.email")),
     (none, t("navigation.groups")),
     ("role", t("people.role")),
     ("status", t("people.status.label")),
   ], t("navigation.people")) %}
-  {{ people.name_cell(row) }}
-  <td class="email-cell">{{ row.email or "" }}</td>
+  {{ people.name_cell(row, shows_email=true) }}
   <td>{{ row.group_names|join(", ") }}</td>
   <td>{{ t("people.roles." ~ row.role) }} {{ ui.tag(t("people.roles.operator"), "accent") if row.is_operator }}</td>
   <td class="nowrap">{{ people.status_tag(row.status) }}</td>

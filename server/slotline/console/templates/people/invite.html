@@ -20,9 +20,9 @@
   {% else %}
   {{ ui.notice(t("people.errors.public_url_missing"), "warning") }}
   {% endif %}
-  {% call(row) ui.table(table, [("name", t("people.name")), ("email", t("people.email"))], t("people.invite.title")) %}
+  {% call(row) ui.table(table, [("name", t("people.name")), (none, t("people.email"))], t("people.invite.title")) %}
   {{ people.name_cell(row) }}
-  <td class="email-cell">{{ row.email or ui.tag(t("people.invite.no_address"), "warning") }}</td>
+  <td class="email-cell">{{ row.email or (ui.tag(t("people.invite.no_address"), "warning") if mail_enabled) }}</td>
   {% endcall %}
   {% endif %}
 </section>

@@ -15,6 +15,7 @@
   {% endfor %}
   <div class="row no-print">
     {{ ui.link_button(t("people.done"), url("people", links[0].user_id) if links|length == 1 else url("people"), "primary") }}
+    {{ ui.button(t("people.print"), icon_name="printer-outline", type="button", data_prints=true) }}
   </div>
 </section>
 {% endblock %}

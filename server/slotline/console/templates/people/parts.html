@@ -5,13 +5,13 @@
 {{ ui.tag(t("people.status." ~ status), tones[status]) }}
 {% endmacro %}
 
-{% macro name_cell(user) %}
+{% macro name_cell(user, shows_email=false) %}
 <td>
   <div class="person">
     <span class="avatar tone-{{ 'brand' if user.active else 'neutral' }}" aria-hidden="true">{{ user.display_name.split()[:2]|map("first")|join|upper }}</span>
     <div>
       <a href="{{ url('people', user.id) }}">{{ user.display_name }}</a>
-      <p class="caption">{{ user.username }}</p>
+      <p class="caption"><span class="username">{{ user.username }}</span>{% if shows_email and user.email %} · {{ user.email }}{% endif %}</p>
     </div>
   </div>
 </td>
@@ -44,11 +44,12 @@
 {% endmacro %}
 
 {# `purpose` is "invitation" or "reset". #}
-{% macro method_field(form, methods, purpose) %}
+{% macro method_field(form, methods, purpose, is_new=false) %}
 {% set options = [] %}
 {% for method in methods %}
 {% set key = "people.methods." ~ method ~ ("_" ~ purpose if method in ("email", "link") else "") %}
-{% set _ = options.append((method, t(key), t(key ~ "_hint"))) %}
+{% set hint_suffix = "_new_hint" if is_new and method in ("password", "directory") else "_hint" %}
+{% set _ = options.append((method, t(key), t(key ~ hint_suffix))) %}
 {% endfor %}
 {{ ui.radio_group(form, "method", t("people.methods.label"), options, hint=t("people.errors.public_url_missing") if "link" not in methods) }}
 {% endmacro %}

@@ -5,7 +5,7 @@
 {% block content %}
 {% if cause == "not_found" %}
 {{ parts.lead("help-circle-outline", t("public.not_found.text"), "warning") }}
-<a class="button button-primary" href="{{ root_url('') }}">{{ t("public.not_found.home") }}</a>
+<a class="button button-primary" href="{{ root_url('') }}">{{ t("public.start_page") }}</a>
 {% else %}
 {{ parts.lead("cloud-off-outline", t("public.unavailable.text"), "danger") }}
 <a class="button button-primary" href="?language={{ language }}">{{ icon("refresh") }}{{ t("public.unavailable.retry") }}</a>

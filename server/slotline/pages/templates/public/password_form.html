@@ -6,7 +6,7 @@
 {% set length_text = t("public.password.length", minimum=min_length, maximum=max_length) %}
 <p class="muted">{{ t("public." ~ link.purpose ~ ".text") }}</p>
 {{ parts.alert(t("public.password.busy")) if error == "busy" }}
-<form class="stack" method="post">
+<form class="stack" method="post" data-mismatch-message="{{ t('public.password.mismatch') }}">
   {# A password manager saves the password under this username. #}
   {{ parts.field("username", t("public.username"), value=link.username, readonly="", autocomplete="username") }}
   {{ parts.field("password", t("public.password.new"), length_text if error == "length", length_text, type="password", minlength=min_length, autocomplete="new-password") }}

@@ -4,5 +4,6 @@
 
 {% block content %}
 {{ parts.lead("account-key-outline", parts.contact_text("public.forgot.ask")) }}
+<a class="button" href="{{ root_url('', {'language': language}) }}">{{ t("public.start_page") }}</a>
 {% if directory_enabled %}<p class="caption page-footer">{{ t("public.forgot.directory") }}</p>{% endif %}
 {% endblock %}
