@@ -14,6 +14,7 @@ import { useCurrentToast } from './hooks/useToast';
 import { FormattersContext } from './i18n/useFormatters';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorBoundary } from './screens/recovery/ErrorBoundary';
+import { TimeZoneGuard } from './screens/recovery/TimeZoneGuard';
 import { getRuntime } from './sync/createRuntime';
 
 function ToastHost() {
@@ -31,7 +32,9 @@ function AppContent({ services }) {
     <FormattersContext value={formatters}>
       <PickerServicesContext value={services}>
         <StatusBar style="auto" />
-        <RootNavigator />
+        <TimeZoneGuard>
+          <RootNavigator />
+        </TimeZoneGuard>
         <ToastHost />
       </PickerServicesContext>
     </FormattersContext>

@@ -4,6 +4,7 @@ import { uuid } from 'expo-modules-core';
 import { sharing } from '../../src/services/sharing';
 import { createPollingSource } from '../../src/sync/createPollingSource';
 import { createFakeBackgroundTask } from '../fakes/createFakeBackgroundTask';
+import { createFakeLinks } from '../fakes/createFakeLinks';
 import { createFakeNotifications } from '../fakes/createFakeNotifications';
 import { createMemoryPhotoCache } from '../fakes/createMemoryPhotoCache';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -63,6 +64,7 @@ export function createBrowserServices() {
     createUuid: uuid.v4,
     DateTimePicker: BrowserDateTimePicker,
     haptics: { notifySuccess: doNothing, notifyError: doNothing },
+    links: createFakeLinks(),
     locale,
     notifications: createFakeNotifications(),
     photoCache: createMemoryPhotoCache((_name, bytes) =>

@@ -14,6 +14,7 @@ export function createFakeNotifications({ permission = 'granted' } = {}) {
     scheduled: [],
     badgeCount: 0,
     channelNames: null,
+    hasExactAlarmSetting: false,
 
     /** Taps a presented or scheduled notification. With no subscriber, this is a cold start. */
     tap(id) {
@@ -30,6 +31,7 @@ export function createFakeNotifications({ permission = 'granted' } = {}) {
     async configureChannels(channelNames) {
       fake.channelNames = channelNames;
     },
+    async openExactAlarmSetting() {},
     // A repeated id is appended, so that a test sees a notification raised twice.
     async present(notification) {
       fake.presented = [...fake.presented, notification];

@@ -1,4 +1,5 @@
 // Resources, Schedule, the reservation form and the waitlist. No scene changes shared data.
+const { listScenes } = require('./listScenes');
 const { createError } = require('./stateScenes');
 
 const WAITLIST_ENTRIES = [
@@ -219,14 +220,6 @@ const administratorScenes = {
     await app.page.getByRole('radio', { name: 'Ioana Marin' }).click();
   },
 };
-
-const listScenes = (username, scenes) =>
-  Object.entries(scenes).map(([name, run]) => ({
-    name,
-    username,
-    run,
-    isBusy: /-(saving|loading)$/.test(name),
-  }));
 
 const browseScenes = [
   ...listScenes('ana.pop', memberScenes),

@@ -1,5 +1,6 @@
 // Each screen with data, its sheets, and the states that only it has. No scene changes shared data.
 const { LONG_RESOURCE_NAME } = require('./addEdgeCases');
+const { listScenes } = require('./listScenes');
 const { createError } = require('./stateScenes');
 
 async function openOwnRequest(app) {
@@ -133,14 +134,6 @@ const longTextScenes = {
   'long-thread': (app) => openThread(app, LONG_RESOURCE_NAME),
   'long-settings': (app) => app.openTab('Settings'),
 };
-
-const listScenes = (username, scenes) =>
-  Object.entries(scenes).map(([name, run]) => ({
-    name,
-    username,
-    run,
-    isBusy: name.endsWith('-saving'),
-  }));
 
 const contentScenes = [
   ...listScenes(undefined, signedOutScenes),

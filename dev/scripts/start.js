@@ -1,8 +1,9 @@
-// `npm run dev`: prepares the database, then runs the API, the proxy and Expo until Ctrl-C.
+// `npm run dev`: prepares the database, then runs the API, the worker, the proxy and Expo until Ctrl-C.
 const { execFile, spawn } = require('node:child_process');
 const { once } = require('node:events');
 const net = require('node:net');
 const path = require('node:path');
+const { createInterface } = require('node:readline');
 const { setTimeout: sleep } = require('node:timers/promises');
 const { parseArgs, promisify } = require('node:util');
 
@@ -106,6 +107,16 @@ async function startApi(environment) {
   return api;
 }
 
+/** The worker releases no-shows and serves the waitlist. It logs every run of a job at INFO. */
+function startWorker(environment) {
+  const worker = startChild(SLOTLINE_PATH, ['worker'], {
+    env: environment,
+    stdio: ['ignore', 1, 'pipe'],
+  });
+  createInterface(worker.stderr).on('line', (line) => line.includes('INFO') || console.error(line));
+  return worker;
+}
+
 function startExpo() {
   const hostMode = settings.isLoopbackOnly ? '--localhost' : '--lan';
   const args = ['start', path.join(PROJECT_ROOT, 'dev'), hostMode, '--port', settings.metroPort];
@@ -135,16 +146,18 @@ async function main() {
   process.on('exit', () => children.forEach((child) => child.kill('SIGTERM')));
 
   await checkPrerequisites();
-  const environment = createServerEnvironment(settings);
+  const environment = { ...createServerEnvironment(settings), SLOTLINE_PUBLIC_URL: DEV_SERVER_URL };
   await createDatabase(options);
   await migrateDatabase(environment);
   await seedIfEmpty(environment);
 
   let api = await startApi(environment);
+  let worker = startWorker(environment);
   async function restartApi(environment) {
-    await stopChild(api);
+    await Promise.all([stopChild(api), stopChild(worker)]);
     await migrateDatabase(environment);
     api = await startApi(environment);
+    worker = startWorker(environment);
   }
   process.on('SIGUSR2', () => restartApi(environment).catch(exitWithError));
 

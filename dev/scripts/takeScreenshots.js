@@ -7,6 +7,7 @@ const dayjs = require('dayjs');
 const { launchChromium } = require('../browser/launchChromium');
 const { openApp, takeScreenshot } = require('../browser/openApp');
 const { renderConsoleScenes } = require('../console/renderConsoleScenes');
+const { accountScenes } = require('../screenshots/accountScenes');
 const { addEdgeCases } = require('../screenshots/addEdgeCases');
 const { browseScenes } = require('../screenshots/browseScenes');
 const { contentScenes } = require('../screenshots/contentScenes');
@@ -39,8 +40,8 @@ async function renderScene({ browser, settings, scene, deviceName }) {
 }
 
 async function renderAppScenes(browser, pattern) {
-  const scenes = [...browseScenes, ...contentScenes, ...stateScenes].filter(({ name }) =>
-    pattern.test(name),
+  const scenes = [...accountScenes, ...browseScenes, ...contentScenes, ...stateScenes].filter(
+    ({ name }) => pattern.test(name),
   );
   if (scenes.length === 0) return 0;
   const { settings, factories, resetClock, stop } = await startPreview(dayjs(NOW));

@@ -29,6 +29,21 @@ export function logIn(http, { username, password }) {
   return http.post('/login', { username, password });
 }
 
+/** @returns {Promise<Schemas['Session']>} */
+export function renewSession(http) {
+  return http.post('/me/session');
+}
+
+/** @returns {Promise<Schemas['SignInOptions']>} */
+export function fetchSignInOptions(http) {
+  return http.get('/sign-in-options');
+}
+
+/** `username` may be an email address. The answer is the same whether or not the account exists. */
+export function requestPasswordReset(http, username) {
+  return http.post('/password-reset', { username });
+}
+
 export function logOut(http) {
   return http.post('/logout');
 }

@@ -61,9 +61,14 @@ export function createFormatters(i18n, is24Hour) {
   }
 
   /** The text for an ApiError. A validation failure is described by its first field error. */
-  function formatError({ code, fieldErrors = {} }) {
+  function formatError({ code, params, fieldErrors = {} }) {
     const [fieldError] = Object.values(fieldErrors);
-    return fieldError ? formatFieldError(fieldError) : t([`errors.${code}`, 'errors.unknown']);
+    if (fieldError) return formatFieldError(fieldError);
+    if (code === 'rate_limited' && params?.retryAfterSeconds) {
+      const duration = t('time.minutes', { count: Math.ceil(params.retryAfterSeconds / 60) });
+      return t('errors.rate_limited_timed', { duration });
+    }
+    return t([`errors.${code}`, 'errors.unknown']);
   }
 
   /** `formatError` for a write. The cause of an outage is stated only while the outage lasts. */

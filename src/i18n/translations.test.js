@@ -11,6 +11,7 @@ const OPERATOR_CODES = [
   'directory_user',
   'group_in_use',
   'group_name_taken',
+  'invalid_hours',
   'last_operator',
   'periods_overlap',
   'public_url_missing',

@@ -1,3 +1,4 @@
+import { AppLinkHost } from './AppLinkHost';
 import { useListPrefetch } from './useListPrefetch';
 import { useNotificationDelivery } from './useNotificationDelivery';
 import { useNotificationLinks } from './useNotificationLinks';
@@ -9,5 +10,5 @@ export function SyncHost() {
   useReminders();
   useListPrefetch();
   useNotificationLinks();
-  return null;
+  return <AppLinkHost />;
 }

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useAccount } from '../hooks/account/useAccount';
 import { useAppResume } from '../hooks/useAppResume';
 import { useRuntime } from '../hooks/useRuntime';
-import { isSessionExpired } from '../sync/createSessionManager';
 import { monitorConnection } from '../sync/monitorConnection';
+import { isSessionExpired } from '../sync/sessionLifetime';
 
 /** Reloads what is on screen when the app resumes and when the server answers again. */
 export function useConnectionRecovery() {
@@ -14,7 +14,7 @@ export function useConnectionRecovery() {
   useEffect(() => monitorConnection(account, services.connectivity), [account, services]);
 
   useAppResume(() => {
-    if (isSessionExpired(account.session)) sessionManager.expireSession();
+    if (isSessionExpired(account.session)) sessionManager.expireSession(account.session);
     else account.cache.invalidateAll();
   });
 }

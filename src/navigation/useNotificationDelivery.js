@@ -12,7 +12,8 @@ function useChannelNames(notifications) {
   const updatesName = t('inbox.channels.updates');
   const remindersName = t('inbox.channels.reminders');
   useEffect(() => {
-    notifications.configureChannels({ updatesName, remindersName });
+    // Expo Go refuses to create channels; Android then uses its fallback channel.
+    notifications.configureChannels({ updatesName, remindersName }).catch(() => {});
   }, [notifications, updatesName, remindersName]);
 }
 
@@ -20,8 +21,9 @@ function useAppIconBadge(notifications) {
   const { data, isStale } = useUnreadCountQuery();
   const { permission } = useNotificationPermission();
   useEffect(() => {
-    // A saved count can be older than the one that the background poll set.
-    if (data && !isStale) notifications.setBadgeCount(data.unreadCount);
+    // A saved count can be older than the one that the background poll set. Some launchers
+    // refuse a badge.
+    if (data && !isStale) notifications.setBadgeCount(data.unreadCount).catch(() => {});
   }, [notifications, data, isStale, permission]);
 }
 

@@ -1,5 +1,6 @@
 // A reservation has copies in several cached results. These functions keep them equal.
 import { mergePages } from '../stores/queryPages';
+import { isActive, isPending } from '../utils/reservations/statuses';
 import { queryGroups } from './queryGroups';
 import { invalidateDayBars, patchDayBars } from './reservationIntervals';
 import { invalidateLists, patchLists, patchRow, patchRows } from './reservationLists';
@@ -98,10 +99,10 @@ export function applyReservation(cache, reservation) {
 }
 
 /** Shows a status that a notification reports, so that it holds even if no request succeeds. */
-export function applyReportedStatus(cache, { reservationId, reportedAt, ...changes }) {
+export function applyReportedStatus(cache, { reservationId, ...changes }) {
   const copy = findCachedReservation(cache.store.getState(), reservationId);
-  if (!copy || copy.status === changes.status) return;
-  if (Date.parse(copy.updatedAt) > Date.parse(reportedAt)) return;
+  // A status only moves forward, so a late notification cannot revive a final one.
+  if (!copy || !isActive(copy) || isPending(changes) || copy.status === changes.status) return;
   const { history, ...row } = copy;
   patchCopies(cache, { rows: [{ ...row, ...changes }], removedIds: [] });
 }

@@ -50,18 +50,18 @@ function patchAvailability(availability, { resourceId, range, rows, changedIds }
 }
 
 export function patchDayBars(cache, change) {
-  const patch = (availability, resourceId, range) =>
+  const patchItem = (availability, resourceId, range) =>
     patchAvailability(availability, { resourceId, range, rows: change.rows, changedIds });
   const changedIds = listChangedIds(change);
 
   cache.updateGroup(queryGroups.availability, (data, key) => {
     if (key[1] === DAILY) {
       return updatePages(data, (days) =>
-        days.map((day) => patch(day, key[2], getDayRange(day.id))),
+        days.map((day) => patchItem(day, key[2], getDayRange(day.id))),
       );
     }
     const range = getWindow(key);
-    const items = data.items.map((item) => patch(item, item.resourceId, range));
+    const items = data.items.map((item) => patchItem(item, item.resourceId, range));
     return items.every((item, index) => item === data.items[index]) ? data : { ...data, items };
   });
 }

@@ -1,8 +1,10 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const UPDATES_CHANNEL_ID = 'updates';
 const REMINDERS_CHANNEL_ID = 'reminders';
+// From Android 12, exact alarms are a setting of their own, which is off by default from 14.
+const EXACT_ALARM_API_LEVEL = 31;
 
 /** Android 13 reports "denied" before the first prompt, so canAskAgain decides. */
 function convertPermission({ status, granted, canAskAgain }) {
@@ -88,6 +90,11 @@ export function createNotifications() {
       return status === 'granted' ? 'granted' : 'denied';
     },
     configureChannels,
+    hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_API_LEVEL,
+    openExactAlarmSetting: () =>
+      Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+        Linking.openSettings(),
+      ),
     present: (notification) => submitNotification(notification, { channelId: UPDATES_CHANNEL_ID }),
     schedule: (notification) =>
       submitNotification(notification, {

@@ -10,6 +10,7 @@ import { createSplashScreen } from './createSplashScreen';
 import { createTransport } from './createTransport';
 import { DateTimePicker } from './DateTimePicker';
 import { haptics } from './haptics';
+import { links } from './links';
 import { locale } from './locale';
 import { photoCache } from './photoCache';
 import { photoPicker } from './photoPicker';
@@ -25,6 +26,7 @@ export function createDeviceServices() {
     createUuid: randomUUID,
     DateTimePicker,
     haptics,
+    links,
     locale,
     notifications: createNotifications(),
     photoCache,

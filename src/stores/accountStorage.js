@@ -4,9 +4,12 @@ function getAccountPrefix({ baseUrl, userId }) {
   return `${ROOT_PREFIX}${userId}@${baseUrl}|`;
 }
 
-/** Removes the stored data of every account, except that of `keptSession` when it is given. */
-export async function removeAccountData(storage, keptSession) {
-  const isKept = (key) => keptSession && key.startsWith(getAccountPrefix(keptSession));
+/**
+ * Removes the stored data of every account. That of `keptSession` stays: all of it, or only the
+ * item `keptName` when that is given.
+ */
+export async function removeAccountData(storage, keptSession, keptName = '') {
+  const isKept = (key) => keptSession && key.startsWith(getAccountPrefix(keptSession) + keptName);
   const keys = await storage.getAllKeys();
   await storage.multiRemove(keys.filter((key) => key.startsWith(ROOT_PREFIX) && !isKept(key)));
 }

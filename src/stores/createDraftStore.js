@@ -1,6 +1,8 @@
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+export const DRAFTS_NAME = 'drafts';
+
 /**
  * The unsent message of each thread, by resource id: `{text, attempt}`. `attempt` holds the body
  * and idempotency key of a send whose outcome is unknown, so it must last as long as the text.
@@ -8,7 +10,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 export function createDraftStore(accountStorage) {
   return createStore(
     persist(() => ({}), {
-      name: 'drafts',
+      name: DRAFTS_NAME,
       version: 1,
       storage: createJSONStorage(() => accountStorage),
       skipHydration: true,

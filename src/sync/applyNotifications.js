@@ -20,7 +20,6 @@ export function applyNotifications(cache, { items, unreadCount }) {
     if (!status) continue;
     applyReportedStatus(cache, {
       reservationId: item.refId,
-      reportedAt: item.createdAt,
       status,
       ...(status === 'rejected' && { rejectReason: item.params.reason }),
     });

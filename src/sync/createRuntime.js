@@ -27,6 +27,8 @@ export function createRuntime(services) {
     preferencesStore,
     sessionManager,
     i18n,
+    launchTimeZone: services.locale.getTimeZone(),
+    linkStore: createStore(() => ({ link: null })),
     toastStore: createStore(() => ({ toast: null })),
     permissionStore: createStore(() => ({ permission: null })),
 

@@ -14,9 +14,10 @@ function isSameReminder(first, second) {
 
 /**
  * Makes the scheduled reminders match the user's `reservations`, the preference and the language.
- * A reminder whose time has passed is shown at once, unless it has been shown before.
+ * A reminder whose time has passed is shown at once, unless it has been shown before. `isForced`
+ * also schedules the unchanged ones again.
  */
-export function reconcileReminders({ runtime, account, reservations }) {
+export function reconcileReminders({ runtime, account, reservations, isForced }) {
   const { notifications } = runtime.services;
   return enqueueTask(async () => {
     // By reminder id, the time in epoch milliseconds for which it was last scheduled.
@@ -37,8 +38,8 @@ export function reconcileReminders({ runtime, account, reservations }) {
       const isIssued = isLate && previousDates[id] <= earliestDate;
       if (!isIssued && (!isPermitted || account.signal.aborted)) continue;
       dates[id] = isIssued ? previousDates[id] : reminder.date.getTime();
-      if (isIssued || scheduled.some((other) => isSameReminder(reminder, other))) continue;
-      await notifications.schedule(reminder);
+      const isScheduled = !isForced && scheduled.some((other) => isSameReminder(reminder, other));
+      if (!isIssued && !isScheduled) await notifications.schedule(reminder);
     }
 
     const isObsolete = (id) => id.startsWith(REMINDER_ID_PREFIX) && !(id in dates);

@@ -1,6 +1,11 @@
 // A colon followed by a digit starts a port, as in "booking.local:8443".
 const SCHEME_PATTERN = /^([a-z][a-z0-9+.-]*):(?!\d)/i;
 
+/** A server's address as the app displays it. */
+export function formatServerUrl(baseUrl) {
+  return baseUrl.replace('https://', '');
+}
+
 /**
  * Normalises a typed server address.
  * @returns {{baseUrl: string} | {errorCode: 'invalid_address' | 'not_https'}}

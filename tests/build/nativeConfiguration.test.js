@@ -73,9 +73,12 @@ describe('the generated Android project', () => {
     expect(listPermissions({ isRemoved: false }).sort()).toEqual([
       'INTERNET',
       'SCHEDULE_EXACT_ALARM',
-      'USE_EXACT_ALARM',
       'VIBRATE',
     ]);
+  });
+
+  test('opens slotline: links', () => {
+    expect(AndroidConfig.Scheme.hasScheme('slotline', manifest)).toBe(true);
   });
 
   test('turns off WebSocket redirects before React Native loads', () => {
@@ -146,6 +149,10 @@ describe('the generated iOS project', () => {
       'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  test('opens slotline: links', () => {
+    expect(readInfo().CFBundleURLTypes[0].CFBundleURLSchemes).toContain('slotline');
   });
 
   test('may run the background poll', () => {

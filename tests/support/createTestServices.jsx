@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 
 import { createFakeBackgroundTask } from '../../dev/fakes/createFakeBackgroundTask';
+import { createFakeLinks } from '../../dev/fakes/createFakeLinks';
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications';
 import { createMemoryPhotoCache } from '../../dev/fakes/createMemoryPhotoCache';
 import { createPollingSource } from '../../src/sync/createPollingSource';
@@ -23,6 +24,7 @@ export function createTestServices({ deviceLanguage = 'en', permission } = {}) {
     createUuid: randomUUID,
     DateTimePicker: FakeDateTimePicker,
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn() },
+    links: createFakeLinks(),
     locale: {
       getLanguageCode: () => deviceLanguage,
       uses24HourClock: () => true,

@@ -1,6 +1,7 @@
 export * from './actions';
 export * from './faults';
 export { launchApp, launchOnTab } from './launchApp';
+export * from './responses';
 export * from './screens';
 export * from './setUpServer';
 export * from './team';

@@ -65,7 +65,7 @@ export async function launchApp({
   const setAppState = (state) => act(async () => changeAppState(state));
   let rendering = null;
 
-  async function start({ waitsForRequests = true } = {}) {
+  async function startApp({ waitsForRequests = true } = {}) {
     services.splashScreen.hide.mockClear();
     rendering = render(<App services={services} />, { wrapper: network.wrapper });
     await waitFor(() => expect(services.splashScreen.hide).toHaveBeenCalled(), { interval: 10 });
@@ -90,7 +90,7 @@ export async function launchApp({
     return network.close();
   };
   if (user) storeSession(services, server.url, user);
-  await start();
+  await startApp();
 
   return {
     get services() {
@@ -120,7 +120,7 @@ export async function launchApp({
     /** Force-quits the app and starts it again on the same storage. */
     async relaunch(options) {
       quit();
-      await start(options);
+      await startApp(options);
     },
 
     /** Moves the clocks of the app and the server forward. Timers run, and their requests complete. */

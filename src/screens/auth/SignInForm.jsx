@@ -1,32 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormPasswordField, FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
+import { useSession } from '../../hooks/account/useSession';
 import { usePreference } from '../../hooks/useRuntime';
 import { useFormatters } from '../../i18n/useFormatters';
 import { parseServerUrl } from '../../utils/parseServerUrl';
-import { useSignIn } from './useSignIn';
-
-const signInSchema = z.object({
-  address: z.string().superRefine((address, context) => {
-    const { errorCode } = parseServerUrl(address);
-    if (errorCode) context.addIssue({ code: 'custom', message: `errors.${errorCode}` });
-  }),
-  username: z.string().trim().min(1, 'auth.usernameRequired'),
-  password: z.string().min(1, 'auth.passwordRequired'),
-});
+import { ForgotPasswordSheet } from './ForgotPasswordSheet';
+import { SignInLink } from './SignInLink';
+import { signInSchema } from './signInSchema';
+import { useConnectionTest, useSignIn } from './useSignIn';
 
 export function SignInForm() {
   const { t, formatError } = useFormatters();
   const [lastServerUrl] = usePreference('lastServerUrl');
-  const { connectionTest, signIn } = useSignIn();
+  const { lastUsername = '' } = useSession();
+  const connectionTest = useConnectionTest();
+  const signIn = useSignIn();
+  // The `{baseUrl, username}` for which Forgot password is open, or null.
+  const [helpTarget, setHelpTarget] = useState(null);
   const { control, handleSubmit, trigger, getValues, setValue, setFocus, clearErrors } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { address: lastServerUrl, username: '', password: '' },
+    defaultValues: { address: lastServerUrl, username: lastUsername, password: '' },
     reValidateMode: 'onSubmit',
   });
 
@@ -48,8 +47,27 @@ export function SignInForm() {
 
   function handleEdit(name) {
     clearErrors(name);
+    signIn.cancel();
     signIn.clearError();
     if (name === 'address') connectionTest.reset();
+  }
+
+  function fillFromLink({ baseUrl, username }) {
+    const changes = Object.entries({ address: baseUrl, username }).filter(
+      ([name, value]) => value && value !== getValues(name),
+    );
+    for (const [name, value] of changes) {
+      setValue(name, value);
+      handleEdit(name);
+    }
+    // A password that was typed for one server or user must not be sent for another.
+    if (changes.length > 0) setValue('password', '');
+    setHelpTarget(null);
+  }
+
+  async function openPasswordHelp() {
+    if (!(await trigger('address', { shouldFocus: true }))) return;
+    setHelpTarget({ baseUrl: normalizeAddress(), username: getValues('username') });
   }
 
   return (
@@ -87,6 +105,8 @@ export function SignInForm() {
         name="username"
         label={t('auth.username')}
         icon="account-outline"
+        placeholder={t('auth.usernameOrEmail')}
+        inputMode="email"
         autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}
@@ -105,7 +125,24 @@ export function SignInForm() {
         onSubmitEditing={handleSignIn}
       />
       {signIn.error && <Notice message={formatError(signIn.error)} />}
+      {signIn.isQueued && (
+        <Notice
+          isAnnounced
+          tone="brand"
+          icon="timer-sand"
+          message={t('auth.queued')}
+          detail={t('auth.queuedDetail')}
+        />
+      )}
       <Button label={t('auth.signIn')} isBusy={signIn.isPending} onPress={handleSignIn} />
+      <Button
+        isCompact
+        variant="text"
+        label={t(signIn.isQueued ? 'common.cancel' : 'auth.forgotPassword')}
+        onPress={signIn.isQueued ? signIn.cancel : openPasswordHelp}
+      />
+      {helpTarget && <ForgotPasswordSheet {...helpTarget} onClose={() => setHelpTarget(null)} />}
+      <SignInLink onFill={fillFromLink} />
     </Card>
   );
 }

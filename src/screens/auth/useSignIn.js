@@ -1,33 +1,55 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useSession } from '../../hooks/account/useSession';
 import { useMutation } from '../../hooks/useMutation';
 
-/** The two actions of the sign-in screen: `connectionTest` and the `signIn` mutation. */
-export function useSignIn() {
-  const { testConnection, signIn } = useSession();
-  const [testState, setTestState] = useState({});
-  const abortControllerRef = useRef(null);
+/** `abort()` aborts the last signal of `createSignal()`, as do the next one and unmounting. */
+function useAbortSignal() {
+  const controllerRef = useRef(null);
+  const abort = () => controllerRef.current?.abort();
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function resetTest() {
-    abortControllerRef.current?.abort();
-    setTestState({});
+  function createSignal() {
+    abort();
+    controllerRef.current = new AbortController();
+    return controllerRef.current.signal;
   }
+  return { createSignal, abort };
+}
 
-  async function runTest(baseUrl) {
-    resetTest();
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    setTestState({ isPending: true });
+export function useConnectionTest() {
+  const { testConnection } = useSession();
+  const { createSignal, abort } = useAbortSignal();
+  const [state, setState] = useState({});
+
+  async function run(baseUrl) {
+    const signal = createSignal();
+    setState({ isPending: true });
     const outcome = await testConnection(baseUrl, signal).then(
       (serverVersion) => ({ serverVersion }),
       (error) => ({ error }),
     );
-    if (!signal.aborted) setTestState(outcome);
+    if (!signal.aborted) setState(outcome);
   }
 
-  return {
-    connectionTest: { ...testState, run: runTest, reset: resetTest },
-    signIn: useMutation(signIn),
-  };
+  function reset() {
+    abort();
+    setState({});
+  }
+
+  return { ...state, run, reset };
+}
+
+/** The sign-in mutation. `isQueued` is true while it waits for a busy server; `cancel()` ends it. */
+export function useSignIn() {
+  const { signIn } = useSession();
+  const { createSignal, abort } = useAbortSignal();
+  const [isQueued, setIsQueued] = useState(false);
+
+  const mutation = useMutation((credentials) =>
+    signIn(credentials, { signal: createSignal(), onBusy: () => setIsQueued(true) }).finally(() =>
+      setIsQueued(false),
+    ),
+  );
+  return { ...mutation, isQueued, cancel: abort };
 }

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
+import { formatServerUrl } from '../../utils/parseServerUrl';
 
 export function UserCard({ user }) {
   const { t } = useTranslation();
@@ -19,8 +21,29 @@ export function UserCard({ user }) {
         <Text variant="caption" color="secondaryOnBrand">
           {user.username} · {t(user.role === 'admin' ? 'common.administrator' : 'common.member')}
         </Text>
+        {user.groups?.length > 0 && (
+          <Text variant="caption" color="secondaryOnBrand">
+            {t('settings.groups', { names: user.groups.join(', ') })}
+          </Text>
+        )}
       </View>
     </Card>
+  );
+}
+
+/** Stands in place of Change password for an account whose password the directory holds. */
+export function DirectoryNote() {
+  const { t } = useTranslation();
+  return (
+    <View accessible style={styles.card}>
+      <Icon name="domain" color="link" />
+      <View style={styles.texts}>
+        <Text variant="input">{t('settings.directoryAccount')}</Text>
+        <Text variant="caption" color="secondaryText">
+          {t('settings.directoryHelp')}
+        </Text>
+      </View>
+    </View>
   );
 }
 
@@ -33,7 +56,7 @@ export function ServerCard({ baseUrl, serverVersion, isOffline }) {
         tone={isOffline ? 'warning' : 'success'}
       />
       <View style={styles.texts}>
-        <Text variant="strong">{baseUrl.replace('https://', '')}</Text>
+        <Text variant="strong">{formatServerUrl(baseUrl)}</Text>
         <Text variant="caption" color="secondaryText">
           {t(isOffline ? 'settings.disconnected' : 'settings.connected', {
             version: serverVersion,

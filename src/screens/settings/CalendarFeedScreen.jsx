@@ -12,39 +12,38 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { WriteNotice } from '../../components/WriteNotice';
 import { useIsOffline } from '../../hooks/account/useAccount';
-import { useProfile } from '../../hooks/account/useProfile';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { CalendarLinkCard } from './CalendarLinkCard';
-import { useCalendarFeed } from './useAccountSettings';
+import { useCalendarFeed } from './useCalendarFeed';
+
+const LINK_WARNINGS = ['revoked', 'unknown', 'lost'];
 
 export function CalendarFeedScreen({ navigation }) {
   const { t } = useFormatters();
-  const { calendarFeedActive } = useProfile().user;
   const { showSuccess } = useToast();
   const isOffline = useIsOffline();
-  const { creation, revocation } = useCalendarFeed();
-  const [feedUrl, setFeedUrl] = useState(null);
+  const { linkState, feedUrl, creation, revocation } = useCalendarFeed();
+  const hasLink = linkState === 'active' || linkState === 'shown';
   // The action that awaits confirmation: "replace", "revoke" or null.
   const [pendingAction, setPendingAction] = useState(null);
   const isRevoking = pendingAction === 'revoke';
   const mutation = isRevoking ? revocation : creation;
 
-  async function createLink() {
-    const { data, error } = await creation.run();
-    // Without an answer, the link on screen may have been replaced.
-    if (error?.isOfflineCause) setFeedUrl(null);
-    if (!data) return;
-    setFeedUrl(data);
-    setPendingAction(null);
+  // The state of the link answers a failed attempt once it shows that the attempt was applied.
+  const unresolvedError = (linkState !== 'lost' && creation.error) || (hasLink && revocation.error);
+
+  async function confirmAction() {
+    const { data, error } = await mutation.run({ mayReplace: true });
+    // Without an answer, the sheet must not offer to keep a link that may be gone.
+    if (data || error?.isOutcomeUnknown) setPendingAction(null);
+    if (data && isRevoking) showSuccess(t('settings.calendarRevoked'));
   }
 
-  async function revokeLink() {
-    const { data } = await revocation.run();
-    if (!data) return;
-    setFeedUrl(null);
-    setPendingAction(null);
-    showSuccess(t('settings.calendarRevoked'));
+  function openSheet(action) {
+    creation.clearError();
+    revocation.clearError();
+    setPendingAction(action);
   }
 
   function closeSheet() {
@@ -56,7 +55,16 @@ export function CalendarFeedScreen({ navigation }) {
     <Screen>
       <NavigationBar title={t('settings.calendar')} onBack={navigation.goBack} />
       <ScrollContent>
-        {calendarFeedActive ? (
+        {LINK_WARNINGS.includes(linkState) && (
+          <Notice
+            isAnnounced
+            tone="warning"
+            icon="link-variant-off"
+            message={t(`settings.calendarState.${linkState}`)}
+            detail={t(`settings.calendarState.${linkState}Detail`)}
+          />
+        )}
+        {hasLink ? (
           <CalendarLinkCard feedUrl={feedUrl} />
         ) : (
           <Card variant="hero">
@@ -75,20 +83,20 @@ export function CalendarFeedScreen({ navigation }) {
         />
       </ScrollContent>
       <ActionBar>
-        <WriteNotice isOffline={isOffline} error={pendingAction ? null : creation.error} />
-        {calendarFeedActive ? (
+        <WriteNotice isOffline={isOffline} error={pendingAction ? null : unresolvedError} />
+        {hasLink ? (
           <>
             <Button
               variant="secondary"
               label={t('settings.calendarReplace')}
               isDisabled={isOffline}
-              onPress={() => setPendingAction('replace')}
+              onPress={() => openSheet('replace')}
             />
             <Button
               variant="danger"
               label={t('settings.calendarRevoke')}
               isDisabled={isOffline}
-              onPress={() => setPendingAction('revoke')}
+              onPress={() => openSheet('revoke')}
             />
           </>
         ) : (
@@ -96,7 +104,9 @@ export function CalendarFeedScreen({ navigation }) {
             label={t('settings.calendarCreate')}
             isBusy={creation.isPending}
             isDisabled={isOffline}
-            onPress={createLink}
+            onPress={() =>
+              creation.run({ mayReplace: linkState === 'lost' || linkState === 'unknown' })
+            }
           />
         )}
       </ActionBar>
@@ -111,7 +121,7 @@ export function CalendarFeedScreen({ navigation }) {
           error={mutation.error}
           isBusy={mutation.isPending}
           isOffline={isOffline}
-          onConfirm={isRevoking ? revokeLink : createLink}
+          onConfirm={confirmAction}
           onClose={closeSheet}
         />
       )}

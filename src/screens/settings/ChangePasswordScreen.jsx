@@ -29,9 +29,10 @@ const passwordSchema = z.object({
 /** Opened from Settings, and the only screen while the account has a one-time password. */
 export function ChangePasswordScreen({ navigation }) {
   const { t, formatFieldError } = useFormatters();
-  const { mustChangePassword } = useProfile().user;
+  const { user } = useProfile();
+  const { mustChangePassword } = user;
   const { signOut, oneTimePassword = '' } = useSession();
-  const { showSuccess } = useToast();
+  const { showSuccess, showError } = useToast();
   const isOffline = useIsOffline();
   const change = usePasswordChange();
   const { control, handleSubmit, setFocus } = useForm({
@@ -41,9 +42,11 @@ export function ChangePasswordScreen({ navigation }) {
 
   const handleSave = handleSubmit(async (passwords) => {
     if (isOffline) return;
-    const { data } = await change.run(passwords);
+    const { data } = await change.run(passwords, user);
     if (!data) return;
-    showSuccess(t('settings.passwordChanged'));
+    if (data.newPassword !== passwords.newPassword) showError(t('settings.passwordChangedEarlier'));
+    else if (data.wasCalendarFeedActive) showSuccess(t('settings.passwordChangedCalendarOff'));
+    else showSuccess(t('settings.passwordChanged'));
     // The user may have left the screen while the request was running.
     if (!mustChangePassword && navigation.isFocused()) navigation.goBack();
   });
@@ -86,6 +89,13 @@ export function ChangePasswordScreen({ navigation }) {
             {t('settings.passwordHelp', { minLength: MIN_PASSWORD_LENGTH })}
           </Text>
         </Card>
+        {user.calendarFeedActive && (
+          <Notice
+            tone="warning"
+            icon="calendar-remove-outline"
+            message={t('settings.passwordEndsCalendar')}
+          />
+        )}
         {mustChangePassword && (
           <Button variant="text" label={t('auth.signOut')} onPress={signOut} />
         )}

@@ -1,16 +1,19 @@
 import { useState } from 'react';
 
+import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { LinkRow } from '../../components/LinkRow';
+import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { usePreference } from '../../hooks/useRuntime';
+import { usePreference, useServices } from '../../hooks/useRuntime';
 import { useFormatters } from '../../i18n/useFormatters';
 
 const REMINDER_OPTIONS = [null, 5, 15, 60];
 
 export function ReminderSetting() {
   const { t, formatDuration } = useFormatters();
+  const { notifications } = useServices();
   const [reminderMinutes, setReminderMinutes] = usePreference('reminderMinutes');
   const [isChoosing, setIsChoosing] = useState(false);
 
@@ -46,6 +49,21 @@ export function ReminderSetting() {
               />
             ))}
           </ChipGroup>
+          {notifications.hasExactAlarmSetting && (
+            <>
+              <Notice
+                tone="brand"
+                icon="alarm"
+                message={t('settings.exactAlarms')}
+                detail={t('settings.exactAlarmsDetail')}
+              />
+              <Button
+                variant="secondary"
+                label={t('settings.exactAlarmsOpen')}
+                onPress={() => notifications.openExactAlarmSetting()}
+              />
+            </>
+          )}
         </Sheet>
       )}
     </>

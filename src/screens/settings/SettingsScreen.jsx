@@ -12,7 +12,7 @@ import { useAccount, useIsOffline } from '../../hooks/account/useAccount';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useSession } from '../../hooks/account/useSession';
 import { usePreference } from '../../hooks/useRuntime';
-import { ServerCard, UserCard } from './AccountCards';
+import { DirectoryNote, ServerCard, UserCard } from './AccountCards';
 import { EmailSetting } from './EmailSetting';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderSetting } from './ReminderSetting';
@@ -29,6 +29,11 @@ export function SettingsScreen({ navigation }) {
   const { signOut } = useSession();
   const isOffline = useIsOffline();
   const [language, setLanguage] = usePreference('language');
+
+  function formatCalendarState() {
+    if (user.calendarFeedActive) return t('settings.calendarOn');
+    return user.calendarFeedRevokedAt ? t('settings.calendarTurnedOff') : undefined;
+  }
 
   return (
     <Screen>
@@ -57,15 +62,19 @@ export function SettingsScreen({ navigation }) {
           <LinkRow
             icon="calendar-sync-outline"
             label={t('settings.calendar')}
-            value={user.calendarFeedActive ? t('settings.calendarOn') : undefined}
+            value={formatCalendarState()}
             onPress={() => navigation.navigate('CalendarFeed')}
           />
           <Divider />
-          <LinkRow
-            icon="key-outline"
-            label={t('settings.changePassword')}
-            onPress={() => navigation.navigate('ChangePassword')}
-          />
+          {user.isDirectoryUser ? (
+            <DirectoryNote />
+          ) : (
+            <LinkRow
+              icon="key-outline"
+              label={t('settings.changePassword')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+          )}
         </Card>
         <ServerCard baseUrl={session.baseUrl} serverVersion={serverVersion} isOffline={isOffline} />
         <Button variant="danger" icon="logout" label={t('auth.signOut')} onPress={signOut} />

@@ -1,19 +1,34 @@
-import {
-  changePassword,
-  createCalendarFeed,
-  revokeCalendarFeed,
-  updatePreferences,
-} from '../../api/account';
+import { changePassword, fetchMe, updatePreferences } from '../../api/account';
+import { retryWhileBusy } from '../../api/retryWhileBusy';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useMutation } from '../../hooks/useMutation';
-import { updateCachedUser } from '../../queries/profile';
+import { profileQuery, updateCachedUser } from '../../queries/profile';
 
+/**
+ * `run(passwords, user)` resolves with `{newPassword, wasCalendarFeedActive}`. After a lost response
+ * these can belong to the earlier attempt. `user` is the profile before the change.
+ */
 export function usePasswordChange() {
-  const { http, cache } = useAccount();
-  return useMutation(async (passwords) => {
-    await changePassword(http, passwords);
-    updateCachedUser(cache, { mustChangePassword: false });
-  });
+  const { http, cache, signal } = useAccount();
+
+  function applyChange({ newPassword }, user) {
+    updateCachedUser(cache, { mustChangePassword: false, calendarFeedActive: false });
+    cache.invalidateQuery(profileQuery.key);
+    return { newPassword, wasCalendarFeedActive: user.calendarFeedActive };
+  }
+
+  async function sendChange(passwords, user) {
+    await retryWhileBusy(() => changePassword(http, passwords), { signal });
+    return applyChange(passwords, user);
+  }
+
+  async function findResult(passwords, user) {
+    const { passwordChangedAt } = await fetchMe(http);
+    const isChanged = (passwordChangedAt ?? null) !== (user.passwordChangedAt ?? null);
+    return isChanged ? applyChange(passwords, user) : undefined;
+  }
+
+  return useMutation(sendChange, { findResult });
 }
 
 export function useEmailPreferenceChange() {
@@ -21,20 +36,4 @@ export function useEmailPreferenceChange() {
   return useMutation(async (emailNotifications) => {
     updateCachedUser(cache, await updatePreferences(http, { emailNotifications }));
   });
-}
-
-/** `creation.run()` resolves with the feed's full address, which the server shows only once. */
-export function useCalendarFeed() {
-  const { http, cache, session } = useAccount();
-  return {
-    creation: useMutation(async () => {
-      const { feedPath } = await createCalendarFeed(http);
-      updateCachedUser(cache, { calendarFeedActive: true });
-      return session.baseUrl + feedPath;
-    }),
-    revocation: useMutation(async () => {
-      await revokeCalendarFeed(http);
-      updateCachedUser(cache, { calendarFeedActive: false });
-    }),
-  };
 }

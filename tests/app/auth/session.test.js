@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { launchApp, openTab, press, setUpServer } from '../../support';
 
@@ -51,10 +51,9 @@ test('Sign out leaves only the preferences on the phone', async () => {
   const { app } = await launchSignedIn();
 
   await signOut();
+  await app.waitForRequests();
 
-  await waitFor(() =>
-    expect([...app.services.storage.items.keys()]).toEqual(['slotline.preferences']),
-  );
+  expect([...app.services.storage.items.keys()]).toEqual(['slotline.preferences']);
   expect(app.services.secureStore.items.size).toBe(0);
 });
 

@@ -68,6 +68,15 @@ test('signing in opens Resources, whatever the case and spaces of the username',
   expect(await screen.findByRole('heading', { name: 'Resources' })).toBeOnTheScreen();
 });
 
+test('an email address signs in', async () => {
+  const { password } = await server.createUser({ email: 'ana@example.org' });
+  await launchApp({ server });
+
+  await submitSignIn(server.url, { username: 'ana@example.org', password });
+
+  expect(await screen.findByRole('heading', { name: 'Resources' })).toBeOnTheScreen();
+});
+
 test('the token is kept in secure storage only', async () => {
   const { services } = await launchApp({ server });
 

@@ -156,6 +156,7 @@ const WRITES = [
   {
     name: 'creating a calendar link',
     route: 'POST /me/calendar-feed',
+    firstRoute: 'GET /me',
     button: 'Create link',
     getRetained: getText('Create link'),
     async prepare() {
@@ -192,7 +193,7 @@ describe.each(WRITES)('$name', (write) => {
   test('names a timeout and loses nothing', async () => {
     const app = await submitWithFault(TIMEOUT.fault);
 
-    await app.timeOutRequest(route);
+    await app.timeOutRequest(write.firstRoute ?? route);
 
     expect(await screen.findByRole('alert', { name: TIMEOUT.message })).toBeOnTheScreen();
     expect(getRetained()).toBeOnTheScreen();

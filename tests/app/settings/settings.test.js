@@ -58,11 +58,17 @@ test('a wrong current password is shown at its field', async () => {
   expect(await screen.findByText('That is not your current password')).toBeOnTheScreen();
 });
 
-test('a one-time password must be changed before the tabs open', async () => {
+test('a one-time password keeps the tabs closed', async () => {
   const user = await server.createUser({ mustChangePassword: true });
   await launchApp({ server, user });
+
   await screen.findByText('Choose your password');
   expect(screen.queryByRole(TAB_ROLE, { name: 'Settings' })).not.toBeOnTheScreen();
+});
+
+test('replacing a one-time password opens the tabs', async () => {
+  const user = await server.createUser({ mustChangePassword: true });
+  await launchApp({ server, user });
 
   await savePassword(user.password);
 

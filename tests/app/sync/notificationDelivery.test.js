@@ -148,13 +148,22 @@ describe('in the background', () => {
     expect(app.notifications.presented).toEqual([]);
   });
 
+  test('the task sets the badge', async () => {
+    const app = await launchAs(team.mihai);
+    app.quit();
+    await team.postMessage('While away');
+
+    await pollInBackground(app.services);
+
+    expect(app.notifications.badgeCount).toBe(1);
+  });
+
   test('an item that the task raised is not raised again on resume', async () => {
     const app = await launchAs(team.mihai);
     await app.setAppState('background');
     await team.postMessage('While away');
 
     await pollInBackground(app.services);
-    expect(app.notifications.badgeCount).toBe(1);
     await app.setAppState('active');
     await app.waitForRequests();
 
@@ -178,17 +187,23 @@ describe('in the background', () => {
     expect(app.notifications.presented).toEqual([]);
   });
 
-  test('a tap that launches the app opens the subject and marks it read', async () => {
-    const app = await launchAs(team.mihai);
-    app.quit();
-    await team.postMessage('Who has the remote?');
-    await pollInBackground(app.services);
+  describe('a tap that launches the app', () => {
+    beforeEach(async () => {
+      const app = await launchAs(team.mihai);
+      app.quit();
+      await team.postMessage('Who has the remote?');
+      await pollInBackground(app.services);
+      app.notifications.tap(app.notifications.presented[0].id);
+      await app.relaunch();
+    });
 
-    app.notifications.tap(app.notifications.presented[0].id);
-    await app.relaunch();
+    test('opens the subject', async () => {
+      expect(await screen.findByRole('article', { name: /Who has the remote/ })).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByRole('article', { name: /Who has the remote/ })).toBeOnTheScreen();
-    await press('Back');
-    expect(await findInboxTab(0)).toBeOnTheScreen();
+    test('marks the notification read', async () => {
+      await press('Back');
+      expect(await findInboxTab(0)).toBeOnTheScreen();
+    });
   });
 });
