@@ -40,6 +40,7 @@ export function createFakeNotifications({ permission = 'granted' } = {}) {
       fake.scheduled = [...omitById(fake.scheduled, notification.id), notification];
     },
     listScheduled: async () => fake.scheduled.map(({ date, ...notification }) => notification),
+    listPresented: async () => fake.presented.map(({ id, data }) => ({ id, data })),
     async cancelScheduled(id) {
       fake.scheduled = omitById(fake.scheduled, id);
     },

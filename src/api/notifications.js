@@ -34,7 +34,7 @@ export function fetchUnreadCount(http) {
 }
 
 /**
- * @param {{ids: number[]} | {maxId: number}} selector
+ * @param {{ids: number[]} | {maxId: number} | {threadId: number, maxMessageId: number}} selector
  * @returns {Promise<Schemas['UnreadCount']>}
  */
 export function markNotificationsRead(http, selector) {

@@ -1,20 +1,65 @@
+import { MAX_PAGE_SIZE } from '../api/createHttpClient';
 import { fetchMessages } from '../api/messages';
 import { queryGroups } from './queryGroups';
 
-/** A resource's messages, newest first. */
+// New messages join the first page, so a thread that is never reloaded would grow without end.
+const MAX_FIRST_PAGE_LENGTH = 1000;
+
+function mergeMessages(messages, newMessages) {
+  const messagesById = new Map([...messages, ...newMessages].map((item) => [item.id, item]));
+  return [...messagesById.values()].sort((a, b) => b.id - a.id);
+}
+
+function updateFirstPage({ pages: [firstPage, ...olderPages] }, getChanges) {
+  return { pages: [{ ...firstPage, ...getChanges(firstPage) }, ...olderPages] };
+}
+
+/**
+ * A resource's messages, newest first. The first page's `syncedId` is the id up to which none is
+ * missing. The user's own reply can lie above it until the messages before that reply have loaded.
+ */
 export function createThreadQuery(resourceId) {
-  return {
-    key: [queryGroups.messages, resourceId],
-    loadPage: (http, cursor) => fetchMessages(http, { resourceId, cursor }),
-  };
+  async function loadPage(http, cursor) {
+    const page = await fetchMessages(http, { resourceId, cursor });
+    return { ...page, syncedId: page.items[0]?.id ?? 0 };
+  }
+
+  async function loadChanges(http, data) {
+    const loadNewestPage = async () => ({ pages: [await loadPage(http)] });
+    const { syncedId, items: loadedItems } = data.pages[0];
+    if (syncedId === undefined || loadedItems.length > MAX_FIRST_PAGE_LENGTH) {
+      return loadNewestPage();
+    }
+
+    const params = { resourceId, afterId: syncedId, limit: MAX_PAGE_SIZE };
+    const { items, nextCursor, ...subscriptionFields } = await fetchMessages(http, params);
+    if (nextCursor) return loadNewestPage();
+    return updateFirstPage(data, () => ({
+      ...subscriptionFields,
+      items: mergeMessages(loadedItems, items),
+      syncedId: items.at(-1)?.id ?? syncedId,
+    }));
+  }
+
+  return { key: [queryGroups.messages, resourceId], loadPage, loadChanges };
+}
+
+function updateThread(cache, resourceId, getChanges) {
+  cache.updateGroup(queryGroups.messages, (data, [, threadId]) =>
+    threadId === resourceId ? updateFirstPage(data, getChanges) : data,
+  );
 }
 
 export function insertMessage(cache, message) {
-  cache.updateGroup(queryGroups.messages, (data, [, resourceId]) => {
-    const [firstPage, ...olderPages] = data.pages;
-    // A socket event can load the message before the response to its own request arrives.
-    const isNewest = firstPage.items.every(({ id }) => id < message.id);
-    if (resourceId !== message.resourceId || !isNewest) return data;
-    return { pages: [{ ...firstPage, items: [message, ...firstPage.items] }, ...olderPages] };
-  });
+  updateThread(cache, message.resourceId, ({ items }) => ({
+    items: mergeMessages(items, [message]),
+  }));
+}
+
+/** @param {'following' | 'muted'} subscription */
+export function applySubscription(cache, resourceId, subscription) {
+  updateThread(cache, resourceId, () => ({
+    subscription,
+    isRecipient: subscription === 'following',
+  }));
 }

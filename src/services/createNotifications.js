@@ -44,6 +44,14 @@ async function listScheduled() {
   }));
 }
 
+async function listPresented() {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  return notifications.map(({ request }) => ({
+    id: request.identifier,
+    data: request.content.data,
+  }));
+}
+
 async function setBadgeCount(count) {
   // On Android, setting 0 also dismisses every presented notification, reminders included.
   if (count !== (await Notifications.getBadgeCountAsync())) {
@@ -103,6 +111,7 @@ export function createNotifications() {
         channelId: REMINDERS_CHANNEL_ID,
       }),
     listScheduled,
+    listPresented,
     cancelScheduled: (id) => Notifications.cancelScheduledNotificationAsync(id),
     dismiss: (id) => Notifications.dismissNotificationAsync(id),
     clearAll,

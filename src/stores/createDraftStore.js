@@ -4,8 +4,9 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 export const DRAFTS_NAME = 'drafts';
 
 /**
- * The unsent message of each thread, by resource id: `{text, attempt}`. `attempt` holds the body
- * and idempotency key of a send whose outcome is unknown, so it must last as long as the text.
+ * The unsent message of each thread, by resource id: `{text, attempt}`. `attempt` is the
+ * `{body, idempotencyKey, afterId}` of a send whose outcome is unknown, so it must last as long as
+ * the text.
  */
 export function createDraftStore(accountStorage) {
   return createStore(

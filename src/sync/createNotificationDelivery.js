@@ -4,7 +4,6 @@ import { queryGroups, scheduleGroups } from '../queries/queryGroups';
 import { subscribeToPollRequests, takeAnnouncements } from '../stores/createDeliveryStore';
 import { applyNotifications } from './applyNotifications';
 import { raiseNotifications, readCursor } from './localNotifications';
-import { markViewed } from './readState';
 
 const isMessage = (notification) => notification.type === 'message_new';
 
@@ -42,13 +41,11 @@ export function createNotificationDelivery({ runtime, account }) {
   async function handleItems(items, { isFirstSync = false, unreadCount } = {}) {
     const { visibleThreadId } = deliveryStore.getState();
     const isVisible = (item) => isMessage(item) && item.resourceId === visibleThreadId;
-    const visibleIds = items.filter(isVisible).map((item) => item.id);
 
     // The first sync reports an existing notification, which the inbox loads by itself.
     const newItems = isFirstSync ? [] : items;
     applyNotifications(cache, { items: newItems, unreadCount });
     invalidateSubjects(newItems);
-    if (visibleIds.length > 0) await markViewed({ runtime, account }, visibleIds);
 
     const isSilent = (item) => isFirstSync || isVisible(item);
     await raiseNotifications({ runtime, account, items, isSilent });

@@ -13,6 +13,11 @@ function getLocalNotificationId(notificationId) {
   return `notification-${notificationId}`;
 }
 
+/** What a local notification carries, for the tap that opens it and for its dismissal. */
+export function toLocalData(notification) {
+  return { notificationId: notification.id, ...getNotificationSubject(notification) };
+}
+
 /** The id of the newest notification that this phone has handled; null before the first sync. */
 export async function readCursor(account) {
   return JSON.parse(await account.storage.getItem(CURSOR_NAME));
@@ -27,7 +32,7 @@ function buildLocalNotifications(items, formatters) {
   }
   return items.map((item) => {
     const { title, details } = describeNotification(item, formatters);
-    const data = { notificationId: item.id, ...getNotificationSubject(item) };
+    const data = toLocalData(item);
     return { id: getLocalNotificationId(item.id), title, body: details.join('\n'), data };
   });
 }
@@ -51,8 +56,11 @@ export function raiseNotifications({ runtime, account, items, isSilent }) {
   });
 }
 
-/** Removes the local notifications for the server's `ids` from the notification centre. */
-export function dismissNotifications(notifications, { ids, includesSummary }) {
-  const localIds = [...ids.map(getLocalNotificationId), ...(includesSummary ? [SUMMARY_ID] : [])];
-  return Promise.allSettled(localIds.map((id) => notifications.dismiss(id)));
+/** Removes from the notification centre those for whose `toLocalData` `isDismissed` is true. */
+export async function dismissNotifications(notifications, { isDismissed, includesSummary }) {
+  const presented = await notifications.listPresented().catch(() => []);
+  const dismissals = presented
+    .filter(({ id, data }) => (id === SUMMARY_ID ? includesSummary : isDismissed(data ?? {})))
+    .map(({ id }) => notifications.dismiss(id));
+  await Promise.allSettled(dismissals);
 }

@@ -1,32 +1,51 @@
-import { markNotificationsRead } from '../api/notifications';
+import { fetchNotifications, markNotificationsRead } from '../api/notifications';
+import { unreadCountQuery } from '../queries/notifications';
 import { queryGroups } from '../queries/queryGroups';
-import { dismissNotifications } from './localNotifications';
+import { dismissNotifications, toLocalData } from './localNotifications';
+
+/** Whether `selector` covers the notification that `toLocalData` describes. */
+function isSelected(selector, { notificationId, threadId, messageId }) {
+  if (selector.ids) return selector.ids.includes(notificationId);
+  if (selector.threadId)
+    return threadId === selector.threadId && messageId <= selector.maxMessageId;
+  return notificationId <= selector.maxId;
+}
 
 /**
  * Marks notifications as read on the server, then in the cache and in the notification centre.
- * @param {{ids: number[]} | {maxId: number}} selector
+ * Resolves with the number that remain unread.
+ * @param {{ids: number[]} | {maxId: number} | {threadId: number, maxMessageId: number}} selector
  */
-export async function markRead({ runtime, account }, selector) {
+async function markRead({ runtime, account }, selector) {
   const { unreadCount } = await markNotificationsRead(account.http, selector);
   const readAt = new Date().toISOString();
-  const isSelected = ({ id }) => selector.ids?.includes(id) ?? id <= selector.maxId;
-  const markedIds = [];
 
-  account.cache.updateGroup(queryGroups.unreadCount, () => ({ unreadCount }));
+  account.cache.setData(unreadCountQuery.key, { unreadCount });
   account.cache.updateItems(queryGroups.notifications, (items) =>
-    items.map((item) => {
-      if (item.readAt || !isSelected(item)) return item;
-      markedIds.push(item.id);
-      return { ...item, readAt };
-    }),
+    items.map((item) =>
+      item.readAt || !isSelected(selector, toLocalData(item)) ? item : { ...item, readAt },
+    ),
   );
   await dismissNotifications(runtime.services.notifications, {
-    ids: selector.ids ?? markedIds,
+    isDismissed: (data) => isSelected(selector, data),
     includesSummary: unreadCount === 0,
   });
+  return unreadCount;
+}
+
+/** Marks every notification, also those above `newestLoadedId`, which the inbox has yet to load. */
+export async function markAllRead(context, newestLoadedId) {
+  if ((await markRead(context, { maxId: newestLoadedId })) === 0) return;
+  const { items } = await fetchNotifications(context.account.http, { limit: 1 });
+  await markRead(context, { maxId: items[0].id });
 }
 
 /** `markRead` as a side effect of viewing. After a failure the notifications stay unread. */
 export function markViewed(context, ids) {
   return markRead(context, { ids }).catch(() => {});
+}
+
+/** Marks a thread's notifications up to the last message that the user has seen. */
+export function markThreadRead(context, threadId, maxMessageId) {
+  return markRead(context, { threadId, maxMessageId });
 }

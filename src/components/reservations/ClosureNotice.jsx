@@ -1,15 +1,13 @@
 import { useFormatters } from '../../i18n/useFormatters';
+import { findClosure } from '../../utils/reservations/closures';
 import { isSameDate } from '../../utils/time/wallClock';
 import { Notice } from '../Notice';
 
-/** "Closed: new carpet", for the `closure` of a reservation in a list. */
-export function formatClosureSummary({ cause, reason }, t) {
-  return t(`detail.closure.summary.${cause}`, { reason });
-}
-
 /** Says that the resource is closed during `reservation`, and why. Without a closure it is absent. */
-export function ClosureNotice({ reservation: { closure, start, end }, style }) {
+export function ClosureNotice({ reservation, style }) {
   const { t, formatClosedPeriod, formatTimeRange } = useFormatters();
+  const { start, end } = reservation;
+  const closure = findClosure(reservation);
   if (!closure) return null;
 
   if (closure.cause === 'inactive') {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
+import { formatClosureSummary } from '../../utils/reservations/closures';
 import { capitalizeText } from '../../utils/text';
 import { countDaysBetween } from '../../utils/time/wallClock';
 import { IconLine } from '../IconLine';
@@ -10,7 +11,6 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useHighlightStyle } from '../useHighlightStyle';
 import { useIsNarrow } from '../useIsNarrow';
-import { formatClosureSummary } from './ClosureNotice';
 import { StatusLabel } from './StatusLabel';
 
 /** A time, with "+1" or "−2" raised after it when it lies on another day than `date`. */
@@ -42,8 +42,8 @@ export const ReservationRow = memo(function ReservationRow({
   const { t, formatClockChange, formatInterval, is24Hour } = useFormatters();
   const highlightStyle = useHighlightStyle(isHighlighted);
   const isStatusInline = !useIsNarrow();
-  const { start, end, status, closure } = reservation;
-  const closureText = closure && !isClosureHidden && formatClosureSummary(closure, t);
+  const { start, end, status } = reservation;
+  const closureText = !isClosureHidden && formatClosureSummary(reservation, t);
   const clockChange = formatClockChange(start, end);
   const label = [
     title,

@@ -10,6 +10,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { ReasonField, useReasonForm } from '../reservations/ReasonField';
 import { groupIntoRequests } from './approvalRequests';
 import { ChangedDates } from './ChangedDates';
+import { usePressGuard } from './usePressGuard';
 import { useRevisedRequests } from './useRevisedRequests';
 
 function RequestSummary({ reservations }) {
@@ -39,7 +40,6 @@ export function RejectForm({
   cause,
   defaultReason,
   mutation,
-  guardProps,
   onChangeReason,
   onSubmit,
   onClose,
@@ -52,6 +52,10 @@ export function RejectForm({
   const editedRows = revisedRows.filter((row) => !reservations.includes(row));
   const requests = groupIntoRequests(reservations);
   const count = reservations.length;
+  // An edit swaps the buttons, and the offer for competing requests opens under the finger.
+  const guardProps = usePressGuard(`[${editedRows.map(({ version }) => version)}]`, {
+    isInitiallyActive: cause === 'competing',
+  });
 
   function acceptEdits() {
     mutation.clearError();

@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useToast';
 import { getLayoutKey } from './approvalRequests';
 import { OccurrenceResults } from './OccurrenceResults';
 import { RejectForm } from './RejectForm';
-import { useSettlingDelay } from './useSettlingDelay';
+import { usePressGuard } from './usePressGuard';
 
 const ReviewContext = createContext(null);
 
@@ -18,7 +18,6 @@ const hasRefusal = (results) => results.some(({ error }) => error);
 /** A typed reason belongs to exactly these reservations, at these versions. */
 const getDraftKey = (reservations) => reservations.map(({ id, version }) => [id, version]).join();
 
-/** `guardProps` make a Button ignore presses, without a change of colour, just after the list moved. */
 export function useReviewContext() {
   return useContext(ReviewContext);
 }
@@ -32,14 +31,14 @@ export function ReviewProvider({ reservations, children }) {
   const { t } = useTranslation();
   const toast = useToast();
   const rejection = useStatusChange('reject');
-  const isSettling = useSettlingDelay(getLayoutKey(reservations, useCurrentMinute()));
+  const guardProps = usePressGuard(getLayoutKey(reservations, useCurrentMinute()));
   const [rejectForm, setRejectForm] = useState(null);
   const [report, setReport] = useState(null);
   const [reasonDrafts] = useState(() => new Map());
 
   const review = useMemo(
     () => ({
-      guardProps: isSettling ? { disabled: true } : {},
+      guardProps,
       openRejectForm: setRejectForm,
 
       reportApproval({ results, competingRequests }) {
@@ -50,7 +49,7 @@ export function ReviewProvider({ reservations, children }) {
         setRejectForm((form) => form ?? { cause: 'competing', reservations: competingRequests });
       },
     }),
-    [isSettling, t, toast],
+    [guardProps, t, toast],
   );
 
   function describeRejection(results, reason) {
@@ -104,7 +103,6 @@ export function ReviewProvider({ reservations, children }) {
           cause={cause}
           defaultReason={reasonDrafts.get(draftKey) ?? defaultReason}
           mutation={rejection}
-          guardProps={review.guardProps}
           onChangeReason={(reason) => reasonDrafts.set(draftKey, reason)}
           onSubmit={reject}
           onClose={closeRejectForm}

@@ -22,6 +22,7 @@ import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useToast } from '../../hooks/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
+import { findReusedKeyError } from '../../utils/findReusedKeyError';
 import { createDaytimeInput } from '../../utils/reservations/defaultSlot';
 import { createTextSchema } from '../../utils/textSchema';
 import { resolveIntervalInput, validateIntervalInput } from '../../utils/time/intervalInput';
@@ -85,8 +86,7 @@ export function BlackoutFormScreen({ navigation, route }) {
       ...toInterval(resolveIntervalInput(interval)),
     });
     // The form was changed after a save whose response was lost. The list shows what that stored.
-    const isSavedEarlier = error?.fieldErrors['Idempotency-Key']?.code === 'idempotency_key_reused';
-    if (!data && !isSavedEarlier) return;
+    if (!data && !findReusedKeyError(error)) return;
 
     if (data) toast.showSuccess(t('blackouts.added'));
     else toast.showError(t('blackouts.addedEarlier'));

@@ -8,7 +8,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { notificationsQuery } from '../../queries/notifications';
 import { selectIsOffline } from '../../stores/createConnectionStore';
 import { requestPoll } from '../../stores/createDeliveryStore';
-import { markRead, markViewed } from '../../sync/readState';
+import { markAllRead, markViewed } from '../../sync/readState';
 import {
   getNotificationSubject,
   getSubjectRoute,
@@ -46,9 +46,9 @@ export function useOpenNotification() {
   );
 }
 
-/** `run(maxId)` marks every notification up to that id, including pages that are not loaded. */
+/** `run(newestLoadedId)` marks every notification, including those that are not loaded. */
 export function useMarkAllRead() {
   const runtime = useRuntime();
   const account = useAccount();
-  return useMutation((maxId) => markRead({ runtime, account }, { maxId }));
+  return useMutation((newestLoadedId) => markAllRead({ runtime, account }, newestLoadedId));
 }

@@ -9,21 +9,23 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useIsOffline } from '../../hooks/account/useAccount';
-import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useFormatters } from '../../i18n/useFormatters';
 import { sizes, spacing } from '../../theme';
 import { countCodePoints } from '../../utils/text';
 import { MAX_MESSAGE_LENGTH, messageSchema } from './messageDraft';
-import { useDraft, useSendMessage } from './useThread';
+import { useMessageDraft } from './useMessageDraft';
 
 const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH - 200;
 
-export function Composer({ resourceId, onSent }) {
+export function Composer({ resourceId, thread, onDelivered }) {
   const { t, formatWriteError } = useFormatters();
   const isOffline = useIsOffline();
-  const { requestPermission } = useNotificationPermission();
-  const [draftText, setDraftText] = useDraft(resourceId);
-  const sendMessage = useSendMessage(resourceId);
+  const {
+    text: draftText,
+    setText,
+    sending,
+    isEarlierTextDelivered,
+  } = useMessageDraft(resourceId, thread, onDelivered);
   const { control, handleSubmit, getValues, reset } = useForm({
     defaultValues: { body: draftText },
     resolver: zodResolver(messageSchema),
@@ -34,34 +36,33 @@ export function Composer({ resourceId, onSent }) {
     if (getValues('body') !== draftText) reset({ body: draftText });
   }, [draftText, getValues, reset]);
 
-  function handleChangeText(text) {
-    setDraftText(text);
-    sendMessage.clearError();
-  }
-
-  async function submitMessage({ body }) {
-    const { data } = await sendMessage.run(body);
-    if (!data) return;
-    onSent();
-    await requestPermission();
-  }
-
   const length = countCodePoints(draftText);
   const isTooLong = length > MAX_MESSAGE_LENGTH;
 
   return (
     <ActionBar isSticky={false}>
-      {sendMessage.error && (
+      {sending.error && (
         <Notice
           isPinned
-          message={t('messages.sendFailed')}
-          detail={formatWriteError(sendMessage.error, isOffline)}
+          message={t(
+            sending.error.isOfflineCause ? 'messages.sendUnconfirmed' : 'messages.sendFailed',
+          )}
+          detail={formatWriteError(sending.error, isOffline)}
+        />
+      )}
+      {isEarlierTextDelivered && (
+        <Notice
+          isAnnounced
+          isPinned
+          tone="warning"
+          message={t('messages.earlierDelivered')}
+          detail={t('messages.earlierDeliveredHint')}
         />
       )}
       {isTooLong && (
         <Notice isPinned message={t('fieldErrors.too_long', { count: MAX_MESSAGE_LENGTH })} />
       )}
-      {isOffline && !sendMessage.error && (
+      {isOffline && !sending.error && (
         <Text variant="caption" color="secondaryText">
           {t('messages.offline')}
         </Text>
@@ -79,7 +80,7 @@ export function Composer({ resourceId, onSent }) {
           isLabelHidden
           label={t('messages.label')}
           placeholder={t('messages.placeholder')}
-          onChangeText={handleChangeText}
+          onChangeText={setText}
           style={styles.field}
           inputStyle={styles.input}
         />
@@ -87,9 +88,9 @@ export function Composer({ resourceId, onSent }) {
           variant="primary"
           icon="send"
           label={t('messages.send')}
-          isBusy={sendMessage.isPending}
+          isBusy={sending.isPending}
           isDisabled={isOffline || length === 0 || isTooLong}
-          onPress={handleSubmit(submitMessage)}
+          onPress={handleSubmit(({ body }) => sending.run(body))}
         />
       </View>
     </ActionBar>

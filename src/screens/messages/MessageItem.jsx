@@ -41,7 +41,7 @@ function OwnMessage({ message, isFirstOfGroup }) {
   );
 }
 
-function ReceivedMessage({ message, isFirstOfGroup }) {
+function ReceivedMessage({ message, isFirstOfGroup, isHighlighted }) {
   const styles = useStyles();
   const { t, formatTime } = useFormatters();
   const name = message.senderDisplayName;
@@ -49,7 +49,12 @@ function ReceivedMessage({ message, isFirstOfGroup }) {
     <View accessible role="article" style={styles.receivedRow}>
       <View style={styles.avatar}>{isFirstOfGroup && <Avatar name={name} />}</View>
       <View
-        style={[styles.bubble, styles.receivedBubble, isFirstOfGroup && styles.firstReceivedBubble]}
+        style={[
+          styles.bubble,
+          styles.receivedBubble,
+          isFirstOfGroup && styles.firstReceivedBubble,
+          isHighlighted && styles.highlightedBubble,
+        ]}
       >
         <Text variant="captionStrong" color="accent">
           {message.senderIsAdministrator ? `${name} · ${t('common.administrator')}` : name}
@@ -103,6 +108,7 @@ const useStyles = createThemedStyles((palette) => ({
   firstOwnBubble: { borderTopRightRadius: spacing.xs },
   receivedBubble: { borderWidth: 1, borderColor: palette.divider, backgroundColor: palette.card },
   firstReceivedBubble: { borderTopLeftRadius: spacing.xs },
+  highlightedBubble: { borderColor: palette.action, backgroundColor: palette.accentTint },
   receipt: {
     flexDirection: 'row',
     flexWrap: 'wrap',

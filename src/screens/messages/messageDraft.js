@@ -13,3 +13,13 @@ export function removeSentText(draftText, sentBody) {
   const text = draftText.trimStart();
   return text.startsWith(sentBody) ? text.slice(sentBody.length).trimStart() : draftText;
 }
+
+/** Whether `messages` hold the one that a send without a response may have stored. */
+export function isAttemptDelivered(attempt, messages, userId) {
+  // Without `afterId` the thread was not loaded, so an older message could have the same words.
+  if (attempt?.afterId === undefined || !messages) return false;
+  return messages.some(
+    ({ id, senderId, body }) =>
+      id > attempt.afterId && senderId === userId && body === attempt.body,
+  );
+}

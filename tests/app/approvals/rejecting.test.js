@@ -57,11 +57,10 @@ test('the reason survives closing the sheet', async () => {
 });
 
 test('an edit that arrives under the open sheet is shown in place of its button', async () => {
-  const { app, extendRequest } = await launchWithRequest(server);
+  const { extendRequest } = await launchWithRequest(server);
   await enterReason('Too early');
 
   await extendRequest();
-  await app.resume();
 
   expect(await screen.findByText('Tue 12 Jan, 10:00 – 12:00')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Reject request' })).not.toBeOnTheScreen();

@@ -122,6 +122,7 @@ test('an affected request leaves the list once it is rejected', async () => {
   await addBlackout('Repainting');
 
   await press(/, Pending$/);
+  await screen.findByText('History');
   await press('Reject');
   await press('Reject request');
   await screen.findByText('Reservation rejected');

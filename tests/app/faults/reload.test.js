@@ -47,14 +47,14 @@ const SCREENS = [
     content: 'Ana Pop',
   },
   {
-    name: 'All mine',
+    name: 'My reservations',
     route: 'GET /reservations',
     prepare() {
       server.getData().reservations[0].userId = server.getUser('mihai.ionescu').id;
     },
     async open() {
       await openTab('Reservations');
-      await press('All mine');
+      await press('My past and later reservations');
     },
     content: 'Supplier interview',
   },

@@ -61,6 +61,29 @@ test('a series is one row that opens the series', async () => {
   expect(await screen.findByText(/Every week/)).toBeOnTheScreen();
 });
 
+test('the review of one date of a series opens that date', async () => {
+  const { items } = await team.createSeries({ frequency: 'weekly', occurrenceCount: 3 });
+  await server.changeStatus(items[2], { resource: team.resource, status: 'approved' });
+  await launchInbox();
+
+  await press(/Boardroom: request approved/);
+
+  expect(await screen.findByText('Tuesday, 26 January')).toBeOnTheScreen();
+});
+
+test('a freed time opens the filled form', async () => {
+  const taken = await team.createReservation({ user: team.radu, status: 'approved' });
+  const { start, end } = taken;
+  await team.ana.api.post('/waitlist', { resourceId: team.resource.id, start, end });
+  await server.runCommand('reservation', 'cancel', String(taken.id), '--reason', 'Moved');
+  await launchInbox();
+
+  await press(/Boardroom: your time is free/);
+
+  await screen.findByRole('button', { name: 'Start', value: { text: '10:00' } });
+  expect(screen.getByRole('button', { name: 'End', value: { text: '11:00' } })).toBeOnTheScreen();
+});
+
 test('scrolling to the end loads older notifications', async () => {
   await insertNotifications(60);
   await launchInbox();
@@ -82,6 +105,18 @@ test('Mark all read clears the dots and both badges, older pages included', asyn
   expect(await findInboxTab(0)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Unread/ })).not.toBeOnTheScreen();
   await waitFor(() => expect(app.notifications.badgeCount).toBe(0));
+});
+
+test('Mark all read also marks what the list has not loaded yet', async () => {
+  await insertNotifications(1);
+  await launchInbox();
+  await insertNotifications(2);
+
+  await press('Mark all read');
+
+  await waitFor(async () =>
+    expect(await team.ana.api.get('/notifications/unread-count')).toEqual({ unreadCount: 0 }),
+  );
 });
 
 test('Mark all read dismisses the presented notifications', async () => {

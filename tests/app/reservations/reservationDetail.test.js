@@ -12,10 +12,10 @@ import {
 
 const server = setUpServer();
 
-async function launchDetail(reservationValues) {
+async function launchDetail(reservationValues, viewer = 'ana') {
   const team = await createTeam(server);
   await team.createReservation(reservationValues);
-  const app = await launchApp({ server, user: team.ana });
+  const app = await launchApp({ server, user: team[viewer] });
   await openReservation();
   return { app, ...team };
 }
@@ -41,6 +41,36 @@ test('a cancellation by the operator shows the reason', async () => {
   await openReservation();
 
   expect(await screen.findByText('Water leak')).toBeOnTheScreen();
+});
+
+test.each([
+  [false, 'Only you and this resource’s administrators see this'],
+  [true, 'Everyone in your organisation sees this'],
+])(
+  'with descriptionShared %s, the description says who reads it',
+  async (descriptionShared, text) => {
+    await launchDetail({ status: 'approved', description: 'Interview', descriptionShared });
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);
+
+test("another member's private description is absent", async () => {
+  await launchDetail({ status: 'approved', description: 'Interview' }, 'radu');
+
+  await screen.findByText('History');
+  expect(screen.queryByText('Interview')).not.toBeOnTheScreen();
+});
+
+test('the history of a reservation made for somebody else names both', async () => {
+  const { ana, mihai, resource } = await createTeam(server, { approval: 'automatic' });
+  const times = { start: '2027-01-12T08:00:00Z', end: '2027-01-12T09:00:00Z' };
+  await mihai.api.post('/reservations', { resourceId: resource.id, ownerId: ana.id, ...times });
+
+  await openNotification(ana);
+
+  await screen.findByText('Requested for Ana Pop');
+  expect(screen.getByText(/^Mihai Ionescu · /)).toBeOnTheScreen();
 });
 
 test('the history names the reviewer', async () => {
@@ -113,9 +143,10 @@ test('a reservation that was only listed opens offline', async () => {
 test('a reservation that the user may no longer see is shown as gone', async () => {
   const { radu, resource, createReservation } = await createTeam(server);
   const reservation = await createReservation();
-  await launchApp({ server, user: radu });
+  const app = await launchApp({ server, user: radu });
   await openTab('Reservations');
   await screen.findByRole('button', { name: /^Boardroom, / });
+  await app.blockSocket();
   await server.changeStatus(reservation, { resource, status: 'rejected' });
 
   await press(/^Boardroom, /);
@@ -124,6 +155,20 @@ test('a reservation that the user may no longer see is shown as gone', async () 
 });
 
 describe('from a notification', () => {
+  test("the administrator sees the queue's warnings", async () => {
+    const { mihai, radu, resource, createReservation } = await createTeam(server);
+    const { start, end } = await createReservation();
+    await createReservation({ user: radu });
+    await server.createBlackout({ resource, start, end, reason: 'Painting' });
+    await launchApp({ server, user: mihai });
+    await openTab('Inbox');
+
+    await press(/new request, Ana Pop/);
+
+    expect(await screen.findByText('Overlaps 1 other request')).toBeOnTheScreen();
+    expect(screen.getByText(/^Closed .*: Painting$/)).toBeOnTheScreen();
+  });
+
   test('the administrator can approve the request', async () => {
     const { mihai, ana, createReservation } = await createTeam(server);
     await createReservation();

@@ -111,6 +111,28 @@ describe('offline after a restart', () => {
     expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
   });
 
+  describe('with more reservations than the one saved page', () => {
+    beforeEach(async () => {
+      const { ana, radu, createReservation, createSeries } = await createTeam(server);
+      await createSeries({ frequency: 'daily', occurrenceCount: 51 }, { user: radu });
+      await createSeries({ frequency: 'daily', occurrenceCount: 51 }, { user: radu });
+      await createReservation({ date: '2027-03-20' });
+      await relaunchOffline(await launchOnTab('Reservations', { server, user: ana }));
+      await press('3 months', 'radio');
+    });
+
+    test('the list says that it may be incomplete', async () => {
+      expect(await screen.findByText('This list may be incomplete')).toBeOnTheScreen();
+    });
+
+    test("Mine is complete with the member's own later row", async () => {
+      await press('Mine', 'checkbox');
+
+      await expectRows('20 Mar');
+      expect(screen.queryByText('This list may be incomplete')).not.toBeOnTheScreen();
+    });
+  });
+
   test('rows that have ended drop out', async () => {
     const { ana, createReservation } = await createTeam(server);
     await createReservation();
@@ -126,7 +148,7 @@ describe('offline after a restart', () => {
   test('a list that was never loaded says that nothing is saved', async () => {
     await relaunchOffline(await launchApp({ server, user: await server.createUser() }));
 
-    await press('All mine');
+    await press('My past and later reservations');
     await press('Past', 'radio');
 
     expect(await screen.findByText(/Nothing is saved for this screen/)).toBeOnTheScreen();
@@ -145,7 +167,7 @@ describe('after a save', () => {
     await createReservation({ user: radu });
     await createReservation({ date: '2027-02-15' });
     await launchOnTab('Reservations', { server, user: ana });
-    await press('All mine');
+    await press('My past and later reservations');
 
     await saveEdit(/15 Feb/);
 
@@ -154,11 +176,11 @@ describe('after a save', () => {
     await expectRows('15 Feb');
   });
 
-  test('a row beyond three months opens in All mine', async () => {
+  test('a row beyond three months opens in My reservations', async () => {
     const { ana, createReservation } = await createTeam(server);
     await createReservation({ date: '2027-06-01' });
     await launchOnTab('Reservations', { server, user: ana });
-    await press('All mine');
+    await press('My past and later reservations');
 
     await saveEdit(/1 Jun/);
 
@@ -173,7 +195,7 @@ test('Past lists the reservations that ended, newest first', async () => {
   await server.setTime('2027-01-14T10:30');
   await launchOnTab('Reservations', { server, user: ana });
 
-  await press('All mine');
+  await press('My past and later reservations');
   await press('Past', 'radio');
 
   await expectRows('13 Jan', '12 Jan');
@@ -188,7 +210,7 @@ test('scrolling to the end appends the next page', async () => {
     );
   }
   const app = await launchOnTab('Reservations', { server, user: ana });
-  await press('All mine');
+  await press('My past and later reservations');
   await app.waitForRequests();
   const getList = () => screen.UNSAFE_getAllByType(SectionList).at(-1);
   const listIds = () => getList().props.sections.flatMap(({ data }) => data.map(({ id }) => id));

@@ -126,7 +126,7 @@ test("offline, the member's reservation beyond the first 100 is listed", async (
   await app.setConnected(false);
 
   await openTab('Reservations');
-  await press(/All mine|All my reservations/);
+  await press('My past and later reservations');
 
   await waitFor(() => expect(listRowNames()).toContainEqual(expect.stringContaining('Jun')));
 });

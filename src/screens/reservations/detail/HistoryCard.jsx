@@ -12,6 +12,7 @@ const EVENT_APPEARANCES = {
   ...STATUSES,
   requested: { tone: 'brand', icon: 'plus' },
   edited: { tone: 'brand', icon: 'pencil-outline' },
+  imported: { tone: 'brand', icon: 'tray-arrow-down' },
   auto_approved: { tone: 'success', icon: 'lightning-bolt' },
   checked_in: { tone: 'success', icon: 'account-check-outline' },
   released: { tone: 'neutral', icon: 'lock-open-variant-outline' },

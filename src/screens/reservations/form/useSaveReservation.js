@@ -6,13 +6,12 @@ import { createSeries, previewSeries } from '../../../api/series';
 import { useScheduleMutation } from '../../../hooks/reservations/useScheduleMutation';
 import { useServices } from '../../../hooks/useRuntime';
 import { applyReservation, applyReservations } from '../../../queries/reservationCopies';
+import { findReusedKeyError } from '../../../utils/findReusedKeyError';
 import { matchesReservationBody } from '../../../utils/reservations/reservationInput';
 
 /** Resolves with `{earlierAttempt}` when `error` says that the key has saved a different body. */
 async function fetchEarlierAttempt({ http, cache }, error) {
-  const keyError = Object.values(error.fieldErrors ?? {}).find(
-    ({ code }) => code === 'idempotency_key_reused',
-  );
+  const keyError = findReusedKeyError(error);
   if (!keyError) throw error;
   const earlierAttempt = await fetchReservation(http, keyError.params.reservationId);
   applyReservation(cache, earlierAttempt);

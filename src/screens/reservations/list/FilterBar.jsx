@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { ChipScroller } from '../../../components/ChipScroller';
+import { LinkRow } from '../../../components/LinkRow';
 import { ResourcePicker } from '../../../components/resources/ResourcePicker';
-import { spacing } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 import { MONTH_COUNTS } from '../../../utils/reservations/reservationFilters';
 
 /** `onChange` receives the filters that changed. */
@@ -27,12 +29,6 @@ export function FilterBar({ filters, resources, onChange, onOpenAllMine }) {
           isSelected={filters.isMine}
           onPress={() => onChange({ isMine: !filters.isMine })}
         />
-        <Chip
-          role="button"
-          trailingIcon="chevron-right"
-          label={t('reservations.allMine.link')}
-          onPress={onOpenAllMine}
-        />
       </ChipScroller>
       <ChipGroup role="radiogroup" aria-label={t('reservations.window')}>
         {MONTH_COUNTS.map((monthCount) => (
@@ -44,10 +40,14 @@ export function FilterBar({ filters, resources, onChange, onOpenAllMine }) {
           />
         ))}
       </ChipGroup>
+      <Card style={styles.link}>
+        <LinkRow icon="history" label={t('reservations.allMine.link')} onPress={onOpenAllMine} />
+      </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { marginBottom: spacing.xs },
+  link: { marginTop: spacing.sm, paddingVertical: 10, borderRadius: radii.lg },
 });

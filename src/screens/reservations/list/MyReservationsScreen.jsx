@@ -63,7 +63,7 @@ function PastList({ now }) {
   );
 }
 
-/** "All mine": the user's upcoming reservations without a limit, and their past ones. */
+/** The user's upcoming reservations without a limit, and their past ones. */
 export function MyReservationsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const now = useCurrentMinute();

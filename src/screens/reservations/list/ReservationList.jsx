@@ -1,11 +1,15 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { GroupedList } from '../../../components/GroupedList';
+import { Notice } from '../../../components/Notice';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { ReservationRow } from '../../../components/reservations/ReservationRow';
 import { GroupedListSkeleton } from '../../../components/Skeleton';
 import { useOpenReservation } from '../../../hooks/reservations/useOpenReservation';
+import { spacing } from '../../../theme';
 import { groupByDate } from '../../../utils/time/groupByDate';
 import { useRevealedRow } from './useRevealedRow';
 
@@ -21,6 +25,7 @@ export function ReservationList({
   header,
   emptyState,
 }) {
+  const { t } = useTranslation();
   const openReservation = useOpenReservation();
   const { items } = query;
   const sections = useMemo(
@@ -47,7 +52,19 @@ export function ReservationList({
       query={query}
       sections={sections}
       renderRow={renderRow}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {query.isPartial && items.length > 0 && (
+            <Notice
+              tone="brand"
+              message={t('reservations.partial')}
+              detail={t('reservations.partialHint')}
+              style={styles.notice}
+            />
+          )}
+        </>
+      }
       ListEmptyComponent={
         query.data ? (
           emptyState
@@ -58,3 +75,7 @@ export function ReservationList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginVertical: spacing.xs },
+});

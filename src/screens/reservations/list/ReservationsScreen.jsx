@@ -23,12 +23,15 @@ import { useUpcomingReservations } from './useReservationLists';
 
 /** The filters, widened once for each `savedReservation`, before the first frame that shows it. */
 function useFilters(resources, savedReservation, now) {
+  const { user } = useProfile();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [handledReservation, setHandledReservation] = useState(null);
 
   if (savedReservation && savedReservation !== handledReservation) {
+    // An administrator can book for somebody else.
+    const isMine = savedReservation.userId === user.id;
     setHandledReservation(savedReservation);
-    setFilters(widenFilters(filters, savedReservation, now));
+    setFilters({ ...widenFilters(filters, savedReservation, now), isMine });
   }
 
   // The picker cannot show a resource that was deactivated, so it must not filter by one.
@@ -77,8 +80,11 @@ export function ReservationsScreen({ navigation, route }) {
   const query = useUpcomingReservations({ ...filters, now, windowEnd, savedReservation });
 
   const openIfBeyondWindows = useLatestCallback(() => {
-    if (!findMonthCount(savedReservation, now)) {
+    if (findMonthCount(savedReservation, now)) return;
+    if (savedReservation.userId === user.id) {
       navigation.navigate('MyReservations', { savedReservation });
+    } else {
+      navigation.navigate('ReservationDetail', { reservationId: savedReservation.id });
     }
   });
   useEffect(() => {

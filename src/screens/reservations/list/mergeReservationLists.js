@@ -1,9 +1,19 @@
-import { compareByStart, matchesScope } from '../../../utils/reservations/reservationFilters';
+import {
+  compareByStart,
+  matchesScope,
+  startsBefore,
+} from '../../../utils/reservations/reservationFilters';
 
 /** Whether the server would have included `reservation` in the loaded pages of `list`. */
 function isCoveredBy(reservation, { scope, rows, hasMore }) {
   if (!scope || !matchesScope(reservation, scope)) return false;
   return !hasMore || compareByStart(reservation, rows.at(-1)) <= 0;
+}
+
+/** Whether the loaded pages of `list` hold every reservation of `filter` that starts before `windowEnd`. */
+export function coversWindow({ scope, rows, hasMore }, filter, windowEnd) {
+  if (!scope || !matchesScope(filter, scope)) return false;
+  return !hasMore || (rows.length > 0 && !startsBefore(rows.at(-1), windowEnd));
 }
 
 /**

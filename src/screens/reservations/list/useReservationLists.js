@@ -18,9 +18,9 @@ import {
   matchesScope,
   startsBefore,
 } from '../../../utils/reservations/reservationFilters';
-import { mergeReservationLists } from './mergeReservationLists';
+import { coversWindow, mergeReservationLists } from './mergeReservationLists';
 
-/** The rows of all cached lists and the time of the latest response; null if disabled or empty. */
+/** All cached lists, their rows and the time of the latest response; null if disabled or empty. */
 function useMergedLists(isEnabled) {
   const { cache } = useAccount();
   const entries = useStore(
@@ -34,7 +34,7 @@ function useMergedLists(isEnabled) {
       scope: kind === UPCOMING ? scope : null,
     }));
     if (lists.length === 0) return null;
-    return { rows: mergeReservationLists(lists), updatedAt: lists.at(-1).updatedAt };
+    return { lists, rows: mergeReservationLists(lists), updatedAt: lists.at(-1).updatedAt };
   }, [entries]);
 }
 
@@ -45,8 +45,9 @@ function includeRow(rows, row) {
 /**
  * The reservations that have not ended at `now` and start before `windowEnd`, as a paged query.
  * The window is applied on the device, so changing it costs no request. Until the server answers
- * for this resource and user, the rows are derived from the other cached lists.
- * @param {object} [options.savedReservation] With `isMine`, listed before a page includes it.
+ * for this resource and user, the rows are derived from the other cached lists. `isPartial` means
+ * that the server cannot be reached, and that the saved lists may lack some of the rows.
+ * @param {object} [options.savedReservation] Listed before a page includes it.
  */
 export function useUpcomingReservations({
   resourceId = null,
@@ -63,7 +64,7 @@ export function useUpcomingReservations({
   const rows = isCurrent ? query.items : merged?.rows;
   const savedRow = useCachedReservation(savedReservation?.id) ?? savedReservation;
   const isComplete = isCurrent && !query.hasMore;
-  const extraRow = isMine && !isComplete ? savedRow : undefined;
+  const extraRow = isComplete ? undefined : savedRow;
 
   const items = useMemo(
     () =>
@@ -76,14 +77,19 @@ export function useUpcomingReservations({
     [rows, extraRow, resourceId, userId, now, windowEnd],
   );
 
-  // Online, an empty derived result proves nothing, so the screen waits for the response.
-  const isKnown = Boolean(query.data) || items.length > 0 || (query.isOffline && Boolean(merged));
-  const hasMore = query.hasMore && startsBefore(query.items.at(-1), windowEnd);
+  const lastRow = query.items?.at(-1);
+  const hasMore = query.hasMore && (!lastRow || startsBefore(lastRow, windowEnd));
+  const isCovered =
+    (Boolean(query.data) && !hasMore) ||
+    Boolean(merged?.lists.some((list) => coversWindow(list, { resourceId, userId }, windowEnd)));
+  // Online, an empty derived result may be outdated, so the screen waits for the response.
+  const isKnown = items.length > 0 || (isCovered && (Boolean(query.data) || query.isOffline));
   return {
     ...query,
     data: isKnown ? items : undefined,
     items,
     updatedAt: query.updatedAt ?? merged?.updatedAt ?? now,
+    isPartial: !isCovered && (query.isOffline || Boolean(query.error)),
     hasMore,
     loadMore: hasMore ? query.loadMore : undefined,
   };
@@ -94,5 +100,6 @@ export function usePastReservations({ now }) {
   const query = usePagedQuery(pastReservationsQuery);
   const rows = query.items;
   const items = useMemo(() => (rows ?? []).filter((row) => hasEnded(row, now)), [rows, now]);
-  return { ...query, items };
+  const isPartial = query.hasMore && (query.isOffline || Boolean(query.error));
+  return { ...query, items, isPartial };
 }

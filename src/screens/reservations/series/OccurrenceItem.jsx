@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconLine } from '../../../components/IconLine';
-import { formatClosureSummary } from '../../../components/reservations/ClosureNotice';
 import { OccurrenceRow } from '../../../components/reservations/OccurrenceRow';
 import { Touchable } from '../../../components/Touchable';
 import { useHighlightStyle } from '../../../components/useHighlightStyle';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
+import { formatClosureSummary } from '../../../utils/reservations/closures';
 import { isException } from '../../../utils/reservations/seriesPattern';
 import { isPending } from '../../../utils/reservations/statuses';
 import { countMinutes, toTimeRange } from '../../../utils/time/timeRanges';
@@ -38,11 +38,11 @@ export const OccurrenceItem = memo(function OccurrenceItem({
   const formatters = useFormatters();
   const { t, formatInterval, formatShortDate } = formatters;
   const highlightStyle = useHighlightStyle(isHighlighted);
-  const { start, end, status, rejectReason, closure, conflict } = reservation;
+  const { start, end, status, rejectReason, conflict } = reservation;
   const isUnderReview = canReview && isPending(reservation);
   const exceptionText =
     isException(reservation, typical) && formatException(reservation, typical, formatters);
-  const closureText = closure && !(isUnderReview && conflict) && formatClosureSummary(closure, t);
+  const closureText = !(isUnderReview && conflict) && formatClosureSummary(reservation, t);
   const label = [
     formatInterval(start, end),
     exceptionText,

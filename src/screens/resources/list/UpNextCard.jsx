@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { formatClosureSummary } from '../../../components/reservations/ClosureNotice';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -12,6 +11,7 @@ import { useOpenReservation } from '../../../hooks/reservations/useOpenReservati
 import { useOwnReservations } from '../../../hooks/reservations/useOwnReservations';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { sizes, spacing } from '../../../theme';
+import { formatClosureSummary } from '../../../utils/reservations/closures';
 import { isPending } from '../../../utils/reservations/statuses';
 import { isSameDate } from '../../../utils/time/wallClock';
 import { ReservationActions } from '../../reservations/actions/ReservationActions';
@@ -40,7 +40,7 @@ function formatDetails(reservation, { t, formatTime }) {
 
 function getWarning(reservation, { t }) {
   if (reservation.closure) {
-    return { icon: 'alert-outline', label: formatClosureSummary(reservation.closure, t) };
+    return { icon: 'alert-outline', label: formatClosureSummary(reservation, t) };
   }
   return isPending(reservation)
     ? { icon: 'clock-outline', label: t('resources.upNext.pending') }
