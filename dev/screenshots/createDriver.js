@@ -3,6 +3,7 @@ const path = require('node:path');
 const { createInstance } = require('i18next');
 
 const { setPickerValue } = require('../browser/openApp');
+const { removeSavedLists } = require('../browser/removeSavedLists');
 const { PROJECT_ROOT } = require('../server/environment');
 
 const IDLE_DELAY_MS = 700;
@@ -56,11 +57,7 @@ function createDriver(page, language) {
 
     /** Restarts the app with its session and without its cached lists. */
     async restartWithoutCache() {
-      await page.addInitScript(() => {
-        Object.keys(localStorage)
-          .filter((key) => key.includes('|cache.') && !key.includes('profile'))
-          .forEach((key) => localStorage.removeItem(key));
-      });
+      await page.addInitScript(removeSavedLists);
       await page.reload();
     },
   };

@@ -40,7 +40,7 @@ async function serveDirectory(directory) {
  * Serves an optimised build of the dev entry against a temporary organisation as it stands at
  * `now`. Resolves with the `settings` for openApp, the means to add data, and `stop()`.
  */
-async function startPreview(now) {
+async function startPreview(now, proxyOptions) {
   const bundleDirectory = path.join(PROJECT_ROOT, 'dev/dist');
 
   await exportDevEntry(bundleDirectory);
@@ -51,7 +51,7 @@ async function startPreview(now) {
   const query = (text, values) => runQuery(databaseUrl, text, values);
 
   const apiPort = new URL(api.url).port;
-  const proxy = await startProxy({ host: '127.0.0.1', port: PROXY_PORT, apiPort });
+  const proxy = await startProxy({ host: '127.0.0.1', port: PROXY_PORT, apiPort, ...proxyOptions });
   const bundleServer = await serveDirectory(bundleDirectory);
 
   return {
