@@ -1,5 +1,8 @@
+import asyncio
+
 import pytest
 
+from slotline.domains.accounts.revocation import revoke_access
 from tests.support.accounts import create_calendar_feed
 from tests.support.api import (
     NEW_PASSWORD,
@@ -11,6 +14,7 @@ from tests.support.api import (
     log_in,
 )
 from tests.support.factory import PASSWORD
+from tests.support.waiting import IS_BLOCKED, wait_for_connections
 
 
 async def test_me_describes_the_caller(client, admin, resource):
@@ -77,6 +81,15 @@ async def test_password_change_ends_the_calendar_feed(client, member):
     await change_password(client, member)
 
     assert (await client.get(feed_path)).status_code == 404
+
+
+async def test_feed_created_during_a_revocation_is_refused(client, database, factory, member):
+    async with database.begin() as transaction:
+        await revoke_access(transaction, [member.id], factory.clock())
+        creation = asyncio.create_task(client.post("/me/calendar-feed", headers=member.headers))
+        await wait_for_connections(factory, IS_BLOCKED, 1)
+
+    assert (await creation).status_code == 401
 
 
 async def test_me_says_that_the_calendar_feed_was_revoked(client, member):

@@ -95,6 +95,20 @@ async def test_user_filter_decides_who_signs_in(open_client, user_filter, expect
         assert (await log_in_as_radu(client)).status_code == expected_status
 
 
+async def test_filter_on_the_address_signs_in_again(open_client):
+    async with open_client(ldap_user_filter="(mail={username})") as client:
+        await log_in_as_radu(client, username="radu@example.test")
+
+        assert (await log_in_as_radu(client, username="radu@example.test")).status_code == 200
+
+
+async def test_address_signs_in_with_a_filter_on_the_username(open_client):
+    async with open_client(ldap_user_filter="(uid={username})") as client:
+        await log_in_as_radu(client)
+
+        assert (await log_in_as_radu(client, username="radu@example.test")).status_code == 200
+
+
 async def test_every_spelling_shares_the_throttle(open_client):
     async with open_client(max_password_failures=1) as client:
         await log_in(client, "radu@example.test", "wrong password")

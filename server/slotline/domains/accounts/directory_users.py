@@ -11,10 +11,10 @@ from sqlalchemy.orm import aliased
 from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.operator_lookup import filter_by_name
-from slotline.domains.accounts.fields import is_email_address
+from slotline.domains.accounts.fields import is_email_address, normalize_identifier
 from slotline.domains.accounts.queries import get_user
 from slotline.domains.accounts.revocation import revoke_access, revoke_password_links
-from slotline.domains.accounts.schemas import UserFields
+from slotline.domains.accounts.schemas import LoginRequest, UserFields
 from slotline.domains.accounts.throttle import run_throttled_check
 from slotline.domains.activity.service import record_activity
 from slotline.domains.context import AppContext, OperatorContext
@@ -30,17 +30,23 @@ logger = logging.getLogger(__name__)
 
 
 async def verify_directory_user(
-    app: AppContext, client_address: str, username: str, password: str
+    app: AppContext, client_address: str, request: LoginRequest, username: str
 ) -> DirectoryEntry:
-    """Return the person's entry, having created or updated their account."""
+    """Return the person's entry, having created or updated their account.
+
+    `username` differs from the request's if that is the email address of an account.
+    """
+    entered_name = normalize_identifier(request.username)
     try:
-        entry = await find_entry(app.settings, username, app.clock())
+        entry = await find_entry(app.settings, entered_name, app.clock())
+        if entry is None and username != entered_name:
+            entry = await find_entry(app.settings, username, app.clock())
         # The directory matches many spellings of a name, which must share one count.
         is_correct = await run_throttled_check(
             app,
             client_address,
             entry.username if entry else username,
-            partial(verify_entry_password, app.settings, entry, password),
+            partial(verify_entry_password, app.settings, entry, request.password),
         )
     except DirectoryUnavailableError as error:
         logger.warning("The directory is unavailable: %s", error.cause_text)

@@ -76,7 +76,7 @@ async def _verify_credentials(
             is_correct = await run_throttled_check(app, client_address, username, check)
     # Outside the queue, so that a slow directory delays no local account.
     if uses_directory:
-        entry = await verify_directory_user(app, client_address, username, request.password)
+        entry = await verify_directory_user(app, client_address, request, username)
         return UserRow.directory_id == entry.id
     if user is None or not is_correct:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS)

@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.errors import ApiError, ErrorCode
+from slotline.domains.accounts.sessions import load_session_user
 from slotline.domains.calendar_feed.events import HISTORY_PERIOD, SELECT_FEED_ROWS, build_event
 from slotline.domains.calendar_feed.feed_secrets import generate_secret, hash_secret
 from slotline.domains.calendar_feed.ical import Feed
@@ -27,6 +28,8 @@ async def create_feed_secret(context: WriteContext) -> str:
     """Return a new secret, which replaces the previous one."""
     secret = generate_secret()
     await _store_feed_hash(context, hash_secret(secret))
+    # That may have waited for a revocation, which the new feed must not outlive.
+    await load_session_user(context.connection, context.user.session_id, context.now)
     return secret
 
 

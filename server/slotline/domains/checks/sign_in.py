@@ -52,7 +52,7 @@ async def check_directory(
         return CheckResult("directory", "ok", "off: SLOTLINE_LDAP_URL is not set")
     try:
         if not await has_entries(settings, now):
-            detail = "no person under SLOTLINE_LDAP_BASE_DN matches the user filter"
+            detail = "no entry with an id and a username matches the base DN and the user filter"
             return CheckResult("directory", "error", detail)
     except DirectoryUnavailableError as error:
         return CheckResult("directory", "error", error.cause_text)
