@@ -29,6 +29,11 @@ class NotificationRow(Base):
             "ref_id",
             postgresql_where=text("read_at IS NULL AND type = 'reservation_new'"),
         ),
+        Index(
+            "ix_notifications_unread_closures",
+            "resource_id",
+            postgresql_where=text("read_at IS NULL AND type = 'resource_closed'"),
+        ),
         build_choice_constraint("type", get_args(NotificationType)),
         CheckConstraint("jsonb_typeof(params) = 'object'", name="params"),
     )
@@ -46,5 +51,6 @@ class NotificationRow(Base):
 
 
 IS_UNREAD = NotificationRow.read_at.is_(None)
-# A literal, because the plan of a prepared statement uses a partial index only for a constant.
+# Literals, because the plan of a prepared statement uses a partial index only for a constant.
 IS_REQUEST = NotificationRow.type == literal_column("'reservation_new'")
+IS_CLOSURE = NotificationRow.type == literal_column("'resource_closed'")

@@ -35,7 +35,7 @@ def _filter_kind(kind: GroupKind) -> ColumnElement[bool]:
     return (ResourceGroupRow.resource_id == ResourceRow.id) & (ResourceGroupRow.kind == kind)
 
 
-def filter_group_member(kind: GroupKind, user_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
+def _filter_group_member(kind: GroupKind, user_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
     """Match the resources that have a group of `kind` with the member `user_id`."""
     return (
         exists()
@@ -51,12 +51,12 @@ def filter_group_member(kind: GroupKind, user_id: SQLColumnExpression[int]) -> C
 def filter_allowed(user_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
     """Match the resources that `user_id` may reserve. One without allowed groups is open to all."""
     is_restricted = exists().where(_filter_kind("allowed")).correlate_except(ResourceGroupRow)
-    return ~is_restricted | filter_group_member("allowed", user_id)
+    return ~is_restricted | _filter_group_member("allowed", user_id)
 
 
 def filter_automatic(user_id: SQLColumnExpression[int]) -> ColumnElement[bool]:
     """Match the resources that approve the requests of `user_id` automatically."""
-    return (ResourceRow.approval == "automatic") | filter_group_member("automatic", user_id)
+    return (ResourceRow.approval == "automatic") | _filter_group_member("automatic", user_id)
 
 
 def _select_group_names(kind: GroupKind) -> Label[list[str]]:

@@ -128,3 +128,11 @@ def test_subject_follows_the_status(notification_type, status, language, expecte
     notification = build_notification(notification_type, status=status)
 
     assert render_mail([notification], language).subject == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "expected"),
+    [("en", "Whoever books it first gets it."), ("ro", "Îl primește cine îl rezervă primul.")],
+)
+def test_offer_says_that_the_time_is_not_held(language, expected):
+    assert expected in render_mail([build_notification("slot_available", **TIMES)], language).body

@@ -16,7 +16,7 @@ from slotline.domains.notifications.sending import NotificationDraft
 from slotline.domains.schedules.windows import filter_ends_after
 from slotline.models.accounts import UserRow
 from slotline.models.blackouts import BlackoutRow
-from slotline.models.notifications import NotificationRow
+from slotline.models.notifications import IS_CLOSURE, NotificationRow
 from slotline.models.reservations import IS_PENDING_OR_APPROVED, ReservationRow
 from slotline.models.resources import ResourceRow
 
@@ -111,7 +111,7 @@ async def lift_closures(context: AnyWriteContext, resource_ids: Collection[int])
     # A notification that is read is not mailed.
     await withdraw_notifications(
         context,
-        NotificationRow.type == "resource_closed",
+        IS_CLOSURE,
         NotificationRow.resource_id.in_(resource_ids),
         _REFERS_TO_OPEN_RESERVATION,
     )

@@ -1,14 +1,13 @@
 """The operator's table of resources, and the choices that its filters and forms offer."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Literal, NamedTuple
 
-from sqlalchemy import SQLColumnExpression, select, true
+from sqlalchemy import SQLColumnExpression, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.operator_lookup import filter_by_name
 from slotline.core.schema_types import ApiModel, Id, constrain_text
 from slotline.core.table_paging import TablePage, TableQuery, load_table_page
-from slotline.domains.resources.records import ResourceRecord, list_resource_records
 from slotline.domains.resources.service import ADMINISTRATORS
 from slotline.models.base import order_by_name
 from slotline.models.resource_groups import ALLOWED_GROUPS, AUTOMATIC_GROUPS
@@ -17,11 +16,21 @@ from slotline.models.resources import MAX_LOCATION_LENGTH, ResourceRow
 _Location = Annotated[str, constrain_text(max_length=MAX_LOCATION_LENGTH)]
 
 _SELECT_ROWS = select(ResourceRow.__table__, ADMINISTRATORS, ALLOWED_GROUPS, AUTOMATIC_GROUPS)
+_SELECT_LABELS = select(
+    ResourceRow.id, ResourceRow.name, ResourceRow.location, ResourceRow.check_in_minutes
+).order_by(order_by_name(ResourceRow.name))
 
 
 class ResourceTableQuery(TableQuery):
     location: _Location | None = None
     status: Literal["active", "inactive"] | None = None
+
+
+class Label(NamedTuple):
+    id: int
+    name: str
+    location: str | None
+    check_in_minutes: int | None
 
 
 class LabelQuery(ApiModel):
@@ -49,16 +58,13 @@ async def load_resource_table(connection: AsyncConnection, query: ResourceTableQ
     )
 
 
-async def list_labelled_resources(
-    connection: AsyncConnection, query: LabelQuery
-) -> list[ResourceRecord]:
-    """Return the one resource of `query`, or else the active ones of its location."""
-    if query.resource_id is not None:
-        return await list_resource_records(connection, ResourceRow.id == query.resource_id)
-    is_at_location = (
-        filter_by_name(ResourceRow.location, query.location) if query.location else true()
-    )
-    return await list_resource_records(connection, ResourceRow.active & is_at_location)
+async def list_labels(connection: AsyncConnection, query: LabelQuery) -> list[Label]:
+    """Return the label of the one resource of `query`, or else those of the active resources."""
+    is_listed = ResourceRow.id == query.resource_id if query.resource_id else ResourceRow.active
+    statement = _SELECT_LABELS.where(is_listed)
+    if query.location:
+        statement = statement.where(filter_by_name(ResourceRow.location, query.location))
+    return [Label(*row) for row in await connection.execute(statement)]
 
 
 async def list_locations(connection: AsyncConnection) -> list[str]:

@@ -12,11 +12,7 @@ from slotline.console.dependencies import ConsoleRequest, Page, Submission
 from slotline.core.schema_types import Id
 from slotline.domains.calendar_feed.resource_feed import create_resource_feed, revoke_resource_feed
 from slotline.domains.resources.records import get_resource_record, lock_resource_record
-from slotline.domains.resources.table import (
-    LabelQuery,
-    list_labelled_resources,
-    list_locations,
-)
+from slotline.domains.resources.table import LabelQuery, list_labels, list_locations
 
 router = APIRouter()
 
@@ -26,7 +22,7 @@ QUIET_ZONE_WIDTH = 4
 
 @router.get("/labels")
 async def show_labels(page: Page, query: Annotated[LabelQuery, Query()]) -> Response:
-    resources = await list_labelled_resources(page.connection, query)
+    resources = await list_labels(page.connection, query)
     return page.render(
         "resources/labels.html",
         query=query,
