@@ -37,13 +37,15 @@ class BookingDriver:
         self.loop = asyncio.get_running_loop()
         self.users = {}
 
-    def reset(self):
+    def reset_data(self):
         """Leave two resources, an administrator for each and two members, and return the model."""
-        return self._run(self._reset())
+        return self._run_coroutine(self._reset_data())
 
     def send_request(self, user_id, method, path, body=None, headers=None):
         all_headers = self.users[user_id].headers | (headers or {})
-        return self._run(self.client.request(method, path, json=body, headers=all_headers))
+        return self._run_coroutine(
+            self.client.request(method, path, json=body, headers=all_headers)
+        )
 
     def list_items(self, user_id, path):
         return self.send_request(user_id, "GET", path).raise_for_status().json()["items"]
@@ -54,16 +56,18 @@ class BookingDriver:
                 context = OperatorContext(connection, self.factory.clock(), self.factory.settings)
                 await function(context, *arguments)
 
-        self._run(run_in_transaction())
+        self._run_coroutine(run_in_transaction())
 
     def release_no_shows(self):
         factory = self.factory
-        self._run(release_no_shows(AppContext(factory.settings, factory.clock, factory.database)))
+        self._run_coroutine(
+            release_no_shows(AppContext(factory.settings, factory.clock, factory.database))
+        )
 
-    def _run(self, coroutine):
+    def _run_coroutine(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self.loop).result()
 
-    async def _reset(self):
+    async def _reset_data(self):
         await delete_all_rows(self.factory.database)
         self.factory.clock.now = DEFAULT_NOW
         users = [await self.factory.create_user() for _ in range(2)]

@@ -36,7 +36,7 @@ class BookingMachine(RuleBasedStateMachine):
     def __init__(self, driver):
         super().__init__()
         self.driver = driver
-        self.model = driver.reset()
+        self.model = driver.reset_data()
         self.user_ids = list(driver.users)
         self.resource_ids = list(self.model.resources)
         self.viewer_ids = itertools.cycle(self.user_ids)

@@ -101,8 +101,8 @@ class BookingModel:
                     for minute in minutes
                 ),
                 "in_blackout": self.is_in_blackout(request),
-                "overlaps_approved": self._overlaps(request, approved),
-                "overlaps_pending": self._overlaps(request, exclusive),
+                "overlaps_approved": self._overlaps_any(request, approved),
+                "overlaps_pending": self._overlaps_any(request, exclusive),
                 "buffer_conflict": self._breaks_buffer(request, approved + exclusive),
                 "quota_exceeded": self._exceeds_quota(request, approved + pending),
             }
@@ -132,7 +132,7 @@ class BookingModel:
             "version_mismatch": version != reservation.version,
         }
         if action == "approve":
-            checks["approved_conflict"] = self._overlaps(reservation, approved)
+            checks["approved_conflict"] = self._overlaps_any(reservation, approved)
             checks["in_blackout"] = self.is_in_blackout(reservation)
             checks["buffer_conflict"] = self._breaks_buffer(reservation, approved)
         return find_first_failure(checks)
@@ -154,9 +154,9 @@ class BookingModel:
         for item in filter(self.is_automatic, reservations):
             item.status, item.version, item.approved_at = "approved", 2, self.now
         self.reservations.extend(reservations)
-        self.notify(resource.administrator_id, "reservation_new", first)
+        self.notify_user(resource.administrator_id, "reservation_new", first)
         if actor_id != first.owner_id:
-            self.notify(first.owner_id, "reservation_assigned", first)
+            self.notify_user(first.owner_id, "reservation_assigned", first)
 
     def apply_action(self, reservations, action, version_offset=0):
         """Change those of `reservations` that allow it, and return each one's error by id."""
@@ -169,7 +169,7 @@ class BookingModel:
                 item.approved_at = self.now
                 changed.append(item)
         if changed and action != "cancel":
-            self.notify(changed[0].owner_id, "reservation_reviewed", changed[0])
+            self.notify_user(changed[0].owner_id, "reservation_reviewed", changed[0])
         return errors
 
     def list_held(self):
@@ -180,7 +180,7 @@ class BookingModel:
             if item.status in ("pending", "approved") and item.minutes.stop > self.now
         ]
 
-    def notify(self, user_id, notification_type, reservation):
+    def notify_user(self, user_id, notification_type, reservation):
         self.notifications[user_id].append((notification_type, reservation.id))
 
     def notify_owners(self, reservations, notification_type):
@@ -188,7 +188,7 @@ class BookingModel:
         series_ids = set()
         for item in sorted(reservations, key=lambda item: (item.minutes.start, item.id)):
             if item.series_id is None or item.series_id not in series_ids:
-                self.notify(item.owner_id, notification_type, item)
+                self.notify_user(item.owner_id, notification_type, item)
             series_ids.add(item.series_id)
 
     def _list_others(self, reservation, status):
@@ -199,7 +199,7 @@ class BookingModel:
             and other.id != reservation.id
         ]
 
-    def _overlaps(self, reservation, others, margin=0):
+    def _overlaps_any(self, reservation, others, margin=0):
         return any(
             has_shared_minute(reservation.minutes, other.minutes, margin) for other in others
         )
@@ -220,7 +220,7 @@ class BookingModel:
                 for item in others
                 if item not in own or exempt_minutes.isdisjoint(item.minutes)
             ]
-        return self._overlaps(reservation, others, resource.buffer_minutes)
+        return self._overlaps_any(reservation, others, resource.buffer_minutes)
 
     def is_in_blackout(self, reservation):
         blackouts = self.resources[reservation.resource_id].blackouts.values()

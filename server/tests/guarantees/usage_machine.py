@@ -41,7 +41,7 @@ class UsageMachine(BookingMachine):
             or self.model.find_release_error(reservation, version),
         )
         if response.is_success:
-            self.model.release([reservation], user_id)
+            self.model.release_reservations([reservation], user_id)
 
     @precondition(lambda self: any(item.series_id for item in self.model.reservations))
     @rule(index=RESERVATION_INDEXES, actor=ACTOR_INDEXES)
@@ -59,7 +59,7 @@ class UsageMachine(BookingMachine):
             and self.model.find_release_error(item, item.version) is None
         ]
         if response.is_success and released:
-            self.model.release(released, user_id)
+            self.model.release_reservations(released, user_id)
 
     @precondition(has_approved_reservation)
     @rule(index=RESERVATION_INDEXES, actor=ACTOR_INDEXES, minutes=MINUTES_AFTER_START)

@@ -19,7 +19,7 @@ class UsageModel(BookingModel):
             }
         )
 
-    def release(self, reservations, user_id):
+    def release_reservations(self, reservations, user_id):
         """Release one reservation, or the dates of a series that are ahead."""
         for item in reservations:
             if item.minutes.start <= self.now:
@@ -30,7 +30,7 @@ class UsageModel(BookingModel):
         first = reservations[0]
         administrator_id = self.resources[first.resource_id].administrator_id
         recipient_id = administrator_id if user_id == first.owner_id else first.owner_id
-        self.notify(recipient_id, "reservation_released", first)
+        self.notify_user(recipient_id, "reservation_released", first)
 
     def check_in(self, reservation):
         """Return the error, if there is one."""

@@ -1,6 +1,10 @@
 import pytest
 
+from slotline.models.accounts import UserRow
 from tests.support.api import (
+    build_headers,
+    build_times,
+    get_error,
     get_json,
     list_items,
     post_reservation,
@@ -83,3 +87,16 @@ async def test_another_users_idempotency_key_returns_nothing_of_their_request(
     response = await post_reservation(client, other_member, resource, key="a")
 
     assert DESCRIPTION not in response.text
+
+
+async def test_demoted_administrator_cannot_read_a_stored_response(
+    client, factory, admin, resource, series
+):
+    path = f"/resources/{resource.id}/blackouts"
+    body = {**build_times("10:00", "11:00"), "reason": "Painting"}
+    await client.post(path, json=body, headers=build_headers(admin, "a"))
+    await factory.update_row(UserRow, admin.id, role="member")
+
+    repeat = await client.post(path, json=body, headers=build_headers(admin, "a"))
+
+    assert get_error(repeat) == (403, "forbidden")

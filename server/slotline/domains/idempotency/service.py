@@ -6,7 +6,7 @@ from typing import Any, TypeVar
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
-from slotline.core.errors import ApiError, FieldErrorCode, InvalidFieldError
+from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.core.schema_types import ApiModel
 from slotline.domains.context import WriteContext
 from slotline.models.idempotency import IdempotencyKeyRow
@@ -48,7 +48,10 @@ async def run_idempotent(
         if await connection.scalar(_INSERT_KEY, row) is None:
             raise _build_reuse_error()
         return response
-    except ApiError:
+    except ApiError as error:
+        # A caller who has lost their access must not read the stored response either.
+        if error.code == ErrorCode.FORBIDDEN:
+            raise
         await connection.rollback()
         stored = (await connection.execute(_SELECT_KEY, identity)).first()
         if stored is None:

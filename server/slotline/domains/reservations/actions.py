@@ -74,7 +74,7 @@ async def change_reservations(
     targets = [item for item in locked.reservations if item.id in expected_versions]
     policies = locked.policies_by_resource
     errors = {
-        item.id: transition.resolve(item, context.now).find_error(
+        item.id: transition.select_variant(item, context.now).find_error(
             item, policies[item.resource_id], expected_versions[item.id], context.now
         )
         for item in targets

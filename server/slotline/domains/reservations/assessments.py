@@ -1,4 +1,4 @@
-"""What an administrator weighs in pending requests: their conflicts and their competitors."""
+"""The conflict and the count of competitors that an administrator sees on a pending request."""
 
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterator
@@ -95,5 +95,5 @@ def _assess_cluster(
             overlapping_pending_count=max(0, overlap_count - 1),
             conflict=find_approval_conflict(policy, schedule, request.interval, request.user_id),
         )
-        surroundings = Schedule(schedule.approved, merge_intervals(others), schedule.blackouts)
-        yield Assessment(assessed_request, policy, surroundings)
+        nearby = Schedule(schedule.approved, merge_intervals(others), schedule.blackouts)
+        yield Assessment(assessed_request, policy, nearby)

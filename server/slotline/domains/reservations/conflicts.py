@@ -27,7 +27,7 @@ async def find_approval_errors(
     """Check each of one resource's `candidates` as if those before it were approved."""
     errors = {}
     approved_in_batch: list[Booking] = []
-    for item, policy, schedule in await _load_surroundings(context, policies, candidates):
+    for item, policy, schedule in await _load_nearby_schedules(context, policies, candidates):
         schedule.approved.extend(approved_in_batch)
         if not policy.active:
             errors[item.id] = ApiError(ErrorCode.RESOURCE_INACTIVE)
@@ -44,7 +44,7 @@ async def list_competing_requests(
     """Return the first page of the pending requests that `approved` overlap or are too close to."""
     competing_ids = {
         request.reservation_id
-        for _, policy, schedule in await _load_surroundings(context, policies, approved)
+        for _, policy, schedule in await _load_nearby_schedules(context, policies, approved)
         for request in schedule.pending
         if find_approval_conflict(policy, Schedule(schedule.approved), request, request.user_id)
     }
@@ -52,7 +52,7 @@ async def list_competing_requests(
     return fetch_reservations(await context.connection.execute(_SELECT_PAGE_BY_ID, parameters))
 
 
-async def _load_surroundings(
+async def _load_nearby_schedules(
     context: WriteContext, policies: Mapping[int, BookingPolicy], reservations: list[Reservation]
 ) -> list[tuple[Reservation, BookingPolicy, Schedule]]:
     """Pair each reservation with its policy and with the schedule within its buffer."""

@@ -92,7 +92,7 @@ def _check_references(references: list[ReservationReference], selected: list[Res
         params = {"reservationId": reference.id}
         reservation = selected_by_id.get(reference.id)
         if reservation is None:
-            message = f"Reservation {reference.id} does not exist in the selection"
+            message = f"Reservation {reference.id} does not exist or does not match the conditions"
             raise ApiError(ErrorCode.NOT_FOUND, message, params=params)
         if error := CANCEL_AS_OPERATOR.find_state_error(reservation, reference.version):
             is_stale = error.code == ErrorCode.VERSION_MISMATCH

@@ -75,7 +75,7 @@ class ReservationEvent(ApiModel):
 
 
 class AssessedReservation(Reservation):
-    """With what an administrator weighs in a pending request. Otherwise these are 0 and null."""
+    """The added fields are 0 and null unless the caller can review the reservation."""
 
     overlapping_pending_count: int
     conflict: FieldError | None

@@ -61,7 +61,7 @@ class Transition:
     def frees_time(self) -> bool:
         return self.target != "approved" or "end_at" in self.columns
 
-    def resolve(self, reservation: Reservation, now: datetime) -> "Transition":
+    def select_variant(self, reservation: Reservation, now: datetime) -> "Transition":
         return self.after_start if self.after_start and reservation.start <= now else self
 
     def find_error(

@@ -41,19 +41,19 @@ async def apply_transition(
 
     batches: dict[Transition, list[Reservation]] = {}
     for item in reservations:
-        batches.setdefault(transition.resolve(item, context.now), []).append(item)
+        batches.setdefault(transition.select_variant(item, context.now), []).append(item)
     changed, drafts = [], []
-    for resolved, batch in batches.items():
+    for variant, batch in batches.items():
         written = await write_transition(
             context.connection,
-            resolved,
+            variant,
             batch,
             actor_id=actor.user_id,
             now=context.now,
             reason=reason,
         )
         changed += written
-        drafts += _build_drafts(resolved, written, actor, reason)
+        drafts += _build_drafts(variant, written, actor, reason)
 
     if "pending" in transition.sources:
         await mark_requests_read(context, [item.id for item in changed])

@@ -58,5 +58,5 @@ def _list_default_occurrences(
     return [
         ReservationReference(id=item.id)
         for item in locked.reservations
-        if item.status in transition.sources and transition.resolve(item, now) is transition
+        if item.status in transition.sources and transition.select_variant(item, now) is transition
     ]
