@@ -16,6 +16,7 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
+    type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 
@@ -63,7 +64,9 @@ def build_check_in_deadline(source: FromClause) -> ColumnElement[Any]:
     """Return when the reservation becomes a no-show, or NULL if it cannot become one."""
     row = source.c
     grace_period = ResourceRow.check_in_minutes * _MINUTE
-    deadline = func.greatest(row.start_at, row.reviewed_at) + grace_period
+    deadline = type_coerce(
+        func.greatest(row.start_at, row.reviewed_at) + grace_period, row.start_at.type
+    )
     awaits_check_in = (
         ResourceRow.check_in_minutes.is_not(None)
         & (row.status == "approved")
