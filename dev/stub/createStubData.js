@@ -17,6 +17,7 @@ function createUser(id, username, displayName, role) {
     calendarFeedCreatedAt: null,
     calendarFeedRevokedAt: null,
     isDirectoryUser: false,
+    groups: [],
   };
 }
 

@@ -4,7 +4,7 @@ from tests.support.browser import HtmlPage
 from tests.support.outage import take_database_offline
 
 PUBLIC_URL = "https://example.test/booking"
-APP_LINK = "slotline://open?server=https%3A%2F%2Fexample.test%2Fbooking"
+APP_LINK_QUERY = "server=https%3A%2F%2Fexample.test%2Fbooking"
 
 
 @pytest.fixture
@@ -21,7 +21,11 @@ async def test_home_shows_the_address_to_enter(client):
 
 
 @pytest.mark.parametrize(
-    ("path", "expected"), [("/", APP_LINK), ("/r/7", f"{APP_LINK}&resource=7")]
+    ("path", "expected"),
+    [
+        ("/", f"slotline://sign-in?{APP_LINK_QUERY}"),
+        ("/r/7", f"slotline://resources/7?{APP_LINK_QUERY}"),
+    ],
 )
 async def test_page_opens_the_app(client, path, expected):
     assert (await open_page(client, path)).find_control("a", "Open Slotline")["href"] == expected

@@ -17,5 +17,5 @@ async def show_home(request: Request, app: App) -> Response:
 @router.get("/r/{resource_id}")
 async def show_resource_link(request: Request, app: App, resource_id: Id) -> Response:
     # The resource is not looked up: a stranger learns neither its name nor whether it exists.
-    app_link = build_app_link(app, resource=resource_id)
+    app_link = build_app_link(app, f"resources/{resource_id}")
     return await render_public_page(request, "resource", app_link=app_link)

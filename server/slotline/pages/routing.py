@@ -46,11 +46,11 @@ async def render_public_page(
     )
 
 
-def build_app_link(app: AppContext, **parameters: str | int) -> str:
-    """Return the link that opens the app. It holds no secret, because any app can register it."""
+def build_app_link(app: AppContext, path: str = "sign-in", **parameters: str) -> str:
+    """Return a link that opens the app. It holds no secret, because any app can register it."""
     server = {"server": app.settings.public_url} if app.settings.public_url else {}
     query = urlencode(server | parameters, quote_via=quote)
-    return f"slotline://open?{query}".removesuffix("?")
+    return f"slotline://{path}?{query}".removesuffix("?")
 
 
 def _render_error(request: Request, status_code: int) -> Response:

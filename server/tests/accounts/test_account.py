@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from slotline.domains.accounts.revocation import revoke_access
-from tests.support.accounts import create_calendar_feed
+from tests.support.accounts import create_calendar_feed, create_group
 from tests.support.api import (
     NEW_PASSWORD,
     change_password,
@@ -25,6 +25,7 @@ async def test_me_describes_the_caller(client, admin, resource):
         "role": "admin",
         "active": True,
         "assignedResourceIds": [resource.id],
+        "groups": [],
         "email": None,
         "language": "en",
         "emailNotifications": True,
@@ -35,6 +36,12 @@ async def test_me_describes_the_caller(client, admin, resource):
         "calendarFeedRevokedAt": None,
         "isDirectoryUser": False,
     }
+
+
+async def test_me_lists_the_groups(client, factory, member):
+    await create_group(factory, "Lab", member)
+
+    assert (await get_json(client, member, "/me"))["groups"] == ["Lab"]
 
 
 async def test_preferences_change_only_the_given_field(client, member):

@@ -4,7 +4,7 @@ import secrets
 from types import SimpleNamespace
 from typing import NamedTuple
 
-from slotline.domains.calendar_feed.feed_secrets import hash_secret
+from slotline.core.link_secrets import hash_secret
 from slotline.domains.photos.images import PhotoSize
 from slotline.domains.photos.storage import build_photo_path
 from slotline.models.reservations import SeriesRow

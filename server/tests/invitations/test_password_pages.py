@@ -30,7 +30,7 @@ async def test_saved_page_opens_the_app_with_the_address_and_username(client, in
 
     assert (
         page.find_control("a", "Open Slotline")["href"]
-        == "slotline://open?server=https%3A%2F%2Fslotline.test&username=ana"
+        == "slotline://sign-in?server=https%3A%2F%2Fslotline.test&username=ana"
     )
 
 

@@ -38,6 +38,7 @@ class Me(ApiModel):
     role: Role
     active: bool
     assigned_resource_ids: list[int]
+    groups: list[str]
     email: str | None
     language: Language
     email_notifications: bool

@@ -11,6 +11,7 @@ from slotline.domains.accounts.schemas import Me, PasswordChange, PreferencesUpd
 from slotline.domains.accounts.throttle import run_throttled_check
 from slotline.domains.context import AppContext, RequestContext, SessionUser, WriteContext
 from slotline.models.accounts import UserRow
+from slotline.models.groups import select_group_names
 from slotline.models.resources import ResourceAdminRow
 
 _ASSIGNED_RESOURCE_IDS = (
@@ -26,6 +27,7 @@ _SELECT_ME = select(
     UserRow.role,
     UserRow.active,
     func.array(_ASSIGNED_RESOURCE_IDS).label("assigned_resource_ids"),
+    select_group_names(UserRow.id).label("groups"),
     UserRow.email,
     UserRow.language,
     UserRow.email_notifications,

@@ -6,6 +6,7 @@ from sqlalchemy import BigInteger, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.errors import ApiError, ErrorCode
+from slotline.core.link_secrets import generate_secret, hash_secret
 from slotline.domains.activity.service import record_activity
 from slotline.domains.calendar_feed.events import (
     HISTORY_PERIOD,
@@ -13,7 +14,6 @@ from slotline.domains.calendar_feed.events import (
     FeedRow,
     build_event,
 )
-from slotline.domains.calendar_feed.feed_secrets import generate_secret, hash_secret
 from slotline.domains.calendar_feed.ical import Feed, FeedEvent
 from slotline.domains.calendar_feed.texts import FEED_TEXTS, FeedTexts
 from slotline.domains.context import OperatorContext

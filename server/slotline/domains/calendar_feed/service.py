@@ -6,9 +6,9 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.errors import ApiError, ErrorCode
+from slotline.core.link_secrets import generate_secret, hash_secret
 from slotline.domains.accounts.sessions import load_session_user
 from slotline.domains.calendar_feed.events import HISTORY_PERIOD, SELECT_FEED_ROWS, build_event
-from slotline.domains.calendar_feed.feed_secrets import generate_secret, hash_secret
 from slotline.domains.calendar_feed.ical import Feed
 from slotline.domains.calendar_feed.texts import FEED_TEXTS
 from slotline.domains.context import WriteContext

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from typing import get_args
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.database import fetch_dicts
@@ -14,7 +14,7 @@ from slotline.domains.accounts.fields import normalize_identifier
 from slotline.domains.groups.schemas import Group, GroupRule
 from slotline.models.accounts import UserRow
 from slotline.models.base import order_by_name
-from slotline.models.groups import GroupMemberRow, GroupRow
+from slotline.models.groups import GroupMemberRow, GroupRow, select_group_names
 from slotline.models.resource_groups import GroupKind, ResourceGroupRow
 from slotline.models.resources import ResourceRow
 
@@ -22,18 +22,6 @@ MEMBER_COUNT = (
     select(func.count()).where(GroupMemberRow.group_id == GroupRow.id).scalar_subquery()
 ).label("member_count")
 SELECT_GROUPS = select(GroupRow.id, GroupRow.name, MEMBER_COUNT)
-
-
-def select_group_names(user_id: SQLColumnExpression[int]) -> ColumnElement[list[str]]:
-    """Return an array column with the names of the user's groups, in alphabetical order."""
-    names = (
-        select(GroupRow.name)
-        .join(GroupMemberRow)
-        .where(GroupMemberRow.user_id == user_id)
-        .order_by(order_by_name(GroupRow.name))
-        .correlate_except(GroupRow, GroupMemberRow)
-    )
-    return func.array(names.scalar_subquery())
 
 
 async def list_groups(connection: AsyncConnection) -> list[Group]:

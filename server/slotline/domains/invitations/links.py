@@ -1,12 +1,11 @@
-"""A link's token and address. Only the token's hash is stored, so a backup does not reveal it."""
+"""The address and the lifetime of a link."""
 
-import hashlib
-import secrets
 from datetime import timedelta
 from typing import NamedTuple
 
 from slotline.core.config import CommandSettings
 from slotline.core.errors import FieldErrorCode, InvalidFieldError
+from slotline.core.link_secrets import generate_secret, hash_secret
 from slotline.models.password_links import LinkPurpose
 
 LIFETIME_BY_PURPOSE: dict[LinkPurpose, timedelta] = {
@@ -21,13 +20,8 @@ class GeneratedLink(NamedTuple):
 
 
 def generate_link(settings: CommandSettings) -> GeneratedLink:
-    # Hexadecimal, because mail clients leave a trailing "-" or "_" out of a link.
-    token = secrets.token_hex(20)
-    return GeneratedLink(f"{require_public_url(settings)}/password/{token}", hash_token(token))
-
-
-def hash_token(token: str) -> str:
-    return hashlib.sha256(token.encode()).hexdigest()
+    token = generate_secret()
+    return GeneratedLink(f"{require_public_url(settings)}/password/{token}", hash_secret(token))
 
 
 def can_email_links(settings: CommandSettings) -> bool:

@@ -7,10 +7,10 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.errors import ApiError, ErrorCode
+from slotline.core.link_secrets import hash_secret
 from slotline.domains.accounts.credentials import create_credential, store_credential
 from slotline.domains.accounts.queries import lock_users
 from slotline.domains.context import AppContext
-from slotline.domains.invitations.links import hash_token
 from slotline.domains.invitations.schemas import PasswordChoice
 from slotline.models.accounts import UserRow
 from slotline.models.password_links import LinkPurpose, PasswordLinkRow
@@ -59,7 +59,7 @@ async def _get_link(connection: AsyncConnection, token: str, now: datetime) -> O
         )
         .join_from(PasswordLinkRow, UserRow)
         .where(
-            PasswordLinkRow.token_hash == hash_token(token),
+            PasswordLinkRow.token_hash == hash_secret(token),
             PasswordLinkRow.expires_at > now,
             UserRow.active,
             ~UserRow.is_directory_user,

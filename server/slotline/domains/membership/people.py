@@ -10,11 +10,10 @@ from slotline.core.schema_types import Id
 from slotline.core.table_paging import TablePage, TableQuery, load_table_page
 from slotline.domains.accounts.queries import SELECT_USERS, get_user
 from slotline.domains.accounts.schemas import User
-from slotline.domains.groups.queries import select_group_names
 from slotline.domains.invitations.service import IS_NEW_USER, filter_invited
 from slotline.models.accounts import SessionRow, UserRow
 from slotline.models.base import order_by_name
-from slotline.models.groups import GroupMemberRow
+from slotline.models.groups import GroupMemberRow, select_group_names
 from slotline.models.password_links import LinkPurpose, PasswordLinkRow
 from slotline.models.resources import ResourceAdminRow, ResourceRow
 

@@ -8,9 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.schedule import BookingPolicy, Requester
 from slotline.domains.context import RequestContext
-from slotline.domains.groups.queries import select_group_names
 from slotline.domains.schedules.access import require_administrator
 from slotline.models.accounts import UserRow
+from slotline.models.groups import select_group_names
 
 _SELECT_GROUP_NAMES = select(UserRow.id, select_group_names(UserRow.id)).where(
     UserRow.id == any_(bindparam("user_ids", type_=ARRAY(BigInteger)))
