@@ -1,7 +1,7 @@
 // Each screen with data, its sheets, and the states that only it has. No scene changes shared data.
 const { LONG_RESOURCE_NAME } = require('./addEdgeCases');
 const { listScenes } = require('./listScenes');
-const { createError } = require('./stateScenes');
+const { createError, keepUnread } = require('./stateScenes');
 
 async function openOwnRequest(app) {
   await app.openTab('Reservations');
@@ -10,6 +10,7 @@ async function openOwnRequest(app) {
 }
 
 async function openThread(app, resourceName = 'Dacia Spring') {
+  await keepUnread(app);
   await app.openItem(resourceName);
   await app.pressButton('common.messages');
 }
@@ -70,6 +71,21 @@ const memberScenes = {
     await app.respondWith('/messages', 500, createError('internal_error'));
     await app.pressButton('messages.send');
   },
+  async 'thread-send-unconfirmed'(app) {
+    await openThread(app);
+    await app.waitForIdle();
+    await app.fillField('messages.label', 'I will charge it tonight.');
+    await app.dropConnection('/messages');
+    await app.pressButton('messages.send');
+  },
+  async 'thread-delivered-earlier'(app) {
+    await openThread(app);
+    await app.waitForIdle();
+    const fieldErrors = { 'Idempotency-Key': { code: 'idempotency_key_reused', params: {} } };
+    await app.respondWith('/messages', 422, { ...createError('validation_failed'), fieldErrors });
+    await app.fillField('messages.label', 'Key is at reception, in box 4');
+    await app.pressButton('messages.send');
+  },
   inbox: (app) => app.openTab('Inbox'),
   settings: (app) => app.openTab('Settings'),
   'settings-reminder': (app) => openSetting(app, 'settings.reminder'),
@@ -102,6 +118,10 @@ const administratorScenes = {
     await app.openItem('Dacia Spring');
     await app.pressButton('blackouts.title');
   },
+  async 'blackout-affected-empty'(app) {
+    await administratorScenes.blackouts(app);
+    await app.pressButton('blackouts.affectedTitle');
+  },
   async 'blackout-form'(app) {
     await administratorScenes.blackouts(app);
     await app.pressButton('blackouts.add');
@@ -132,6 +152,12 @@ const longTextScenes = {
     await app.openItem(LONG_RESOURCE_NAME);
   },
   'long-thread': (app) => openThread(app, LONG_RESOURCE_NAME),
+  async 'long-thread-linked-message'(app) {
+    await keepUnread(app);
+    await app.openTab('Inbox');
+    await app.openItem('Seat 96 is confirmed');
+    await app.waitForIdle();
+  },
   'long-settings': (app) => app.openTab('Settings'),
 };
 

@@ -54,6 +54,12 @@ function createDriver(page, language) {
     dropConnection: (pathname) => routeApiPath(pathname, (route) => route.abort()),
     respondWith: (pathname, status, json) =>
       routeApiPath(pathname, (route) => route.fulfill({ status, json, headers: CORS_HEADERS })),
+    /** Answers with `change(body)` in place of the server's body. */
+    changeResponse: (pathname, change) =>
+      routeApiPath(pathname, async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: change(await response.json()) });
+      }),
 
     /** Restarts the app with its session and without its cached lists. */
     async restartWithoutCache() {

@@ -2,6 +2,21 @@
 const EMPTY_PAGE = { items: [], nextCursor: null, unreadCount: 0, waitingCount: 0 };
 const createError = (code) => ({ code, message: code, params: {}, fieldErrors: {} });
 
+/** Keeps a thread from marking the shared notifications as read. */
+const keepUnread = (app) => app.respondWith('/notifications/read', 200, { unreadCount: 0 });
+
+const DETAIL_PATH = /^\/reservations\/\d+$/;
+
+/** Opens the Inbox with no saved list that could stand in for a notification's subject. */
+async function prepareInbox(app) {
+  await keepUnread(app);
+  await app.respondWith('/reservations', 200, EMPTY_PAGE);
+  await app.respondWith('/approvals', 200, EMPTY_PAGE);
+  await app.restartWithoutCache();
+  await app.openTab('Inbox');
+  await app.waitForIdle();
+}
+
 /** `pathname` is the request that the screen waits for, and `open` reaches the screen. */
 const LOADING_SCREENS = {
   resources: { pathname: '/resources', open: (app) => app.openTab('Resources') },
@@ -22,10 +37,42 @@ const LOADING_SCREENS = {
   },
   thread: {
     pathname: '/messages',
-    prepare: (app) => app.openItem('Dacia Spring'),
+    async prepare(app) {
+      await keepUnread(app);
+      await app.openItem('Dacia Spring');
+    },
     open: (app) => app.pressButton('common.messages'),
   },
   reservations: { pathname: '/reservations', open: (app) => app.openTab('Reservations') },
+  'all-mine': {
+    pathname: '/reservations',
+    async open(app) {
+      await app.openTab('Reservations');
+      await app.pressButton('reservations.allMine.link');
+    },
+  },
+  'reservation-detail': {
+    pathname: DETAIL_PATH,
+    prepare: prepareInbox,
+    open: (app) =>
+      app.openItem(app.t('inbox.titles.requested', { count: 1, resourceName: 'Projector' })),
+    canBeEmpty: false,
+  },
+  series: {
+    pathname: /^\/reservations\/series\/\d+$/,
+    prepare: (app) => app.openTab('Approvals'),
+    open: (app) => app.pressButton('approvals.reviewDates'),
+    canBeEmpty: false,
+  },
+  'blackout-affected': {
+    pathname: /\/blackouts\/\d+$/,
+    async prepare(app) {
+      await app.openItem('Dacia Spring');
+      await app.pressButton('blackouts.title');
+    },
+    open: (app) => app.pressButton('blackouts.affectedTitle'),
+    canBeEmpty: false,
+  },
   approvals: { pathname: '/approvals', open: (app) => app.openTab('Approvals') },
   inbox: { pathname: '/notifications', open: (app) => app.openTab('Inbox') },
 };
@@ -75,5 +122,6 @@ function createScenes([screenName, { pathname, prepare, open, canBeEmpty = true 
 
 module.exports = {
   createError,
+  keepUnread,
   stateScenes: Object.entries(LOADING_SCREENS).flatMap(createScenes),
 };

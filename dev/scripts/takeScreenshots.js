@@ -9,9 +9,11 @@ const { openApp, takeScreenshot } = require('../browser/openApp');
 const { renderConsoleScenes } = require('../console/renderConsoleScenes');
 const { accountScenes } = require('../screenshots/accountScenes');
 const { addEdgeCases } = require('../screenshots/addEdgeCases');
+const { addReviewCases } = require('../screenshots/addReviewCases');
 const { browseScenes } = require('../screenshots/browseScenes');
 const { contentScenes } = require('../screenshots/contentScenes');
 const { createDriver } = require('../screenshots/createDriver');
+const { reviewScenes } = require('../screenshots/reviewScenes');
 const { startPreview } = require('../screenshots/startPreview');
 const { stateScenes } = require('../screenshots/stateScenes');
 const { PROJECT_ROOT } = require('../server/environment');
@@ -40,13 +42,19 @@ async function renderScene({ browser, settings, scene, deviceName }) {
 }
 
 async function renderAppScenes(browser, pattern) {
-  const scenes = [...accountScenes, ...browseScenes, ...contentScenes, ...stateScenes].filter(
-    ({ name }) => pattern.test(name),
-  );
-  if (scenes.length === 0) return 0;
-  const { settings, factories, resetClock, stop } = await startPreview(dayjs(NOW));
-  try {
-    await addEdgeCases(factories, NOW);
+  const selectScenes = (scenes) => scenes.filter(({ name }) => pattern.test(name));
+  const seedScenes = selectScenes([
+    ...accountScenes,
+    ...browseScenes,
+    ...contentScenes,
+    ...stateScenes,
+  ]);
+  const laterScenes = selectScenes(reviewScenes);
+  const sceneCount = seedScenes.length + laterScenes.length;
+  if (sceneCount === 0) return 0;
+  const { settings, factories, query, resetClock, stop } = await startPreview(dayjs(NOW));
+
+  async function renderScenes(scenes) {
     for (const scene of scenes) {
       await resetClock();
       await Promise.all(
@@ -55,10 +63,19 @@ async function renderAppScenes(browser, pattern) {
         ),
       );
     }
+  }
+
+  try {
+    await addEdgeCases(factories, NOW);
+    await renderScenes(seedScenes);
+    // Added only now, so that the lists above show the sample organisation alone.
+    await resetClock();
+    await addReviewCases({ factories, query }, NOW);
+    await renderScenes(laterScenes);
   } finally {
     await stop();
   }
-  return scenes.length;
+  return sceneCount;
 }
 
 async function main() {
