@@ -2,11 +2,12 @@ import { createSocketClient } from '../api/createSocketClient';
 import { queryGroups, scheduleGroups } from '../queries/queryGroups';
 import { recordAnnouncement, requestPoll } from '../stores/createDeliveryStore';
 import { createReservationUpdater } from './createReservationUpdater';
+import { applyServerRead } from './readState';
 
 const RESOURCE_GROUPS = [queryGroups.resources, queryGroups.blackouts, ...scheduleGroups];
 
 /** The account's socket, whose events keep the cache current. */
-export function createAccountSocket(transport, account) {
+export function createAccountSocket({ runtime, account }) {
   const { session, cache, deliveryStore } = account;
   const updateReservations = createReservationUpdater(account);
   const setOpenedAt = (socketOpenedAt) => deliveryStore.setState({ socketOpenedAt });
@@ -26,7 +27,8 @@ export function createAccountSocket(transport, account) {
       const isVisible = Boolean(threadId) && threadId === deliveryStore.getState().visibleThreadId;
       if (!isVisible) requestPoll(deliveryStore);
     },
-    notifications_read: () => requestPoll(deliveryStore),
+    notifications_read: ({ notificationId }) =>
+      applyServerRead({ runtime, account }, notificationId),
     reservations_changed({ reservationIds }) {
       if (!reservationIds) return cache.invalidateGroups(...scheduleGroups);
       recordAnnouncement(deliveryStore, { reservationIds });
@@ -38,7 +40,7 @@ export function createAccountSocket(transport, account) {
   };
 
   return createSocketClient({
-    transport,
+    transport: runtime.services.transport,
     session,
     onOpen({ isReconnection }) {
       setOpenedAt(Date.now());

@@ -1,6 +1,9 @@
 import { fetchNotifications, markNotificationsRead } from '../api/notifications';
-import { unreadCountQuery } from '../queries/notifications';
+import { notificationsQuery, unreadCountQuery } from '../queries/notifications';
 import { queryGroups } from '../queries/queryGroups';
+import { requestPoll } from '../stores/createDeliveryStore';
+import { getQueryId } from '../stores/createQueryCache';
+import { mergePages } from '../stores/queryPages';
 import { dismissNotifications, toLocalData } from './localNotifications';
 
 /** Whether `selector` covers the notification that `toLocalData` describes. */
@@ -11,26 +14,42 @@ function isSelected(selector, { notificationId, threadId, messageId }) {
   return notificationId <= selector.maxId;
 }
 
-/**
- * Marks notifications as read on the server, then in the cache and in the notification centre.
- * Resolves with the number that remain unread.
- * @param {{ids: number[]} | {maxId: number} | {threadId: number, maxMessageId: number}} selector
- */
-async function markRead({ runtime, account }, selector) {
-  const { unreadCount } = await markNotificationsRead(account.http, selector);
+/** Shows the notifications of `selector` as read, in the cache and in the notification centre. */
+function applyRead({ runtime, account }, selector, unreadCount) {
   const readAt = new Date().toISOString();
-
   account.cache.setData(unreadCountQuery.key, { unreadCount });
   account.cache.updateItems(queryGroups.notifications, (items) =>
     items.map((item) =>
       item.readAt || !isSelected(selector, toLocalData(item)) ? item : { ...item, readAt },
     ),
   );
-  await dismissNotifications(runtime.services.notifications, {
+  return dismissNotifications(runtime.services.notifications, {
     isDismissed: (data) => isSelected(selector, data),
     includesSummary: unreadCount === 0,
   });
+}
+
+/**
+ * Marks notifications as read on the server, and resolves with the number that remain unread.
+ * @param {{ids: number[]} | {maxId: number} | {threadId: number, maxMessageId: number}} selector
+ */
+async function markRead(context, selector) {
+  const { unreadCount } = await markNotificationsRead(context.account.http, selector);
+  await applyRead(context, selector, unreadCount);
   return unreadCount;
+}
+
+/** Applies a read by the server. It costs a poll only when the cached inbox cannot give the count. */
+export function applyServerRead(context, notificationId) {
+  const { cache, deliveryStore } = context.account;
+  const { data, isStale } = cache.getEntry(getQueryId(notificationsQuery.key));
+  const unreadCount = cache.getData(unreadCountQuery.key)?.unreadCount;
+  const isCountedAsUnread =
+    data && !isStale && mergePages(data).some(({ id, readAt }) => id === notificationId && !readAt);
+
+  if (isCountedAsUnread && unreadCount > 0)
+    applyRead(context, { ids: [notificationId] }, unreadCount - 1);
+  else requestPoll(deliveryStore);
 }
 
 /** Marks every notification, also those above `newestLoadedId`, which the inbox has yet to load. */

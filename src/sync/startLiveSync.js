@@ -10,7 +10,7 @@ import { createNotificationDelivery } from './createNotificationDelivery';
  * Returns a function that stops both.
  */
 export function startLiveSync({ runtime, account }) {
-  const socket = createAccountSocket(runtime.services.transport, account);
+  const socket = createAccountSocket({ runtime, account });
   const delivery = createNotificationDelivery({ runtime, account });
   let isRunning = false;
 

@@ -38,7 +38,11 @@ def build_read_update(*conditions: ColumnElement[bool]) -> Update:
     )
 
 
-_PUBLISH_READ = build_notify_call("notifications_read", **{RECIPIENT_KEY: NotificationRow.user_id})
+_PUBLISH_READ = build_notify_call(
+    "notifications_read",
+    notificationId=NotificationRow.id,
+    **{RECIPIENT_KEY: NotificationRow.user_id},
+)
 
 _changed = aliased(ReservationRow)
 _occurrence = aliased(ReservationRow)
