@@ -1,11 +1,13 @@
 """Writes users, resources and reservations as CSV that the imports read back."""
 
+import csv
 from typing import Any, TextIO
 
 from pydantic.alias_generators import to_snake
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncConnection
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import InstrumentedAttribute
 
 from slotline.core.database import Transaction
 from slotline.domains.accounts.queries import list_users
@@ -13,7 +15,12 @@ from slotline.domains.groups.queries import list_group_names_by_user
 from slotline.domains.resources.opening_hours_text import format_opening_hours
 from slotline.domains.resources.records import list_resource_records
 from slotline.domains.spreadsheets.resources.planning import COLUMNS as RESOURCE_COLUMNS
-from slotline.domains.spreadsheets.writer import CsvWriter
+from slotline.domains.spreadsheets.writer import (
+    CsvWriter,
+    build_line,
+    build_text_cell,
+    build_time_cell,
+)
 from slotline.models.accounts import UserRow
 from slotline.models.reservations import ReservationRow
 from slotline.models.resources import ResourceRow
@@ -23,40 +30,31 @@ BATCH_ROW_COUNT = 2_000
 USER_COLUMNS = ("username", "displayName", "role", "email", "active", "groups")
 
 
-def _format_time(column: SQLColumnExpression[Any]) -> ColumnElement[str]:
-    # PostgreSQL formats a time several times faster than Python decodes and formats it.
-    return func.to_char(func.timezone("UTC", column), 'YYYY-MM-DD"T"HH24:MI:SS"Z"')
+def _look_up_name(
+    name: InstrumentedAttribute[str], row_id: SQLColumnExpression[Any]
+) -> ColumnElement[Any]:
+    """Format each name once, into an object by id. With joins, the rows would need sorting."""
+    cells = func.jsonb_object_agg(name.class_.id, build_text_cell(name), type_=JSONB)
+    return select(cells).correlate(None).scalar_subquery().op("->>")(cast(row_id, Text))
 
 
-_Reviewer = aliased(UserRow)
-_RESERVATION_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
+_RESERVATION_CELLS: dict[str, SQLColumnExpression[Any]] = {
     "id": ReservationRow.id,
-    "resourceName": ResourceRow.name,
-    "username": UserRow.username,
-    "userDisplayName": UserRow.display_name,
-    "start": _format_time(ReservationRow.start_at),
-    "end": _format_time(ReservationRow.end_at),
+    "resourceName": _look_up_name(ResourceRow.name, ReservationRow.resource_id),
+    "username": _look_up_name(UserRow.username, ReservationRow.user_id),
+    "userDisplayName": _look_up_name(UserRow.display_name, ReservationRow.user_id),
+    "start": build_time_cell(ReservationRow.start_at),
+    "end": build_time_cell(ReservationRow.end_at),
     "status": ReservationRow.status,
-    "description": ReservationRow.description,
-    "reviewerUsername": _Reviewer.username,
-    "reviewedAt": _format_time(ReservationRow.reviewed_at),
-    "rejectReason": ReservationRow.reject_reason,
+    "description": build_text_cell(ReservationRow.description),
+    "reviewerUsername": _look_up_name(UserRow.username, ReservationRow.reviewed_by),
+    "reviewedAt": build_time_cell(ReservationRow.reviewed_at),
+    "rejectReason": build_text_cell(ReservationRow.reject_reason),
     "seriesId": ReservationRow.series_id,
-    "createdAt": _format_time(ReservationRow.created_at),
+    "createdAt": build_time_cell(ReservationRow.created_at),
 }
-_TEXT_COLUMNS = (
-    "resourceName",
-    "username",
-    "userDisplayName",
-    "description",
-    "reviewerUsername",
-    "rejectReason",
-)
-_SELECT_RESERVATIONS = (
-    select(*_RESERVATION_COLUMNS.values())
-    .join_from(ReservationRow, ResourceRow)
-    .join(UserRow, UserRow.id == ReservationRow.user_id)
-    .outerjoin(_Reviewer, _Reviewer.id == ReservationRow.reviewed_by)
+_SELECT_RESERVATION_LINES = (
+    select(build_line(list(_RESERVATION_CELLS.values())))
     .order_by(ReservationRow.start_at, ReservationRow.id)
     .execution_options(yield_per=BATCH_ROW_COUNT)
 )
@@ -82,7 +80,7 @@ async def export_reservations(
     transaction: Transaction, output: TextIO, *conditions: ColumnElement[bool]
 ) -> None:
     """Write the reservations that meet `conditions`, holding one batch in memory at a time."""
-    writer = CsvWriter(output, _RESERVATION_COLUMNS)
-    async with transaction.stream(_SELECT_RESERVATIONS.where(*conditions)) as result:
-        async for rows in result.partitions():
-            writer.write_formatted_rows(rows, text_columns=_TEXT_COLUMNS)
+    csv.writer(output).writerow(_RESERVATION_CELLS)
+    async with transaction.stream_scalars(_SELECT_RESERVATION_LINES.where(*conditions)) as result:
+        async for lines in result.partitions():
+            output.write("".join(lines))

@@ -8,12 +8,14 @@ _CELL_START = r"(^|[;\t\r\n])"
 # Apostrophes that are already there are matched too, which makes the escaping reversible.
 _FORMULA_AHEAD = r"(?=[' \"]*[=+\-@])"
 
-_UNESCAPED_FORMULA = re.compile(_CELL_START + _FORMULA_AHEAD)
+# PostgreSQL runs these two as well.
+UNESCAPED_FORMULA = re.compile(_CELL_START + _FORMULA_AHEAD)
+ESCAPE_REPLACEMENT = r"\1'"
 _ESCAPED_FORMULA = re.compile(_CELL_START + "'" + _FORMULA_AHEAD)
 
 
 def escape_formulas(text: str) -> str:
-    return _UNESCAPED_FORMULA.sub(r"\1'", text)
+    return UNESCAPED_FORMULA.sub(ESCAPE_REPLACEMENT, text)
 
 
 def unescape_formulas(text: str) -> str:
