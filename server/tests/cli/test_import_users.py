@@ -13,9 +13,9 @@ async def test_imported_users_are_exported(run_command):
     await run_command("import users -", stdin=USERS_CSV)
 
     assert (await run_command("export users")).stdout.splitlines() == [
-        "username,displayName,role,email,active,groups",
-        "ana,Ana Țurcanu,admin,ana@example.org,true,",
-        "bob,Bob,member,,true,",
+        "username,displayName,role,email,active,groups,language",
+        "ana,Ana Țurcanu,admin,ana@example.org,true,,en",
+        "bob,Bob,member,,true,,en",
     ]
 
 
@@ -222,3 +222,9 @@ async def test_groups_cell_replaces_the_memberships(run_command):
     await run_command("import users -", stdin="username,groups\nana,Lab\n")
 
     assert await export_values(run_command, "users", "groups") == [("Lab",)]
+
+
+async def test_language_is_imported(run_command, member):
+    await run_command("import users -", stdin="username,language\nmember1,Română\n")
+
+    assert await export_values(run_command, "users", "language") == [("ro",)]

@@ -104,6 +104,14 @@ async def test_matched_columns_are_imported(browser, upload, factory):
     assert await factory.count_rows(UserRow, IS_ANA, UserRow.display_name == "Ana Pop") == 1
 
 
+async def test_new_people_get_the_chosen_language(browser, upload, factory):
+    page = await browser.submit(await upload(STAFF_CSV), "Update the preview", defaultLanguage="ro")
+
+    await browser.submit(page, "Import and invite")
+
+    assert await factory.count_rows(UserRow, IS_ANA, UserRow.language == "ro") == 1
+
+
 async def test_wrong_encoding_is_named(upload):
     page = await upload("username,name\nana,Ană\n".encode("cp1250"))
 

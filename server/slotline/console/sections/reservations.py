@@ -26,7 +26,7 @@ from slotline.domains.reservations.queries import load_history
 from slotline.domains.reservations.schemas import Reservation, ReservationCancellation
 from slotline.domains.reservations.transition_table import CANCEL_AS_OPERATOR
 from slotline.domains.resources.lanes import list_resource_names
-from slotline.domains.spreadsheets.exports import export_reservations
+from slotline.domains.spreadsheets.reservations.exporting import export_reservations
 from slotline.models.filters import filter_by_ids
 from slotline.models.reservations import MAX_REASON_LENGTH, ReservationRow
 from slotline.web.dependencies import App

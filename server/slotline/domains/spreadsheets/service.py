@@ -48,7 +48,7 @@ async def plan_import(
     """Raise InvalidFileError for the whole file. A row's problems are in the plan."""
     match kind:
         case "users":
-            return await users.plan_user_import(connection, table, report_progress)
+            return await users.plan_user_import(connection, table, options, report_progress)
         case "resources":
             return await resources.plan_resource_import(connection, table, report_progress)
         case "reservations":

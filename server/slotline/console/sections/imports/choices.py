@@ -12,6 +12,7 @@ from slotline.domains.spreadsheets.schemas import ImportKind, ImportOptions
 from slotline.domains.spreadsheets.service import read_table
 from slotline.domains.spreadsheets.sources import Source
 from slotline.domains.spreadsheets.times import DateOrder
+from slotline.models.accounts import Language
 
 # Not an empty value, which the console drops from an address.
 IGNORED = "none"
@@ -26,6 +27,7 @@ class ImportQuery(TableQuery):
     encoding: Encoding = "utf-8"
     # The column of each title that is not empty, in the file's order.
     column: list[str] = Field(default_factory=list)
+    default_language: Language = "en"
     resource_id: Id | None = None
     default_owner_id: Id | None = None
     date_order: DateOrder | None = None

@@ -18,7 +18,12 @@ from slotline.web.formatting import Formatter
 MAX_CELL_LENGTH = 80
 
 _RESULT_ORDER = ["error", "changed", "new", "unchanged"]
-_CHOICE_FIELDS = {"role", "approval", "status"}
+_LABEL_PREFIXES = {
+    "role": "imports.role",
+    "language": "languages",
+    "approval": "imports.approval",
+    "status": "common.status",
+}
 
 
 class PreviewCell(NamedTuple):
@@ -78,8 +83,8 @@ def _format_field(page: PageRequest, field: str, value: object) -> str:
         return Formatter(page.translate, page.organisation.time_zone).date_time(value)
     if isinstance(value, bool):
         return page.translate("common.yes" if value else "common.no")
-    if field in _CHOICE_FIELDS:
-        return page.translate(f"{'common' if field == 'status' else 'imports'}.{field}.{value}")
+    if field in _LABEL_PREFIXES:
+        return page.translate(f"{_LABEL_PREFIXES[field]}.{value}")
     return format_value(value)
 
 

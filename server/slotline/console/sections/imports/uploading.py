@@ -10,13 +10,16 @@ from slotline.console.rendering import build_redirect
 from slotline.console.sections.imports.problem_text import describe_problems
 from slotline.core.errors import ErrorCode
 from slotline.core.operator_fields import normalize_name
-from slotline.domains.spreadsheets import exports
 from slotline.domains.spreadsheets.limits import MAX_FILE_MEGABYTES, MAX_ROW_COUNT
 from slotline.domains.spreadsheets.problems import InvalidFileError
+from slotline.domains.spreadsheets.reservations.exporting import export_reservations
+from slotline.domains.spreadsheets.resources.exporting import export_resources
 from slotline.domains.spreadsheets.schemas import ImportKind
 from slotline.domains.spreadsheets.service import COLUMNS_BY_KIND
 from slotline.domains.spreadsheets.sources import load_source
 from slotline.domains.spreadsheets.uploads import find_progress, publish_progress, save_upload
+from slotline.domains.spreadsheets.users.exporting import export_users
+from slotline.web.urls import encode_query
 
 MAX_FILE_NAME_LENGTH = 200
 
@@ -50,7 +53,8 @@ async def upload_import_file(submission: Submission, kind: ImportKind = "users")
     # Not submission.begin(): a corrected file of the same name and size is no repeat.
     async with database.begin() as transaction:
         await save_upload(transaction, session_id, kind, source)
-    return build_redirect(submission.request, f"import/check?kind={kind}")
+    query = {"kind": kind, "defaultLanguage": submission.translate.language}
+    return build_redirect(submission.request, "import/check" + encode_query(query))
 
 
 @router.get("/progress")
@@ -73,9 +77,9 @@ async def download_export(page: Page, kind: ImportKind = "users") -> Response:
 async def _write_export(page: PageRequest, kind: ImportKind, download: CsvDownload) -> None:
     match kind:
         case "users":
-            await exports.export_users(page.connection, download.output)
+            await export_users(page.connection, download.output)
         case "resources":
-            await exports.export_resources(page.connection, download.output)
+            await export_resources(page.connection, download.output)
         case "reservations":
             async with page.app.database.begin() as transaction:
-                await exports.export_reservations(transaction, download.output)
+                await export_reservations(transaction, download.output)

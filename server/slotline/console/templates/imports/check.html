@@ -5,7 +5,7 @@
 {% block content %}
 {% from "imports/parts.html" import choice_field, progress_notice with context %}
 {% set shows_columns = column_choices and source.format != "calendar" %}
-{% if source.format == "csv" or shows_columns or query.kind == "reservations" %}
+{% if source.format != "calendar" or query.kind == "reservations" %}
 <form class="card stack" action="{{ url('import', 'check') }}" data-import-choices data-shows-progress>
   <input type="hidden" name="kind" value="{{ query.kind }}">
   <h2>{{ t("imports.check.columns" if shows_columns else "imports.check.options") }}</h2>
@@ -20,7 +20,9 @@
     {% if source.format == "csv" %}
     {{ choice_field("encoding", "encoding", t("imports.check.encoding"), encoding_options, query.encoding) }}
     {% endif %}
-    {% if query.kind == "reservations" %}
+    {% if query.kind == "users" %}
+    {{ choice_field("language", "defaultLanguage", t("imports.check.default_language"), t.list_options("languages", languages), query.default_language) }}
+    {% elif query.kind == "reservations" %}
     {{ choice_field("resource", "resourceId", t("imports.check.resource"), [("", t("imports.check.from_file"))] + resource_options, query.resource_id) }}
     {{ choice_field("owner", "defaultOwnerId", t("imports.check.default_owner"), [("", t("imports.check.nobody"))] + owner_options, query.default_owner_id) }}
     {% if source.format != "calendar" %}

@@ -22,7 +22,7 @@
   {{ ui.empty_state("file-table-outline", t("imports.check.empty"), t("imports.check.empty_text")) }}
   {% elif preview.rows %}
   {# Many columns would hide changes outside the window, so all but the first then share a cell. #}
-  {% set column_count = preview_columns|length if preview_columns|length <= 6 else 1 %}
+  {% set column_count = preview_columns|length if preview_columns|length <= 7 else 1 %}
   {% set has_details = column_count < preview_columns|length %}
   {% set columns = [(none, t("imports.check.line" if source.format == "calendar" else "imports.check.row"))] %}
   {% for column in preview_columns[:column_count] %}{{ columns.append((none, t("imports.columns." ~ column))) or "" }}{% endfor %}

@@ -1,1 +1,1 @@
-"""Imports reservations."""
+"""Imports and exports reservations."""

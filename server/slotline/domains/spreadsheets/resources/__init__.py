@@ -1,1 +1,1 @@
-"""Imports resources."""
+"""Imports and exports resources."""

@@ -1,1 +1,1 @@
-"""Imports users."""
+"""Imports and exports users."""

@@ -18,6 +18,7 @@ from slotline.domains.spreadsheets.plan import ImportPlan, PlannedRow, RowParser
 from slotline.domains.spreadsheets.problems import create_problem
 from slotline.domains.spreadsheets.progress import ProgressCallback
 from slotline.domains.spreadsheets.reader import Table
+from slotline.domains.spreadsheets.schemas import ImportOptions
 
 COLUMNS: Columns = {
     "username": ["SamAccountName", "Login", "Login name", "uid", "User", "Utilizator"],
@@ -29,11 +30,13 @@ COLUMNS: Columns = {
     "active": ["Enabled", "Activated", "Account enabled", "Is active", "Activ", "Status", "Stare"],
     "inactive": ["Disabled", "Deactivated", "Suspended", "Blocked", "Block credential", "Archived"],
     "groups": ["Group", "Group names", "Grupuri", "Grup"],
+    "language": ["Limbă"],
 }
 
 _ROLES = Choices(
     {"member": "member user standard membru utilizator", "admin": "admin administrator"}
 )
+_LANGUAGES = Choices({"en": "en en-GB en-US English engleză", "ro": "ro ro-RO Romanian română"})
 _NAME_FIELDS = ("username", "display_name", "groups")
 # The columns that fill each field of a record.
 _COLUMNS_BY_FIELD = {
@@ -43,6 +46,7 @@ _COLUMNS_BY_FIELD = {
     "role": {"role"},
     "active": {"active", "inactive"},
     "groups": {"groups"},
+    "language": {"language"},
 }
 
 
@@ -51,35 +55,32 @@ class ImportedUser(UserFields):
 
 
 async def plan_user_import(
-    connection: AsyncConnection, table: Table, report_progress: ProgressCallback
+    connection: AsyncConnection,
+    table: Table,
+    options: ImportOptions,
+    report_progress: ProgressCallback,
 ) -> ImportPlan[ImportedUser]:
     table.require_columns(["username", "email"])
     users = await list_users(connection)
     groups_by_user = await list_group_names_by_user(connection)
     stored_rows = [vars(user) | {"groups": sort_names(groups_by_user[user.id])} for user in users]
-    group_names = GroupNames(group.name for group in await list_groups(connection))
-    return await asyncio.to_thread(_plan_rows, table, stored_rows, group_names, report_progress)
-
-
-def _plan_rows(
-    table: Table,
-    stored_rows: list[dict[str, Any]],
-    group_names: GroupNames,
-    report_progress: ProgressCallback,
-) -> ImportPlan[ImportedUser]:
     comparer = NamedRowComparer(table, ImportedUser, _NAME_FIELDS, stored_rows)
-    usernames_by_email = NameIndex((row["email"], row["username"]) for row in stored_rows)
+    usernames_by_email = NameIndex((user.email, user.username) for user in users)
+    group_names = GroupNames(group.name for group in await list_groups(connection))
 
     def plan_row(parser: RowParser) -> PlannedRow[ImportedUser] | None:
         cells = parser.cells
         if "username" not in cells:
             cells["username"] = usernames_by_email.find_value(cells["email"]) or cells["email"]
-        return comparer.compare_values(parser, _parse_values(parser, group_names))
+        row = comparer.compare_values(parser, _parse_values(parser, group_names))
+        if row and row.outcome == "new" and not cells.get("language"):
+            row.record.language = options.default_language
+        return row
 
     columns = table.column_indexes.keys()
     fields = [field for field, sources in _COLUMNS_BY_FIELD.items() if sources & columns]
     plan: ImportPlan[ImportedUser] = ImportPlan(table.source.file_name, fields)
-    fill_plan(plan, table, plan_row, report_progress)
+    await asyncio.to_thread(fill_plan, plan, table, plan_row, report_progress)
     if "username" not in columns:
         plan.warnings.append(create_problem("email_as_username"))
     plan.warnings += comparer.warnings + group_names.list_warnings()
@@ -98,6 +99,8 @@ def _parse_values(parser: RowParser, group_names: GroupNames) -> dict[str, Any]:
     # An empty cell must not demote or reactivate anybody: in these columns it changes nothing.
     if cells.get("role"):
         values["role"] = parser.parse_cell("role", _ROLES.parse_text)
+    if cells.get("language"):
+        values["language"] = parser.parse_cell("language", _LANGUAGES.parse_text)
     if cells.get("active"):
         values["active"] = parser.parse_cell("active", ACTIVE_STATES.parse_text)
     if cells.get("inactive"):

@@ -1,22 +1,14 @@
-"""Writes users, resources and reservations as CSV that the imports read back."""
+"""Writes reservations as CSV that the import reads back."""
 
 import csv
 from typing import Any, TextIO
 
-from pydantic.alias_generators import to_snake
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, select
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import InstrumentedAttribute
 
 from slotline.core.database import Transaction
-from slotline.domains.accounts.queries import list_users
-from slotline.domains.groups.queries import list_group_names_by_user
-from slotline.domains.resources.opening_hours_text import format_opening_hours
-from slotline.domains.resources.records import list_resource_records
-from slotline.domains.spreadsheets.resources.planning import COLUMNS as RESOURCE_COLUMNS
 from slotline.domains.spreadsheets.writer import (
-    CsvWriter,
     build_line,
     build_text_cell,
     build_time_cell,
@@ -27,8 +19,6 @@ from slotline.models.resources import ResourceRow
 
 BATCH_ROW_COUNT = 2_000
 
-USER_COLUMNS = ("username", "displayName", "role", "email", "active", "groups")
-
 
 def _look_up_name(
     name: InstrumentedAttribute[str], row_id: SQLColumnExpression[Any]
@@ -38,7 +28,7 @@ def _look_up_name(
     return select(cells).correlate(None).scalar_subquery().op("->>")(cast(row_id, Text))
 
 
-_RESERVATION_CELLS: dict[str, SQLColumnExpression[Any]] = {
+_CELLS: dict[str, SQLColumnExpression[Any]] = {
     "id": ReservationRow.id,
     "resourceName": _look_up_name(ResourceRow.name, ReservationRow.resource_id),
     "username": _look_up_name(UserRow.username, ReservationRow.user_id),
@@ -53,34 +43,18 @@ _RESERVATION_CELLS: dict[str, SQLColumnExpression[Any]] = {
     "seriesId": ReservationRow.series_id,
     "createdAt": build_time_cell(ReservationRow.created_at),
 }
-_SELECT_RESERVATION_LINES = (
-    select(build_line(list(_RESERVATION_CELLS.values())))
+_SELECT_LINES = (
+    select(build_line(list(_CELLS.values())))
     .order_by(ReservationRow.start_at, ReservationRow.id)
     .execution_options(yield_per=BATCH_ROW_COUNT)
 )
-
-
-async def export_users(connection: AsyncConnection, output: TextIO) -> None:
-    users = await list_users(connection)
-    group_names = await list_group_names_by_user(connection)
-    writer = CsvWriter(output, USER_COLUMNS)
-    for user in users:
-        values = vars(user) | {"groups": group_names[user.id]}
-        writer.write_row(values[to_snake(column)] for column in USER_COLUMNS)
-
-
-async def export_resources(connection: AsyncConnection, output: TextIO) -> None:
-    writer = CsvWriter(output, RESOURCE_COLUMNS)
-    for resource in await list_resource_records(connection):
-        values = vars(resource) | {"opening_hours": format_opening_hours(resource.opening_periods)}
-        writer.write_row(values[to_snake(column)] for column in RESOURCE_COLUMNS)
 
 
 async def export_reservations(
     transaction: Transaction, output: TextIO, *conditions: ColumnElement[bool]
 ) -> None:
     """Write the reservations that meet `conditions`, holding one batch in memory at a time."""
-    csv.writer(output).writerow(_RESERVATION_CELLS)
-    async with transaction.stream_scalars(_SELECT_RESERVATION_LINES.where(*conditions)) as result:
+    csv.writer(output).writerow(_CELLS)
+    async with transaction.stream_scalars(_SELECT_LINES.where(*conditions)) as result:
         async for lines in result.partitions():
             output.write("".join(lines))
