@@ -39,8 +39,13 @@ const ACTIVITY = [
   ['3 hours', true, 'reservation.cancel', 'Dacia Spring', { count: 2, reason: 'In the workshop' }],
 ];
 
-/** Gives the sample organisation the past that the console's charts and Activity page show. */
+const AGE_OLDEST_REQUEST = `
+  UPDATE reservations SET created_at = created_at - '3 days'::interval
+  WHERE id = (SELECT min(id) FROM reservations WHERE status = 'pending')`;
+
+/** Gives the sample organisation the past that the Overview, Reports and Activity show. */
 async function addHistory(query, now) {
+  await query(AGE_OLDEST_REQUEST);
   await query(INSERT_RESERVATIONS, [now]);
   for (const values of ACTIVITY) await query(INSERT_ACTIVITY, [now, ...values]);
 }

@@ -33,6 +33,7 @@ async function renderScene({ context, server, scene, deviceName }) {
     await page.goto(scene.path);
     await scene.run?.(page, server);
     await page.waitForLoadState();
+    await page.evaluate('scrollTo(0, 0)');
     await page.screenshot({ path: filePath, fullPage: true, animations: 'disabled' });
     const faults = await listFaults();
     if (faults.length > 0) throw new Error(faults.join('\n  '));

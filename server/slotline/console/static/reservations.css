@@ -5,6 +5,12 @@
   color: var(--color-accent);
 }
 
+@media (min-width: 64rem) {
+  .reservation-period {
+    min-width: 15.5rem;
+  }
+}
+
 /* It follows the window once a row is selected, so that a long page needs no scrolling. */
 form:has(tbody :checked) .selection-actions {
   position: sticky;

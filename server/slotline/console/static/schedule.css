@@ -56,6 +56,14 @@
   white-space: nowrap;
 }
 
+.lane-axis span:first-child {
+  justify-content: flex-start;
+}
+
+.lane-axis span:last-child {
+  justify-content: flex-end;
+}
+
 .lane-track {
   overflow: visible;
   border-radius: var(--radius-small);
@@ -85,14 +93,20 @@
   container-type: inline-size;
 }
 
-.lane-block span {
+.lane-block > span {
   padding-inline: 0.4375rem;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
 
-@container (max-width: 2.5rem) {
+@container (max-width: 7rem) {
+  .lane-detail {
+    display: none;
+  }
+}
+
+@container (max-width: 2.25rem) {
   .lane-block span {
     display: none;
   }

@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from slotline.domains.schedules.windows import filter_ends_after
 from slotline.models.accounts import UserRow
 from slotline.models.base import order_by_name
-from slotline.models.organisation import SettingRow
 from slotline.models.reservations import IS_APPROVED, IS_PENDING, ReservationRow
 from slotline.models.resources import ResourceAdminRow, ResourceRow
 
@@ -28,7 +27,7 @@ class OrganisationSummary(NamedTuple):
     user_count: int
     pending_count: int
     oldest_request_at: datetime | None
-    has_time_zone: bool
+    has_reservations: bool
 
 
 def _count_rows(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
@@ -76,7 +75,7 @@ _SELECT_SUMMARY = select(
     _count_rows(UserRow.active.is_(True)),
     _REQUESTS.c.total,
     _REQUESTS.c.oldest,
-    exists().where(SettingRow.key == "time_zone"),
+    select(ReservationRow.id).exists(),
 )
 
 

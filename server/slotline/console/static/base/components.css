@@ -66,12 +66,8 @@ a.stat:hover {
 }
 
 .list-item-text {
-  flex: 1 1 9rem;
+  flex: 1 1 11rem;
   min-width: 0;
-}
-
-.list-item-text + :is(.button, form, .tag) {
-  margin-left: auto;
 }
 
 .empty-state {
@@ -197,7 +193,7 @@ a.stat:hover {
   min-width: 0;
 }
 
-@media (max-width: 68rem) {
+@media (max-width: 62rem) {
   .stats {
     grid-template-columns: repeat(2, minmax(0, 1fr));
     gap: var(--space-3);
@@ -205,6 +201,11 @@ a.stat:hover {
 }
 
 @media (max-width: 30rem) {
+  /* An action wraps to below the text. */
+  .list-item:has(> .icon-tile) > .list-item-text + :is(.button, .tag, .row) {
+    margin-left: 3.75rem;
+  }
+
   .stat strong {
     font: var(--font-heading);
   }

@@ -141,7 +141,7 @@
 /* Cards side by side, as many as fit. */
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(24rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(22rem, 100%), 1fr));
   gap: var(--space-4);
 }
 
@@ -198,6 +198,13 @@
 
   html {
     scroll-padding-top: 4.5rem;
+  }
+}
+
+@media screen and (max-width: 30rem) {
+  .page-header > .row,
+  .page-header .button {
+    flex-grow: 1;
   }
 }
 

@@ -123,6 +123,10 @@
     max-width: none;
   }
 
+  .filter-bar > .button {
+    flex: 1 1 8.5rem;
+  }
+
   .table,
   .table tbody {
     display: block;

@@ -13,7 +13,9 @@
 {% from "reports/charts.html" import heat_map with context %}
 {% from "schedule/lanes.html" import lanes with context %}
 
-{% if not (summary.has_time_zone and summary.resource_count and summary.user_count > 1) %}
+{# UTC is the default, so it counts as chosen only once there are reservations. #}
+{% set has_time_zone = organisation.time_zone.key != "UTC" or summary.has_reservations %}
+{% if not (has_time_zone and summary.resource_count and summary.user_count > 1) %}
 {% include "overview/set_up.html" %}
 {% endif %}
 

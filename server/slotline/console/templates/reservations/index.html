@@ -10,7 +10,7 @@
 {% if not has_reservations %}
 <section class="card">
   {% call ui.empty_state("calendar-blank-outline", t("reservations.empty"), t("reservations.empty_text")) %}
-  {{ ui.link_button(t("reservations.import"), url("import"), icon_name="file-import-outline") }}
+  {{ ui.link_button(t("reservations.import"), url("import", kind="reservations"), icon_name="file-import-outline") }}
   {% endcall %}
 </section>
 {% else %}
@@ -53,7 +53,7 @@
     <td class="selection">
       {% if row.is_cancellable %}<input type="checkbox" name="id" value="{{ row.id }}" aria-label="{{ row.resource_name }}, {{ period }}">{% endif %}
     </td>
-    <td>
+    <td class="reservation-period">
       <a href="{{ url('reservations', row.id) }}">{{ period }}</a>
       {% if row.description %}<p class="caption">{{ row.description|truncate(48) }}</p>{% endif %}
     </td>

@@ -12,7 +12,10 @@
   {% else %}
   {% set text = entry.owner_name ~ (" · " ~ entry.text if entry.text else "") %}
   {% set label %}{{ text }}, {{ format.period(entry.start, entry.end) }}, {{ t("common.status." ~ entry.kind) }}{% endset %}
-  <a class="lane-block lane-{{ entry.kind }}" href="{{ url('reservations', entry.reservation_id) }}" title="{{ label }}" aria-label="{{ label }}"><span>{{ text }}</span></a>
+  <a class="lane-block lane-{{ entry.kind }}" href="{{ url('reservations', entry.reservation_id) }}" title="{{ label }}" aria-label="{{ label }}">
+    {% set first_name, space, remainder = text.partition(" ") %}
+    <span>{{ first_name }}<span class="lane-detail">{{ space ~ remainder }}</span></span>
+  </a>
   {% endif %}
 </foreignObject>
 {% endmacro %}
