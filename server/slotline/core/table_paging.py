@@ -6,25 +6,22 @@ from typing import Annotated, Any
 
 from pydantic import Field
 from sqlalchemy import (
-    ColumnElement,
     Select,
     SQLColumnExpression,
-    and_,
     func,
-    literal_column,
-    or_,
     select,
-    true,
 )
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.schema_types import ApiModel, constrain_text
+from slotline.core.text_search import filter_by_search
 
 TABLE_PAGE_SIZE = 50
 # Rows are counted only this far past the page, so that a long history does not slow a table.
 MAX_COUNTED_ROWS = 1000
 
-_COMBINING_MARKS = "[\u0300-\u036f]"
+
+SortKey = SQLColumnExpression[Any]
 
 
 class TableQuery(ApiModel):
@@ -52,26 +49,13 @@ class TablePage:
         return self.offset + self.size < self.total_count
 
 
-def filter_by_search(
-    search: str, columns: Sequence[SQLColumnExpression[Any]]
-) -> ColumnElement[bool]:
-    """Require each word of `search` in one of `columns`, ignoring case and diacritics."""
-    return and_(
-        true(),
-        *(
-            or_(*(func.strpos(_fold_text(column), _fold_text(word)) > 0 for column in columns))
-            for word in search.split()
-        ),
-    )
-
-
 async def load_table_page(
     connection: AsyncConnection,
     statement: Select[*tuple[Any, ...]],
     query: TableQuery,
     *,
-    sort_columns: Mapping[str, SQLColumnExpression[Any]],
-    tiebreaker: SQLColumnExpression[Any],
+    sort_columns: Mapping[str, SortKey | tuple[SortKey, ...]],
+    tiebreaker: SortKey,
     search_columns: Sequence[SQLColumnExpression[Any]] = (),
     default_sort: str | None = None,
     size: int = TABLE_PAGE_SIZE,
@@ -80,7 +64,8 @@ async def load_table_page(
     sort = query.sort
     if sort.removeprefix("-") not in sort_columns:
         sort = default_sort or next(iter(sort_columns))
-    sort_keys = [sort_columns[sort.removeprefix("-")], tiebreaker]
+    chosen = sort_columns[sort.removeprefix("-")]
+    sort_keys = [*chosen, tiebreaker] if isinstance(chosen, tuple) else [chosen, tiebreaker]
     order = [key.desc() if sort.startswith("-") else key.asc() for key in sort_keys]
     if search_columns:
         statement = statement.where(filter_by_search(query.search, search_columns))
@@ -94,8 +79,3 @@ async def load_table_page(
     counted_rows = statement.limit(max_count + 1).subquery()
     count = (await connection.execute(select(func.count()).select_from(counted_rows))).scalar_one()
     return TablePage(rows, sort, query.page, min(count, max_count), count <= max_count, size)
-
-
-def _fold_text(text: SQLColumnExpression[Any] | str) -> ColumnElement[Any]:
-    decomposed = func.normalize(text, literal_column("NFD"))
-    return func.lower(func.regexp_replace(decomposed, _COMBINING_MARKS, "", "g"))

@@ -50,7 +50,7 @@ class Formatter:
         return " ".join(parts) or self.translate("units.minutes", count=0)
 
     def number(self, value: float) -> str:
-        return numbers.format_decimal(value, "#,##0.#", locale=self.locale)
+        return _format_number(value, self.locale)
 
     def percent(self, fraction: float) -> str:
         return numbers.format_percent(fraction, "#,##0%", locale=self.locale)
@@ -59,7 +59,12 @@ class Formatter:
         return value.astimezone(self.time_zone).date() if isinstance(value, dt.datetime) else value
 
 
-# The rows of a table share few dates, and Babel takes longer than the rest of a row.
+# The rows of a table share few dates and figures, and Babel takes longer than the rest of a row.
 @lru_cache(maxsize=1024)
 def _format_date(day: dt.date, pattern: str, locale: Locale) -> str:
     return dates.format_date(day, pattern, locale=locale)
+
+
+@lru_cache(maxsize=1024)
+def _format_number(value: float, locale: Locale) -> str:
+    return numbers.format_decimal(value, "#,##0.#", locale=locale)

@@ -173,3 +173,12 @@ async def test_a_new_match_is_not_cancelled_unseen(browser, factory, resource, m
 
 async def test_a_server_without_reservations_offers_the_import(browser):
     assert "No reservations yet" in (await browser.open("reservations")).text
+
+
+async def test_the_rows_of_one_owner_are_in_time_order(browser, factory, resource, member):
+    await factory.create_reservation(resource, member, "15:00", "16:00")
+    await factory.create_reservation(resource, member, "09:00", "10:00")
+
+    page = await browser.open("reservations?sort=owner")
+
+    assert [row[0][-11:] for row in page.rows] == ["09:00–10:00", "15:00–16:00"]

@@ -10,7 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from slotline.booking.local_time import build_period
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.schema_types import Id
-from slotline.core.table_paging import TablePage, TableQuery, filter_by_search, load_table_page
+from slotline.core.table_paging import SortKey, TablePage, TableQuery, load_table_page
+from slotline.core.text_search import filter_by_search
 from slotline.domains.reservations.schemas import Reservation
 from slotline.domains.reservations.selects import (
     SELECT_RESERVATIONS,
@@ -36,14 +37,19 @@ _SELECT_ROWS = (
         ReservationRow.description,
         ReservationRow.series_id,
         ReservationRow.created_at,
-        ResourceRow.name.label("resource_name"),
-        UserRow.display_name.label("user_display_name"),
         IS_CANCELLABLE.label("is_cancellable"),
         build_closure_column(ReservationRow.__table__).label("closure"),
+        ResourceRow.name.label("resource_name"),
+        UserRow.display_name.label("user_display_name"),
     )
     .join_from(ReservationRow, ResourceRow)
     .join(UserRow, UserRow.id == ReservationRow.user_id)
 )
+# For each sort by name: the name, the id of its row, and the column that refers to that id.
+_NAME_SORTS = {
+    "resource": (ResourceRow.name, ResourceRow.id, ReservationRow.resource_id),
+    "owner": (UserRow.display_name, UserRow.id, ReservationRow.user_id),
+}
 
 
 class ReservationSearch(TableQuery):
@@ -87,17 +93,26 @@ def build_search_conditions(
 async def search_reservations(
     connection: AsyncConnection, search: ReservationSearch, now: datetime, time_zone: ZoneInfo
 ) -> TablePage:
+    statement = _SELECT_ROWS.where(*build_search_conditions(search, now, time_zone))
+    sort_columns: dict[str, SortKey | tuple[SortKey, ...]] = {
+        "start": ReservationRow.start_at,
+        "requested": ReservationRow.created_at,
+    }
+    if (sort_name := search.sort.removeprefix("-")) in _NAME_SORTS:
+        name, row_id, reference = _NAME_SORTS[sort_name]
+        sort_key = order_by_name(name).label("sort_key")
+        order = sort_key.desc() if search.sort.startswith("-") else sort_key
+        # With names that are already sorted, PostgreSQL reads only the first names' reservations.
+        names = select(row_id, sort_key).order_by(order).subquery()
+        statement = statement.join(names, names.c.id == reference)
+        sort_columns[sort_name] = (names.c.sort_key, ReservationRow.start_at)
+
     is_latest_first = search.period != "upcoming" and not search.first_day
     return await load_table_page(
         connection,
-        _SELECT_ROWS.where(*build_search_conditions(search, now, time_zone)),
+        statement,
         search,
-        sort_columns={
-            "start": ReservationRow.start_at,
-            "resource": order_by_name(ResourceRow.name),
-            "owner": order_by_name(UserRow.display_name),
-            "requested": ReservationRow.created_at,
-        },
+        sort_columns=sort_columns,
         default_sort="-start" if is_latest_first else "start",
         tiebreaker=ReservationRow.id,
     )

@@ -9,7 +9,7 @@ from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.pagination import MAX_PAGE_SIZE, Page
 from slotline.core.schema_types import ApiModel, constrain_text
-from slotline.core.table_paging import filter_by_search
+from slotline.core.text_search import filter_by_search
 from slotline.domains.context import RequestContext
 from slotline.domains.schedules.access import build_caller_parameters, filter_administered
 from slotline.models.accounts import MAX_DISPLAY_NAME_LENGTH, UserRow

@@ -6,7 +6,7 @@ from datetime import date, datetime
 from typing import Literal
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import exists, literal, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.intervals import Interval
@@ -15,7 +15,7 @@ from slotline.core.table_paging import TablePage, TableQuery, load_table_page
 from slotline.domains.availability.timeline import iterate_closures
 from slotline.domains.schedules.policies import load_policies
 from slotline.domains.schedules.queries import load_schedules
-from slotline.domains.schedules.windows import filter_ends_after
+from slotline.domains.schedules.windows import WINDOW_END, WINDOW_START, filter_ends_after
 from slotline.models.accounts import UserRow
 from slotline.models.base import order_by_name
 from slotline.models.filters import filter_by_ids
@@ -26,6 +26,18 @@ LANES_PER_PAGE = 25
 
 _NAME_ORDER = order_by_name(ResourceRow.name)
 _SELECT_NAMES = select(ResourceRow.id, ResourceRow.name)
+_IS_BOOKED = exists().where(
+    ReservationRow.resource_id == ResourceRow.id,
+    IS_PENDING_OR_APPROVED,
+    filter_ends_after(WINDOW_START),
+    ReservationRow.start_at < WINDOW_END,
+)
+_SELECT_BOOKED_IDS = (
+    select(ResourceRow.id)
+    .where(ResourceRow.active, _IS_BOOKED)
+    .order_by(_NAME_ORDER)
+    .limit(bindparam("limit"))
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -68,14 +80,8 @@ async def list_booked_resource_ids(
     connection: AsyncConnection, window: Interval, limit: int
 ) -> list[int]:
     """Return the first active resources, by name, that have a reservation in `window`."""
-    is_booked = exists().where(
-        ReservationRow.resource_id == ResourceRow.id,
-        IS_PENDING_OR_APPROVED,
-        filter_ends_after(literal(window.start)),
-        ReservationRow.start_at < window.end,
-    )
-    statement = select(ResourceRow.id).where(ResourceRow.active, is_booked)
-    return list(await connection.scalars(statement.order_by(_NAME_ORDER).limit(limit)))
+    parameters = {"window_start": window.start, "window_end": window.end, "limit": limit}
+    return list(await connection.scalars(_SELECT_BOOKED_IDS, parameters))
 
 
 async def load_lanes(

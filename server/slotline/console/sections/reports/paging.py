@@ -1,18 +1,18 @@
 """Searches, sorts and pages a report, whose rows are already in memory."""
 
 import re
-import unicodedata
 
 from slotline.console.sections.reports.tables import ReportRow, ReportTable
 from slotline.core.table_paging import TABLE_PAGE_SIZE, TablePage, TableQuery
+from slotline.core.text_search import fold_text
 
 
 def build_report_page(table: ReportTable, query: TableQuery) -> TablePage:
-    words = _fold_text(query.search).split()
+    words = fold_text(query.search).split()
     rows = [
         row
         for row in table.rows
-        if all(word in _fold_text(f"{row.name} {row.username or ''}") for word in words)
+        if all(word in fold_text(f"{row.name} {row.username or ''}") for word in words)
     ]
     is_known_sort = query.sort.removeprefix("-") in ("name", *table.columns)
     sort = query.sort if is_known_sort else f"-{table.charted_column}"
@@ -28,10 +28,6 @@ def sort_rows(rows: list[ReportRow], sort: str) -> list[ReportRow]:
     return sorted(rows, key=lambda row: row.figures[column] or 0, reverse=is_descending)
 
 
-def _fold_text(text: str) -> str:
-    return re.sub("[\u0300-\u036f]", "", unicodedata.normalize("NFD", text)).lower()
-
-
 def _build_sort_key(name: str) -> str:
     """Order as the database's collation of names does: "Lab 2" before "Lab 10"."""
-    return re.sub(r"\d+", lambda number: number[0].zfill(20), _fold_text(name))
+    return re.sub(r"\d+", lambda number: number[0].zfill(20), fold_text(name))
