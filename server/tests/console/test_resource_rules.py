@@ -65,6 +65,15 @@ async def test_value_out_of_range_is_refused_beside_its_field(save_tab):
     assert page.field_errors == {"check_in_minutes": "Enter 1440 or less."}
 
 
+@pytest.mark.parametrize("name", ["Deleted", "\0"])
+async def test_name_of_no_group_is_refused_beside_its_field(factory, save_tab, name):
+    await create_group(factory, "Trained")
+
+    page = await save_tab("rules", allowed_groups=[name])
+
+    assert list(page.field_errors) == ["allowed_groups"]
+
+
 async def test_hours_with_a_break_are_saved(save_tab, load_rules):
     closed_days = dict.fromkeys(["tue", "wed", "thu", "fri"], "")
 

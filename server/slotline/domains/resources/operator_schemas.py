@@ -6,6 +6,7 @@ from pydantic import BeforeValidator, Field
 
 from slotline.core.operator_fields import SINGLE_LINE
 from slotline.core.schema_types import EMPTY_AS_NONE, ApiModel, constrain_text
+from slotline.models.groups import MAX_GROUP_NAME_LENGTH
 from slotline.models.resources import (
     MAX_ADVANCE_DAYS,
     MAX_BOOKING_MINUTES,
@@ -30,6 +31,7 @@ _Description = Annotated[str, constrain_text(max_length=MAX_DESCRIPTION_LENGTH),
 _Location = Annotated[
     str, constrain_text(max_length=MAX_LOCATION_LENGTH), SINGLE_LINE, EMPTY_AS_NONE
 ]
+_GroupName = Annotated[str, constrain_text(min_length=1, max_length=MAX_GROUP_NAME_LENGTH)]
 _BookingMinutes = Annotated[int, Field(ge=1, le=MAX_BOOKING_MINUTES)]
 _OptionalNumber = Annotated[int | None, _OFF_AS_NONE]
 
@@ -66,5 +68,5 @@ class RuleChanges(ApiModel):
     check_in_minutes: _OptionalNumber = Field(default=None, ge=0, le=MAX_CHECK_IN_MINUTES)
     approval: Approval = "manual"
     allow_release: bool = False
-    allowed_groups: list[str] = Field(default_factory=list)
-    automatic_groups: list[str] = Field(default_factory=list)
+    allowed_groups: list[_GroupName] = Field(default_factory=list)
+    automatic_groups: list[_GroupName] = Field(default_factory=list)
