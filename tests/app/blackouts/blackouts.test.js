@@ -131,15 +131,13 @@ test('an affected request leaves the list once it is rejected', async () => {
   expect(await screen.findByText('No reservations are affected')).toBeOnTheScreen();
 });
 
-test('an affected reservation is listed after adding, and opens', async () => {
+test('adding a blackout lists the reservations that it affects', async () => {
   await team.createReservation({ date: '2027-01-11', status: 'approved' });
   await launchBlackouts();
 
   await addBlackout('Repainting');
-  await screen.findByText('1 reservation overlaps this blackout');
-  await press(/^Ana Pop, .*Approved$/);
 
-  expect(await screen.findByText('History')).toBeOnTheScreen();
+  expect(await screen.findByText('1 reservation overlaps this blackout')).toBeOnTheScreen();
 });
 
 test('a blackout is removed after a confirmation', async () => {

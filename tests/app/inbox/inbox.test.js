@@ -31,16 +31,23 @@ function insertNotifications(count) {
   );
 }
 
-test('tapping a review opens the reservation and marks it read', async () => {
-  await team.createReservation({ status: 'approved', description: 'Demo day' });
-  await launchInbox();
+describe('tapping a review', () => {
+  beforeEach(async () => {
+    await team.createReservation({ status: 'approved', description: 'Demo day' });
+    await launchInbox();
+    await press(/Unread, Boardroom: request approved/);
+  });
 
-  await press(/Unread, Boardroom: request approved/);
+  test('opens the reservation', async () => {
+    expect(await screen.findByText('Demo day')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Demo day')).toBeOnTheScreen();
-  await press('Back');
-  expect(await findInboxTab(0)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Unread/ })).not.toBeOnTheScreen();
+  test('marks it read', async () => {
+    await press('Back');
+
+    expect(await findInboxTab(0)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Unread/ })).not.toBeOnTheScreen();
+  });
 });
 
 test('tapping a message opens its thread', async () => {
@@ -142,17 +149,23 @@ test('a poll shows what was read on another device', async () => {
   expect(await findInboxTab(0)).toBeOnTheScreen();
 });
 
-test('offline after a restart, the rows and the badge stay and Mark all read is disabled', async () => {
-  await team.createReservation({ status: 'approved' });
-  const app = await launchInbox();
+describe('offline after a restart', () => {
+  beforeEach(async () => {
+    await team.createReservation({ status: 'approved' });
+    const app = await launchInbox();
+    await app.setConnected(false);
+    await app.relaunch();
+    await openTab('Inbox, 1 unread');
+  });
 
-  await app.setConnected(false);
-  await app.relaunch();
-  await openTab('Inbox, 1 unread');
+  test('the saved rows show under the banner', async () => {
+    expect(await screen.findByText('Boardroom: request approved')).toBeOnTheScreen();
+    expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Boardroom: request approved')).toBeOnTheScreen();
-  expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Mark all read' })).toBeDisabled();
+  test('Mark all read is disabled', async () => {
+    expect(await screen.findByRole('button', { name: 'Mark all read' })).toBeDisabled();
+  });
 });
 
 test('the permission card asks for the permission and is then removed', async () => {
@@ -164,17 +177,24 @@ test('the permission card asks for the permission and is then removed', async ()
   expect(app.notifications.permission).toBe('granted');
 });
 
-test('a rejection follows the language of its reader and keeps the reason verbatim', async () => {
-  await team.createReservation({ status: 'rejected', reason: 'The lamp is broken' });
-  await launchInbox({ deviceLanguage: 'ro' });
-  expect(await screen.findByText('Boardroom: cerere respinsă')).toBeOnTheScreen();
-  expect(screen.getByText('„The lamp is broken”')).toBeOnTheScreen();
+describe('a rejection read in Romanian', () => {
+  beforeEach(async () => {
+    await team.createReservation({ status: 'rejected', reason: 'The lamp is broken' });
+    await launchInbox({ deviceLanguage: 'ro' });
+  });
 
-  await openTab('Setări');
-  await press('English', 'radio');
-  await openTab('Inbox');
+  test('has a Romanian title around the verbatim reason', async () => {
+    expect(await screen.findByText('Boardroom: cerere respinsă')).toBeOnTheScreen();
+    expect(screen.getByText('„The lamp is broken”')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Boardroom: request rejected')).toBeOnTheScreen();
+  test('follows a switch to English', async () => {
+    await openTab('Setări');
+    await press('English', 'radio');
+    await openTab('Inbox');
+
+    expect(await screen.findByText('Boardroom: request rejected')).toBeOnTheScreen();
+  });
 });
 
 test('after a 401 the next user sees their own older item and nothing of the previous one', async () => {

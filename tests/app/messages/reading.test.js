@@ -31,14 +31,21 @@ async function postWhileScrolledBack() {
   await app.waitForRequests();
 }
 
-test('a message in view is marked read and raises nothing', async () => {
-  const app = await launchThread(server, team);
+test('a message in view is marked read', async () => {
+  await launchThread(server, team);
 
   await team.postMessage('Seen at once');
 
-  await screen.findByText('Seen at once');
   await waitForUnreadCount(0);
+});
+
+test('a message that was seen raises no notification after the thread is left', async () => {
+  const app = await launchThread(server, team);
+  await team.postMessage('Seen at once');
+  await waitForUnreadCount(0);
+
   await press('Back');
+
   await app.waitForRequests();
   expect(app.notifications.presented).toEqual([]);
 });

@@ -154,6 +154,31 @@ test('a reservation that the user may no longer see is shown as gone', async () 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
+describe('after the response to a cancellation was lost', () => {
+  beforeEach(async () => {
+    const { app } = await launchDetail();
+    await press('Cancel reservation');
+    app.loseNextResponse('POST');
+    await press('Yes, cancel it');
+    await app.waitForRequests();
+    await app.resume();
+    await app.waitForRequests();
+  });
+
+  test('cancelling again reports the success', async () => {
+    await press('Yes, cancel it');
+
+    expect(await screen.findByText('Reservation cancelled')).toBeOnTheScreen();
+  });
+
+  test('closing the sheet shows the cancelled reservation without a refusal', async () => {
+    await press('Close');
+
+    await screen.findByText('History');
+    expect(screen.queryByText(/^This reservation was already/)).not.toBeOnTheScreen();
+  });
+});
+
 describe('from a notification', () => {
   test("the administrator sees the queue's warnings", async () => {
     const { mihai, radu, resource, createReservation } = await createTeam(server);

@@ -17,7 +17,7 @@ import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { radii } from '../../../theme';
 import { canEditReservation } from '../../../utils/reservations/reservationAccess';
-import { isPending } from '../../../utils/reservations/statuses';
+import { isCancelled, isPending } from '../../../utils/reservations/statuses';
 import { ReviewFlags } from '../../approvals/ReviewFlags';
 import { ReviewProvider } from '../../approvals/ReviewProvider';
 import { ClosureCard } from './ClosureCard';
@@ -52,12 +52,12 @@ function ReservationContent({ query, errorCode }) {
   const rebooking = useRebooking(reservation, { isResourceActive: Boolean(resource), now });
   const canReview = isPending(reservation) && isAdministratorOf(user, resourceId);
   // The user's own cancellation, made here or on another device, is no refusal to report.
-  const showsRefusal = errorCode && history?.at(-1)?.actorId !== user.id;
+  const isOwnCancellation = isCancelled(reservation) && history?.at(-1)?.actorId === user.id;
 
   return (
     <ReviewProvider reservations={[reservation]}>
       <ScrollContent refreshControl={useRefreshControl(query)}>
-        {showsRefusal && <Notice message={formatError({ code: errorCode })} />}
+        {errorCode && !isOwnCancellation && <Notice message={formatError({ code: errorCode })} />}
         <SummaryCard reservation={reservation} />
         {canReview && <ReviewFlags reservations={[reservation]} now={now} />}
         {closure && !(canReview && reservation.conflict) && (
