@@ -1,3 +1,14 @@
+// Locks a table, then cancels the first statement that waits for it, as a timeout would.
+const CANCEL_NEXT_READ = `DO $$ BEGIN
+  LOCK activity;
+  LOOP
+    PERFORM pg_sleep(0.05);
+    PERFORM pg_cancel_backend(pid) FROM pg_locks
+      WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid));
+    EXIT WHEN FOUND;
+  END LOOP;
+END $$`;
+
 module.exports = [
   { name: 'sign-in', path: 'sign-in' },
   {
@@ -20,6 +31,15 @@ module.exports = [
     },
   },
   { name: 'error-not-found', path: 'reservations/404404' },
+  {
+    name: 'error-unavailable',
+    path: 'activity',
+    async run(page, { query }) {
+      const outage = query(CANCEL_NEXT_READ);
+      while ((await page.reload()).ok());
+      await outage;
+    },
+  },
   {
     name: 'error-expired-form',
     path: 'password',

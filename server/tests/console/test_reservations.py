@@ -1,10 +1,12 @@
 import csv
 import io
+from typing import get_args
 
 import pytest
 
 from slotline.core.table_paging import TABLE_PAGE_SIZE
-from slotline.models.reservations import ReservationRow
+from slotline.models.reservations import EventType, ReservationRow
+from slotline.web.translations import get_translator
 from tests.support.api import list_items, post_reservation, put_reservation
 
 PAST = ("2027-01-20T10:00:00Z", "2027-01-20T11:00:00Z")
@@ -182,3 +184,9 @@ async def test_the_rows_of_one_owner_are_in_time_order(browser, factory, resourc
     page = await browser.open("reservations?sort=owner")
 
     assert [row[0][-11:] for row in page.rows] == ["09:00–10:00", "15:00–16:00"]
+
+
+def test_every_history_event_has_a_translation():
+    keys = {f"reservations.events.{event_type}" for event_type in get_args(EventType)}
+
+    assert keys <= get_translator("en").messages.keys()

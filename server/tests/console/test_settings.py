@@ -65,3 +65,9 @@ async def test_a_failed_check_names_its_remedy(browser, smtp):
     page = await browser.open("settings/checks")
 
     assert "Email Ask whoever runs the server to check the SLOTLINE_SMTP variables" in page.text
+
+
+async def test_a_test_email_needs_an_address(browser):
+    page = await browser.submit(await browser.open("settings"), "Send a test email", email=" ")
+
+    assert page.field_errors == {"email": "Fill this in."}

@@ -8,7 +8,7 @@ from pydantic import BaseModel
 
 from slotline.console.dependencies import Page, Submission
 from slotline.console.refusals import ConsoleError
-from slotline.core.errors import ErrorCode
+from slotline.core.errors import ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.domains.accounts.fields import EmailAddress
 from slotline.domains.accounts.queries import get_user
 from slotline.domains.organisation.service import load_organisation_settings
@@ -57,6 +57,8 @@ async def send_test_email(submission: Submission) -> Response:
     from slotline.domains.mail.verification import send_test_mail
 
     address = submission.parse(TestMailFields).email
+    if not address:
+        raise InvalidFieldError("email", FieldErrorCode.REQUIRED, "email is required")
     await submission.claim()
     try:
         await send_test_mail(

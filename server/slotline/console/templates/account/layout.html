@@ -2,10 +2,7 @@
 {% extends "card_layout.html" %}
 {% import "ui.html" as ui with context %}
 
-{% block head %}
-<link rel="stylesheet" href="{{ root_url(asset_path('console.css')) }}">
-<script src="{{ root_url(asset_path('console.js')) }}" defer></script>
-{% endblock %}
+{% block head %}{% include "console_assets.html" %}{% endblock %}
 
 {% block language_switch %}
 <nav class="language-switch" aria-label="{{ t('languages.label') }}">
