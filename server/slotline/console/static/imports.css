@@ -62,9 +62,9 @@
   outline: 2px solid;
 }
 
-.import-rows td:not(:first-child, .import-result) {
-  min-width: 5.5rem;
-  overflow-wrap: anywhere;
+/* Only a word that is wider than this breaks. */
+.import-value {
+  max-width: 18rem;
 }
 
 .import-details {
@@ -109,6 +109,21 @@
 
 .stats.import-totals {
   grid-template-columns: repeat(3, minmax(0, 1fr));
+}
+
+@media screen and (max-width: 44rem) {
+  .import-rows [data-prefix] {
+    font-weight: 700;
+  }
+
+  .import-rows [data-prefix]::before {
+    content: attr(data-prefix) ' ';
+  }
+
+  .page .import-totals .stat {
+    padding-inline: var(--space-2);
+    text-align: center;
+  }
 }
 
 .import-progress {

@@ -56,15 +56,17 @@
 {% else %}
 {{ ui.notice(t("imports.check.ready"), data_import_notice=true, data_outdated_text=t("imports.check.outdated")) }}
 {% endif %}
-{{ ui.link_button(t("imports.check.upload_again"), url("import", kind=query.kind)) }}
-{% if query.kind == "users" and not file_error and counts.new %}
-{{ ui.button(t("imports.check.import_with_passwords"), "secondary" if can_invite else "primary", disabled=not is_ready) }}
-{% if can_invite %}
-{{ ui.button(t("imports.check.import_and_invite"), "primary", name="access", value="invitation", disabled=not is_ready) }}
-{% endif %}
-{% else %}
-{{ ui.button(t("imports.check.import"), "primary", disabled=not is_ready) }}
-{% endif %}
+<div class="row">
+  {{ ui.link_button(t("imports.check.upload_again"), url("import", kind=query.kind)) }}
+  {% if query.kind == "users" and not file_error and counts.new %}
+  {{ ui.button(t("imports.check.import_with_passwords"), "secondary" if can_invite else "primary", disabled=not is_ready) }}
+  {% if can_invite %}
+  {{ ui.button(t("imports.check.import_and_invite"), "primary", name="access", value="invitation", disabled=not is_ready) }}
+  {% endif %}
+  {% else %}
+  {{ ui.button(t("imports.check.import"), "primary", disabled=not is_ready) }}
+  {% endif %}
+</div>
 {% endcall %}
 {{ progress_notice() }}
 {% endblock %}

@@ -1,7 +1,9 @@
 {% macro cell_value(cell) %}
+<div class="import-value">
 {% if cell.is_invalid %}<span class="import-invalid">{{ cell.text or "–" }}</span>
 {% elif cell.previous_text is none %}{{ cell.text }}
 {% else %}{% if cell.previous_text %}<del>{{ cell.previous_text }}</del> {% endif %}<ins>{{ cell.text }}</ins>{% endif %}
+</div>
 {% endmacro %}
 
 {% set tones = {"new": "success", "changed": "brand", "unchanged": "neutral", "error": "danger"} %}
@@ -22,14 +24,14 @@
   {{ ui.empty_state("file-table-outline", t("imports.check.empty"), t("imports.check.empty_text")) }}
   {% elif preview.rows %}
   {# Many columns would hide changes outside the window, so all but the first then share a cell. #}
-  {% set column_count = preview_columns|length if preview_columns|length <= 7 else 1 %}
+  {% set column_count = preview_columns|length if preview_columns|length <= 6 else 1 %}
   {% set has_details = column_count < preview_columns|length %}
   {% set columns = [(none, t("imports.check.line" if source.format == "calendar" else "imports.check.row"))] %}
   {% for column in preview_columns[:column_count] %}{{ columns.append((none, t("imports.columns." ~ column))) or "" }}{% endfor %}
   {% if has_details %}{{ columns.append((none, t("imports.check.details"))) or "" }}{% endif %}
   <div class="import-rows stack">
     {% call(row) ui.table(preview, columns + [(none, t("imports.check.result"))], t("imports.check.caption")) %}
-    <td>{{ row.number }}</td>
+    <td data-prefix="{{ columns[0][1] }}">{{ row.number }}</td>
     {% for cell in row.cells[:column_count] %}<td>{{ cell_value(cell) }}</td>{% endfor %}
     {% if has_details %}
     <td>

@@ -56,7 +56,8 @@ COLUMNS: Columns = {
     "createdAt": [],
 }
 
-_FIELDS = ["resource_name", "username", "start", "end", "status", "description"]
+_FIELDS = ["resource_name", "username", "start", "end"]
+_OPTIONAL_FIELDS = ["status", "description"]
 _STATUSES: Choices[ReservationStatus] = Choices(
     {
         "approved": "approved confirmed booked accepted aprobată aprobat",
@@ -96,7 +97,8 @@ async def plan_reservation_import(
         time_zone=(await load_organisation_settings(connection)).time_zone,
         date_order=options.date_order,
     )
-    plan: ImportPlan[ImportedReservation] = ImportPlan(table.source.file_name, _FIELDS)
+    fields = _FIELDS + [name for name in _OPTIONAL_FIELDS if name in table.column_indexes]
+    plan: ImportPlan[ImportedReservation] = ImportPlan(table.source.file_name, fields)
     await asyncio.to_thread(fill_plan, plan, table, planner.plan_row, report_progress)
     plan.warnings += planner.list_warnings()
     await compare_with_schedules(connection, plan)
