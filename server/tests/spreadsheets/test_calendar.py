@@ -122,6 +122,7 @@ def test_line_folded_inside_a_letter_is_read():
         (["DTSTART:20270322T090000Z", "DTEND:20270322T080000Z"], "not_after_start"),
         (["DTSTART:tomorrow"], "invalid_event"),
         (["SUMMARY:No start"], "invalid_event"),
+        ([*MONDAY, "RRULE:FREQ=DAILY;INTERVAL=0"], "invalid_event"),
         ([*MONDAY, "RRULE:FREQ=SECONDLY"], "repeats_too_often"),
         ([*MONDAY, "RRULE:FREQ=DAILY;COUNT=10001"], "repeats_too_often"),
     ],

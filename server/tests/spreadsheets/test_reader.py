@@ -2,6 +2,7 @@ import io
 
 import pytest
 
+from slotline.domains.spreadsheets.limits import MAX_ROW_COUNT
 from slotline.domains.spreadsheets.problems import InvalidFileError
 from slotline.domains.spreadsheets.reader import find_table
 from slotline.domains.spreadsheets.sources import Source
@@ -58,6 +59,13 @@ def test_rows_are_numbered_as_in_a_spreadsheet():
     text = 'Fleet\nname,maxBookingMinutes,description\nVan,60,"two\nlines"\n\nCar,60,\n'
 
     assert [row.number for row in read_table(text).iterate_rows()] == [3, 5]
+
+
+def test_table_past_the_row_limit_is_refused():
+    table = read_table("name,maxBookingMinutes\n" + "Van,60\n" * (MAX_ROW_COUNT + 1))
+
+    with pytest.raises(InvalidFileError, match="more than 250000 rows"):
+        table.count_rows()
 
 
 def test_unknown_column_is_reported():

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 
-from sqlalchemy import ARRAY, BigInteger, func, insert, literal, select, update
+from sqlalchemy import func, insert, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.database import Transaction
@@ -14,6 +14,7 @@ from slotline.domains.accounts.schemas import User, UserChanges, UserFields
 from slotline.domains.activity.service import diff_fields, record_activity
 from slotline.domains.context import OperatorContext
 from slotline.models.accounts import UserRow
+from slotline.models.updates import update_column
 
 _NO_PASSWORD = {"password_hash": None, "must_change_password": False}
 _SELECT_OPERATOR_IDS = select(UserRow.id).where(UserRow.is_operator, UserRow.active)
@@ -75,7 +76,7 @@ async def save_user_changes(
         }
         if not value_by_user_id:
             continue
-        changed_ids = await _update_column(context.connection, name, value_by_user_id)
+        changed_ids = await update_column(context.connection, UserRow, name, value_by_user_id)
         if name == "email":
             # The previous address may belong to somebody else.
             await revoke_password_links(context.connection, changed_ids)
@@ -97,28 +98,6 @@ async def require_remaining_operator(context: OperatorContext, field: str) -> No
         raise InvalidFieldError(
             field, FieldErrorCode.LAST_OPERATOR, "The last operator cannot be removed"
         )
-
-
-async def _update_column(
-    transaction: Transaction, name: str, value_by_user_id: Mapping[int, object]
-) -> list[int]:
-    """Return the ids of the users whose value differed."""
-    column = UserRow.__table__.c[name]
-    new_values = (
-        func.unnest(
-            literal(list(value_by_user_id), ARRAY(BigInteger)),
-            literal(list(value_by_user_id.values()), ARRAY(column.type)),
-        )
-        .table_valued("user_id", "value")
-        .render_derived()
-    )
-    statement = (
-        update(UserRow)
-        .where(UserRow.id == new_values.c.user_id, column.is_distinct_from(new_values.c.value))
-        .values({name: new_values.c.value})
-        .returning(UserRow.id)
-    )
-    return list(await transaction.scalars(statement))
 
 
 async def _require_unused_username(

@@ -128,7 +128,8 @@ def fill_plan(
 ) -> None:
     """Add the rows of `table`. `plan_row` may return None once it has added a problem."""
     plan.warnings += table.list_warnings()
-    for row in track_progress(table.iterate_rows(), "checking", report_progress):
+    rows = table.iterate_rows()
+    for row in track_progress(rows, "checking", report_progress, total_count=table.count_rows()):
         parser = RowParser(row)
         planned_row = None if row.problems else plan_row(parser)
         if planned_row and not parser.problems:

@@ -8,7 +8,11 @@ from typing import NamedTuple
 from slotline.domains.spreadsheets.columns import ColumnMatcher, Columns, build_title_key
 from slotline.domains.spreadsheets.conversion.records import Record
 from slotline.domains.spreadsheets.formulas import unescape_formulas
-from slotline.domains.spreadsheets.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
+from slotline.domains.spreadsheets.limits import (
+    MAX_COLUMN_COUNT,
+    MAX_EMPTY_ROW_COUNT,
+    MAX_ROW_COUNT,
+)
 from slotline.domains.spreadsheets.problems import InvalidFileError, Problem, create_problem
 from slotline.domains.spreadsheets.records import iterate_header_candidates, iterate_records_below
 from slotline.domains.spreadsheets.sources import Source
@@ -71,18 +75,24 @@ class Table:
             ),
         ]
 
+    def count_rows(self) -> int:
+        """Count the rows that are not empty, and refuse too many before any is parsed."""
+        row_count = 0
+        records = iterate_records_below(self.source, self.encoding, self.header)
+        for index, record in enumerate(records):
+            row_count += any(record.values)
+            if row_count > MAX_ROW_COUNT or index - row_count > MAX_EMPTY_ROW_COUNT:
+                raise InvalidFileError.from_code("too_many_rows", limit=MAX_ROW_COUNT)
+        return row_count
+
     def iterate_rows(self) -> Iterator[Row]:
         """Yield the rows below the header, except empty ones and repetitions of the header."""
         title_keys = [build_title_key(title) for title in self.titles]
         first_index = min(self.column_indexes.values(), default=0)
-        row_count = 0
         for record in iterate_records_below(self.source, self.encoding, self.header):
             values = [_trim_value(value) for value in record.values]
             if not any(values):
                 continue
-            row_count += 1
-            if row_count > MAX_ROW_COUNT:
-                raise InvalidFileError.from_code("too_many_rows", limit=MAX_ROW_COUNT)
             problems = self._check_length(values)
             values += [""] * (len(self.titles) - len(values))
             if values[first_index] and build_title_key(values[first_index]) in title_keys:

@@ -64,7 +64,7 @@ async def _run_converter(
     A workbook of 5 KB can ask for gigabytes, and a repeat rule can search for minutes.
     """
     process = await asyncio.create_subprocess_exec(
-        *(sys.executable, "-P", "-u", "-m", _CONVERTER_MODULE, *arguments),
+        *(sys.executable, "-P", "-m", _CONVERTER_MODULE, *arguments),
         stdin=asyncio.subprocess.PIPE,
         stdout=asyncio.subprocess.PIPE,
         stderr=asyncio.subprocess.DEVNULL,
@@ -77,7 +77,7 @@ async def _run_converter(
         converted = await _read_output(process.stdout, report_progress)
         if await process.wait() != 0:
             raise InvalidFileError.from_code("too_complex")
-    except (TimeoutError, ConnectionError) as error:
+    except ConnectionError as error:
         raise InvalidFileError.from_code("too_complex") from error
     finally:
         if process.returncode is None:
@@ -118,7 +118,6 @@ async def _read_output(
 
 async def _read_line(stream: asyncio.StreamReader) -> bytes:
     try:
-        async with asyncio.timeout(limits.CONVERTER_TIMEOUT_SECONDS):
-            return await stream.readline()
+        return await stream.readline()
     except ValueError as error:
         raise InvalidFileError.from_code("line_too_long", limit=limits.MAX_LINE_LENGTH) from error

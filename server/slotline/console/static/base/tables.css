@@ -162,6 +162,10 @@
     overflow-wrap: anywhere;
   }
 
+  .table tbody .numeric {
+    text-align: left;
+  }
+
   .table tbody [data-label] {
     position: relative;
     padding-left: 38%;

@@ -35,6 +35,8 @@ FIRST_YEAR = 1970
 LAST_YEAR = 2199
 
 _EVENT = re.compile(rb"^BEGIN:VEVENT\s*?$.*?^END:VEVENT\s*?(?:\n|\Z)", re.I | re.M | re.S)
+_EVENT_START = re.compile(rb"^BEGIN:VEVENT", re.I | re.M)
+_EVENT_END = re.compile(rb"^END:VEVENT", re.I | re.M)
 _UID = re.compile(rb"^UID[;:](.*?)\s*$", re.I | re.M)
 _CALENDAR_END = re.compile(rb"END:VCALENDAR\s*\Z", re.I)
 # A fold may split a UTF-8 sequence, so lines are unfolded before they are decoded.
@@ -81,6 +83,8 @@ def _parse_without_events(content: bytes) -> Calendar:
     """Parse the calendar's properties. This also registers its time zones with icalendar."""
     if not _CALENDAR_END.search(content[-1000:]):
         raise InvalidFileError.from_code("truncated_calendar")
+    if len(_EVENT_START.findall(content)) != len(_EVENT_END.findall(content)):
+        raise InvalidFileError.from_code("unreadable_calendar", detail="an event has no end")
     try:
         text = _decode_lines(_EVENT.sub(b"", content))
         return Calendar.from_ical(text, multiple=True)[0]
@@ -118,10 +122,19 @@ def _parse_event(content: bytes) -> Any:
     if event.end < event.start:
         raise InvalidCellError("not_after_start")
     for rule in event.rrules:
-        is_within_day = rule["FREQ"][0] in ("HOURLY", "MINUTELY", "SECONDLY")
-        if is_within_day or any(len(rule.get(part, ())) > 1 for part in ("BYMINUTE", "BYSECOND")):
-            raise InvalidCellError("repeats_too_often", limit=MAX_OCCURRENCE_COUNT)
+        _check_rule(rule)
     return event
+
+
+def _check_rule(rule: Any) -> None:
+    if rule.get("INTERVAL", [1])[0] < 1:
+        raise InvalidCellError("invalid_event", detail="INTERVAL must be at least 1")
+    if (
+        rule["FREQ"][0] in ("HOURLY", "MINUTELY", "SECONDLY")
+        or any(len(rule.get(part, ())) > 1 for part in ("BYMINUTE", "BYSECOND"))
+        or rule.get("COUNT", [0])[0] > MAX_OCCURRENCE_COUNT
+    ):
+        raise InvalidCellError("repeats_too_often", limit=MAX_OCCURRENCE_COUNT)
 
 
 def _expand_events(calendar: Any, last_year: int, counts: Counter[str]) -> Iterator[Any]:

@@ -1,9 +1,9 @@
-"""Saves a plan of resources with a fixed number of statements, so that locks are held briefly."""
+"""Saves a plan of resources in batches, so that locks are held briefly."""
 
 from collections.abc import Collection
 from typing import Any
 
-from sqlalchemy import bindparam, delete, insert, select, update
+from sqlalchemy import delete, insert, select
 
 from slotline.core.database import Transaction
 from slotline.domains.activity.service import record_activity
@@ -21,6 +21,7 @@ from slotline.models.accounts import UserRow
 from slotline.models.filters import filter_by_ids
 from slotline.models.resource_groups import GroupKind, ResourceGroupRow
 from slotline.models.resources import OpeningPeriodRow, ResourceAdminRow, ResourceRow
+from slotline.models.updates import update_column
 
 ResourcesById = dict[int, ImportedResource]
 
@@ -36,13 +37,14 @@ async def apply_resource_import(
     changed_ids = [row.stored_id for row in plan.rows if row.stored_id and row.previous]
     with refuse_concurrent_changes():
         created = await _insert_resources(context, plan.list_new_records())
-        await lock_resources(transaction, changed_ids)
-        await _update_columns(context, plan)
         await _save_administrators(transaction, created | plan.index_changed_records("admins"))
         await _save_hours(transaction, created | plan.index_changed_records("opening_hours"))
         for kind in ("allowed", "automatic"):
             changed = plan.index_changed_records(f"{kind}_groups")
             await _save_groups(transaction, created | changed, kind)
+        # Only now, because bookings wait for these locks. Until the commit they see the old rules.
+        await lock_resources(transaction, changed_ids)
+        await _update_columns(context, plan)
     if not created and not changed_ids:
         return None
 
@@ -75,24 +77,25 @@ async def _insert_resources(
 
 
 async def _update_columns(context: OperatorContext, plan: ImportPlan[ImportedResource]) -> None:
-    statement = update(ResourceRow).where(ResourceRow.id == bindparam("resource_id"))
-    for name in _COLUMN_FIELDS:
-        rows = [
-            {"resource_id": resource_id, name: getattr(resource, name)}
+    values_by_column = {
+        name: {
+            resource_id: getattr(resource, name)
             for resource_id, resource in plan.index_changed_records(name).items()
-        ]
-        if rows and name != "active":
-            await context.connection.execute(statement, rows)
-
-    stricter_rows = [
-        {"resource_id": row.stored_id, "check_in_since": context.now}
+        }
+        for name in _COLUMN_FIELDS
+        if name != "active"
+    }
+    values_by_column["check_in_since"] = {
+        row.stored_id: context.now
         for row in plan.rows
-        if row.previous
+        if row.stored_id
+        and row.previous
         and "check_in_minutes" in row.previous
         and is_stricter_check_in(row.previous["check_in_minutes"], row.record.check_in_minutes)
-    ]
-    if stricter_rows:
-        await context.connection.execute(statement, stricter_rows)
+    }
+    for name, value_by_id in values_by_column.items():
+        if value_by_id:
+            await update_column(context.connection, ResourceRow, name, value_by_id)
 
 
 async def _save_administrators(transaction: Transaction, resources: ResourcesById) -> None:
