@@ -105,3 +105,13 @@ describe('while signed in', () => {
     expect(await screen.findByText('Sign in as someone else?')).toBeOnTheScreen();
   });
 });
+
+test("the link on the server's label page opens the resource", async () => {
+  const html = await team.ana.api.get(`/r/${team.resource.id}`);
+  const [url] = html.match(/slotline:[^"]+/);
+  const app = await launchApp({ server, user: team.ana });
+
+  await act(async () => app.services.links.open(url));
+
+  expect(await findResourceScreen()).toBeOnTheScreen();
+});
