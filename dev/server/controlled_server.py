@@ -15,6 +15,7 @@ from datetime import datetime, timedelta
 import uvicorn
 from passlib.hash import bcrypt_sha256
 from sqlalchemy import delete
+from sqlalchemy.exc import DBAPIError
 
 from slotline.app import create_app
 from slotline.core.clock import get_utc_now
@@ -54,6 +55,13 @@ class Commands:
         return {"token": issued.token, "expiresAt": issued.expires_at.isoformat()}
 
     async def delete_all_rows(self) -> None:
+        try:
+            await self._empty_tables()
+        except DBAPIError:
+            # A write that the previous test left in flight committed between two of the deletes.
+            await self._empty_tables()
+
+    async def _empty_tables(self) -> None:
         async with self.context.database.begin() as connection:
             for table in reversed(metadata.sorted_tables):
                 await connection.execute(delete(table))

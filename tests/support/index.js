@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './dropResponses';
 export * from './faults';
 export { launchApp, launchOnTab } from './launchApp';
 export * from './responses';

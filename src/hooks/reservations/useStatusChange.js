@@ -1,6 +1,7 @@
+import { MAX_PAGE_SIZE } from '../../api/createHttpClient';
 import {
   changeReservationStatus,
-  fetchReservation,
+  fetchReservations,
   rejectReservations,
 } from '../../api/reservations';
 import { changeSeriesStatus } from '../../api/series';
@@ -9,51 +10,55 @@ import { isActionApplied } from '../../utils/reservations/statuses';
 import { useAccount } from '../account/useAccount';
 import { useScheduleMutation } from './useScheduleMutation';
 
-/** Changes one reservation. A 409 becomes a result with the current row, as in a series. */
-async function changeOne(http, sent, action, reason) {
-  try {
-    const response = await changeReservationStatus(http, sent, action, reason);
+async function sendStatusChange(http, reservations, action, reason) {
+  const [first] = reservations;
+  if (reservations.length === 1) {
+    const response = await changeReservationStatus(http, first, action, reason);
     const { competingRequests, ...reservation } = response;
     return { results: [{ reservation, error: null }], competingRequests };
-  } catch (error) {
-    if (error.status !== 409) throw error;
-    const reservation = await fetchReservation(http, sent.id).catch(() => Promise.reject(error));
-    return { results: [{ reservation, error }] };
   }
-}
-
-function sendStatusChange(http, reservations, action, reason) {
-  const [first] = reservations;
-  if (reservations.length === 1) return changeOne(http, first, action, reason);
   const isOneSeries = reservations.every(({ seriesId }) => seriesId && seriesId === first.seriesId);
   return isOneSeries
     ? changeSeriesStatus(http, reservations, action, reason)
     : rejectReservations(http, reservations, reason);
 }
 
+/** Reads the rows of a change that failed with `error`, which this or an earlier attempt may have made. */
+async function fetchFailedResults(http, reservations, error) {
+  // After a timeout, the user would wait as long again.
+  const mayBeApplied = error.status === 409 || (error.isOutcomeUnknown && error.code !== 'timeout');
+  if (!mayBeApplied) throw error;
+
+  const ids = reservations.map(({ id }) => id);
+  const page = await fetchReservations(http, { id: ids, limit: MAX_PAGE_SIZE }).catch(() => null);
+  const rows = ids.map((id) => page?.items.find((row) => row.id === id));
+  if (rows.includes(undefined)) throw error;
+  return { results: rows.map((reservation) => ({ reservation, error })), failure: error };
+}
+
 /**
  * A `useMutation` whose `run(reservations, reason)` changes them at the given versions: one, several
  * occurrences of one series, or for "reject" any requests. Its `data` is `{results,
  * competingRequests}`, with a `{reservation, error}` for each. The refusal of a single reservation
- * is the mutation's `error`. Repeating an action whose response was lost is a success.
+ * is the mutation's `error`. An action whose response was lost is a success, and so is its repeat.
  * @param {'approve' | 'reject' | 'cancel' | 'release'} action
  */
 export function useStatusChange(action) {
   const { userId } = useAccount().session;
 
   return useScheduleMutation(async ({ http, cache }, reservations, reason) => {
-    const response = await sendStatusChange(http, reservations, action, reason);
+    const response = await sendStatusChange(http, reservations, action, reason).catch((error) =>
+      fetchFailedResults(http, reservations, error),
+    );
     const results = response.results.map(({ reservation: current, error }) => {
       const sent = reservations.find(({ id }) => id === current.id);
       const isApplied = isActionApplied(action, { sent, current, userId });
       return { reservation: current, error: isApplied ? null : error };
     });
-    applyReservations(
-      cache,
-      results.map(({ reservation }) => reservation),
-    );
+    const currentRows = results.map(({ reservation }) => reservation);
+    applyReservations(cache, currentRows);
 
-    if (results.length === 1 && results[0].error) throw results[0].error;
+    if (response.failure && results.every(({ error }) => error)) throw response.failure;
     return { results, competingRequests: response.competingRequests ?? [] };
   });
 }

@@ -13,6 +13,8 @@ import { ChangedDates } from './ChangedDates';
 import { usePressGuard } from './usePressGuard';
 import { useRevisedRequests } from './useRevisedRequests';
 
+const COLLAPSED_REQUEST_COUNT = 4;
+
 function RequestSummary({ reservations }) {
   const formatters = useFormatters();
   const [first] = reservations;
@@ -27,6 +29,29 @@ function RequestSummary({ reservations }) {
           : formatDateSpan(reservations, formatters)}
       </Text>
     </View>
+  );
+}
+
+/** The first few `requests`, so that the reason and the buttons stay near; the rest on demand. */
+function RequestList({ requests }) {
+  const { t } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownRequests = isExpanded ? requests : requests.slice(0, COLLAPSED_REQUEST_COUNT);
+  const hiddenCount = requests.length - shownRequests.length;
+  return (
+    <>
+      {shownRequests.map(({ key, reservations }) => (
+        <RequestSummary key={key} reservations={reservations} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('approvals.rejectSheet.showMore', { hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
   );
 }
 
@@ -65,9 +90,7 @@ export function RejectForm({
   return (
     <>
       {cause && <Text color="secondaryText">{t(`approvals.${cause}.message`)}</Text>}
-      {requests.map((request) => (
-        <RequestSummary key={request.key} reservations={request.reservations} />
-      ))}
+      <RequestList requests={requests} />
       <ReasonField
         control={control}
         label={t('approvals.rejectSheet.reason')}

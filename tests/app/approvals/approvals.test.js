@@ -99,6 +99,15 @@ describe('approving', () => {
     expect(app.requests.filter(({ url }) => url.endsWith('/approve'))).toHaveLength(1);
   });
 
+  test('an approval whose response is lost is reported as a success', async () => {
+    const { app } = await launchWithRequest(server);
+    app.loseNextResponse('POST');
+
+    await press('Approve');
+
+    expect(await screen.findByText('Reservation approved')).toBeOnTheScreen();
+  });
+
   test('an edited request says so on its card', async () => {
     const { extendRequest } = await launchWithRequest(server);
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { fillField, press, setUpServer } from '../../support';
+import { dropResponsesDuring, fillField, press, setUpServer } from '../../support';
 import { launchWithRequest } from './launchWithRequest';
 
 const server = setUpServer();
@@ -83,10 +83,7 @@ test('after the reviewer accepts an edit, the new version is rejected', async ()
 async function rejectWithLostResponse(reason) {
   const { app } = await launchWithRequest(server);
   await enterReason(reason);
-  app.loseNextResponse('POST');
-  await press('Reject request');
-  await app.waitForRequests();
-  await app.resume();
+  await dropResponsesDuring(app, () => press('Reject request'));
 }
 
 test('rejecting again after a lost response reports the success', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createTeam,
+  dropResponsesDuring,
   fillField,
   launchApp,
   openBlackouts,
@@ -56,7 +57,8 @@ test('Whole day covers the date from midnight to midnight', async () => {
   await press('Whole day');
   await press('Save');
 
-  expect(await screen.findByText('Mon 11 Jan, all day')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Remove Holiday' });
+  expect(screen.getByText('Mon 11 Jan, all day')).toBeOnTheScreen();
 });
 
 test('Whole day keeps every day of a longer blackout, as the summary says before Save', async () => {
@@ -77,10 +79,9 @@ describe('after a lost response', () => {
 
   beforeEach(async () => {
     const app = await launchBlackouts();
-    app.loseNextResponse('POST');
-    await addBlackout('Repainting');
-    await app.waitForRequests();
-    await app.resume();
+    await press('Add blackout');
+    await fillField('Reason', 'Repainting');
+    await dropResponsesDuring(app, () => press('Save'));
   });
 
   test('saving again adds one blackout', async () => {

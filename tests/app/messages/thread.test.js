@@ -21,7 +21,7 @@ test('an empty thread says who can read it', async () => {
   await launchThread(server, team);
 
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
-  expect(screen.getByText('Everyone in your organisation can read this')).toBeOnTheScreen();
+  expect(screen.getByText('Visible to your whole organisation')).toBeOnTheScreen();
 });
 
 test('a message from someone else appears without a refresh', async () => {

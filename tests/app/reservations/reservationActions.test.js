@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createTeam,
+  dropResponsesDuring,
   fetchOwnReservations,
   fillField,
   launchApp,
@@ -98,9 +99,8 @@ describe('release', () => {
   test('after a lost response, the sheet gives way to the released reservation', async () => {
     const { app } = await launchInstantBooking();
     await press('Release');
-    app.loseNextResponse('POST');
 
-    await press('Yes, release it');
+    await dropResponsesDuring(app, () => press('Yes, release it'));
 
     await screen.findByRole('button', { name: 'Book again' });
     expect(screen.queryByText('Release this reservation?')).not.toBeOnTheScreen();
@@ -162,11 +162,8 @@ describe('extension', () => {
   test('pressing again after a lost response extends once', async () => {
     const { app, ana } = await launchInstantBooking();
     await press('Extend');
-    app.loseNextResponse('POST');
-    await press('Extend until 11:15');
-    await app.waitForRequests();
-    await app.resume();
-    await app.waitForRequests();
+    await screen.findByText('+15 min');
+    await dropResponsesDuring(app, () => press('Extend until 11:15'));
 
     await press(/^Extend until/);
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createTeam,
+  dropResponsesDuring,
   fetchOwnReservations,
   launchApp,
   openReservation,
@@ -158,11 +159,7 @@ describe('after the response to a cancellation was lost', () => {
   beforeEach(async () => {
     const { app } = await launchDetail();
     await press('Cancel reservation');
-    app.loseNextResponse('POST');
-    await press('Yes, cancel it');
-    await app.waitForRequests();
-    await app.resume();
-    await app.waitForRequests();
+    await dropResponsesDuring(app, () => press('Yes, cancel it'));
   });
 
   test('cancelling again reports the success', async () => {

@@ -1,0 +1,12 @@
+/** Runs `sendWrite()` while the server handles every request and no response arrives. */
+export async function dropResponsesDuring(app, sendWrite) {
+  await app.blockSocket();
+  app.interceptResponses(() => {
+    throw new Error('fetch failed: Connection reset');
+  });
+  await sendWrite();
+  await app.waitForRequests();
+  app.interceptResponses((_, response) => response);
+  await app.resume();
+  await app.waitForRequests();
+}
