@@ -50,6 +50,10 @@ class WriteContext(RequestContext):
 
     connection: Transaction
 
+    @property
+    def actor_id(self) -> int:
+        return self.user.id
+
 
 @dataclass(frozen=True, slots=True)
 class OperatorContext:
@@ -60,6 +64,10 @@ class OperatorContext:
     settings: CommandSettings
     # The operator who is signed in to the console, or None in a command.
     operator_id: int | None = None
+
+    @property
+    def actor_id(self) -> int | None:
+        return self.operator_id
 
 
 AnyWriteContext = WriteContext | OperatorContext

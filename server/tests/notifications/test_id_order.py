@@ -6,7 +6,7 @@ import subprocess
 import pytest
 
 from slotline.core.schema_types import MAX_ID
-from slotline.domains.context import RequestContext
+from slotline.domains.context import WriteContext
 from slotline.domains.messages.schemas import MessageCreate
 from slotline.domains.messages.service import send_message
 from tests.support.api import get_item_ids, post_message
@@ -49,7 +49,7 @@ async def test_poll_skips_no_message_when_the_earlier_write_commits_late(
     client, database, factory, settings, clock, resource, member
 ):
     async with database.begin() as slow_connection:
-        context = RequestContext(slow_connection, member, clock(), settings)
+        context = WriteContext(slow_connection, member, clock(), settings)
         await send_message(context, MessageCreate(resource_id=resource.id, body="First"))
         later_write = await start_and_wait_until_done_or_blocked(
             factory, post_message(client, member, resource)

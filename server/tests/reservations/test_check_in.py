@@ -87,3 +87,15 @@ async def test_extension_of_a_checked_in_reservation_is_checked_in(
     extension = (await post_reservation(client, member, resource, "11:00", "12:00")).json()
 
     assert (extension["checkedInAt"], extension["checkInDeadline"]) == (format_time("10:00"), None)
+
+
+async def test_booking_made_in_the_minute_of_the_rule_has_a_deadline(
+    client, factory, clock, member, resource
+):
+    clock.now = parse_time("2027-02-02T10:00:20Z")
+    await factory.update_row(ResourceRow, resource.id, check_in_since=clock.now)
+    clock.advance(seconds=10)
+
+    booked = (await post_reservation(client, member, resource, "10:00", "11:00")).json()
+
+    assert booked["checkInDeadline"] == "2027-02-02T10:10:30Z"

@@ -1,4 +1,5 @@
 from slotline.models.reservations import ReservationRow
+from slotline.models.resources import ResourceRow
 from tests.support.api import get_error, get_field_codes, post_action, put_reservation
 
 
@@ -67,3 +68,13 @@ async def test_description_is_saved_although_the_times_now_break_a_rule(
     response = await put_reservation(client, member, request, "10:00", "13:00", description="Typo")
 
     assert response.json()["description"] == "Typo"
+
+
+async def test_edit_on_an_inactive_resource_is_refused_with_unchanged_times(
+    client, factory, member, resource, reservation
+):
+    await factory.update_row(ResourceRow, resource.id, active=False)
+
+    response = await put_reservation(client, member, reservation, "10:00", "11:00")
+
+    assert get_error(response) == (409, "resource_inactive")

@@ -120,3 +120,13 @@ async def test_only_the_users_pending_requests_are_cancelled(
     cancelled = await run_as_operator(factory, cancel_requests_of_users, [member.id])
 
     assert [(item.id, item.status) for item in cancelled] == [(reservation.id, "cancelled")]
+
+
+async def test_operators_cancellation_of_their_own_reservation_is_already_read(
+    client, factory, member, approved_reservation
+):
+    fields = ReservationCancellation(user_id=member.id, reason="Flooded")
+
+    await run_as_operator(factory, cancel_reservations, fields, operator=member)
+
+    assert (await get_json(client, member, "/notifications"))["unreadCount"] == 0

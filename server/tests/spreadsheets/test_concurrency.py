@@ -3,18 +3,22 @@ import asyncio
 import pytest
 from sqlalchemy import select
 
+from slotline.domains.accounts.queries import lock_users
 from slotline.domains.context import OperatorContext
 from slotline.domains.schedules.policies import lock_resources
 from slotline.domains.spreadsheets.problems import InvalidFileError
 from slotline.domains.spreadsheets.progress import ignore_progress
 from slotline.domains.spreadsheets.reservations.saving import apply_reservation_import
+from slotline.domains.spreadsheets.resources.saving import apply_resource_import
 from slotline.domains.spreadsheets.users.saving import apply_user_import
 from slotline.models.accounts import UserRow
 from slotline.models.reservations import ReservationRow
 from slotline.models.resources import ResourceRow
+from tests.support.accounts import run_as_operator
 from tests.support.import_files import plan_csv
 from tests.support.statements import StatementCounter
 from tests.support.waiting import IS_BLOCKED, wait_for_connections
+from tests.support.waitlist import create_waitlist_entry
 
 PENDING_CSV = "resource,owner,start,end,status\nBoardroom,member1,2027-02-02 10:00,11:00,pending\n"
 APPROVED_CSV = PENDING_CSV.replace("pending", "approved")
@@ -57,6 +61,23 @@ async def test_user_import_locks_no_user_while_it_waits_for_a_resource(
     async with database.begin() as transaction:
         await lock_resources(transaction, [resource.id])
         importing = asyncio.create_task(apply_users(plan))
+        await wait_for_connections(factory, IS_BLOCKED, 1)
+        unlocked_ids = await list_unlocked_ids(transaction, UserRow)
+    await importing
+
+    assert unlocked_ids == {member.id, other_member.id}
+
+
+async def test_resource_import_locks_its_recipients_in_id_order(
+    database, factory, resource, member, other_member, reservation
+):
+    van = await factory.create_resource(name="Van", active=False)
+    await create_waitlist_entry(factory, van, other_member)
+    plan = await plan_csv(database, "resources", "name,active\nVan,yes\nBoardroom,no\n")
+
+    async with database.begin() as transaction:
+        await lock_users(transaction, [member.id])
+        importing = asyncio.create_task(run_as_operator(factory, apply_resource_import, plan))
         await wait_for_connections(factory, IS_BLOCKED, 1)
         unlocked_ids = await list_unlocked_ids(transaction, UserRow)
     await importing

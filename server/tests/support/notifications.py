@@ -30,8 +30,8 @@ def build_draft(resource, notification_type="reservation_reviewed", params=None,
 
 
 async def send_drafts(connection, *drafts, now=DEFAULT_NOW, mail_enabled=False, actor_id=None):
-    context = OperatorContext(connection, now, SimpleNamespace(mail_enabled=mail_enabled))
-    await send_notifications(context, drafts, actor_id=actor_id)
+    context = OperatorContext(connection, now, SimpleNamespace(mail_enabled=mail_enabled), actor_id)
+    await send_notifications(context, drafts)
 
 
 async def notify_owner(connection, resource, owner, now=DEFAULT_NOW, mail_enabled=False, **params):

@@ -214,3 +214,12 @@ async def test_time_freed_after_its_start_is_offered_from_the_next_minute(
     await delete_blackout(client, admin, resource, blackout)
 
     assert await list_offers() == [build_times("10:21", "11:00")]
+
+
+async def test_offer_is_unread_for_the_user_who_freed_the_time(client, factory, admin, resource):
+    await create_waitlist_entry(factory, resource, admin)
+
+    await delete_blackout(client, admin, resource, await factory.create_blackout(resource))
+
+    [offer] = await list_notifications(client, admin, "slot_available")
+    assert offer["readAt"] is None

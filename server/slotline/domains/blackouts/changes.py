@@ -35,11 +35,7 @@ class CreatedBlackouts(NamedTuple):
 
 
 async def create_blackouts(
-    context: AnyWriteContext,
-    resource_ids: Collection[int],
-    request: BlackoutCreate,
-    *,
-    actor_id: int | None,
+    context: AnyWriteContext, resource_ids: Collection[int], request: BlackoutCreate
 ) -> CreatedBlackouts:
     """Close each resource, and tell the owners of the reservations, which stay unchanged."""
     validate_times(request, context.now)
@@ -52,7 +48,7 @@ async def create_blackouts(
         "start_at": request.start,
         "end_at": request.end,
         "reason": request.reason,
-        "created_by": actor_id,
+        "created_by": context.actor_id,
         "created_at": context.now,
     }
     rows = [columns | {"resource_id": resource_id} for resource_id in sorted(resource_ids)]
@@ -61,12 +57,12 @@ async def create_blackouts(
         connection, resource_ids, request.interval, context.now
     )
     drafts = build_closure_drafts(affected, request.reason)
-    await announce_availability_changes(context, resource_ids, actor_id=actor_id, drafts=drafts)
+    await announce_availability_changes(context, resource_ids, drafts)
     return CreatedBlackouts([Blackout(**row) for row in inserted.mappings()], affected)
 
 
 async def delete_blackouts(
-    context: AnyWriteContext, blackout_ids: Collection[int], *, actor_id: int | None
+    context: AnyWriteContext, blackout_ids: Collection[int]
 ) -> list[Blackout]:
     """Delete all of `blackout_ids`, or raise not_found, and return what was deleted."""
     is_selected = BlackoutRow.id.in_(blackout_ids)
@@ -77,7 +73,7 @@ async def delete_blackouts(
         raise ApiError(ErrorCode.NOT_FOUND, f"No blackout has the id {min(unknown_ids)}")
     resource_ids = {blackout.resource_id for blackout in deleted}
     await lift_closures(context, resource_ids)
-    await announce_availability_changes(context, resource_ids, actor_id=actor_id)
+    await announce_availability_changes(context, resource_ids)
     return deleted
 
 

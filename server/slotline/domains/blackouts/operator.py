@@ -35,7 +35,7 @@ async def add_blackouts(
 ) -> list[AffectedReservation]:
     names = await _load_resource_names(context.connection, resource_ids)
     request = await resolve_blackout_times(context.connection, fields)
-    created = await create_blackouts(context, resource_ids, request, actor_id=context.operator_id)
+    created = await create_blackouts(context, resource_ids, request)
     await _record_blackouts(context, "blackout.create", created.blackouts, names)
     return created.affected
 
@@ -92,7 +92,7 @@ async def list_matching_blackout_ids(connection: AsyncConnection, blackout: Blac
 
 
 async def remove_blackouts(context: OperatorContext, blackout_ids: Collection[int]) -> None:
-    deleted = await delete_blackouts(context, blackout_ids, actor_id=context.operator_id)
+    deleted = await delete_blackouts(context, blackout_ids)
     names = await _load_resource_names(context.connection, {item.resource_id for item in deleted})
     await _record_blackouts(context, "blackout.delete", deleted, names)
 

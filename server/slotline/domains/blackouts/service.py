@@ -41,16 +41,14 @@ async def get_blackout(
 
 async def create_blackout(context: WriteContext, request: BlackoutRequest) -> CreatedBlackout:
     await require_administrator(context, request.resource_id)
-    created = await create_blackouts(
-        context, [request.resource_id], request, actor_id=context.user.id
-    )
+    created = await create_blackouts(context, [request.resource_id], request)
     return await _add_affected_reservations(context, created.blackouts[0])
 
 
 async def delete_blackout(context: WriteContext, resource_id: int, blackout_id: int) -> None:
     await require_administrator(context, resource_id)
     await load_blackout(context.connection, resource_id, blackout_id)
-    await delete_blackouts(context, [blackout_id], actor_id=context.user.id)
+    await delete_blackouts(context, [blackout_id])
 
 
 async def load_blackout(

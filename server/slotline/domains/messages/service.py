@@ -106,7 +106,7 @@ async def _notify_recipients(context: WriteContext, message: Message, resource_n
         ),
         recipient_ids=list(recipient_ids),
     )
-    await send_notifications(context, [draft], actor_id=context.user.id)
+    await send_notifications(context, [draft])
 
 
 def _build_preview(body: str) -> str:

@@ -88,6 +88,9 @@ _RECIPIENTS = (
     .with_for_update(key_share=True)
     .cte("recipients")
 )
+_IS_ACTOR = _RECIPIENTS.c.id == bindparam("actor_id", type_=BigInteger)
+# An offer replaces its waitlist entry, so it needs the attention even of the user who caused it.
+_REPORTS_OWN_ACTION = _IS_ACTOR & (_DRAFTS.c.type != "slot_available")
 _INSERTED = (
     insert(NotificationRow)
     .from_select(
@@ -100,7 +103,7 @@ _INSERTED = (
             _DRAFTS.c.title,
             cast(_DRAFTS.c.params, JSONB),
             _NOW,
-            case((_RECIPIENTS.c.id == bindparam("actor_id", type_=BigInteger), _NOW)),
+            case((_REPORTS_OWN_ACTION, _NOW)),
         )
         .join_from(_RECIPIENTS, _DELIVERIES, _DELIVERIES.c.user_id == _RECIPIENTS.c.id)
         .join(_DRAFTS, _DRAFTS.c.number == _DELIVERIES.c.number)
@@ -129,10 +132,8 @@ _SEND = select(
 ).add_cte(_QUEUE_MAIL.cte("queued"))
 
 
-async def send_notifications(
-    context: AnyWriteContext, drafts: Sequence[NotificationDraft], *, actor_id: int | None
-) -> None:
-    """Notify each active recipient once per draft. The copy for `actor_id` is stored as read.
+async def send_notifications(context: AnyWriteContext, drafts: Sequence[NotificationDraft]) -> None:
+    """Notify each active recipient once per draft. A report of their own action is stored as read.
 
     This locks the recipients' rows, which come last in the lock order: call it once, as the
     last step of the transaction.
@@ -155,7 +156,7 @@ async def send_notifications(
             "to_administrators": [draft.to_administrators for draft in drafts],
             "draft_numbers": [number for number, _ in deliveries],
             "user_ids": [user_id for _, user_id in deliveries],
-            "actor_id": actor_id,
+            "actor_id": context.actor_id,
             "now": context.now,
             "mail_enabled": context.settings.mail_enabled,
         },

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from typing import NamedTuple
 
-from slotline.core.errors import ApiError, FieldErrorCode, InvalidFieldError
+from slotline.core.errors import ApiError
 from slotline.domains.context import WriteContext
 from slotline.domains.reservations.conflicts import find_approval_errors, list_competing_requests
 from slotline.domains.reservations.locking import LockedReservations, lock_reservations
@@ -84,9 +84,6 @@ async def change_reservations(
         errors.update(await find_approval_errors(context, policies, candidates))
 
     accepted = [item for item in targets if errors[item.id] is None]
-    if accepted and transition.requires_reason and locked.party != "owner" and reason is None:
-        message = "An administrator must give the owner a reason"
-        raise InvalidFieldError("reason", FieldErrorCode.REQUIRED, message)
     actor = Actor(locked.party, context.user)
     changed = await apply_transition(context, transition, accepted, actor, reason)
     changed_by_id = {item.id: item for item in changed}

@@ -67,11 +67,13 @@ def build_check_in_deadline(source: FromClause) -> ColumnElement[Any]:
     deadline = type_coerce(
         func.greatest(row.start_at, row.reviewed_at) + grace_period, row.start_at.type
     )
+    # A reservation can start in the minute in which it is made, up to 59 seconds before it exists.
+    began_at = func.greatest(row.start_at, row.created_at)
     awaits_check_in = (
         ResourceRow.check_in_minutes.is_not(None)
         & (row.status == "approved")
         & row.checked_in_at.is_(None)
-        & (row.start_at >= ResourceRow.check_in_since)
+        & (began_at >= ResourceRow.check_in_since)
         & (deadline < row.end_at)
         & build_closure_column(source).is_(None)
     )

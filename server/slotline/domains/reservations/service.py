@@ -68,8 +68,7 @@ async def save_requests(
         reservations = await write_transition(
             context.connection, APPROVE_AUTOMATICALLY, reservations, actor_id=None, now=context.now
         )
-    drafts = _build_drafts(context, reservations)
-    await send_notifications(context, drafts, actor_id=context.user.id)
+    await send_notifications(context, _build_drafts(context, reservations))
     return reservations
 
 
@@ -80,16 +79,15 @@ async def edit_reservation(
     # The owner can edit a request for as long as they can cancel it.
     if error := CANCEL.find_state_error(reservation, changes.version):
         raise error
+    policy = policies[reservation.resource_id]
+    require_active(policy)
     if changes.interval == reservation.interval:
         return await update_reservation(context, reservation, changes)
 
-    policy = policies[reservation.resource_id]
-    require_active(policy)
     requester = await load_requester(context.connection, reservation.user_id, [policy])
     await _enforce_rules(context, policy, changes.interval, requester, edited_id=reservation_id)
     edited = await update_reservation(context, reservation, changes)
-    drafts = await claim_freed_slots(context, [policy.resource_id])
-    await send_notifications(context, drafts, actor_id=None)
+    await send_notifications(context, await claim_freed_slots(context, [policy.resource_id]))
     return edited
 
 

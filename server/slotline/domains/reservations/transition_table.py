@@ -54,8 +54,6 @@ class Transition:
     precondition: Precondition | None = None
     # Replaces this transition from the reservation's start.
     after_start: "Transition | None" = None
-    # An administrator who is not the owner must give a reason.
-    requires_reason: bool = False
 
     @property
     def frees_time(self) -> bool:
@@ -151,7 +149,6 @@ END_EARLY = Transition(
     columns={"end_at": func.date_trunc("minute", NOW, type_=NOW.type) + MINUTE},
     status_errors=_RELEASE_STATUS_ERRORS,
     precondition=_check_release,
-    requires_reason=True,
 )
 RELEASE = Transition(
     event="released",
@@ -162,7 +159,6 @@ RELEASE = Transition(
     status_errors=_RELEASE_STATUS_ERRORS,
     precondition=_check_release,
     after_start=END_EARLY,
-    requires_reason=True,
 )
 CHECK_IN = Transition(
     event="checked_in",

@@ -59,7 +59,7 @@ async def apply_transition(
         await mark_requests_read(context, [item.id for item in changed])
     if transition.frees_time:
         drafts += await claim_freed_slots(context, list({item.resource_id for item in changed}))
-    await send_notifications(context, drafts, actor_id=actor.user_id)
+    await send_notifications(context, drafts)
     return changed
 
 

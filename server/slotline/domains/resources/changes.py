@@ -20,14 +20,12 @@ async def publish_resource_changes(connection: Transaction, resource_ids: Collec
 async def announce_availability_changes(
     context: AnyWriteContext,
     resource_ids: Collection[int],
-    *,
-    actor_id: int | None,
     drafts: Sequence[NotificationDraft] = (),
 ) -> None:
     """Publish the change, and send `drafts` together with the waitlist's offers.
 
-    The caller holds the locks of `resource_ids`.
+    The caller holds the locks of `resource_ids`. This locks users, so call it once.
     """
     await publish_resource_changes(context.connection, resource_ids)
     offers = await claim_freed_slots(context, resource_ids)
-    await send_notifications(context, [*drafts, *offers], actor_id=actor_id)
+    await send_notifications(context, [*drafts, *offers])

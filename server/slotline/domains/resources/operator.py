@@ -1,7 +1,7 @@
 """What the operator does to a resource's details and activation."""
 
 from collections.abc import Collection
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlalchemy import insert, update
 
@@ -9,6 +9,7 @@ from slotline.core.database import Transaction
 from slotline.core.errors import FieldErrorCode, InvalidFieldError
 from slotline.domains.activity.service import diff_fields, record_activity
 from slotline.domains.context import OperatorContext
+from slotline.domains.notifications.sending import NotificationDraft
 from slotline.domains.resources.changes import (
     announce_availability_changes,
     publish_resource_changes,
@@ -28,6 +29,11 @@ from slotline.domains.resources.records import (
 )
 from slotline.models.filters import filter_by_ids
 from slotline.models.resources import ResourceRow
+
+
+class ResourceDeactivation(NamedTuple):
+    affected: list[AffectedReservation]
+    drafts: list[NotificationDraft]
 
 
 async def create_resource(context: OperatorContext, fields: ResourceFields) -> ResourceRecord:
@@ -55,7 +61,7 @@ async def update_resource(
     await record_activity(
         context, "resource.update", resource.name, subject_id=resource_id, details=differences
     )
-    await announce_availability_changes(context, [resource_id], actor_id=context.operator_id)
+    await announce_availability_changes(context, [resource_id])
     return resource.model_copy(update=columns)
 
 
@@ -65,7 +71,9 @@ async def deactivate_resource(
     resource = await lock_resource_record(context.connection, resource_id)
     if resource.active:
         await record_activity(context, "resource.deactivate", resource.name, subject_id=resource_id)
-    return await deactivate_resources(context, [resource_id])
+    affected, drafts = await deactivate_resources(context, [resource_id])
+    await announce_availability_changes(context, [resource_id], drafts)
+    return affected
 
 
 async def activate_resource(context: OperatorContext, resource_id: int) -> None:
@@ -73,31 +81,25 @@ async def activate_resource(context: OperatorContext, resource_id: int) -> None:
     if not resource.active:
         await record_activity(context, "resource.activate", resource.name, subject_id=resource_id)
         await activate_resources(context, [resource_id])
+        await announce_availability_changes(context, [resource_id])
 
 
 async def deactivate_resources(
     context: OperatorContext, resource_ids: Collection[int]
-) -> list[AffectedReservation]:
-    """Hide the resources and tell the owners of their reservations, which stay unchanged.
+) -> ResourceDeactivation:
+    """Hide the resources. Their reservations stay unchanged.
 
-    The caller holds the locks of `resource_ids`, and records the activity.
+    The caller holds the locks of `resource_ids`, records the activity and announces the change.
     """
     changed_ids = await _set_active(context, resource_ids, active=False)
     affected = await list_remaining_reservations(context.connection, resource_ids, context.now)
-    drafts = build_closure_drafts(
-        [item for item in affected if item.resource_id in changed_ids], reason=None
-    )
-    await announce_availability_changes(
-        context, changed_ids, actor_id=context.operator_id, drafts=drafts
-    )
-    return affected
+    newly_closed = [item for item in affected if item.resource_id in changed_ids]
+    return ResourceDeactivation(affected, build_closure_drafts(newly_closed, reason=None))
 
 
 async def activate_resources(context: OperatorContext, resource_ids: Collection[int]) -> None:
-    """The caller holds the locks of `resource_ids`, and records the activity."""
-    changed_ids = await _set_active(context, resource_ids, active=True)
-    await lift_closures(context, changed_ids)
-    await announce_availability_changes(context, changed_ids, actor_id=context.operator_id)
+    """The caller has the same duties as that of deactivate_resources."""
+    await lift_closures(context, await _set_active(context, resource_ids, active=True))
 
 
 async def _set_active(

@@ -37,7 +37,7 @@ async def set_rules(context: OperatorContext, resource_id: int, changes: RuleCha
         await record_activity(
             context, "resource.set_rules", after.name, subject_id=resource_id, details=differences
         )
-        await announce_availability_changes(context, [resource_id], actor_id=context.operator_id)
+        await announce_availability_changes(context, [resource_id])
 
 
 async def set_opening_hours(
@@ -64,7 +64,7 @@ async def set_opening_hours(
         subject_id=resource_id,
         details=differences,
     )
-    await announce_availability_changes(context, [resource_id], actor_id=context.operator_id)
+    await announce_availability_changes(context, [resource_id])
 
 
 def is_stricter_check_in(old_minutes: int | None, new_minutes: int | None) -> bool:

@@ -50,5 +50,5 @@ async def update_settings(
         awaited_ids = list(await connection.scalars(SELECT_AWAITED_RESOURCE_IDS))
         await lock_resources(connection, awaited_ids)
         offers = await claim_freed_slots(context, awaited_ids)
-        await send_notifications(context, offers, actor_id=context.operator_id)
+        await send_notifications(context, offers)
     return await load_organisation_settings(connection)

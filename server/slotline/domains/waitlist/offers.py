@@ -76,13 +76,13 @@ async def offer_freed_slots(app: AppContext) -> None:
         resource_ids = list(await connection.scalars(SELECT_AWAITED_RESOURCE_IDS))
     for resource_id in resource_ids:
         async with app.database.begin() as connection:
-            context = OperatorContext(connection, app.clock(), app.settings, None)
+            context = OperatorContext(connection, app.clock(), app.settings)
             await lock_resources(connection, [resource_id])
             entries = await _load_entries(context, [resource_id])
             # The rest of an interval that has begun is offered only when a change frees it.
             future_entries = [entry for entry in entries if entry.start > context.now]
             drafts = await _claim_entries(context, future_entries)
-            await send_notifications(context, drafts, actor_id=None)
+            await send_notifications(context, drafts)
 
 
 async def _load_entries(context: AnyWriteContext, resource_ids: Collection[int]) -> list[_Entry]:

@@ -51,16 +51,13 @@ async def apply_resource_import(
     switched = plan.index_changed_records("active")
     activated_ids = {resource_id for resource_id, resource in switched.items() if resource.active}
     deactivated_ids = switched.keys() - activated_ids
-    if activated_ids:
-        await activate_resources(context, activated_ids)
-    affected = await deactivate_resources(context, deactivated_ids) if deactivated_ids else None
-    await announce_availability_changes(
-        context, [*created, *changed_ids], actor_id=context.operator_id
-    )
+    await activate_resources(context, activated_ids)
+    affected, drafts = await deactivate_resources(context, deactivated_ids)
+    await announce_availability_changes(context, [*created, *changed_ids], drafts)
     await record_activity(
         context, "import.resources", plan.file_name, details=plan.count_outcomes()
     )
-    return affected
+    return affected if deactivated_ids else None
 
 
 async def _insert_resources(
