@@ -84,6 +84,12 @@ def test_time_zones_of_outlook_are_read(zone):
     assert list_values("start", OUTLOOK_ZONE, event) == ["2027-03-29T06:00:00+00:00"]
 
 
+def test_end_wins_over_a_duration():
+    ends = list_values("end", build_event(*MONDAY, "DURATION:PT5H"))
+
+    assert ends == ["2027-03-22T08:00:00+00:00"]
+
+
 def test_tentative_event_is_pending():
     assert list_values("status", build_event(*MONDAY, "STATUS:TENTATIVE")) == ["pending"]
 

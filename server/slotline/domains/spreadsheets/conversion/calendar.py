@@ -41,6 +41,7 @@ _UID = re.compile(rb"^UID[;:](.*?)\s*$", re.I | re.M)
 _CALENDAR_END = re.compile(rb"END:VCALENDAR\s*\Z", re.I)
 # A fold may split a UTF-8 sequence, so lines are unfolded before they are decoded.
 _FOLD = re.compile(rb"\r?\n[ \t]")
+_TIME_NAMES = ("DTSTART", "DTEND")
 # icalendar and dateutil raise each of these for some malformed property.
 _PARSE_ERRORS = (ValueError, KeyError, TypeError, AttributeError, OverflowError)
 
@@ -115,7 +116,12 @@ def _parse_event(content: bytes) -> Any:
     for name, detail in event.errors:
         if name in (None, "DTSTART", "DTEND", "DURATION", "RRULE", "RDATE", "EXDATE"):
             raise InvalidCellError("invalid_event", detail=f"{name or 'line'}: {detail[:200]}")
-    for name in ("DTSTART", "DTEND"):
+    if "DTSTART" not in event or any(isinstance(event.get(name), list) for name in _TIME_NAMES):
+        raise InvalidCellError("invalid_event", detail="it needs one DTSTART and at most one DTEND")
+    if "DTEND" in event:
+        # Some Android calendars write both, which RFC 5545 forbids.
+        event.pop("DURATION", None)
+    for name in _TIME_NAMES:
         zone_name = event[name].params.get("TZID") if name in event else None
         if zone_name and isinstance(event[name].dt, datetime) and not event[name].dt.tzinfo:
             raise InvalidCellError("unknown_time_zone", value=zone_name)
@@ -127,8 +133,8 @@ def _parse_event(content: bytes) -> Any:
 
 
 def _check_rule(rule: Any) -> None:
-    if rule.get("INTERVAL", [1])[0] < 1:
-        raise InvalidCellError("invalid_event", detail="INTERVAL must be at least 1")
+    if "FREQ" not in rule or rule.get("INTERVAL", [1])[0] < 1:
+        raise InvalidCellError("invalid_event", detail="RRULE needs FREQ, and an INTERVAL above 0")
     if (
         rule["FREQ"][0] in ("HOURLY", "MINUTELY", "SECONDLY")
         or any(len(rule.get(part, ())) > 1 for part in ("BYMINUTE", "BYSECOND"))
