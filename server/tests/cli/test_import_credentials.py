@@ -1,4 +1,9 @@
+import asyncio
+import os
 import stat
+import subprocess
+import sys
+from pathlib import Path
 
 import pytest
 
@@ -6,6 +11,7 @@ from slotline.models.accounts import UserRow
 from slotline.models.password_links import PasswordLinkRow
 from tests.support.api import log_in
 from tests.support.import_files import parse_csv
+from tests.support.waiting import count_connections
 
 USERS_CSV = "username,name,email,active\nana,Ana Țurcanu,ana@example.org,\nbob,Bob,,no\n"
 PUBLIC_URL = {"SLOTLINE_PUBLIC_URL": "https://example.test"}
@@ -83,3 +89,18 @@ async def test_invite_without_a_public_url_imports_nothing(run_command, factory)
     await run_command("import users - --invite", stdin=USERS_CSV)
 
     assert await factory.count_rows(UserRow) == 0
+
+
+async def test_blocked_output_holds_no_transaction(database_url, factory, tmp_path):
+    # More output than a pipe holds, so the command blocks until the pipe is read.
+    path = tmp_path / "users.csv"
+    path.write_text("username,name\n" + "".join(f"{n:0100},{'ș' * 100}\n" for n in range(300)))
+    command = [Path(sys.executable).with_name("slotline"), "import", "users", path]
+    environment = os.environ | {"DATABASE_URL": database_url}
+
+    with subprocess.Popen(command, env=environment, stdout=subprocess.PIPE, bufsize=0) as process:
+        await asyncio.to_thread(process.stdout.read, 1)
+        transaction_count = await count_connections(factory, "state = 'idle in transaction'")
+        process.communicate()
+
+    assert (transaction_count, process.returncode) == (0, 0)
