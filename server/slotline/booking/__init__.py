@@ -1,1 +1,1 @@
-"""Booking rules as pure functions, and the queries that load their input."""
+"""The booking rules, as pure functions."""

@@ -134,6 +134,4 @@ def filter_pending_or_approved(status: SQLColumnExpression[str]) -> ColumnElemen
 
 IS_PENDING = ReservationRow.status == literal_column("'pending'")
 IS_APPROVED = ReservationRow.status == literal_column("'approved'")
-IS_PENDING_OR_APPROVED = ReservationRow.status.in_(
-    [literal_column("'pending'"), literal_column("'approved'")]
-)
+IS_PENDING_OR_APPROVED = filter_pending_or_approved(ReservationRow.status)

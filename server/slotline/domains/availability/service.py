@@ -1,8 +1,7 @@
 from datetime import timedelta
 from typing import NamedTuple
 
-from sqlalchemy import BigInteger, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 
 from slotline.booking.intervals import Interval
 from slotline.booking.local_time import list_weeks
@@ -21,6 +20,7 @@ from slotline.domains.schedules.policies import load_active_policy, load_policie
 from slotline.domains.schedules.queries import load_schedules
 from slotline.domains.schedules.visibility import READABLE_DESCRIPTION
 from slotline.models.accounts import UserRow
+from slotline.models.filters import filter_by_id_parameter
 from slotline.models.reservations import ReservationRow
 
 MAX_DAYS_FOR_ALL_RESOURCES = 32
@@ -29,7 +29,7 @@ MAX_DAYS_FOR_ONE_RESOURCE = 366
 _SELECT_LABELS = (
     select(ReservationRow.id, UserRow.display_name, READABLE_DESCRIPTION)
     .join_from(ReservationRow, UserRow, UserRow.id == ReservationRow.user_id)
-    .where(ReservationRow.id == any_(bindparam("reservation_ids", type_=ARRAY(BigInteger))))
+    .where(filter_by_id_parameter(ReservationRow.id, "reservation_ids"))
 )
 
 

@@ -3,21 +3,19 @@
 from collections.abc import Collection
 
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
     Update,
-    any_,
     bindparam,
     exists,
     select,
     union,
     update,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
 from slotline.core.events import RECIPIENT_KEY, build_notify_call
 from slotline.domains.context import AnyWriteContext
+from slotline.models.filters import filter_by_id_parameter
 from slotline.models.notifications import IS_REQUEST, IS_UNREAD, NotificationRow
 from slotline.models.reservations import IS_PENDING, ReservationRow
 
@@ -46,7 +44,7 @@ _PUBLISH_READ = build_notify_call(
 
 _changed = aliased(ReservationRow)
 _occurrence = aliased(ReservationRow)
-_IS_CHANGED = _changed.id == any_(bindparam("reservation_ids", type_=ARRAY(BigInteger)))
+_IS_CHANGED = filter_by_id_parameter(_changed.id, "reservation_ids")
 # The notification of a series refers to its first occurrence, which may not be among the changed.
 _SETTLED_REQUEST_IDS = union(
     select(_changed.id).where(_IS_CHANGED, _changed.series_id.is_(None)),

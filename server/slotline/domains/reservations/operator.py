@@ -4,12 +4,16 @@ from collections.abc import Collection
 
 from sqlalchemy import ColumnElement, and_, select
 
-from slotline.booking.local_time import build_period
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.domains.activity.service import record_activity
 from slotline.domains.context import OperatorContext
 from slotline.domains.organisation.service import load_organisation_settings
 from slotline.domains.reservations.locking import lock_matching_reservations
+from slotline.domains.reservations.operator_search import (
+    IS_CANCELLABLE,
+    ReservationSearch,
+    build_search_conditions,
+)
 from slotline.domains.reservations.schemas import (
     Reservation,
     ReservationCancellation,
@@ -62,19 +66,16 @@ async def cancel_requests_of_users(
 async def _build_condition(
     context: OperatorContext, fields: ReservationCancellation
 ) -> ColumnElement[bool]:
-    conditions = []
-    for column, value in (
-        (ReservationRow.series_id, fields.series_id),
-        (ReservationRow.user_id, fields.user_id),
-        (ReservationRow.resource_id, fields.resource_id),
-    ):
-        if value is not None:
-            conditions.append(column == value)
-    if fields.first_day or fields.last_day:
-        zone = (await load_organisation_settings(context.connection)).time_zone
-        period = build_period(fields.first_day, fields.last_day, zone)
-        conditions += [ReservationRow.end_at > period.start, ReservationRow.start_at < period.end]
-
+    search = ReservationSearch(
+        period="all",
+        series_id=fields.series_id,
+        user_id=fields.user_id,
+        resource_id=fields.resource_id,
+        first_day=fields.first_day,
+        last_day=fields.last_day,
+    )
+    time_zone = (await load_organisation_settings(context.connection)).time_zone
+    conditions = build_search_conditions(search, context.now, time_zone)
     if fields.reservations:
         ids = [item.id for item in fields.reservations]
         return and_(filter_by_ids(ReservationRow.id, ids), *conditions)
@@ -82,8 +83,7 @@ async def _build_condition(
         message = "Select reservations by id, series, user, resource or dates"
         raise InvalidFieldError("reservations", FieldErrorCode.REQUIRED, message)
     # What has ended is history, which only its id can cancel.
-    is_cancellable = ReservationRow.status.in_(CANCEL_AS_OPERATOR.sources)
-    return and_(is_cancellable, ReservationRow.end_at > context.now, *conditions)
+    return and_(IS_CANCELLABLE, ReservationRow.end_at > context.now, *conditions)
 
 
 def _check_references(references: list[ReservationReference], selected: list[Reservation]) -> None:

@@ -19,7 +19,7 @@ from slotline.domains.reservations.selects import (
     fetch_reservations,
 )
 from slotline.domains.reservations.transition_table import CANCEL_AS_OPERATOR
-from slotline.domains.schedules.closures import build_closure_column
+from slotline.domains.schedules.closures import CLOSURE_JSON
 from slotline.domains.schedules.windows import filter_ends_after
 from slotline.models.accounts import UserRow
 from slotline.models.base import order_by_name
@@ -38,7 +38,7 @@ _SELECT_ROWS = (
         ReservationRow.series_id,
         ReservationRow.created_at,
         IS_CANCELLABLE.label("is_cancellable"),
-        build_closure_column(ReservationRow.__table__).label("closure"),
+        CLOSURE_JSON.label("closure"),
         ResourceRow.name.label("resource_name"),
         UserRow.display_name.label("user_display_name"),
     )

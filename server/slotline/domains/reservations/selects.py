@@ -4,27 +4,24 @@ from typing import Any
 
 from pydantic import TypeAdapter
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
     FromClause,
     Interval,
     Result,
     Select,
-    any_,
-    bindparam,
     case,
     func,
     literal_column,
     select,
     type_coerce,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 
 from slotline.core.database import fetch_dicts
 from slotline.domains.reservations.schemas import Reservation
 from slotline.domains.schedules.closures import build_closure_column
 from slotline.domains.schedules.visibility import IS_VISIBLE, READABLE_DESCRIPTION
 from slotline.models.accounts import UserRow
+from slotline.models.filters import filter_by_id_parameter
 from slotline.models.reservations import ReservationRow
 from slotline.models.resource_groups import filter_automatic
 from slotline.models.resources import ResourceRow
@@ -32,7 +29,7 @@ from slotline.models.resources import ResourceRow
 AnySelect = Select[*tuple[Any, ...]]
 
 START_ORDER = (ReservationRow.start_at, ReservationRow.id)
-HAS_LISTED_ID = ReservationRow.id == any_(bindparam("reservation_ids", type_=ARRAY(BigInteger)))
+HAS_LISTED_ID = filter_by_id_parameter(ReservationRow.id, "reservation_ids")
 
 _MINUTE = literal_column("interval '1 minute'", Interval)
 _RESERVATION_LIST = TypeAdapter(list[Reservation])

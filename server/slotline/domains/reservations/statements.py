@@ -146,14 +146,14 @@ async def update_reservation(
     context: WriteContext, reservation: Reservation, changes: ReservationUpdate
 ) -> Reservation:
     is_shared = changes.description_shared
+    if is_shared is None:
+        is_shared = reservation.description_shared
     parameters = {
         "reservation_ids": [reservation.id],
         "new_start": changes.start,
         "new_end": changes.end,
         "new_description": changes.description,
-        "new_description_shared": reservation.description_shared
-        if is_shared is None
-        else is_shared,
+        "new_description_shared": is_shared,
         **_build_event_parameters("edited", context.user.id, context.now),
     }
     return fetch_reservations(await context.connection.execute(_EDIT, parameters))[0]

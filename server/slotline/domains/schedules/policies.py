@@ -3,8 +3,8 @@
 from collections.abc import Collection, Mapping
 from typing import Any
 
-from sqlalchemy import BigInteger, Select, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY, array
+from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.local_time import OpeningPeriod
@@ -17,6 +17,7 @@ from slotline.domains.organisation.service import (
     load_organisation_settings,
     parse_organisation_settings,
 )
+from slotline.models.filters import filter_by_id_parameter
 from slotline.models.resource_groups import ALLOWED_GROUPS, AUTOMATIC_GROUPS
 from slotline.models.resources import OpeningPeriodRow, ResourceRow
 
@@ -50,7 +51,7 @@ _SELECT_POLICIES = select(
 ).order_by(ResourceRow.id)
 _SELECT_ACTIVE_POLICIES = _SELECT_POLICIES.where(ResourceRow.active)
 _SELECT_POLICIES_BY_ID = _SELECT_POLICIES.where(
-    ResourceRow.id == any_(bindparam("resource_ids", type_=ARRAY(BigInteger)))
+    filter_by_id_parameter(ResourceRow.id, "resource_ids")
 )
 _SETTINGS = SETTINGS_JSON.label("settings")
 _SELECT_POLICY = _SELECT_POLICIES.add_columns(_SETTINGS).where(

@@ -2,18 +2,18 @@
 
 from collections.abc import Collection, Iterable
 
-from sqlalchemy import BigInteger, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.schedule import BookingPolicy, Requester
 from slotline.domains.context import RequestContext
 from slotline.domains.schedules.access import require_administrator
 from slotline.models.accounts import UserRow
+from slotline.models.filters import filter_by_id_parameter
 from slotline.models.groups import select_group_names
 
 _SELECT_GROUP_NAMES = select(UserRow.id, select_group_names(UserRow.id)).where(
-    UserRow.id == any_(bindparam("user_ids", type_=ARRAY(BigInteger)))
+    filter_by_id_parameter(UserRow.id, "user_ids")
 )
 
 

@@ -4,8 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import BigInteger, any_, bindparam, delete, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import bindparam, delete, select
 
 from slotline.booking.intervals import MINUTE, Interval
 from slotline.booking.schedule import BookingPolicy
@@ -16,6 +15,7 @@ from slotline.domains.notifications.sending import NotificationDraft, send_notif
 from slotline.domains.schedules.policies import load_policies, lock_resources
 from slotline.domains.schedules.violations import find_violations
 from slotline.models.accounts import UserRow
+from slotline.models.filters import filter_by_id_parameter
 from slotline.models.resources import ResourceRow
 from slotline.models.waitlist import WaitlistEntryRow
 
@@ -45,7 +45,7 @@ _SELECT_ENTRIES = (
     .join_from(WaitlistEntryRow, ResourceRow)
     .join(UserRow, UserRow.id == WaitlistEntryRow.user_id)
     .where(
-        WaitlistEntryRow.resource_id == any_(bindparam("resource_ids", type_=ARRAY(BigInteger))),
+        filter_by_id_parameter(WaitlistEntryRow.resource_id, "resource_ids"),
         WaitlistEntryRow.end_at > bindparam("now"),
         ResourceRow.active,
         UserRow.active,
@@ -54,7 +54,7 @@ _SELECT_ENTRIES = (
 )
 _DELETE_ENTRIES = (
     delete(WaitlistEntryRow)
-    .where(WaitlistEntryRow.id == any_(bindparam("entry_ids", type_=ARRAY(BigInteger))))
+    .where(filter_by_id_parameter(WaitlistEntryRow.id, "entry_ids"))
     .returning(WaitlistEntryRow.id)
 )
 SELECT_AWAITED_RESOURCE_IDS = select(WaitlistEntryRow.resource_id).distinct()
