@@ -42,8 +42,10 @@ class UsageModel(BookingModel):
         is_due = self.now in range(minutes.start - CHECK_IN_LEAD_MINUTES, minutes.stop)
         if not (is_due and self.resources[reservation.resource_id].check_in_minutes):
             return "check_in_not_open"
-        reservation.is_checked_in = True
-        reservation.version += 1
+        for item in self._list_with_extensions(reservation):
+            if not item.is_checked_in:
+                item.is_checked_in = True
+                item.version += 1
         return None
 
     def release_no_shows(self):
@@ -59,6 +61,13 @@ class UsageModel(BookingModel):
             item.status = "cancelled"
             item.version += 1
         self.notify_owners(reservations, notification_type)
+
+    def _list_with_extensions(self, reservation):
+        for item in self._list_others(reservation, "approved"):
+            is_adjoining = item.minutes.start == reservation.minutes.stop
+            if is_adjoining and item.owner_id == reservation.owner_id:
+                return [reservation, *self._list_with_extensions(item)]
+        return [reservation]
 
     def _is_no_show(self, item):
         resource = self.resources[item.resource_id]

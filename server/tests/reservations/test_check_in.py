@@ -99,3 +99,41 @@ async def test_booking_made_in_the_minute_of_the_rule_has_a_deadline(
     booked = (await post_reservation(client, member, resource, "10:00", "11:00")).json()
 
     assert booked["checkInDeadline"] == "2027-02-02T10:10:30Z"
+
+
+async def test_check_in_covers_the_extensions_made_before_it(
+    client, factory, clock, member, resource, approved_reservation
+):
+    extensions = [
+        await factory.create_reservation(resource, member, start, end, status="approved")
+        for start, end in (("11:00", "11:30"), ("11:30", "12:00"))
+    ]
+    clock.now = parse_time("10:00")
+
+    await post_action(client, member, approved_reservation, "check-in")
+
+    assert [await get_deadline(client, member, item) for item in extensions] == [None, None]
+
+
+async def test_check_in_does_not_cover_a_reservation_after_a_gap(
+    client, factory, clock, member, resource, approved_reservation
+):
+    later = await factory.create_reservation(resource, member, "11:01", "12:00", status="approved")
+    clock.now = parse_time("10:00")
+
+    await post_action(client, member, approved_reservation, "check-in")
+
+    assert await get_deadline(client, member, later) == format_time("11:11")
+
+
+async def test_check_in_does_not_cover_the_next_owner(
+    client, factory, clock, member, other_member, resource, approved_reservation
+):
+    following = await factory.create_reservation(
+        resource, other_member, "11:00", "12:00", status="approved"
+    )
+    clock.now = parse_time("10:00")
+
+    await post_action(client, member, approved_reservation, "check-in")
+
+    assert await get_deadline(client, other_member, following) == format_time("11:10")

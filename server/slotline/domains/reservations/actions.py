@@ -6,6 +6,7 @@ from typing import NamedTuple
 from slotline.core.errors import ApiError
 from slotline.domains.context import WriteContext
 from slotline.domains.reservations.conflicts import find_approval_errors, list_competing_requests
+from slotline.domains.reservations.extensions import load_approved_extensions
 from slotline.domains.reservations.locking import LockedReservations, lock_reservations
 from slotline.domains.reservations.schemas import (
     ApprovedReservation,
@@ -48,12 +49,16 @@ async def approve_reservation(
 
 
 async def check_in_reservation(context: WriteContext, reservation_id: int) -> Reservation:
-    """A repeat, as after a lost response, succeeds and changes nothing."""
+    """Also check in to its extensions. A repeat, as after a lost response, changes nothing."""
     locked = await lock_reservations(context, [reservation_id], CHECK_IN.actors)
     [reservation] = locked.reservations
     if reservation.status == CHECK_IN.target and reservation.checked_in_at:
         return reservation
-    return await _change_single(context, locked, CHECK_IN, version=None)
+    checked_in = await _change_single(context, locked, CHECK_IN, version=None)
+    extensions = await load_approved_extensions(context.connection, reservation)
+    waiting = [item for item in extensions if item.checked_in_at is None]
+    await apply_transition(context, CHECK_IN, waiting, Actor(locked.party, context.user))
+    return checked_in
 
 
 async def reject_reservations(context: WriteContext, request: BulkRejection) -> BulkResult:
