@@ -79,19 +79,20 @@ function invalidateDetails(cache, rows, removedIds) {
  * results that cannot be derived from them.
  */
 export function applyReservations(cache, reservations, removedIds = []) {
-  const rows = reservations.map(({ history, competingRequests, ...row }) => row);
+  const findCopy = (id) => findCachedReservation(cache.store.getState(), id);
+  // The response to a write can arrive after the event of a later change.
+  const detailRows = reservations.filter(({ id, version }) => !(findCopy(id)?.version > version));
+  const rows = detailRows.map(({ history, competingRequests, ...row }) => row);
   const change = { rows, removedIds };
   // A moved or removed reservation also affects the time that it held before.
-  const previousRows = [...rows.map(({ id }) => id), ...removedIds]
-    .map((id) => findCachedReservation(cache.store.getState(), id))
-    .filter(Boolean);
+  const previousRows = [...rows.map(({ id }) => id), ...removedIds].map(findCopy).filter(Boolean);
 
-  invalidateDetails(cache, reservations, removedIds);
+  invalidateDetails(cache, detailRows, removedIds);
   invalidateLists(cache, change);
   invalidateReviews(cache, change, previousRows);
   invalidateDayBars(cache, change);
   cache.invalidateGroups(queryGroups.freeResources, queryGroups.suggestions);
-  patchCopies(cache, change, reservations);
+  patchCopies(cache, change, detailRows);
 }
 
 export function applyReservation(cache, reservation) {

@@ -105,6 +105,13 @@ describe('the day bars', () => {
     expect(cache.getData(KEY).items).toMatchObject([{ approved: [interval], pending: [] }]);
   });
 
+  test('ignore an earlier version', () => {
+    const cache = createCache(DAY_BARS, [LIST_KEY, createPages(PENDING)]);
+    applyReservation(cache, APPROVED);
+    applyReservation(cache, PENDING);
+    expect(cache.getData(KEY).items).toMatchObject([{ approved: [interval], pending: [] }]);
+  });
+
   test.each([
     ['are not reloaded without a buffer', 0, false],
     ['are reloaded with a buffer', 15, true],

@@ -5,7 +5,7 @@ const NO_ANNOUNCEMENTS = { messageIds: [], reservationIds: [] };
 /**
  * What the screens, the socket and notification delivery tell each other. `visibleThreadId` is the
  * resource id of the thread on screen. Each increment of `pollRequestCount` asks the notification
- * source for a poll. `socketOpenedAt` is null while no socket is open. `announced` holds the ids of
+ * source for a poll. `socketOpenedAt` is null unless a socket is known to be open. `announced` holds the ids of
  * the rows whose socket events have been handled since the last poll.
  */
 export function createDeliveryStore() {

@@ -50,7 +50,11 @@ export function createAccountSocket({ runtime, account }) {
       requestPoll(deliveryStore);
     },
     onClose: () => setOpenedAt(null),
-    onEvent: (event) => eventHandlers[event.type]?.(event),
+    onEvent(event) {
+      // An event proves that the socket has survived an outage.
+      if (deliveryStore.getState().socketOpenedAt === null) setOpenedAt(Date.now());
+      eventHandlers[event.type]?.(event);
+    },
     // The profile request then gets the 401 that ends the session, or the password flag.
     onSessionRefused: () => cache.invalidateGroups(queryGroups.profile),
   });

@@ -2,6 +2,7 @@ import { applyUnreadCount } from '../queries/notifications';
 import { getCachedUser } from '../queries/profile';
 import { queryGroups, scheduleGroups } from '../queries/queryGroups';
 import { subscribeToPollRequests, takeAnnouncements } from '../stores/createDeliveryStore';
+import { getNotificationSubject } from '../utils/notifications/notificationSubject';
 import { applyNotifications } from './applyNotifications';
 import { raiseNotifications, readCursor } from './localNotifications';
 
@@ -32,9 +33,14 @@ export function createNotificationDelivery({ runtime, account }) {
     const { messageIds, reservationIds } = takeAnnouncements(deliveryStore);
     for (const item of items.filter(({ readAt }) => !readAt)) {
       if (isNewAssignment(item)) cache.invalidateGroups(queryGroups.profile, queryGroups.approvals);
-      if ((isMessage(item) ? messageIds : reservationIds).includes(item.refId)) continue;
-      if (isMessage(item)) cache.invalidateQuery([queryGroups.messages, item.resourceId]);
-      else cache.invalidateGroups(...scheduleGroups);
+      const { slot, threadId } = getNotificationSubject(item);
+      if (slot) {
+        cache.invalidateGroups(queryGroups.waitlist);
+      } else if (threadId) {
+        if (!messageIds.includes(item.refId)) cache.invalidateQuery([queryGroups.messages, threadId]);
+      } else if (!reservationIds.includes(item.refId)) {
+        cache.invalidateGroups(...scheduleGroups);
+      }
     }
   }
 

@@ -31,6 +31,8 @@ export function startLiveSync({ runtime, account }) {
   const appStateSubscription = AppState.addEventListener('change', applyAppState);
 
   const unsubscribeFromConnection = account.connectionStore.subscribe((state, previousState) => {
+    // The socket may have died in an outage without closing, so the lists are polled again.
+    if (state.failureCode) account.deliveryStore.setState({ socketOpenedAt: null });
     if (!isRunning || !hasNetworkReturned(state, previousState)) return;
     // A socket on the previous network can be dead without having closed.
     socket.connect();
