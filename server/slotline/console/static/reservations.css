@@ -5,7 +5,11 @@
   color: var(--color-accent);
 }
 
-@media (min-width: 64rem) {
+.reservation-period {
+  min-width: 10rem;
+}
+
+@media (min-width: 76rem) {
   .reservation-period {
     min-width: 15.5rem;
   }

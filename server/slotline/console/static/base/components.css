@@ -24,9 +24,12 @@
   gap: var(--space-4);
 }
 
+/* The figures of a row line up, however their labels wrap. */
 .stat {
-  display: flex;
-  flex-direction: column;
+  display: grid;
+  grid-row: span 3;
+  grid-template-rows: subgrid;
+  row-gap: 0;
   padding: var(--space-4) var(--space-5);
   color: inherit;
   text-decoration: none;
@@ -66,7 +69,7 @@ a.stat:hover {
 }
 
 .list-item-text {
-  flex: 1 1 11rem;
+  flex: 1 1 7rem;
   min-width: 0;
 }
 
@@ -202,6 +205,10 @@ a.stat:hover {
 
 @media (max-width: 30rem) {
   /* An action wraps to below the text. */
+  .list-item-text {
+    flex-basis: 11rem;
+  }
+
   .list-item:has(> .icon-tile) > .list-item-text + :is(.button, .tag, .row) {
     margin-left: 3.75rem;
   }

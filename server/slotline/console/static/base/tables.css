@@ -15,6 +15,13 @@
   max-width: none;
 }
 
+/* Above three or more filters, the search field takes a row of its own. */
+@media (max-width: 76rem) {
+  .filter-bar:has(> .field:nth-child(4)) > .search-field {
+    flex-basis: 100%;
+  }
+}
+
 .search-field > div {
   position: relative;
 }

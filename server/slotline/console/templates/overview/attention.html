@@ -11,8 +11,9 @@
 
 {% set checks_url = url("settings/checks") %}
 {% set failures = report.results|rejectattr("status", "eq", "ok")|list if report else [] %}
+{% set needs_attention = failures or unadministered or overdue or uninvited_count or not server.public_url or not report %}
 <section class="card stack{{ ' medium-width' if not summary.resource_count }}">
-  <h2>{{ t("overview.attention") }}</h2>
+  <h2>{{ t("overview.attention" if needs_attention else "overview.no_attention") }}</h2>
   <ul class="list">
     {% for result in failures %}
     {{ item("alert-circle-outline", "danger" if result.status == "error" else "warning", t("checks.failures." ~ result.name), t("checks.remedies." ~ result.name), t("overview.details"), checks_url) }}
