@@ -36,9 +36,11 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" color={color} numberOfLines={lineCount} style={styles.label}>
-          {label}
-        </Text>
+        {label && (
+          <Text variant="label" color={color} numberOfLines={lineCount} style={styles.label}>
+            {label}
+          </Text>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
       </View>
     </Touchable>
@@ -65,6 +67,7 @@ const useStyles = createThemedStyles((palette) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: palette.divider,
     borderRadius: radii.pill,

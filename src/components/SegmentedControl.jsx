@@ -1,19 +1,21 @@
 import { View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // Two labels must fit side by side on a 320-point screen without breaking a word.
 const MAX_LABEL_SCALE = 1.6;
 
-/** `options` are `{value, label}`. */
+/** `options` are `{value, label, icon?}`; an icon is shown in place of its label. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
+        const color = isSelected ? 'link' : 'secondaryText';
         return (
           <Touchable
             key={option.value}
@@ -23,14 +25,18 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text
-              variant="strong"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              color={isSelected ? 'link' : 'secondaryText'}
-              style={styles.label}
-            >
-              {option.label}
-            </Text>
+            {option.icon ? (
+              <Icon name={option.icon} color={color} />
+            ) : (
+              <Text
+                variant="strong"
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                color={color}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -45,6 +51,7 @@ const useStyles = createThemedStyles((palette) => ({
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderWidth: 3,

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -49,11 +49,14 @@ function Tab({ name, isSelected, hasLabel, badgeCount, onPress }) {
           </View>
         )}
       </View>
-      {hasLabel && (
-        <Text variant="microStrong" color={color} allowFontScaling={false} style={styles.label}>
-          {title}
-        </Text>
-      )}
+      <Text
+        variant="microStrong"
+        color={color}
+        allowFontScaling={false}
+        style={[styles.label, !hasLabel && styles.hidden]}
+      >
+        {title}
+      </Text>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
     </Touchable>
   );
@@ -115,6 +118,7 @@ const useStyles = createThemedStyles((palette) => ({
   },
   // A label may be wider than its tab.
   label: { width: 2 * sizes.touchTarget, textAlign: 'center' },
+  hidden: { opacity: 0 },
   indicator: { width: spacing.lg, height: 3, borderRadius: radii.pill },
   selectedIndicator: { backgroundColor: palette.accentOnBrand },
   badge: {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { radii } from '../../theme';
 import { toInterval } from '../../utils/time/timeRanges';
@@ -11,7 +12,8 @@ import { useSuggestions } from './useSuggestions';
 
 /** The free slots nearest to a refused `selection`. `onSelect` receives `{start, end}`. */
 export function SlotSuggestions({ resourceId, selection, reservationId, ownerId, onSelect }) {
-  const { t, formatTimeRange, formatInterval } = useFormatters();
+  const { t, formatTimeRange, formatInterval, formatDateTime } = useFormatters();
+  const isNarrow = useIsNarrow();
   const query = useSuggestions({
     resourceId,
     ...toInterval(selection),
@@ -20,10 +22,12 @@ export function SlotSuggestions({ resourceId, selection, reservationId, ownerId,
   });
   const slots = query.data?.items;
 
-  const isOnSelectedDate = ({ start, end }) =>
-    isSameDate(selection.start, start) && isSameDate(start, end);
-  const formatSlot = (slot) =>
-    (isOnSelectedDate(slot) ? formatTimeRange : formatInterval)(slot.start, slot.end);
+  function formatSlot({ start, end }) {
+    if (isSameDate(start, end)) {
+      return (isSameDate(selection.start, start) ? formatTimeRange : formatInterval)(start, end);
+    }
+    return `${formatDateTime(start)} –${isNarrow ? '\n' : ' '}${formatDateTime(end)}`;
+  }
 
   // The refusal above is complete without suggestions, so a failure to load them is not shown.
   if (!slots && query.error) return null;

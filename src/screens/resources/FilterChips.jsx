@@ -6,11 +6,13 @@ import { Chip } from '../../components/Chip';
 import { ChipScroller } from '../../components/ChipScroller';
 import { OptionRow } from '../../components/OptionRow';
 import { Sheet } from '../../components/Sheet';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { spacing } from '../../theme';
 
 /** A chip that opens a sheet of `options`, which are `{key, label}`. The key null is "any". */
 function MenuChip({ label, icon, anyLabel, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   const selected = options.find(({ key }) => key === value);
 
   function selectOption(key) {
@@ -22,9 +24,9 @@ function MenuChip({ label, icon, anyLabel, options, value, onChange }) {
     <>
       <Chip
         role="button"
-        icon={icon}
+        icon={selected || isNarrow ? icon : undefined}
         trailingIcon="chevron-down"
-        label={selected?.label ?? label}
+        label={selected?.label ?? (isNarrow ? null : label)}
         aria-label={label}
         aria-valuetext={selected?.label ?? anyLabel}
         isSelected={Boolean(selected)}
@@ -70,6 +72,7 @@ export function FilterChips({ filters }) {
       {capacities.length > 0 && (
         <MenuChip
           label={t('resources.capacity')}
+          icon="account-multiple-outline"
           anyLabel={t('resources.anyCapacity')}
           options={capacities.map((count) => ({
             key: count,

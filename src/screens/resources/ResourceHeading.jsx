@@ -12,38 +12,61 @@ import { ResourceTile } from './ResourceTile';
 
 const NARROW_TILE_SIZE = 36;
 
-/** The top of a resource's card. `children` is a tag, which moves under a long name. */
-export function ResourceHeading({ resource, photoUri, children }) {
+function Trait({ icon, text }) {
+  return (
+    <View style={styles.trait}>
+      <Icon name={icon} size={14} />
+      <Text variant="caption" color="secondaryText" style={styles.traitText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * The texts of a resource's card. `tag` stands beside the name; on a narrow screen it shares a line
+ * of the card's full width with the traits.
+ */
+export function ResourceHeading({ resource, photoUri, tag }) {
   const formatters = useFormatters();
   const isNarrow = useIsNarrow();
-  const traits = listResourceTraits(resource, formatters);
+  const traits = listResourceTraits(resource, formatters).map((trait) => (
+    <Trait key={trait.icon} {...trait} />
+  ));
+
   return (
-    <View style={[styles.heading, isNarrow && styles.narrowHeading]}>
-      <ResourceTile
-        resource={resource}
-        photoUri={photoUri}
-        size={isNarrow ? NARROW_TILE_SIZE : sizes.tile}
-      />
-      <View style={styles.content}>
-        <View style={styles.line}>
-          <ResourceName resource={resource} />
-          {children}
-        </View>
-        <View style={styles.line}>
-          <Text variant="caption" color="secondaryText">
-            {formatResourceSummary(resource, formatters)}
-          </Text>
-          {traits.map(({ icon, text }) => (
-            <View key={icon} style={styles.trait}>
-              <Icon name={icon} size={14} />
-              <Text variant="caption" color="secondaryText" style={styles.traitText}>
-                {text}
-              </Text>
-            </View>
-          ))}
+    <>
+      <View style={[styles.heading, isNarrow && styles.narrowHeading]}>
+        <ResourceTile
+          resource={resource}
+          photoUri={photoUri}
+          size={isNarrow ? NARROW_TILE_SIZE : sizes.tile}
+        />
+        <View style={styles.content}>
+          <View style={styles.line}>
+            <ResourceName resource={resource} />
+            {!isNarrow && tag}
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="secondaryText">
+              {formatResourceSummary(resource, formatters)}
+            </Text>
+            {!isNarrow && traits}
+          </View>
         </View>
       </View>
-    </View>
+      {isNarrow && (
+        <View style={styles.line}>
+          {tag}
+          {traits}
+        </View>
+      )}
+      {resource.description ? (
+        <Text variant="caption" color="secondaryText" numberOfLines={isNarrow ? 1 : 2}>
+          {resource.description}
+        </Text>
+      ) : null}
+    </>
   );
 }
 
@@ -51,7 +74,13 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: spacing.md },
   narrowHeading: { gap: spacing.sm },
   content: { flex: 1, justifyContent: 'center', gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
   trait: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
   traitText: { flexShrink: 1 },
 });

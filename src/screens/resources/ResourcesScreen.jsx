@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TitleBar } from '../../components/TitleBar';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useRefreshControl } from '../../components/useListProps';
 import { useResources } from '../../hooks/resources/useResources';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
@@ -20,7 +21,20 @@ import { Schedule } from './schedule/Schedule';
 import { useDayAvailability } from './useDayAvailability';
 import { useResourceFilters } from './useResourceFilters';
 
-const VIEWS = { list: ResourceList, schedule: Schedule };
+const VIEWS = {
+  list: { icon: 'view-agenda-outline', component: ResourceList },
+  schedule: { icon: 'chart-timeline', component: Schedule },
+};
+
+function ViewSwitch({ isCompact, ...props }) {
+  const { t } = useFormatters();
+  const options = Object.entries(VIEWS).map(([value, { icon }]) => ({
+    value,
+    label: t(`resources.views.${value}`),
+    icon: isCompact ? icon : undefined,
+  }));
+  return <SegmentedControl label={t('resources.view')} options={options} {...props} />;
+}
 
 function PlaceholderContent({ query }) {
   const { t } = useFormatters();
@@ -38,6 +52,7 @@ function PlaceholderContent({ query }) {
 /** The Resources tab: the same resources and filters as a list of cards, or as a day's schedule. */
 export function ResourcesScreen() {
   const { t, formatLongDate } = useFormatters();
+  const isNarrow = useIsNarrow();
   const now = useCurrentMinute();
   const [viewName, setViewName] = useState('list');
   // Null while the schedule follows the current day.
@@ -55,23 +70,20 @@ export function ResourcesScreen() {
     [allResources, filters.values],
   );
 
-  const ResourceView = VIEWS[viewName];
-  const viewSwitch = (
-    <SegmentedControl
-      label={t('resources.view')}
-      options={Object.keys(VIEWS).map((value) => ({ value, label: t(`resources.views.${value}`) }))}
-      value={viewName}
-      onChange={setViewName}
-    />
-  );
+  const hasResources = allResources?.length > 0;
+  const ResourceView = VIEWS[viewName].component;
+  // On a narrow screen, it stands beside the title and leaves its row to the content.
+  const viewSwitch = <ViewSwitch isCompact={isNarrow} value={viewName} onChange={setViewName} />;
   // A schedule that has no data states its own failure in place of the lanes.
   const hasBanner = viewName === 'list' || Boolean(dayQuery.data);
 
   return (
     <Screen>
-      <TitleBar overline={formatLongDate(now)} title={t('common.tabs.Resources')} />
+      <TitleBar overline={formatLongDate(now)} title={t('common.tabs.Resources')}>
+        {isNarrow && hasResources && viewSwitch}
+      </TitleBar>
       {hasBanner && <QueryBanner query={query} />}
-      {allResources?.length > 0 ? (
+      {hasResources ? (
         <ResourceView
           resources={resources}
           filters={filters}
@@ -79,7 +91,7 @@ export function ResourcesScreen() {
           dayQuery={dayQuery}
           date={date}
           now={now}
-          viewSwitch={viewSwitch}
+          viewSwitch={!isNarrow && viewSwitch}
           onDateChange={(newDate) => setScheduleDate(newDate === today ? null : newDate)}
         />
       ) : (

@@ -46,8 +46,23 @@ function DayButton({ date, isSelected, hasReservations, onPress }) {
   );
 }
 
+function MonthName({ date }) {
+  const styles = useStyles();
+  const { formatMonth } = useFormatters();
+  return (
+    <Text
+      variant="strong"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={styles.monthName}
+    >
+      {formatMonth(date)}
+    </Text>
+  );
+}
+
 /** The month of `date`, as a button that opens the date picker. */
-function MonthButton({ date, minimumDate, onSelect }) {
+function MonthButton({ date, onSelect }) {
   const styles = useStyles();
   const { t, formatMonth } = useFormatters();
   const title = t('resources.chooseDate');
@@ -55,7 +70,6 @@ function MonthButton({ date, minimumDate, onSelect }) {
     title,
     mode: 'date',
     value: date,
-    minimumDate,
     onChange: onSelect,
   });
   return (
@@ -66,14 +80,7 @@ function MonthButton({ date, minimumDate, onSelect }) {
         onPress={openPicker}
         style={styles.month}
       >
-        <Text
-          variant="strong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={styles.monthName}
-        >
-          {formatMonth(date)}
-        </Text>
+        <MonthName date={date} />
         <Icon name="chevron-down" size={18} />
       </Touchable>
       {picker}
@@ -83,13 +90,13 @@ function MonthButton({ date, minimumDate, onSelect }) {
 
 /**
  * The seven days around `selectedDate`, in pages that start at `today`. Each of the Set
- * `reservedDates` has a dot.
+ * `reservedDates` has a dot. `allowsAnyDate` adds the past and a date picker.
  */
 export function WeekStrip({
   today,
   selectedDate,
   reservedDates,
-  canShowPast,
+  allowsAnyDate,
   onSelect,
   ...viewProps
 }) {
@@ -102,11 +109,13 @@ export function WeekStrip({
   return (
     <View {...viewProps}>
       <View style={styles.header}>
-        <MonthButton
-          date={selectedDate}
-          minimumDate={canShowPast ? undefined : today}
-          onSelect={onSelect}
-        />
+        {allowsAnyDate ? (
+          <MonthButton date={selectedDate} onSelect={onSelect} />
+        ) : (
+          <View style={styles.month}>
+            <MonthName date={selectedDate} />
+          </View>
+        )}
         {weekIndex !== 0 && (
           <Button
             isCompact
@@ -115,7 +124,7 @@ export function WeekStrip({
             onPress={() => onSelect(today)}
           />
         )}
-        {(weekIndex > 0 || canShowPast) && (
+        {(weekIndex > 0 || allowsAnyDate) && (
           <IconButton
             variant="plain"
             icon="chevron-left"

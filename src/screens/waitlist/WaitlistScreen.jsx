@@ -39,7 +39,7 @@ function EntryRow({ entry, isOffline, onOpen }) {
         </Text>
       </Touchable>
       <IconButton
-        icon="bell-off-outline"
+        icon="close"
         label={t('waitlist.remove', { name, interval })}
         isBusy={removal.isPending}
         isDisabled={isOffline}

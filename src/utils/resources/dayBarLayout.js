@@ -28,9 +28,8 @@ export function getHourRange(spans) {
   return { startHour: Math.min(firstHour, 24 - hourCount), hourCount };
 }
 
-export function listTickHours({ startHour, hourCount }) {
-  const step = hourCount / (TICK_COUNT - 1);
-  return Array.from({ length: TICK_COUNT }, (_, index) => startHour + index * step);
+export function listTickHours({ startHour, hourCount }, step = hourCount / (TICK_COUNT - 1)) {
+  return Array.from({ length: hourCount / step + 1 }, (_, index) => startHour + index * step);
 }
 
 /** The position of `now` in percent of the hour range on `date`, or null when it lies outside. */

@@ -6,6 +6,7 @@ import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { canEditReservation } from '../../../utils/reservations/reservationAccess';
+import { isSameInterval } from '../../../utils/time/timeRanges';
 import { useUpdateReservation } from './useSaveReservation';
 
 /**
@@ -37,6 +38,11 @@ export function EarlierAttemptSheet({ reservation, body, onKeep, onReplaced, onC
       <Text color="secondaryText">
         {t(isSeries ? 'form.earlierAttempt.seriesMessage' : 'form.earlierAttempt.message')}
       </Text>
+      {canReplace && !isSameInterval(reservation, body) && (
+        <Text>
+          {t('form.earlierAttempt.newTimes', { interval: formatInterval(body.start, body.end) })}
+        </Text>
+      )}
       <WriteNotice error={update.error} isOffline={isOffline && canReplace} />
       {canReplace && (
         <Button

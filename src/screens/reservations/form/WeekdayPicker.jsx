@@ -4,6 +4,7 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
 import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
 import { ISO_WEEKDAYS } from '../../../utils/time/timeUnits';
 import { getIsoWeekday } from '../../../utils/time/wallClock';
 import { getSelectedWeekdays, toggleWeekday } from './recurrence';
@@ -14,7 +15,7 @@ export function WeekdayPicker({ recurrence, startDate, onChange }) {
   const isNarrow = useIsNarrow();
   const selectedWeekdays = getSelectedWeekdays(recurrence, startDate);
   return (
-    <View>
+    <View style={styles.picker}>
       <ChipGroup style={!isNarrow && styles.singleRow}>
         {ISO_WEEKDAYS.map((weekday) => (
           <Chip
@@ -37,5 +38,6 @@ export function WeekdayPicker({ recurrence, startDate, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  picker: { gap: spacing.xs },
   singleRow: { justifyContent: 'space-between', columnGap: 0 },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Tag } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
 import { ResourceHeading } from '../ResourceHeading';
 
@@ -29,14 +28,13 @@ export const FreeResourceCard = memo(function FreeResourceCard({
       style={styles.card}
     >
       <View style={styles.content}>
-        <ResourceHeading resource={resource} photoUri={photoUri}>
-          {competitionText && <Tag tone="warning" icon="clock-outline" label={competitionText} />}
-        </ResourceHeading>
-        {resource.description ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
-            {resource.description}
-          </Text>
-        ) : null}
+        <ResourceHeading
+          resource={resource}
+          photoUri={photoUri}
+          tag={
+            competitionText && <Tag tone="warning" icon="clock-outline" label={competitionText} />
+          }
+        />
       </View>
       {!isDisabled && <Icon name="chevron-right" size={20} />}
     </Card>

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { DayBar } from '../../../components/DayBar';
 import { DayBarSkeleton } from '../../../components/resources/ResourceSkeletons';
-import { Text } from '../../../components/Text';
 import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
@@ -42,14 +41,11 @@ export const ResourceCard = memo(function ResourceCard({
       onPress={() => onPress(resource)}
       style={[styles.card, isNarrow && styles.narrowCard]}
     >
-      <ResourceHeading resource={resource} photoUri={photoUri}>
-        {status && <CurrentStatusTag status={status} now={now} />}
-      </ResourceHeading>
-      {resource.description ? (
-        <Text variant="caption" color="secondaryText" numberOfLines={isNarrow ? 1 : 2}>
-          {resource.description}
-        </Text>
-      ) : null}
+      <ResourceHeading
+        resource={resource}
+        photoUri={photoUri}
+        tag={status && <CurrentStatusTag status={status} now={now} />}
+      />
       {availability && <DayBar date={toDateString(now)} availability={availability} now={now} />}
       {isLoadingBar && <DayBarSkeleton />}
     </Card>

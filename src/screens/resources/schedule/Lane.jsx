@@ -5,9 +5,10 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
-import { getSlotLimits } from '../../../utils/resources/availability';
+import { getRemainingQuota, getSlotLimits } from '../../../utils/resources/availability';
 import { getNowPercent } from '../../../utils/resources/dayBarLayout';
 import { isRestricted } from '../../../utils/resources/resourceAccess';
+import { getDayRange } from '../../../utils/time/timeRanges';
 import { toDateString } from '../../../utils/time/wallClock';
 import { formatCapacity } from '../formatResourceSummary';
 import { ResourceName } from '../ResourceName';
@@ -16,6 +17,13 @@ import { getSlotAt, listLaneSegments } from './scheduleLayout';
 
 // Segments stand in time order, for screen readers; this is the order in which they are drawn.
 const Z_INDICES = { gap: 0, closed: 1, pending: 2, approved: 3 };
+
+/** Why the user cannot reserve the free time of a lane, or else the resource's capacity. */
+function formatNote({ resource, availability, date, minMinutes }, formatters) {
+  if (isRestricted(resource)) return formatters.t('resources.restriction.tag');
+  const isQuotaUsed = getRemainingQuota(availability, getDayRange(date)) < minMinutes;
+  return isQuotaUsed ? formatters.t('schedule.quotaUsed') : formatCapacity(resource, formatters);
+}
 
 /** One resource's day on `axis`: its name, then a list of its reservations, closures and gaps. */
 export const Lane = memo(function Lane({
@@ -36,9 +44,7 @@ export const Lane = memo(function Lane({
   const limits = getSlotLimits(resource, minMinutes);
   const segments = listLaneSegments({ date, axis, availability, limits, now });
   const nowPercent = getNowPercent({ date, now, ...axis });
-  const note = isRestricted(resource)
-    ? formatters.t('resources.restriction.tag')
-    : formatCapacity(resource, formatters);
+  const note = formatNote({ resource, availability, date, minMinutes }, formatters);
 
   function reserveGap(gap, fraction) {
     onReserve(
@@ -74,7 +80,7 @@ export const Lane = memo(function Lane({
         style={styles.title}
       >
         <ResourceName resource={resource} variant="strong" lineCount={1} />
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color="secondaryText" style={styles.note}>
           {note}
         </Text>
       </Touchable>
@@ -115,7 +121,8 @@ const useStyles = createThemedStyles((palette) => ({
     gap: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  track: { height: sizes.touchTarget, borderRadius: radii.sm, backgroundColor: palette.screen },
+  note: { flexShrink: 0 },
+  track: { height: sizes.touchTarget, borderRadius: radii.sm, backgroundColor: palette.brandTint },
   segment: { position: 'absolute', top: 0, bottom: 0, minWidth: spacing.sm },
   nowMark: {
     position: 'absolute',

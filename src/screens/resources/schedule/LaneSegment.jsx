@@ -1,17 +1,19 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Hatching } from '../../../components/Hatching';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
+import { getInitials } from '../../../utils/text';
 import { isSameDate } from '../../../utils/time/wallClock';
 import { formatClosedPeriod, formatGap } from '../formatDayPeriods';
 
 // A narrower segment, in percent of the lane, has no room for a word.
 const MIN_LABELLED_WIDTH = 7;
 const MIN_DESCRIBED_WIDTH = 30;
+const WIDTH_PER_CHARACTER = 2.8;
 const MAX_LABEL_SCALE = 1.3;
 
 function SegmentLabel({ segment, text, color }) {
@@ -22,9 +24,8 @@ function SegmentLabel({ segment, text, color }) {
       variant="microStrong"
       color={color}
       numberOfLines={1}
-      ellipsizeMode="clip"
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
-      style={styles.label}
+      style={[styles.label, segment.width < MIN_DESCRIBED_WIDTH && styles.centered]}
     >
       {text}
     </Text>
@@ -49,14 +50,15 @@ export function GapSegment({ segment, isToday, isDisabled, onPress }) {
   }
 
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={formatGap(segment, isToday, formatters)}
       accessibilityHint={formatters.t('resources.gap.hint')}
       disabled={isDisabled}
       onLayout={({ nativeEvent }) => (widthRef.current = nativeEvent.layout.width)}
       onPressIn={rememberPosition}
       onPress={handlePress}
-      style={[styles.block, !isDisabled && styles.gap]}
+      style={({ pressed }) => [styles.block, pressed && styles.pressedGap]}
     />
   );
 }
@@ -82,6 +84,13 @@ export function ClosedSegment({ segment, date }) {
   );
 }
 
+/** As much as the segment has room for: "Radu · Sprint planning", "Radu" or "RS". */
+function formatBookingLabel({ width, description }, owner, isOwn) {
+  const [firstName] = owner.split(/[\s-]/);
+  if (description && width >= MIN_DESCRIBED_WIDTH) return `${firstName} · ${description}`;
+  return isOwn || width >= firstName.length * WIDTH_PER_CHARACTER ? firstName : getInitials(owner);
+}
+
 const LABEL_COLORS = { approved: 'card', pending: 'text', own: 'onAction' };
 
 export function BookingSegment({ segment, isOwn, onPress }) {
@@ -90,8 +99,6 @@ export function BookingSegment({ segment, isOwn, onPress }) {
   const { type, start, end, width, description, userDisplayName = '' } = segment;
   const owner = isOwn ? t('common.you') : userDisplayName;
   const times = isSameDate(start, end) ? formatTimeRange(start, end) : formatInterval(start, end);
-  const [firstName] = owner.split(' ');
-  const hasDescription = description && width >= MIN_DESCRIBED_WIDTH;
   const variant = isOwn && type === 'approved' ? 'own' : type;
 
   return (
@@ -104,7 +111,7 @@ export function BookingSegment({ segment, isOwn, onPress }) {
       {type === 'pending' && <Hatching isFaint widthPercent={width} height={sizes.touchTarget} />}
       <SegmentLabel
         segment={segment}
-        text={hasDescription ? `${firstName} · ${description}` : firstName}
+        text={owner && formatBookingLabel(segment, owner, isOwn)}
         color={LABEL_COLORS[variant]}
       />
     </Touchable>
@@ -113,11 +120,18 @@ export function BookingSegment({ segment, isOwn, onPress }) {
 
 const useStyles = createThemedStyles((palette) => ({
   block: { flex: 1, justifyContent: 'center', overflow: 'hidden', borderRadius: radii.sm },
-  gap: { backgroundColor: palette.brandTint },
+  pressedGap: { backgroundColor: palette.divider },
   closed: { backgroundColor: palette.laneClosed },
   approved: { marginVertical: 2, marginRight: 1, backgroundColor: palette.barApproved },
   own: { marginVertical: 2, marginRight: 1, backgroundColor: palette.action },
-  pending: { marginVertical: 2, marginRight: 1, backgroundColor: palette.warningTint },
+  pending: {
+    marginVertical: 2,
+    marginRight: 1,
+    borderWidth: 1,
+    borderColor: palette.barPending,
+    backgroundColor: palette.warningTint,
+  },
   ownPending: { borderWidth: 2, borderColor: palette.action },
-  label: { paddingLeft: spacing.xs },
+  label: { paddingHorizontal: spacing.sm },
+  centered: { paddingHorizontal: 0, textAlign: 'center' },
 }));

@@ -18,7 +18,7 @@ import { FilterChips } from '../FilterChips';
 import { NoMatchState } from '../NoMatchState';
 import { WeekStrip } from '../WeekStrip';
 import { Lane } from './Lane';
-import { computeAxis } from './scheduleLayout';
+import { computeAxis, getTickStep } from './scheduleLayout';
 
 const AXIS_ROW = { id: 'axis' };
 // The list's header is its child 0, which makes the axis child 1.
@@ -92,7 +92,7 @@ export function Schedule({
       return (
         <View style={styles.axisBacking}>
           <View aria-hidden style={[styles.cell, styles.axis]}>
-            <HourTicks hours={listTickHours(axis)} />
+            <HourTicks hours={listTickHours(axis, getTickStep(axis))} />
           </View>
         </View>
       );
@@ -117,7 +117,7 @@ export function Schedule({
   const header = (
     <View style={styles.header}>
       {viewSwitch}
-      <WeekStrip canShowPast today={today} selectedDate={date} onSelect={onDateChange} />
+      <WeekStrip allowsAnyDate today={today} selectedDate={date} onSelect={onDateChange} />
       <FilterChips filters={filters} />
     </View>
   );

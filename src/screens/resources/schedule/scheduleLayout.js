@@ -33,6 +33,11 @@ export function computeAxis({ date, availabilities, currentHour }) {
   return getHourRange(spans);
 }
 
+/** The hours between two labels of `axis`, whose length is a multiple of 4. */
+export function getTickStep({ hourCount }) {
+  return hourCount <= 16 ? 2 : 4;
+}
+
 /** The blackouts, and all other closed time joined into runs, as `{start, end, reason?}`. */
 function listClosures({ closed }) {
   const blackouts = closed.filter(({ kind }) => kind === 'blackout');
