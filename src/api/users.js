@@ -1,6 +1,6 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['UserPage']>} */
-export function searchUsers(http, search) {
-  return http.get('/users', { params: { search: search || undefined } });
+/** @returns {Promise<Schemas['UserSummaryPage']>} */
+export function searchUsers(http, { search, limit }) {
+  return http.get('/users', { params: { search: search || undefined, limit } });
 }

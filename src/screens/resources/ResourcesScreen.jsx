@@ -79,7 +79,7 @@ export function ResourcesScreen() {
 
   return (
     <Screen>
-      <TitleBar overline={formatLongDate(now)} title={t('common.tabs.Resources')}>
+      <TitleBar overline={formatLongDate(date)} title={t('common.tabs.Resources')}>
         {isNarrow && hasResources && viewSwitch}
       </TitleBar>
       {hasBanner && <QueryBanner query={query} />}

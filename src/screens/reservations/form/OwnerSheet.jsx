@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, AVATAR_SIZE } from '../../../components/Avatar';
+import { Avatar } from '../../../components/Avatar';
 import { EmptyState } from '../../../components/EmptyState';
 import { OptionRow } from '../../../components/OptionRow';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Skeleton, SkeletonRow } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
 import { useProfile } from '../../../hooks/account/useProfile';
+import { sizes } from '../../../theme';
 import { useUserSearch } from './useUserSearch';
 
 const skeleton = (
@@ -50,11 +52,16 @@ export function OwnerSheet({ owner, onSelect, onClose }) {
           <EmptyState icon="account-search-outline" title={t('form.owner.noMatch')} />
         )}
       </View>
+      {query.data?.hasMore && (
+        <Text variant="caption" color="secondaryText">
+          {t('form.owner.hasMore')}
+        </Text>
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  // The sheet keeps its height while the results change.
-  options: { minHeight: 8 * AVATAR_SIZE },
+  // The sheet does not collapse while the results change.
+  options: { minHeight: 6 * sizes.tile },
 });
