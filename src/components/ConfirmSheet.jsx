@@ -34,13 +34,13 @@ export function ConfirmSheet({
 }
 
 /** `guard` is the result of `useDiscardGuard`. */
-export function DiscardSheet({ guard }) {
+export function DiscardSheet({ guard, message }) {
   const { t } = useTranslation();
   if (!guard.isConfirming) return null;
   return (
     <ConfirmSheet
       title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
+      message={message ?? t('common.discardMessage')}
       confirmLabel={t('common.discard')}
       dismissLabel={t('common.keepEditing')}
       onConfirm={guard.discardChanges}

@@ -8,13 +8,17 @@ export function useResources(options) {
 }
 
 /**
- * One resource, taken from the list. The list is requested only when it lacks that resource, so
- * opening a resource's screens costs no request for it. `error.code` is `not_found` when it is gone.
+ * One resource, taken from the list. The list is requested only when it lacks that resource or is
+ * invalidated, so opening a resource's screens costs no request for it. `error.code` is `not_found`
+ * when it is gone.
  */
 export function useResource(resourceId) {
   const findResource = (list) => list?.items.find(({ id }) => id === resourceId);
-  const isCached = Boolean(findResource(useResources({ isEnabled: false }).data));
-  const query = useResources({ isEnabled: Boolean(resourceId) && !isCached });
+  const cachedList = useResources({ isEnabled: false });
+  const isCached = Boolean(findResource(cachedList.data));
+  const query = useResources({
+    isEnabled: Boolean(resourceId) && (!isCached || cachedList.isStale),
+  });
 
   const isListCurrent = Boolean(query.data) && !query.isStale && !query.isFetching && !query.error;
   const isGone = Boolean(resourceId) && !isCached && isListCurrent;

@@ -6,12 +6,16 @@ import { isSameInterval, toInterval } from '../time/timeRanges';
 
 export const MAX_DESCRIPTION_LENGTH = 500;
 
-/** `validateIntervalInput`, plus the duration limits. */
-export function validateReservationInterval(input, { minMinutes, maxMinutes }) {
+/**
+ * `validateIntervalInput`, plus the duration limits. As on the server, they do not apply to
+ * `savedInterval`, the times that an edited reservation already has.
+ */
+export function validateReservationInterval(input, { minMinutes, maxMinutes, savedInterval }) {
   const errors = validateIntervalInput(input);
   if (errors.start || errors.end) return errors;
 
-  const { minutes } = resolveIntervalInput(input);
+  const { minutes, ...range } = resolveIntervalInput(input);
+  if (savedInterval && isSameInterval(toInterval(range), savedInterval)) return {};
   if (minutes < minMinutes) {
     return { end: { code: 'duration_below_minimum', params: { minMinutes } } };
   }

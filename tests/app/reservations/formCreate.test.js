@@ -302,6 +302,18 @@ describe('going back', () => {
     await waitFor(() => expect(screen.queryByText('New reservation')).not.toBeOnTheScreen());
   });
 
+  test('after a lost response, does not claim that nothing was saved', async () => {
+    const { app } = await launchNewForm();
+    await fillField('Description (optional)', 'Quarter review');
+    app.loseNextResponse('POST');
+    await press('Save');
+    await screen.findByText('Saving again will not create a duplicate.');
+
+    await press('Back');
+
+    expect(await screen.findByText(/^An earlier attempt got no answer/)).toBeOnTheScreen();
+  });
+
   test('asks before discarding a description', async () => {
     await launchNewForm();
     await fillField('Description (optional)', 'Quarter review');

@@ -200,18 +200,35 @@ test('paging past the loaded days loads the following weeks', async () => {
   ).toBeOnTheScreen();
 });
 
-test('offline, saved days show with Reserve and the gaps disabled', async () => {
+test('a favourite whose response was lost shows as one when the server answers again', async () => {
   const team = await createTeam(server);
   const app = await openRoom(team.ana);
-  await app.setConnected(false);
-  await app.relaunch();
+  app.loseNextResponse('PUT');
 
-  await press('Boardroom');
+  await press('Add to favourites');
+  await app.advanceTime(2000);
 
-  expect(await screen.findByRole('button', { name: 'Tomorrow, Free all day' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Reserve' })).toBeDisabled();
-  expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
-  expect(screen.getByText('Later days will load when the server answers.')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
+});
+
+describe('offline after a restart', () => {
+  beforeEach(async () => {
+    const app = await openRoom((await createTeam(server)).ana);
+    await app.setConnected(false);
+    await app.relaunch();
+    await press('Boardroom');
+    await screen.findByRole('heading', { name: 'Tomorrow' });
+  });
+
+  test('the days are marked as saved and incomplete', () => {
+    expect(screen.getByText('Offline — showing saved data')).toBeOnTheScreen();
+    expect(screen.getByText('Later days will load when the server answers.')).toBeOnTheScreen();
+  });
+
+  test('Reserve and the gaps are disabled', () => {
+    expect(screen.getByRole('button', { name: 'Tomorrow, Free all day' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Reserve' })).toBeDisabled();
+  });
 });
 
 test('offline, days that were never loaded are not shown as free', async () => {

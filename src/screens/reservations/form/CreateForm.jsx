@@ -134,6 +134,7 @@ export function CreateForm({ params, resources }) {
       limits={limits}
       isInstant={isInstant}
       mutation={mutation}
+      writeError={flow.creation.error ?? flow.seriesCreation.error}
       errorDetail={
         mutation === flow.creation && mutation.error?.isOfflineCause && t('form.safeToRetry')
       }

@@ -42,7 +42,8 @@ export function EditForm({ reservation }) {
   const { id, resourceId, seriesId } = reservation;
   // A deactivated resource is absent; its pending reservations can still be cancelled.
   const resource = useResource(resourceId).data;
-  const getLimits = useResourceLimits(resource ? [resource] : []);
+  const getResourceLimits = useResourceLimits(resource ? [resource] : []);
+  const getLimits = () => ({ ...getResourceLimits(resourceId), savedInterval: reservation });
   const { form, guard, showSavedReservation } = useReservationForm({
     getLimits,
     defaultValues: toFormValues(reservation),
@@ -95,9 +96,10 @@ export function EditForm({ reservation }) {
       subtitle={reservation.resourceName}
       form={form}
       guard={guard}
-      limits={getLimits(resourceId)}
+      limits={getLimits()}
       reservationId={id}
       mutation={update}
+      writeError={update.error}
       errorDetail={
         update.error?.code === 'version_mismatch' &&
         t('form.savedElsewhere', { interval: formatInterval(reservation.start, reservation.end) })

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../components/ActionBar';
@@ -24,7 +24,8 @@ function hasIntervalError(error) {
 /**
  * The screen that creating and editing share. `mutation` is the write behind the main button, and
  * `onSubmit(values)` runs it and resolves with its result. `header` is rendered above the times,
- * `options` below the description, and `children` at the end.
+ * `options` below the description, and `children` at the end. `writeError` is the failure of the
+ * last request that could have saved something.
  */
 export function FormLayout({
   title,
@@ -35,6 +36,7 @@ export function FormLayout({
   reservationId,
   isInstant,
   mutation,
+  writeError,
   errorDetail,
   submitLabel,
   header,
@@ -53,6 +55,8 @@ export function FormLayout({
   const descriptionError = mutation.error?.fieldErrors?.description;
   const isErrorInline =
     hasIntervalError(mutation.error) || descriptionError || mutation.error?.fieldErrors?.recurrence;
+  const [mayBeSaved, setMayBeSaved] = useState(false);
+  if (writeError?.isOutcomeUnknown && !mayBeSaved) setMayBeSaved(true);
 
   function scrollToError(offset) {
     Keyboard.dismiss();
@@ -124,7 +128,7 @@ export function FormLayout({
           onPress={() => form.handleSubmit(handleValid, handleInvalid)()}
         />
       </ActionBar>
-      <DiscardSheet guard={guard} />
+      <DiscardSheet guard={guard} message={mayBeSaved ? t('form.mayBeSaved') : undefined} />
     </Screen>
   );
 }

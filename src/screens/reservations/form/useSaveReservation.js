@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { ApiError } from '../../../api/convertApiError';
 import { createReservation, fetchReservation, updateReservation } from '../../../api/reservations';
@@ -51,19 +51,34 @@ export function useCreation() {
 
 /** `run({id, version}, body)` edits a reservation. A mismatch has `params.currentVersion`. */
 export function useUpdateReservation() {
-  return useScheduleMutation(async ({ http, cache }, target, body) => {
-    const reservation = await updateReservation(http, target, body).catch(async (error) => {
+  // The bodies of the attempts that got no answer. Each of them may have changed the version.
+  const unansweredBodiesRef = useRef([]);
+
+  async function sendUpdate(account, target, body) {
+    try {
+      return await updateReservation(account.http, target, body);
+    } catch (error) {
+      if (error.isOutcomeUnknown) unansweredBodiesRef.current.push(body);
       if (error.code !== 'version_mismatch') throw error;
-      // An earlier attempt whose response was lost has also changed the version.
-      const current = await fetchReservation(http, target.id);
+
+      const current = await fetchReservation(account.http, target.id);
       if (matchesReservationBody(current, body)) return current;
-      applyReservation(cache, current);
+      const isOwnEdit = unansweredBodiesRef.current.some((sent) =>
+        matchesReservationBody(current, sent),
+      );
+      if (isOwnEdit) return sendUpdate(account, current, body);
+
+      applyReservation(account.cache, current);
       throw new ApiError(error.code, {
         status: error.status,
         params: { currentVersion: current.version },
       });
-    });
-    applyReservation(cache, reservation);
+    }
+  }
+
+  return useScheduleMutation(async (account, target, body) => {
+    const reservation = await sendUpdate(account, target, body);
+    applyReservation(account.cache, reservation);
     return reservation;
   });
 }

@@ -11,7 +11,7 @@ import { isSameDate } from '../../../utils/time/wallClock';
 import { formatClosedPeriod, formatGap } from '../formatDayPeriods';
 
 // A narrower segment, in percent of the lane, has no room for a word.
-const MIN_LABELLED_WIDTH = 7;
+const MIN_LABELLED_WIDTH = 6;
 const MIN_DESCRIBED_WIDTH = 30;
 const WIDTH_PER_CHARACTER = 2.8;
 const MAX_LABEL_SCALE = 1.3;
