@@ -83,6 +83,7 @@ const memberScenes = {
     await app.waitForIdle();
     const fieldErrors = { 'Idempotency-Key': { code: 'idempotency_key_reused', params: {} } };
     await app.respondWith('/messages', 422, { ...createError('validation_failed'), fieldErrors });
+    await app.page.route(/\/messages\?/, (route) => route.continue());
     await app.fillField('messages.label', 'Key is at reception, in box 4');
     await app.pressButton('messages.send');
   },

@@ -106,12 +106,11 @@ const administratorScenes = {
   },
   'approvals-detail': openCompetingRequest,
   async 'approvals-competing'(app) {
-    const queueResponse = app.page.waitForResponse((response) =>
-      response.url().includes('/approvals'),
-    );
+    let queue;
+    await app.changeResponse('/approvals', (page) => (queue = page));
     await app.restartWithoutCache();
     await openCompetingRequest(app);
-    const { items } = await (await queueResponse).json();
+    const { items } = queue;
     const [request, ...competingRequests] = items.filter((row) => row.overlappingPendingCount > 0);
     await app.respondWith(/\/approve$/, 200, { ...request, status: 'approved', competingRequests });
     await app.pressButton('approvals.approve', { count: 1 });

@@ -84,12 +84,21 @@ describe('the approval queue', () => {
 
   test.each([
     ['is reloaded for a new request', buildRow(3, 25), buildRow(2, 20), true],
-    ['is reloaded for a review next to a request', APPROVED, buildRow(2, 12), true],
     ['is not reloaded for a review far from the requests', APPROVED, buildRow(2, 20), false],
   ])('%s', (_, changedRow, otherRequest, expectedIsStale) => {
     const cache = createCache(PROFILE, [KEY, createPages(PENDING, otherRequest)]);
     applyReservation(cache, changedRow);
     expect(isStale(cache, KEY)).toBe(expectedIsStale);
+  });
+
+  test('has only the requests next to a review marked as outdated', () => {
+    const cache = createCache(PROFILE, [
+      KEY,
+      createPages(PENDING, buildRow(2, 12), buildRow(3, 20)),
+    ]);
+    applyReservation(cache, APPROVED);
+    const { items } = cache.getData(KEY).pages[0];
+    expect(items.filter(({ outdatedAt }) => outdatedAt)).toMatchObject([{ id: 2 }]);
   });
 });
 

@@ -3,6 +3,7 @@ import { mergePages, updatePages } from '../stores/queryPages';
 import { isPending } from '../utils/reservations/statuses';
 import { isWithinDayOf } from '../utils/time/isWithinDayOf';
 import { toTimeRange } from '../utils/time/timeRanges';
+import { markOutdatedRequests } from './approvals';
 import { getCachedUser } from './profile';
 import { queryGroups } from './queryGroups';
 import { patchRows } from './reservationLists';
@@ -25,7 +26,8 @@ export function patchQueue(cache, change) {
 
 /**
  * The server computes a request's warnings from the reservations around it, so those near a change
- * are reloaded. So is the queue when it lacks a request, or has an earlier version of it.
+ * are reloaded: in the queue one by one, elsewhere with their screen. The whole queue is reloaded
+ * when it lacks a request, or has an earlier version of it.
  */
 export function invalidateReviews(cache, { rows, removedIds }, previousRows) {
   const assignedIds = getCachedUser(cache)?.assignedResourceIds ?? [];
@@ -43,21 +45,20 @@ export function invalidateReviews(cache, { rows, removedIds }, previousRows) {
         isWithinDayOf(toTimeRange(row), toTimeRange(request)),
     );
   const newRequests = rows.filter(isAssigned).filter(isPending);
-  const isOutdated = (requests, expectedRows) =>
-    requests.some(isNearChange) ||
+  const lacksAny = (requests, expectedRows) =>
     expectedRows.some(
       (row) => !requests.some(({ id, version }) => id === row.id && version >= row.version),
     );
 
   cache.invalidateMatching(
     queryGroups.approvals,
-    ({ data }) => !data || isOutdated(mergePages(data), newRequests),
+    ({ data }) => !data || lacksAny(mergePages(data), newRequests),
   );
-  cache.invalidateMatching(queryGroups.series, ({ key: [, seriesId], data }) =>
-    isOutdated(
-      data?.items ?? [],
-      newRequests.filter((row) => row.seriesId === seriesId),
-    ),
-  );
+  markOutdatedRequests(cache, isNearChange);
+  cache.invalidateMatching(queryGroups.series, ({ key: [, seriesId], data }) => {
+    const occurrences = data?.items ?? [];
+    const expectedRows = newRequests.filter((row) => row.seriesId === seriesId);
+    return occurrences.some(isNearChange) || lacksAny(occurrences, expectedRows);
+  });
   cache.invalidateMatching(queryGroups.reservation, ({ data }) => data && isNearChange(data));
 }

@@ -3,7 +3,6 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from slotline.api.dependencies import IdempotencyKey, Reader, Writer
-from slotline.core.pagination import PageQuery
 from slotline.core.schema_types import Id
 from slotline.domains.availability.schemas import SuggestionPage
 from slotline.domains.idempotency.service import run_idempotent
@@ -11,6 +10,7 @@ from slotline.domains.reservations import actions, approvals, extensions, owners
 from slotline.domains.reservations.owners import UserQuery, UserSummaryPage
 from slotline.domains.reservations.schemas import (
     ApprovalPage,
+    ApprovalQuery,
     ApprovedReservation,
     BulkRejection,
     BulkResult,
@@ -109,7 +109,7 @@ async def list_extensions(context: Reader, reservation_id: Id) -> SuggestionPage
 
 
 @router.get("/approvals")
-async def list_approvals(context: Reader, query: Annotated[PageQuery, Query()]) -> ApprovalPage:
+async def list_approvals(context: Reader, query: Annotated[ApprovalQuery, Query()]) -> ApprovalPage:
     return await approvals.list_approvals(context, query)
 
 

@@ -20,6 +20,17 @@ async def test_queue_holds_only_pending_rows_of_assigned_resources(
     assert await list_ids(client, admin, "/approvals") == [reservation.id]
 
 
+async def test_id_selects_among_the_callers_queue(
+    client, factory, admin, member, resource, reservation
+):
+    await factory.create_reservation(resource, member, "12:00", "13:00")
+    unassigned = await factory.create_reservation(await factory.create_resource(), member)
+
+    listed_ids = await list_ids(client, admin, "/approvals", id=[reservation.id, unassigned.id])
+
+    assert listed_ids == [reservation.id]
+
+
 async def test_member_gets_403(client, member):
     assert get_error(await client.get("/approvals", headers=member.headers)) == (403, "forbidden")
 

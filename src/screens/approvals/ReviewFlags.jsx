@@ -17,7 +17,7 @@ const FLAG_APPEARANCES = {
 };
 
 /** The warnings for the reviewer of one request, or of the pending occurrences of one series. */
-export function ReviewFlags({ reservations, now }) {
+export function ReviewFlags({ reservations, now, isEditFlagHidden = false }) {
   const { t, formatAge, formatError, formatFieldError } = useFormatters();
 
   function formatFlag({ type, count, conflict, editedAt }) {
@@ -29,7 +29,10 @@ export function ReviewFlags({ reservations, now }) {
     return formatFieldError(conflict);
   }
 
-  return listReviewFlags(reservations, now).map((flag) => (
+  const flags = listReviewFlags(reservations, now).filter(
+    ({ type }) => !(isEditFlagHidden && type === 'edited'),
+  );
+  return flags.map((flag) => (
     <Notice key={flag.type} message={formatFlag(flag)} {...FLAG_APPEARANCES[flag.type]} />
   ));
 }

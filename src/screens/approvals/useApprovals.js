@@ -1,10 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 
+import { useAccount } from '../../hooks/account/useAccount';
 import { isAdministratorOf, useProfile } from '../../hooks/account/useProfile';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { approvalsQuery } from '../../queries/approvals';
+import { approvalsQuery, reloadOutdatedRequests } from '../../queries/approvals';
 import { profileQuery } from '../../queries/profile';
+import { useLatestCallback } from '../../utils/useLatestCallback';
 import { groupIntoRequests } from './approvalRequests';
 
 /** Reloads the profile when the operator may have changed the user's role or assignments. */
@@ -17,10 +20,25 @@ function useAssignmentCheck({ items = [], error }) {
   useCachedQuery({ ...profileQuery, isEnabled: user.role === 'admin' && mayBeOutdated });
 }
 
+/** Reloads the rows that a change nearby has outdated, unless the whole queue is about to reload. */
+function useOutdatedRequestReload({ items = [], isStale, isOffline }) {
+  const account = useAccount();
+  const isFocused = useIsFocused();
+  const outdatedRows = items.filter(({ outdatedAt }) => outdatedAt);
+  const lastOutdatedAt = Math.max(0, ...outdatedRows.map(({ outdatedAt }) => outdatedAt));
+  const canReload = isFocused && !isStale && !isOffline;
+
+  const reloadRows = useLatestCallback(() => reloadOutdatedRequests(account, outdatedRows));
+  useEffect(() => {
+    if (lastOutdatedAt > 0 && canReload) reloadRows();
+  }, [lastOutdatedAt, canReload, reloadRows]);
+}
+
 /** The administrator's queue. `requests` has one element per reservation or series, oldest first. */
 export function useApprovals() {
   const query = usePagedQuery({ ...approvalsQuery, isPolled: true });
   useAssignmentCheck(query);
+  useOutdatedRequestReload(query);
   const { items, hasMore, firstPage, loadMore } = query;
   const requests = useMemo(() => groupIntoRequests(items ?? [], hasMore), [items, hasMore]);
 

@@ -10,8 +10,18 @@ import { toInterval } from '../../utils/time/timeRanges';
 import { isSameDate } from '../../utils/time/wallClock';
 import { useSuggestions } from './useSuggestions';
 
-/** The free slots nearest to a refused `selection`. `onSelect` receives `{start, end}`. */
-export function SlotSuggestions({ resourceId, selection, reservationId, ownerId, onSelect }) {
+/**
+ * The free slots nearest to a refused `selection`. `onSelect` receives `{start, end}`, and so does
+ * `formatLabel`, which replaces the default text of a chip.
+ */
+export function SlotSuggestions({
+  resourceId,
+  selection,
+  reservationId,
+  ownerId,
+  formatLabel,
+  onSelect,
+}) {
   const { t, formatTimeRange, formatInterval, formatDateTime } = useFormatters();
   const isNarrow = useIsNarrow();
   const query = useSuggestions({
@@ -44,7 +54,7 @@ export function SlotSuggestions({ resourceId, selection, reservationId, ownerId,
             role="button"
             isHalfWidth
             lineCount={2}
-            label={formatSlot(slot)}
+            label={(formatLabel ?? formatSlot)(slot)}
             onPress={() => onSelect(slot)}
           />
         ))}

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import {
   createTeam,
@@ -36,6 +37,27 @@ test("a colleague's review of a competing request costs the queue two requests",
   const request = await team.createReservation();
   await team.createReservation({ user: team.radu });
   const app = await launchOnTab('Approvals', { server, user: team.mihai });
+
+  const requestCount = await countRequestsForApproval(app, request, () =>
+    screen.findByText('Conflicts with an approved reservation'),
+  );
+
+  expect(requestCount).toBe(2);
+});
+
+test('with two pages of the queue loaded, a review still costs two requests', async () => {
+  const request = await team.createReservation();
+  await team.createReservation({ user: team.radu });
+  for (const user of [team.ana, team.radu]) {
+    await team.createSeries(
+      { frequency: 'daily', occurrenceCount: 70 },
+      { user, date: '2027-02-01' },
+    );
+  }
+  const app = await launchOnTab('Approvals', { server, user: team.mihai });
+  const getQueue = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
+  fireEvent(getQueue(), 'endReached');
+  await waitFor(() => expect(getQueue().props.data).toHaveLength(4));
 
   const requestCount = await countRequestsForApproval(app, request, () =>
     screen.findByText('Conflicts with an approved reservation'),

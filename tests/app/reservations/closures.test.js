@@ -58,7 +58,7 @@ test('a suggested time opens the form with that time and the description', async
   await launchApp({ server, user: team.ana });
   await openReservation();
 
-  await press(/12:00\s– 13:00/);
+  await press('Tomorrow, 12:00');
 
   await screen.findByRole('button', { name: 'Start', value: { text: '12:00' } });
   expect(screen.getByDisplayValue('Podcast')).toBeOnTheScreen();
@@ -81,5 +81,5 @@ test('the reservation of a deactivated resource offers to find another', async (
   await openReservation();
 
   await screen.findByText('This resource was taken out of use');
-  expect(screen.getByRole('button', { name: 'Find another resource' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Find another' })).toBeEnabled();
 });

@@ -3,12 +3,12 @@
 from sqlalchemy import bindparam, distinct, func, select, tuple_
 
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.core.pagination import PageQuery, split_page
+from slotline.core.pagination import split_page
 from slotline.domains.availability.timeline import build_timeline
 from slotline.domains.context import RequestContext
 from slotline.domains.reservations.assessments import assess_requests, get_day_bar_window
 from slotline.domains.reservations.queries import CURSOR_KEY, build_cursor_parameters
-from slotline.domains.reservations.schemas import Approval, ApprovalPage, Reservation
+from slotline.domains.reservations.schemas import Approval, ApprovalPage, ApprovalQuery, Reservation
 from slotline.domains.reservations.selects import SELECT_RESERVATIONS, fetch_reservations
 from slotline.domains.schedules.access import build_caller_parameters
 from slotline.domains.schedules.requesters import load_group_names
@@ -30,12 +30,13 @@ _COUNT_WAITING = select(
 ).where(_IS_IN_QUEUE)
 
 
-async def list_approvals(context: RequestContext, query: PageQuery) -> ApprovalPage:
+async def list_approvals(context: RequestContext, query: ApprovalQuery) -> ApprovalPage:
     if context.user.role != "admin":
         raise ApiError(ErrorCode.FORBIDDEN)
     caller = build_caller_parameters(context.user)
+    statement = _SELECT_FIRST_PAGE if query.cursor is None else _SELECT_NEXT_PAGE
     result = await context.connection.execute(
-        _SELECT_FIRST_PAGE if query.cursor is None else _SELECT_NEXT_PAGE,
+        statement.where(ReservationRow.id.in_(query.id)) if query.id else statement,
         {**caller, **build_cursor_parameters(query.cursor), "limit": query.limit + 1},
     )
     requests = fetch_reservations(result)

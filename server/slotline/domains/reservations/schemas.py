@@ -89,6 +89,10 @@ class ReservationPage(Page[Reservation]):
     pass
 
 
+class ApprovalQuery(PageQuery):
+    id: list[Id] = Field(default_factory=list, max_length=MAX_PAGE_SIZE)
+
+
 class ReservationQuery(PageQuery):
     id: list[Id] = Field(default_factory=list, max_length=MAX_PAGE_SIZE)
     window_start: Timestamp | None = Field(default=None, alias="from")

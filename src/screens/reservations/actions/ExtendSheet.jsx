@@ -33,6 +33,7 @@ function LengthChips({ intervals, selection, onSelect }) {
       {intervals.map((interval) => (
         <Chip
           key={interval.end}
+          isHalfWidth
           label={`+${formatDuration(countMinutes(toTimeRange(interval)))}`}
           isSelected={isSameInterval(interval, selection)}
           onPress={() => onSelect(interval)}

@@ -63,7 +63,7 @@ export const OccurrenceItem = memo(function OccurrenceItem({
       </Touchable>
       {isUnderReview && (
         <View style={styles.review}>
-          <ReviewFlags reservations={[reservation]} now={now} />
+          <ReviewFlags isEditFlagHidden reservations={[reservation]} now={now} />
           <ReviewControls
             isCompact
             isPrimary={false}
