@@ -1,5 +1,7 @@
 """The `slotline` command."""
 
+import atexit
+import gc
 from pkgutil import resolve_name
 from typing import Any
 
@@ -65,5 +67,7 @@ class RootGroup(click.Group):
 @click.pass_context
 def main(click_context: click.Context) -> None:
     """Run and administer a Slotline server. DATABASE_URL names its database."""
+    # Otherwise Python searches every imported library for garbage as it exits, which is slow.
+    atexit.register(gc.freeze)
     # The context object is the clock, unless the caller handed in another one.
     click_context.obj = click_context.obj or get_utc_now
