@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
 
 import { useAccount } from '../../hooks/account/useAccount';
+import { useAppResume } from '../../hooks/useAppResume';
 import { useRuntime } from '../../hooks/useRuntime';
 import { markThreadRead } from '../../sync/readState';
+import { useLatestCallback } from '../../utils/useLatestCallback';
 
 /** Marks the thread's notifications as read up to `seenId`, the newest received message in view. */
 export function useReadMarker(resourceId, seenId, { isOffline }) {
@@ -12,13 +15,17 @@ export function useReadMarker(resourceId, seenId, { isOffline }) {
   const isFocused = useIsFocused();
   const markedIdRef = useRef(0);
 
-  useEffect(() => {
+  const markSeenMessages = useLatestCallback(() => {
     const previousId = markedIdRef.current;
-    if (!isFocused || isOffline || seenId <= previousId) return;
+    const isVisible = isFocused && AppState.currentState !== 'background';
+    if (!isVisible || isOffline || seenId <= previousId) return;
     markedIdRef.current = seenId;
     markThreadRead({ runtime, account }, resourceId, seenId).catch(() => {
-      // The next message, focus or reconnection repeats it.
+      // The next message, focus, resume or reconnection repeats it.
       markedIdRef.current = previousId;
     });
-  }, [runtime, account, resourceId, seenId, isFocused, isOffline]);
+  });
+
+  useAppResume(markSeenMessages);
+  useEffect(markSeenMessages, [seenId, isFocused, isOffline, markSeenMessages]);
 }

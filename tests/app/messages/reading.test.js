@@ -21,6 +21,17 @@ function scrollTo(offset) {
   getMessageList().props.onScroll({ nativeEvent: { contentOffset: { y: offset } } });
 }
 
+/** Delays the thread's responses until the returned function is called. */
+function holdThreadResponses(app) {
+  let releaseResponses;
+  const release = new Promise((resolve) => (releaseResponses = resolve));
+  app.interceptResponses(async ({ url }, response) => {
+    if (url.includes('/messages')) await release;
+    return response;
+  });
+  return releaseResponses;
+}
+
 async function postWhileScrolledBack() {
   await team.postMessage('Earlier');
   const app = await launchThread(server, team);
@@ -95,6 +106,32 @@ test('a message that the thread fails to load stays unread', async () => {
   await app.advanceTime(2000);
 
   expect(await fetchUnreadCount()).toBe(1);
+});
+
+describe('a message that the open thread loads in the background', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchThread(server, team);
+    const releaseResponse = holdThreadResponses(app);
+    const requestCount = app.listRequests('GET /messages').length;
+    await team.postMessage('Phone in pocket');
+    await waitFor(() => expect(app.listRequests('GET /messages')).toHaveLength(requestCount + 1));
+    await app.setAppState('background');
+    releaseResponse();
+    await screen.findByText('Phone in pocket');
+    await app.waitForRequests();
+  });
+
+  test('stays unread', async () => {
+    expect(await fetchUnreadCount()).toBe(1);
+  });
+
+  test('is marked read when the app returns', async () => {
+    await app.setAppState('active');
+
+    await waitForUnreadCount(0);
+  });
 });
 
 test('reading a thread clears all of its notifications, in the notification centre too', async () => {
