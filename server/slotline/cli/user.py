@@ -10,8 +10,7 @@ from slotline.cli.options import select_given_options
 from slotline.cli.transaction import run_in_transaction
 from slotline.cli.user_lookup import resolve_user_id, resolve_user_ids
 from slotline.domains.accounts import credentials, queries, users
-from slotline.domains.accounts.credentials import Credential, create_credential
-from slotline.domains.accounts.directory_users import set_sign_in_method
+from slotline.domains.accounts.credentials import Credential, create_credential, set_sign_in_method
 from slotline.domains.accounts.schemas import UserChanges, UserFields
 from slotline.domains.context import OperatorContext
 from slotline.domains.invitations import service as invitations

@@ -79,9 +79,9 @@ async def test_sigterm_stops_the_worker_with_status_0(smtp, start_worker):
     assert worker.returncode == 0
 
 
-def test_web_process_imports_neither_celery_nor_the_mail_library():
+def test_web_process_does_not_import_the_libraries_that_it_rarely_uses():
     script = "import sys, slotline.app; print(*sys.modules)"
 
     modules = subprocess.check_output([sys.executable, "-c", script], timeout=TIMEOUT_SECONDS)
 
-    assert {b"celery", b"fastapi_mail"}.isdisjoint(modules.split())
+    assert {b"bonsai", b"celery", b"fastapi_mail", b"segno"}.isdisjoint(modules.split())

@@ -5,7 +5,7 @@ from functools import partial
 import pytest
 import trustme
 
-from slotline.domains.accounts.directory_users import set_sign_in_method
+from slotline.domains.accounts.credentials import set_sign_in_method
 from slotline.domains.directory.client import find_entry, verify_entry_password
 from slotline.domains.membership.deactivation import deactivate_user
 from slotline.models.accounts import UserRow

@@ -1,4 +1,4 @@
-"""Replaces a password, and signs a user out."""
+"""Replaces a password or the sign-in method, and signs a user out."""
 
 from datetime import datetime
 from typing import Any, NamedTuple
@@ -56,6 +56,34 @@ async def set_password(context: OperatorContext, user_id: int, credential: Crede
     require_local_account(user)
     await store_credential(context.connection, user_id, credential, context.now)
     await record_activity(context, "user.set_password", user.username, subject_id=user_id)
+
+
+async def set_sign_in_method(
+    context: OperatorContext, user_id: int, *, is_directory_user: bool
+) -> None:
+    """Hand an account to the directory's entry of the same username, or make it local again.
+
+    Either way the user is signed out and has no local password.
+    """
+    user = await get_user(context.connection, user_id)
+    if not user.is_directory_user and not is_directory_user:
+        return
+    await revoke_access(context.connection, [user_id], context.now)
+    await revoke_password_links(context.connection, [user_id])
+    await context.connection.execute(
+        update(UserRow)
+        .where(UserRow.id == user_id)
+        .values(
+            is_directory_user=is_directory_user,
+            directory_id=None,
+            password_hash=None,
+            must_change_password=False,
+        )
+    )
+    details = {"is_directory_user": {"from": user.is_directory_user, "to": is_directory_user}}
+    await record_activity(
+        context, "user.update", user.username, subject_id=user_id, details=details
+    )
 
 
 async def sign_out_user(context: OperatorContext, user_id: int) -> int:

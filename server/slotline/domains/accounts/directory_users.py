@@ -12,12 +12,9 @@ from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.operator_lookup import filter_by_name
 from slotline.domains.accounts.fields import is_email_address, normalize_identifier
-from slotline.domains.accounts.queries import get_user
-from slotline.domains.accounts.revocation import revoke_access, revoke_password_links
 from slotline.domains.accounts.schemas import LoginRequest, UserFields
 from slotline.domains.accounts.throttle import run_throttled_check
-from slotline.domains.activity.service import record_activity
-from slotline.domains.context import AppContext, OperatorContext
+from slotline.domains.context import AppContext
 from slotline.domains.directory.client import (
     DirectoryUnavailableError,
     find_entry,
@@ -96,34 +93,6 @@ async def copy_entry_fields(
             display_name=fields.display_name,
             email=fields.email or UserRow.email,
         )
-    )
-
-
-async def set_sign_in_method(
-    context: OperatorContext, user_id: int, *, is_directory_user: bool
-) -> None:
-    """Hand an account to the directory's entry of the same username, or make it local again.
-
-    Either way the user is signed out and has no local password.
-    """
-    user = await get_user(context.connection, user_id)
-    if not user.is_directory_user and not is_directory_user:
-        return
-    await revoke_access(context.connection, [user_id], context.now)
-    await revoke_password_links(context.connection, [user_id])
-    await context.connection.execute(
-        update(UserRow)
-        .where(UserRow.id == user_id)
-        .values(
-            is_directory_user=is_directory_user,
-            directory_id=None,
-            password_hash=None,
-            must_change_password=False,
-        )
-    )
-    details = {"is_directory_user": {"from": user.is_directory_user, "to": is_directory_user}}
-    await record_activity(
-        context, "user.update", user.username, subject_id=user_id, details=details
     )
 
 

@@ -12,7 +12,6 @@ from sqlalchemy import ColumnElement, and_, select
 
 from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.domains.accounts.directory_users import verify_directory_user
 from slotline.domains.accounts.fields import normalize_identifier
 from slotline.domains.accounts.passwords import verify_password
 from slotline.domains.accounts.queries import filter_by_username_or_email
@@ -76,6 +75,9 @@ async def _verify_credentials(
             is_correct = await run_throttled_check(app, client_address, username, check)
     # Outside the queue, so that a slow directory delays no local account.
     if uses_directory:
+        # Imported here, because the LDAP library would add to the memory of every idle worker.
+        from slotline.domains.accounts.directory_users import verify_directory_user
+
         entry = await verify_directory_user(app, client_address, request, username)
         return UserRow.directory_id == entry.id
     if user is None or not is_correct:

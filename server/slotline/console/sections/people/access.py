@@ -9,8 +9,12 @@ from slotline.console.dependencies import ConsoleRequest, Page, Submission
 from slotline.console.refusals import ConsoleError
 from slotline.core.errors import ErrorCode
 from slotline.core.schema_types import Id
-from slotline.domains.accounts.credentials import create_credential, set_password, sign_out_user
-from slotline.domains.accounts.directory_users import set_sign_in_method
+from slotline.domains.accounts.credentials import (
+    create_credential,
+    set_password,
+    set_sign_in_method,
+    sign_out_user,
+)
 from slotline.domains.accounts.queries import get_user
 from slotline.domains.accounts.schemas import User
 from slotline.domains.context import OperatorContext

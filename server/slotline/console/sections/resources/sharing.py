@@ -3,7 +3,6 @@
 from functools import lru_cache
 from typing import Annotated
 
-import segno
 from fastapi import APIRouter, Query, Response
 from fastapi.concurrency import run_in_threadpool
 from markupsafe import Markup
@@ -85,5 +84,8 @@ async def _render_qr_codes(
 
 @lru_cache(maxsize=1024)
 def _render_qr_code(url: str) -> Markup:
+    # Imported here, because the library would add to the memory of every idle worker.
+    import segno
+
     code = segno.make_qr(url, error="m")
     return Markup(code.svg_inline(omitsize=True, border=QUIET_ZONE_WIDTH, light="white"))
