@@ -163,6 +163,11 @@ async def test_question_mark_in_unicode_is_a_warning(run_command):
             id="activated",
         ),
         pytest.param(
+            "Username,Name,Surname\ncostin,Constantin,Stan\n",
+            ("costin", "Constantin Stan", "member", "", "true"),
+            id="surname inside the first name",
+        ),
+        pytest.param(
             "Utilizator;Nume;Prenume;Suspended\nana;Pop;Ana;ADEVĂRAT\n",
             ("ana", "Ana Pop", "member", "", "false"),
             id="suspended",

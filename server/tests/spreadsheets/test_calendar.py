@@ -143,3 +143,35 @@ def test_unusable_event_is_refused_with_its_line(lines, expected_code):
 def test_calendar_that_is_cut_short_is_refused():
     with pytest.raises(InvalidFileError, match="cut short"):
         convert_content(build_calendar(build_event(*MONDAY))[:-20])
+
+
+def test_meeting_from_the_calendars_of_two_rooms_is_kept_for_both():
+    events = [build_event(*MONDAY, f"LOCATION:{room}") for room in ("Boardroom", "Studio")]
+
+    assert list_values("resourceName", *events) == ["Boardroom", "Studio"]
+
+
+def test_events_that_share_a_uid_keep_their_own_times():
+    events = [build_event(f"DTSTART:202703{day}T070000Z", "DURATION:PT1H") for day in (22, 23)]
+
+    starts = list_values("start", *events)
+
+    assert starts == ["2027-03-22T07:00:00+00:00", "2027-03-23T07:00:00+00:00"]
+
+
+def test_only_the_latest_revision_of_an_event_is_kept():
+    original = build_event(*MONDAY, "LOCATION:Boardroom", "SEQUENCE:0")
+    revision = build_event(*MONDAY, "LOCATION:Studio", "SEQUENCE:1")
+
+    assert list_values("resourceName", original, revision, revision) == ["Studio"]
+
+
+def test_exception_that_could_belong_to_two_series_is_refused():
+    series = [
+        build_event(*MONDAY, "RRULE:FREQ=DAILY;COUNT=2", f"LOCATION:{room}")
+        for room in ("Boardroom", "Studio")
+    ]
+    moved = build_event("RECURRENCE-ID:20270323T070000Z", "DTSTART:20270323T120000Z")
+
+    with pytest.raises(InvalidFileError, match="same UID"):
+        convert_content(build_calendar(*series, moved))

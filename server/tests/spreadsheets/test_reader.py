@@ -150,3 +150,12 @@ def test_written_formula_is_escaped(value, expected_cell):
 @pytest.mark.parametrize("value", ["=1+1", "'=1+1", "''-1", "'quoted'", 'a;"=1"', "a\n- b", "a, b"])
 def test_written_text_is_read_back_unchanged(value):
     assert read_cells(write_cell(value))[0]["description"] == value
+
+
+@pytest.mark.parametrize("value", ["60", "2027-03-25 09:00", "ana@example.org"])
+def test_row_of_data_that_resembles_titles_is_not_the_header(value):
+    content = f"Item,Kind,Detail\nVan,Resource,{value}\n".encode()
+
+    table = find_table(Source("file.csv", "csv", content), COLUMNS, choices={})
+
+    assert table.titles == ["Item", "Kind", "Detail"]

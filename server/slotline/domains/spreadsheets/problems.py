@@ -52,6 +52,7 @@ MESSAGES = {
     "different_header": "this is a second header row with other columns. Import that part alone.",
     "invalid_event": "the event cannot be read ({detail})",
     "unknown_time_zone": "the time zone {value!r} is not defined in the calendar",
+    "shared_uid": "several series with exceptions have the same UID. Import each calendar alone.",
     "repeats_too_often": "the event repeats more often than daily, or more than {limit} times",
     "overlaps_row": "{start} to {end} overlaps the approved reservation from row {other}",
     "overlaps_reservation": "{start} to {end} overlaps the approved reservation {other}",

@@ -1,5 +1,6 @@
 """Finds the table in a file, and reads its rows."""
 
+import re
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
@@ -20,6 +21,8 @@ from slotline.domains.spreadsheets.sources import Source
 _FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!"}
 # Zero-width space, directional marks, word joiner and byte-order mark.
 _INVISIBLE_CHARACTERS = "\u200b\u200e\u200f\u2060\ufeff"
+# An email address, a number, a date or a time.
+_DATA_VALUE = re.compile(r"\w@\w|^\d[\d\s.,:/+TZ-]*$")
 
 
 class Row(NamedTuple):
@@ -137,7 +140,9 @@ def find_table(
     for record in iterate_header_candidates(source, encoding):
         sections[record.section] = None
         titles = _trim_titles(record.values[:MAX_COLUMN_COUNT])
-        match_count = len(matcher.match_titles(titles))
+        # Values such as "Room", "User" and "Active" are also known titles.
+        is_data = any(map(_DATA_VALUE.search, titles))
+        match_count = 0 if is_data else len(matcher.match_titles(titles))
         score = (match_count, 0 if match_count > 1 else sum(map(bool, titles)))
         if score > best_score:
             header, best_score = record._replace(values=titles), score

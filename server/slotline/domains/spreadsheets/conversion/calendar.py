@@ -64,9 +64,10 @@ def convert_calendar(content: bytes, last_year: int) -> Iterator[Record | Proble
     # One group at a time: a parsed event takes about 30 times the memory of its text.
     for group in _group_events(content):
         try:
-            calendar.subcomponents = [_parse_event(content[span]) for span in group.spans]
-            for occurrence in _expand_events(calendar, last_year, counts):
-                yield Record("", group.line_number, _convert_occurrence(occurrence, counts))
+            for series in _split_series([_parse_event(content[span]) for span in group.spans]):
+                calendar.subcomponents = series
+                for occurrence in _expand_events(calendar, last_year, counts):
+                    yield Record("", group.line_number, _convert_occurrence(occurrence, counts))
         except InvalidCellError as error:
             problems.append(error.problem.locate(group.line_number))
         except _PARSE_ERRORS as error:
@@ -141,6 +142,22 @@ def _check_rule(rule: Any) -> None:
         or rule.get("COUNT", [0])[0] > MAX_OCCURRENCE_COUNT
     ):
         raise InvalidCellError("repeats_too_often", limit=MAX_OCCURRENCE_COUNT)
+
+
+def _split_series(events: list[Any]) -> list[list[Any]]:
+    """Separate different events that share a UID, of which the library would keep only one."""
+    main_events = [event for event in events if "RECURRENCE-ID" not in event]
+    latest_sequence = max((event.sequence for event in main_events), default=0)
+    distinct_events = {
+        (event.start, event.end, _get_text(event, "LOCATION")): event
+        for event in main_events
+        if event.sequence == latest_sequence
+    }
+    if len(distinct_events) <= 1:
+        return [events]
+    if len(main_events) < len(events):
+        raise InvalidCellError("shared_uid")
+    return [[event] for event in distinct_events.values()]
 
 
 def _expand_events(calendar: Any, last_year: int, counts: Counter[str]) -> Iterator[Any]:

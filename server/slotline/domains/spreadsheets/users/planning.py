@@ -1,6 +1,7 @@
 """Works out which accounts a file creates and changes."""
 
 import asyncio
+import re
 from typing import Any
 
 from pydantic import Field
@@ -13,7 +14,7 @@ from slotline.domains.groups.schemas import GroupName
 from slotline.domains.spreadsheets.cells import ACTIVE_STATES, BOOLEANS, Choices
 from slotline.domains.spreadsheets.columns import Columns
 from slotline.domains.spreadsheets.named_rows import NamedRowComparer
-from slotline.domains.spreadsheets.names import GroupNames, NameIndex, sort_names
+from slotline.domains.spreadsheets.names import GroupNames, NameIndex, build_name_key, sort_names
 from slotline.domains.spreadsheets.plan import ImportPlan, PlannedRow, RowParser, fill_plan
 from slotline.domains.spreadsheets.problems import create_problem
 from slotline.domains.spreadsheets.progress import ProgressCallback
@@ -112,6 +113,10 @@ def _parse_values(parser: RowParser, group_names: GroupNames) -> dict[str, Any]:
 def _compose_name(cells: dict[str, str]) -> str:
     name, last_name = cells.get("displayName", ""), cells.get("lastName", "")
     # Beside a surname and no first name, a column titled "Name" holds the first name.
-    if name and ("firstName" in cells or last_name.casefold() in name.casefold()):
+    if name and ("firstName" in cells or _split_words(last_name) <= _split_words(name)):
         return name
     return f"{cells.get('firstName', name)} {last_name}".strip()
+
+
+def _split_words(text: str) -> set[str]:
+    return set(re.findall(r"\w+", build_name_key(text)))
