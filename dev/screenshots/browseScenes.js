@@ -194,9 +194,23 @@ const memberScenes = {
     await app.selectRadio('form.untilDateMode');
   },
   'form-series-preview': openPreview,
+  async 'form-series-date-taken'(app) {
+    await openPreview(app);
+    const takenDate = { start: '2027-01-26T08:30:00Z', end: '2027-01-26T09:30:00Z' };
+    await app.respondWith('/reservations/series', 201, {
+      items: [SAVED_REQUEST, { ...SAVED_REQUEST, id: SAVED_REQUEST.id + 1 }],
+      skippedOccurrences: [{ ...takenDate, error: { code: 'overlaps_approved' } }],
+    });
+    await app.pressButton('form.skipAndRequestDates', { count: 3, skippedCount: 1 });
+  },
 
   waitlist: openWaitlist,
   'waitlist-offline': goOfflineAfter(openWaitlist),
+  async 'waitlist-removal-error'(app) {
+    await openWaitlist(app);
+    await app.respondWith(/^\/waitlist\/\d+$/, 500, createError('internal_error'));
+    await app.openItem(/\sBoardroom,/);
+  },
   async 'waitlist-empty'(app) {
     await openWaitlist(app);
     await app.respondWith(/^\/waitlist\/\d+$/, 204);
