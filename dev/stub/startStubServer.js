@@ -81,7 +81,8 @@ async function startStubServer({ cert, key }) {
   // The stub sends no live events; the app falls back to polling.
   server.on('upgrade', (_request, socket) => socket.destroy());
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  server.unref();
+  // Neither the server nor a connection to it keeps a Jest worker from exiting.
+  server.unref().on('connection', (socket) => socket.unref());
 
   return {
     url: `https://127.0.0.1:${server.address().port}`,

@@ -168,10 +168,14 @@ export function createNetwork(clients) {
       if (!isConnected) dropSockets();
       listeners.forEach((listener) => listener(isConnected));
     },
-    close() {
+    async close() {
       isConnected = false;
+      // A closing socket holds a timer, which would keep the worker from exiting.
+      const closures = [...sockets].map(
+        (socket) => new Promise((resolve) => socket.on('close', resolve)),
+      );
       dropSockets();
-      return clients.close();
+      await Promise.all([...closures, clients.close()]);
     },
   };
 }
