@@ -1,6 +1,6 @@
 """The base model and field types shared by all request and response schemas."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
@@ -22,6 +22,8 @@ from pydantic_core import PydanticCustomError
 MAX_ID = 2**53 - 1
 MIN_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIME = datetime(2200, 1, 1, tzinfo=UTC)
+
+Day = Annotated[date, Field(ge=MIN_TIME.date(), lt=MAX_TIME.date())]
 
 
 class ApiModel(BaseModel):

@@ -104,6 +104,31 @@ async def test_matched_columns_are_imported(browser, upload, factory):
     assert await factory.count_rows(UserRow, IS_ANA, UserRow.display_name == "Ana Pop") == 1
 
 
+async def test_one_of_two_columns_with_the_same_title_can_be_chosen(browser, upload):
+    page = await upload(b"Username,Name,Name\nana,Sales,Ana Pop\n")
+
+    page = await browser.submit(
+        page, "Update the preview", column=["username", "none", "displayName"]
+    )
+
+    assert page.rows == [["2", "ana", "Ana Pop", "New"]]
+
+
+async def test_address_of_two_people_does_not_create_a_third(upload, factory):
+    for username in ("ana", "dan"):
+        await factory.create_user(username=username, email="office@example.org")
+
+    page = await upload(b"email,name\noffice@example.org,Office\n")
+
+    assert page.rows[0][-1] == "Several people have this address. Add a column of usernames"
+
+
+async def test_file_that_deactivates_the_last_operator_is_refused(browser, upload):
+    page = await browser.submit(await upload(b"username,active\noperator1,no\n"), "Import")
+
+    assert page.alert == "This is the last operator. Make somebody else an operator first."
+
+
 async def test_new_people_get_the_chosen_language(browser, upload, factory):
     page = await browser.submit(await upload(STAFF_CSV), "Update the preview", defaultLanguage="ro")
 

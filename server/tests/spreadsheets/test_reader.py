@@ -159,3 +159,9 @@ def test_row_of_data_that_resembles_titles_is_not_the_header(value):
     table = find_table(Source("file.csv", "csv", content), COLUMNS, choices={})
 
     assert table.titles == ["Item", "Kind", "Detail"]
+
+
+def test_exported_text_that_resembles_a_broken_formula_is_read_back():
+    [row] = read_table(write_cell("#N/A")).iterate_rows()
+
+    assert (row.cells["description"], row.problems) == ("#N/A", [])

@@ -14,7 +14,7 @@ from tests.support.clock import DEFAULT_NOW
 TEXTS = [None, "șț", "=1+1", "'@A1", ' "+1', "a;=1;-2", ";=1", "a\r\n- b\t@c", 'a "b", c', "%s\\1"]
 
 
-@pytest.mark.parametrize("text", TEXTS)
+@pytest.mark.parametrize("text", [*TEXTS, "#1", "#NAME?"])
 async def test_database_builds_the_line_that_the_writer_writes(factory, text):
     output = io.StringIO()
     CsvWriter(output, ["text", "time"]).write_row([text, DEFAULT_NOW])

@@ -2,18 +2,15 @@ from datetime import date, timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
-from pydantic import Field
 
 from slotline.console.dependencies import Page, PageRequest
 from slotline.console.lane_layout import ScheduleLayout, lay_out_lanes
-from slotline.core.schema_types import MAX_TIME, MIN_TIME, Id
+from slotline.core.schema_types import Day, Id
 from slotline.core.table_paging import TableQuery
 from slotline.domains.resources.lanes import load_lanes, search_active_resources
 from slotline.domains.resources.records import get_resource_record
 
 router = APIRouter(prefix="/schedule")
-
-Day = Annotated[date, Field(ge=MIN_TIME.date(), lt=MAX_TIME.date())]
 
 
 class ScheduleQuery(TableQuery):

@@ -19,13 +19,13 @@ def build_title_key(title: str) -> str:
 
 
 class ColumnMatcher:
-    def __init__(self, columns: Columns, choices: Mapping[str, str]) -> None:
-        """`choices` maps a title to the column that the operator chose, or to "" to ignore it."""
+    def __init__(self, columns: Columns, choices: Mapping[str, str] | Mapping[int, str]) -> None:
+        """`choices` maps a title or its index to the chosen column, or to "" to ignore it."""
         self._keys_by_column = {
             column: [build_title_key(title) for title in (column, *aliases)]
             for column, aliases in columns.items()
         }
-        self._choices = {
+        self._choices: dict[str | int, str] = {
             title: column and self._get_column(column) for title, column in choices.items()
         }
 
@@ -53,7 +53,8 @@ class ColumnMatcher:
             if _find_title(title, titles, keys) is None:
                 raise InvalidFileError.from_code("unknown_title", title=title)
         for column, index in self.match_titles(titles).items():
-            if keys.count(keys[index]) > 1 or chosen_columns.count(column) > 1:
+            is_ambiguous = keys.count(keys[index]) > 1 and index not in self._choices
+            if is_ambiguous or chosen_columns.count(column) > 1:
                 raise InvalidFileError.from_code("duplicate_column", column=column)
 
     def _get_column(self, name: str) -> str:
@@ -64,7 +65,9 @@ class ColumnMatcher:
         raise InvalidFileError.from_code("unknown_column", column=name, columns=known_columns)
 
 
-def _find_title(title: str, titles: Sequence[str], keys: Sequence[str]) -> int | None:
+def _find_title(title: str | int, titles: Sequence[str], keys: Sequence[str]) -> int | None:
+    if isinstance(title, int):
+        return title
     if title in titles:
         return titles.index(title)
     key = build_title_key(title)

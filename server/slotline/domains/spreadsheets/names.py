@@ -37,6 +37,9 @@ class NameIndex(Generic[ValueT]):
             if name:
                 self._items_by_key[build_name_key(name)].append((name, value))
 
+    def __contains__(self, name: str) -> bool:
+        return build_name_key(name) in self._items_by_key
+
     def find_value(self, name: str) -> ValueT | None:
         """Return the one value whose name looks like `name`, or else is spelled exactly so."""
         items = self._items_by_key.get(build_name_key(name), [])

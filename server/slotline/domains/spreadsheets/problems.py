@@ -59,6 +59,7 @@ MESSAGES = {
     # A cell
     "required": "a value is required",
     "duplicate_name": "{value!r} is already in row {other}",
+    "shared_email": "several accounts have the address {value!r}. Add a username column.",
     "formula_error": "{value!r} is the result of a broken formula",
     "lost_letters": (
         "{value!r} has a question mark. {encoding} lacks letters such as ș and ț, so the "

@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 from slotline.domains.spreadsheets.columns import ColumnMatcher, Columns, build_title_key
 from slotline.domains.spreadsheets.conversion.records import Record
-from slotline.domains.spreadsheets.formulas import unescape_formulas
+from slotline.domains.spreadsheets.formulas import FORMULA_ERRORS, unescape_formulas
 from slotline.domains.spreadsheets.limits import (
     MAX_COLUMN_COUNT,
     MAX_EMPTY_ROW_COUNT,
@@ -18,7 +18,6 @@ from slotline.domains.spreadsheets.problems import InvalidFileError, Problem, cr
 from slotline.domains.spreadsheets.records import iterate_header_candidates, iterate_records_below
 from slotline.domains.spreadsheets.sources import Source
 
-_FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!"}
 # Zero-width space, directional marks, word joiner and byte-order mark.
 _INVISIBLE_CHARACTERS = "\u200b\u200e\u200f\u2060\ufeff"
 # An email address, a number, a date or a time.
@@ -50,9 +49,9 @@ class Table:
         """The index in `titles` of each column that the file has."""
         return self.matcher.match_titles(self.titles)
 
-    def choose_columns(self, choices: Mapping[str, str]) -> "Table":
-        """Return the table with the same header row and other `choices` of ColumnMatcher."""
-        return replace(self, matcher=ColumnMatcher(self.columns, choices))
+    def choose_columns(self, columns_by_index: Mapping[int, str]) -> "Table":
+        """Return the table with the same header row, and these choices for its titles."""
+        return replace(self, matcher=ColumnMatcher(self.columns, columns_by_index))
 
     def require_columns(self, *alternatives: Sequence[str]) -> None:
         """Validate the header, which must have one column of each of `alternatives`."""
@@ -118,12 +117,12 @@ class Table:
     def _build_row(self, number: int, values: list[str], problems: list[Problem]) -> Row:
         cells = {column: values[index] for column, index in self.column_indexes.items()}
         if self.source.format != "calendar":
-            cells = {column: unescape_formulas(text) for column, text in cells.items()}
             problems += [
                 create_problem("formula_error", value=text).locate(number, column)
                 for column, text in cells.items()
-                if text in _FORMULA_ERRORS
+                if text in FORMULA_ERRORS
             ]
+            cells = {column: unescape_formulas(text) for column, text in cells.items()}
         return Row(number, cells, [problem.locate(number) for problem in problems])
 
 

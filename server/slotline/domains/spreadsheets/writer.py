@@ -46,7 +46,7 @@ def build_text_cell(column: SQLColumnExpression[Any]) -> ColumnElement[str]:
     escaped = case(
         (
             # Most texts have none of these characters, and the pattern is slow.
-            _contains_any(column, "=+-@"),
+            _contains_any(column, "=+-@#"),
             func.regexp_replace(column, UNESCAPED_FORMULA.pattern, ESCAPE_REPLACEMENT, "g"),
         ),
         else_=column,

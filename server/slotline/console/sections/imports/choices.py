@@ -39,12 +39,12 @@ class ImportQuery(TableQuery):
 
 async def read_chosen_table(source: Source, query: ImportQuery) -> Table:
     table = await read_table(query.kind, source, query.build_options())
-    titles = [title for title in table.titles if title]
+    title_indexes = [index for index, title in enumerate(table.titles) if title]
     # Another encoding can give another header, to which the choices do not belong.
-    if len(query.column) != len(titles):
+    if len(query.column) != len(title_indexes):
         return table
     columns = [column if column in table.columns else "" for column in query.column]
-    return table.choose_columns(dict(zip(titles, columns, strict=True)))
+    return table.choose_columns(dict(zip(title_indexes, columns, strict=True)))
 
 
 def list_column_choices(table: Table) -> list[tuple[str, str]]:

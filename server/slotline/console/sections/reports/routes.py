@@ -2,7 +2,6 @@ from datetime import date, timedelta
 from typing import Annotated, Literal
 
 from fastapi import APIRouter, Query, Response
-from pydantic import Field
 
 from slotline.booking.intervals import Interval
 from slotline.booking.local_time import build_period
@@ -10,7 +9,7 @@ from slotline.console.csv_download import CsvDownload
 from slotline.console.dependencies import Page, PageRequest
 from slotline.console.sections.reports.paging import build_report_page, sort_rows
 from slotline.console.sections.reports.tables import UNITS, TableView, load_report_table
-from slotline.core.schema_types import MAX_TIME, MIN_TIME
+from slotline.core.schema_types import Day
 from slotline.core.table_paging import TableQuery
 from slotline.domains.reports.no_shows import load_attendance
 from slotline.domains.reports.occupancy import load_busiest_hours, load_utilisation
@@ -22,7 +21,6 @@ DEFAULT_LENGTH = timedelta(days=27)
 MAX_YEAR_COUNT = 5
 CHARTED_ROW_COUNT = 10
 
-Day = Annotated[date, Field(ge=MIN_TIME.date(), lt=MAX_TIME.date())]
 
 router = APIRouter(prefix="/reports")
 

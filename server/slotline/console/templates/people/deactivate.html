@@ -17,7 +17,7 @@
 
 {% block effects %}
 {% if is_last_operator %}
-{{ ui.notice(t("people.errors.last_operator"), "warning") if not refusal }}
+{{ ui.notice(t("errors.last_operator"), "warning") if not refusal }}
 {% else %}
 <ul class="list">
   {{ ui.list_item("account-off-outline", t("people.deactivate.access"), t("people.deactivate.access_text")) }}

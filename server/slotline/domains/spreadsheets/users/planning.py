@@ -16,7 +16,7 @@ from slotline.domains.spreadsheets.columns import Columns
 from slotline.domains.spreadsheets.named_rows import NamedRowComparer
 from slotline.domains.spreadsheets.names import GroupNames, NameIndex, build_name_key, sort_names
 from slotline.domains.spreadsheets.plan import ImportPlan, PlannedRow, RowParser, fill_plan
-from slotline.domains.spreadsheets.problems import create_problem
+from slotline.domains.spreadsheets.problems import InvalidCellError, create_problem
 from slotline.domains.spreadsheets.progress import ProgressCallback
 from slotline.domains.spreadsheets.reader import Table
 from slotline.domains.spreadsheets.schemas import ImportOptions
@@ -66,13 +66,20 @@ async def plan_user_import(
     groups_by_user = await list_group_names_by_user(connection)
     stored_rows = [vars(user) | {"groups": sort_names(groups_by_user[user.id])} for user in users]
     comparer = NamedRowComparer(table, ImportedUser, _NAME_FIELDS, stored_rows)
+    usernames = NameIndex((user.username, user.username) for user in users)
     usernames_by_email = NameIndex((user.email, user.username) for user in users)
     group_names = GroupNames(group.name for group in await list_groups(connection))
+
+    def get_username(email: str) -> str:
+        username = usernames_by_email.find_value(email) or usernames.find_value(email)
+        if username is None and email in usernames_by_email:
+            raise InvalidCellError("shared_email", value=email)
+        return username or email
 
     def plan_row(parser: RowParser) -> PlannedRow[ImportedUser] | None:
         cells = parser.cells
         if "username" not in cells:
-            cells["username"] = usernames_by_email.find_value(cells["email"]) or cells["email"]
+            cells["username"] = parser.parse_cell("email", get_username) or cells["email"]
         row = comparer.compare_values(parser, _parse_values(parser, group_names))
         if row and row.outcome == "new" and not cells.get("language"):
             row.record.language = options.default_language
