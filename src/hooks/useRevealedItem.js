@@ -33,14 +33,14 @@ export function useRevealedItem(request, location) {
     return () => timers.forEach(clearTimeout);
   }, [isActive, request, index, sectionIndex, itemIndex, contentHeight]);
 
-  const finish = () => setFinishedRequest(request);
+  const endReveal = () => setFinishedRequest(request);
   const revealProps = isActive && {
     // Items differ in height, so the list can scroll only to one that it has mounted and measured.
     initialNumToRender: index + TRAILING_CELL_COUNT,
     onContentSizeChange: (_, height) => setContentHeight(height),
     // The scroll is repeated when the measurement changes `contentHeight`.
     onScrollToIndexFailed: () => {},
-    onScrollBeginDrag: finish,
+    onScrollBeginDrag: endReveal,
   };
-  return { isActive, finish, listProps: { ref: listRef, ...revealProps } };
+  return { isActive, endReveal, listProps: { ref: listRef, ...revealProps } };
 }

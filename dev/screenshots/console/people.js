@@ -1,6 +1,6 @@
 const { USERS } = require('../../seed/organisation');
 
-let newcomerCount = 0;
+let createdUserCount = 0;
 
 async function openPerson(page, { username }, action = '') {
   await page.goto(`people?search=${username}`);
@@ -9,7 +9,7 @@ async function openPerson(page, { username }, action = '') {
 }
 
 function createNewcomer(server, displayName, hasEmail = true) {
-  const username = `${displayName.toLowerCase().replace(' ', '.')}${++newcomerCount}`;
+  const username = `${displayName.toLowerCase().replace(' ', '.')}${++createdUserCount}`;
   const email = hasEmail ? `${username}@example.org` : null;
   return server.factories.createUser({ username, displayName, email, mustChangePassword: true });
 }

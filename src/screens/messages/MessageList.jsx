@@ -45,7 +45,7 @@ export function MessageList({ ref, query, link, userId }) {
   useReadMarker(link.resourceId, seenId, query);
 
   function scrollToNewest() {
-    linkedMessage.finish();
+    linkedMessage.endReveal();
     linkedMessage.listProps.ref.current.scrollToOffset({ offset: 0 });
   }
   useImperativeHandle(ref, () => ({ scrollToNewest }));
