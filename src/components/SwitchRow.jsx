@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A row inside a Card that turns something on or off. `detail` stands under its label. */
-export function SwitchRow({ icon, label, detail, value, isDisabled, onChange }) {
+export function SwitchRow({ icon, label, detail, detailLineCount, value, isDisabled, onChange }) {
   const palette = usePalette();
   return (
     <View style={styles.row}>
@@ -13,7 +13,7 @@ export function SwitchRow({ icon, label, detail, value, isDisabled, onChange }) 
       <View style={styles.texts}>
         <Text variant="input">{label}</Text>
         {detail ? (
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" numberOfLines={detailLineCount}>
             {detail}
           </Text>
         ) : null}
