@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BrandMark } from '../../components/BrandMark';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -11,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useSession } from '../../hooks/account/useSession';
 import { usePreference } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
+import { BrandMark } from './BrandMark';
 import { SignInForm } from './SignInForm';
 
 const LANGUAGE_OPTIONS = [

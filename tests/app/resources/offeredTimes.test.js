@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 
 import { createAvailabilityQuery, createSuggestionsQuery } from '../../../src/queries/availability';
 import { resourcesQuery } from '../../../src/queries/resources';
-import { getDefaultSlot } from '../../../src/utils/reservations/defaultInterval';
+import { getDefaultSlot } from '../../../src/screens/reservations/defaultInterval';
 import { getSlotLimits } from '../../../src/utils/resources/availability';
 import { createSlotInGap, findFreeGaps } from '../../../src/utils/resources/freeGaps';
 import { toInterval } from '../../../src/utils/time/timeRanges';

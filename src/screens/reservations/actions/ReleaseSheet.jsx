@@ -8,13 +8,13 @@ import { Text } from '../../../components/Text';
 import { WriteNotice } from '../../../components/WriteNotice';
 import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useProfile } from '../../../hooks/account/useProfile';
-import { useCancellation } from '../../../hooks/reservations/useCancellation';
 import { useSeries } from '../../../hooks/reservations/useSeries';
 import { formatDateSpan } from '../../../i18n/formatRecurrence';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { hasStarted, isReleasable } from '../../../utils/reservations/reservationActions';
 import { compareByStart } from '../../../utils/reservations/reservationFilters';
 import { ReasonField, useReasonForm } from '../ReasonField';
+import { useCancellation } from '../useCancellation';
 
 /** Chooses between one date of a series and its rest. `onChange` receives the added occurrences. */
 function ScopeChips({ reservation, now, includesLaterDates, onChange }) {

@@ -2,10 +2,10 @@ import { checkInReservation, createReservation } from '../../../api/reservations
 import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
 import { useScheduleMutation } from '../../../hooks/reservations/useScheduleMutation';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
-import { useIdempotentWrite } from '../../../hooks/useIdempotentWrite';
 import { applyReservation } from '../../../queries/reservationCopies';
 import { createExtensionsQuery } from '../../../queries/reservations';
 import { listAvailableActions } from '../../../utils/reservations/reservationActions';
+import { useIdempotentWrite } from './useIdempotentWrite';
 
 /** `listAvailableActions` for the signed-in user. */
 export function useAvailableActions(reservation, now) {

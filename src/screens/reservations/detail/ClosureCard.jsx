@@ -1,8 +1,8 @@
 import { Card } from '../../../components/Card';
-import { ClosureNotice } from '../../../components/reservations/ClosureNotice';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { toTimeRange } from '../../../utils/time/timeRanges';
 import { countDaysBetween } from '../../../utils/time/wallClock';
+import { ClosureNotice } from '../ClosureNotice';
 import { SlotSuggestions } from '../SlotSuggestions';
 
 /** The closure of a reservation. With `onSelectTime`, it also offers the nearest free times. */

@@ -11,7 +11,6 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { Skeleton, SkeletonBlock, SkeletonRow } from '../../../components/Skeleton';
 import { useRefreshControl } from '../../../components/useListProps';
 import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
-import { useReservation } from '../../../hooks/reservations/useReservation';
 import { useResource } from '../../../hooks/resources/useResources';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -20,6 +19,7 @@ import { canEditReservation } from '../../../utils/reservations/reservationAcces
 import { isCancelled, isPending } from '../../../utils/reservations/statuses';
 import { ReviewFlags } from '../../approvals/ReviewFlags';
 import { ReviewProvider } from '../../approvals/ReviewProvider';
+import { useReservation } from '../useReservation';
 import { ClosureCard } from './ClosureCard';
 import { DetailActions } from './DetailActions';
 import { HistoryCard } from './HistoryCard';

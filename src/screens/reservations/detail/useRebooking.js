@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useProfile } from '../../../hooks/account/useProfile';
-import { getRebookingTimes } from '../../../utils/reservations/defaultInterval';
 import { canBookAgain } from '../../../utils/reservations/reservationAccess';
 import { isApproved } from '../../../utils/reservations/statuses';
+import { getRebookingTimes } from '../defaultInterval';
 
 /**
  * How the owner replaces a reservation that is over, refused or closed, or null when there is no

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
-import { ResourcePicker } from '../../../components/resources/ResourcePicker';
 import { RestrictionNotice } from '../../../components/resources/RestrictionNotice';
 import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
-import { getPreferredSlot, hasBegun } from '../../../utils/reservations/defaultInterval';
 import { toReservationBody } from '../../../utils/reservations/reservationInput';
 import { isInstantFor, isRestricted } from '../../../utils/resources/resourceAccess';
 import { toIntervalInput } from '../../../utils/time/intervalInput';
+import { getPreferredSlot, hasBegun } from '../defaultInterval';
+import { ResourcePicker } from '../picker/ResourcePicker';
 import { CreateFlowSheet } from './CreateFlowSheet';
 import { FormLayout } from './FormLayout';
 import { OwnerField } from './OwnerField';

@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { LinkRow } from '../../../components/LinkRow';
 import { Notice } from '../../../components/Notice';
-import { ClosureNotice } from '../../../components/reservations/ClosureNotice';
 import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useResource } from '../../../hooks/resources/useResources';
@@ -18,6 +17,7 @@ import {
 import { toReservationBody } from '../../../utils/reservations/reservationInput';
 import { toIntervalInput } from '../../../utils/time/intervalInput';
 import { useLatestCallback } from '../../../utils/useLatestCallback';
+import { ClosureNotice } from '../ClosureNotice';
 import { CancelSheet } from './CancelSheet';
 import { FormLayout } from './FormLayout';
 import { useReservationForm, useResourceLimits } from './useReservationForm';

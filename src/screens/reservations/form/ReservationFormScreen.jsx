@@ -7,9 +7,9 @@ import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
-import { useReservation } from '../../../hooks/reservations/useReservation';
 import { useResource, useResources } from '../../../hooks/resources/useResources';
 import { radii, sizes } from '../../../theme';
+import { useReservation } from '../useReservation';
 import { CreateForm } from './CreateForm';
 import { EditForm } from './EditForm';
 

@@ -1,13 +1,9 @@
 import { useEffect, useRef } from 'react';
 
-import {
-  getDefaultSlot,
-  getPreferredSlot,
-  isFlexible,
-} from '../../../utils/reservations/defaultInterval';
 import { toIntervalInput } from '../../../utils/time/intervalInput';
 import { toDateString } from '../../../utils/time/wallClock';
 import { useLatestCallback } from '../../../utils/useLatestCallback';
+import { getDefaultSlot, getPreferredSlot, isFlexible } from '../defaultInterval';
 import { useNearbyAvailability } from './useNearbyAvailability';
 
 /**

@@ -5,9 +5,9 @@ import { Card } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { LinkRow } from '../../../components/LinkRow';
-import { ResourcePicker } from '../../../components/resources/ResourcePicker';
 import { radii, spacing } from '../../../theme';
 import { MONTH_COUNTS } from '../../../utils/reservations/reservationFilters';
+import { ResourcePicker } from '../picker/ResourcePicker';
 
 /** `onChange` receives the filters that changed. */
 export function FilterBar({ filters, resources, onChange, onOpenAllMine }) {

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useIsOffline } from '../../../hooks/account/useAccount';
-import { useCancellation } from '../../../hooks/reservations/useCancellation';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useCancellation } from '../useCancellation';
 
 /** Cancels the pending occurrences in `reservations`, after a confirmation. */
 export function CancelPendingButton({ reservations, isCompact }) {

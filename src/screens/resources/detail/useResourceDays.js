@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { createDailyAvailabilityQuery } from '../../../queries/availability';
 import { createResourceReservationsQuery } from '../../../queries/reservations';
-import { combineQueries } from '../../../utils/combineQueries';
 import { listLoadedDays } from '../../../utils/resources/resourceDays';
+import { combineQueries } from '../combineQueries';
 
 /** A query whose `days` are the loaded days of one resource from `today`; `loadMore` adds days. */
 export function useResourceDays(resourceId, today) {

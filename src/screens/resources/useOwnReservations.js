@@ -1,6 +1,6 @@
+import { useAccount } from '../../hooks/account/useAccount';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { createOwnReservationsQuery } from '../../queries/ownReservations';
-import { useAccount } from '../account/useAccount';
-import { usePagedQuery } from '../usePagedQuery';
 
 /**
  * The user's upcoming reservations in every status, by start. `SyncHost` loads them and keeps them

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes } from '../theme';
+import { radii, sizes } from '../../theme';
 
 export function BrandMark() {
-  return <Image aria-hidden source={require('../../assets/icon.png')} style={styles.mark} />;
+  return <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.mark} />;
 }
 
 const styles = StyleSheet.create({

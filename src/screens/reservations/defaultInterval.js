@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 
-import { listFreeRanges } from '../resources/availability';
-import { findFirstSlot } from '../resources/freeGaps';
-import { getNextStart } from '../time/intervalInput';
-import { countMinutes, toInterval, toTimeRange } from '../time/timeRanges';
-import { MINUTE_MS } from '../time/timeUnits';
-import { addDays, toDateString } from '../time/wallClock';
-import { createSlot, getDaytimeStart } from './defaultSlot';
-import { clampDuration } from './durationLimits';
+import { createSlot, getDaytimeStart } from '../../utils/reservations/defaultSlot';
+import { clampDuration } from '../../utils/reservations/durationLimits';
+import { listFreeRanges } from '../../utils/resources/availability';
+import { findFirstSlot } from '../../utils/resources/freeGaps';
+import { getNextStart } from '../../utils/time/intervalInput';
+import { countMinutes, toInterval, toTimeRange } from '../../utils/time/timeRanges';
+import { MINUTE_MS } from '../../utils/time/timeUnits';
+import { addDays, toDateString } from '../../utils/time/wallClock';
 
 /** The first free slot from the day of `start`, which is as long as the gap and the quota allow. */
 function findSlotFromDate(start, { searchEnd, ...options }) {
@@ -55,7 +55,7 @@ export function getPreferredSlot({ start, end }, limits, now) {
  * Flexible ones move to the first free time before the date `searchEnd`, if there is one.
  * @param {object} options
  * @param {{start?: string, end?: string, isTimeFlexible?: boolean}} options.params
- * @param {import('../resources/availability').SlotLimits} options.limits
+ * @param {import('../../utils/resources/availability').SlotLimits} options.limits
  */
 export function getDefaultSlot({ params, ...options }) {
   const { availability, limits, now } = options;

@@ -1,5 +1,5 @@
-import { Chip, ChipGroup } from '../Chip';
-import { Sheet } from '../Sheet';
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { Sheet } from '../../../components/Sheet';
 
 /**
  * ResourcePicker's options for VoiceOver, which cannot reach those of the dropdown: the library

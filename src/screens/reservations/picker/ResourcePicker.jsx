@@ -9,15 +9,15 @@ import {
   View,
 } from 'react-native';
 
-import { spacing } from '../../theme';
-import { Chip } from '../Chip';
-import { FieldLabel } from '../FieldLabel';
-import { Icon } from '../Icon';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-import { useFieldStyles } from '../useFieldStyles';
-import { getResourceIcon } from './getResourceIcon';
+import { Chip } from '../../../components/Chip';
+import { FieldLabel } from '../../../components/FieldLabel';
+import { Icon } from '../../../components/Icon';
+import { Notice } from '../../../components/Notice';
+import { getResourceIcon } from '../../../components/resources/getResourceIcon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useFieldStyles } from '../../../components/useFieldStyles';
+import { spacing } from '../../../theme';
 import { ResourceMenu } from './ResourceMenu';
 import { ResourceSheet } from './ResourceSheet';
 

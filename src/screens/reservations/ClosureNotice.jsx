@@ -1,7 +1,7 @@
+import { Notice } from '../../components/Notice';
 import { useFormatters } from '../../i18n/useFormatters';
 import { findClosure } from '../../utils/reservations/closures';
 import { isSameDate } from '../../utils/time/wallClock';
-import { Notice } from '../Notice';
 
 /** Says that the resource is closed during `reservation`, and why. Without a closure it is absent. */
 export function ClosureNotice({ reservation, style }) {

@@ -1,5 +1,5 @@
-import { toIntervalInput } from '../time/intervalInput';
-import { toInterval } from '../time/timeRanges';
+import { toIntervalInput } from '../../utils/time/intervalInput';
+import { toInterval } from '../../utils/time/timeRanges';
 import { getDefaultSlot, getRebookingTimes } from './defaultInterval';
 
 const now = Date.parse('2027-01-11T09:30');

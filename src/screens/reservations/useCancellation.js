@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useStatusChange } from '../../hooks/reservations/useStatusChange';
+import { useToast } from '../../hooks/useToast';
 import { isApproved } from '../../utils/reservations/statuses';
-import { useToast } from '../useToast';
-import { useStatusChange } from './useStatusChange';
 
 /**
  * `useStatusChange` for giving time back, with a toast that says how many reservations changed.

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { useServices } from './useRuntime';
+import { useServices } from '../../../hooks/useRuntime';
 
 /**
  * Returns `writeOnce(body, send)`, which calls `send(idempotencyKey)`. The key stays the same until

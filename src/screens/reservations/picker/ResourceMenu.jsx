@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
-import { createThemedStyles, radii, sizes, spacing, usePalette } from '../../theme';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { TextField } from '../TextField';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { createThemedStyles, radii, sizes, spacing, usePalette } from '../../../theme';
 
 function ResourceOption({ option, isSelected }) {
   const styles = useStyles();
