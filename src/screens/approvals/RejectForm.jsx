@@ -9,7 +9,7 @@ import { formatDateSpan } from '../../i18n/formatRecurrence';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ReasonField, useReasonForm } from '../reservations/ReasonField';
 import { groupIntoRequests } from './approvalRequests';
-import { ChangedDates } from './ChangedDates';
+import { EditNotice } from './EditNotice';
 import { usePressGuard } from './usePressGuard';
 import { useRevisedRequests } from './useRevisedRequests';
 
@@ -102,19 +102,7 @@ export function RejectForm({
         onChangeText={onChangeReason}
       />
       {editedRows.length > 0 ? (
-        <>
-          <ChangedDates
-            isAnnounced
-            title={t('approvals.rejectSheet.edited')}
-            reservations={editedRows}
-          />
-          <Button
-            variant="secondary"
-            label={t('approvals.rejectSheet.acceptEdit')}
-            onPress={acceptEdits}
-            {...guardProps}
-          />
-        </>
+        <EditNotice reservations={editedRows} guardProps={guardProps} onAccept={acceptEdits} />
       ) : (
         <>
           <WriteNotice error={mutation.error} isOffline={isOffline} />

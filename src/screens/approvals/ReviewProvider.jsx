@@ -25,13 +25,14 @@ export function useReviewContext() {
 /**
  * Wraps a screen that shows `reservations` with review controls. It hosts the reject form and the
  * results of a series, which outlive the control that opened them, in one Sheet: iOS cannot swap
- * two modals.
+ * two modals. `noticeKey` identifies a notice that moves the controls when it comes or goes.
  */
-export function ReviewProvider({ reservations, children }) {
+export function ReviewProvider({ reservations, noticeKey = '', children }) {
   const { t } = useTranslation();
   const toast = useToast();
   const rejection = useStatusChange('reject');
-  const guardProps = usePressGuard(getLayoutKey(reservations, useCurrentMinute()));
+  const layoutKey = getLayoutKey(reservations, useCurrentMinute());
+  const guardProps = usePressGuard(`[${noticeKey}]${layoutKey}`);
   const [rejectForm, setRejectForm] = useState(null);
   const [report, setReport] = useState(null);
   const [reasonDrafts] = useState(() => new Map());

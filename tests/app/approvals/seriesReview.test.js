@@ -138,3 +138,45 @@ describe('with one date lengthened and another moved to a Saturday', () => {
     ]);
   });
 });
+
+describe('when the owner edits a date while the series screen is open', () => {
+  async function launchAndEditDate() {
+    const team = await createTeamWithSeries();
+    const app = await launchOnTab('Approvals', { server, user: team.mihai });
+    await press('Review dates one by one');
+    await screen.findByText(/^Every week/);
+    await team.ana.api.put(`/reservations/${team.occurrences[1].id}`, {
+      start: '2027-01-19T15:00:00+02:00',
+      end: '2027-01-19T16:00:00+02:00',
+    });
+    await screen.findByText('Edited while you were reviewing');
+    return { ...team, app };
+  }
+
+  test('the new details replace Approve all', async () => {
+    await launchAndEditDate();
+
+    expect(screen.queryByRole('button', { name: 'Approve all' })).not.toBeOnTheScreen();
+  });
+
+  test('Approve all ignores a second tap on Continue', async () => {
+    const { app } = await launchAndEditDate();
+    await app.advanceTime(1000);
+
+    await press('Continue with the new details');
+
+    expect(screen.getByRole('button', { name: 'Approve all' })).toBeDisabled();
+  });
+
+  test('the reviewer approves every date after continuing', async () => {
+    const { app, fetchValues } = await launchAndEditDate();
+    await app.advanceTime(1000);
+    await press('Continue with the new details');
+    await app.advanceTime(1000);
+
+    await press('Approve all');
+
+    await screen.findByText('3 dates approved');
+    expect(await fetchValues('status')).toEqual(['approved', 'approved', 'approved']);
+  });
+});

@@ -17,17 +17,29 @@ import { useRevealedItem } from '../../../hooks/useRevealedItem';
 import { isReleasable } from '../../../utils/reservations/reservationActions';
 import { findTypicalOccurrence } from '../../../utils/reservations/seriesPattern';
 import { isPending } from '../../../utils/reservations/statuses';
+import { EditNotice } from '../../approvals/EditNotice';
 import { ReviewControls } from '../../approvals/ReviewControls';
-import { ReviewProvider } from '../../approvals/ReviewProvider';
+import { ReviewProvider, useReviewContext } from '../../approvals/ReviewProvider';
 import { CancelPendingButton } from './CancelPendingButton';
 import { OccurrenceItem } from './OccurrenceItem';
 import { ReleaseRestButton } from './ReleaseRestButton';
 import { SeriesSkeleton, SeriesSummary } from './SeriesSummary';
+import { useUnseenEdit } from './useUnseenEdit';
 
 const NO_OCCURRENCES = [];
 
+/** Reject all and Approve all, once the reviewer has seen each edit. `edit` is from `useUnseenEdit`. */
+function SeriesReviewControls({ reservations, edit: { editedRequest, acceptEdit } }) {
+  const { guardProps } = useReviewContext();
+  return editedRequest ? (
+    <EditNotice reservations={[editedRequest]} guardProps={guardProps} onAccept={acceptEdit} />
+  ) : (
+    <ReviewControls reservations={reservations} />
+  );
+}
+
 /** The bar with the actions on several dates, when there are any. */
-function SeriesActions({ occurrences, isOwner, isAdministrator, now }) {
+function SeriesActions({ occurrences, isOwner, isAdministrator, edit, now }) {
   const pendingRows = occurrences.filter(isPending);
   const releasableRows = occurrences.filter((row) => isReleasable(row, now));
   const canReviewAll = isAdministrator && pendingRows.length > 1;
@@ -38,7 +50,7 @@ function SeriesActions({ occurrences, isOwner, isAdministrator, now }) {
 
   return (
     <ActionBar>
-      {canReviewAll && <ReviewControls reservations={pendingRows} />}
+      {canReviewAll && <SeriesReviewControls reservations={pendingRows} edit={edit} />}
       {canCancel && <CancelPendingButton reservations={pendingRows} isCompact={actionCount > 1} />}
       {canRelease && (
         <ReleaseRestButton reservations={releasableRows} now={now} isCompact={actionCount > 1} />
@@ -58,6 +70,8 @@ export function SeriesScreen({ navigation, route: { params } }) {
   const occurrences = query.data?.items ?? NO_OCCURRENCES;
   const typical = useMemo(() => findTypicalOccurrence(occurrences), [occurrences]);
   const isAdministrator = isAdministratorOf(user, typical?.resourceId);
+  const isOwner = typical?.userId === user.id;
+  const edit = useUnseenEdit(isOwner ? NO_OCCURRENCES : occurrences.filter(isPending));
   const linkedIndex = occurrences.findIndex(({ id }) => id === params.reservationId);
   // The first date is in view already, together with the summary.
   const reveal = useRevealedItem(params, linkedIndex > 0 ? { index: linkedIndex } : null);
@@ -76,7 +90,7 @@ export function SeriesScreen({ navigation, route: { params } }) {
   );
 
   return (
-    <ReviewProvider reservations={occurrences}>
+    <ReviewProvider reservations={occurrences} noticeKey={edit.editedRequest?.id}>
       <Screen>
         <NavigationBar title={t('series.title')} onBack={navigation.goBack} />
         <QueryBanner query={query} />
@@ -90,8 +104,9 @@ export function SeriesScreen({ navigation, route: { params } }) {
         />
         <SeriesActions
           occurrences={occurrences}
-          isOwner={typical?.userId === user.id}
+          isOwner={isOwner}
           isAdministrator={isAdministrator}
+          edit={edit}
           now={now}
         />
       </Screen>
