@@ -247,6 +247,23 @@ test('saving again after a lost response creates one reservation', async () => {
   expect(await fetchOwnReservations(ana)).toHaveLength(1);
 });
 
+test('saving again says that the first request has since been rejected', async () => {
+  const { app, ana, resource } = await launchNewForm();
+  app.loseNextResponse('POST');
+  await press('Save');
+  await screen.findByText('Saving again will not create a duplicate.');
+  const [request] = await fetchOwnReservations(ana);
+  await server.changeStatus(request, { resource, status: 'rejected' });
+  await app.advanceTime(2000);
+  await app.waitForRequests();
+
+  await press('Save');
+
+  expect(
+    await screen.findByText('Your earlier attempt was saved, but has since been rejected'),
+  ).toBeOnTheScreen();
+});
+
 describe('a form that is changed after a lost response', () => {
   async function saveChangedForm() {
     const { app, ana } = await launchNewForm();

@@ -2,13 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '../../../hooks/account/useProfile';
-import { isApproved } from '../../../utils/reservations/statuses';
+import { isActive, isApproved } from '../../../utils/reservations/statuses';
 import { isSameInterval } from '../../../utils/time/timeRanges';
 import { useCreation, usePreviewSeries } from './useSaveReservation';
 
 const getTextContext = (reservation) => (isApproved(reservation) ? 'instant' : undefined);
 
+/** For a repeated Save, whose first attempt has been rejected or cancelled in the meantime. */
+const formatInactiveReservation = ({ status }, t) => t(`form.earlierAttempt.since.${status}`);
+
 function formatSavedReservation(reservation, user, t) {
+  if (!isActive(reservation)) return formatInactiveReservation(reservation, t);
   return t(reservation.userId === user.id ? 'form.requested' : 'form.requestedFor', {
     context: getTextContext(reservation),
     name: reservation.userDisplayName,
@@ -16,6 +20,7 @@ function formatSavedReservation(reservation, user, t) {
 }
 
 function formatSavedSeries({ items, skippedOccurrences }, t) {
+  if (!items.some(isActive)) return formatInactiveReservation(items[0], t);
   const skippedCount = skippedOccurrences.length;
   return t(skippedCount > 0 ? 'form.seriesRequestedWithSkipped' : 'form.seriesRequested', {
     context: getTextContext(items[0]),

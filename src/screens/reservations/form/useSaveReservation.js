@@ -5,7 +5,11 @@ import { createReservation, fetchReservation, updateReservation } from '../../..
 import { createSeries, previewSeries } from '../../../api/series';
 import { useScheduleMutation } from '../../../hooks/reservations/useScheduleMutation';
 import { useServices } from '../../../hooks/useRuntime';
-import { applyReservation, applyReservations } from '../../../queries/reservationCopies';
+import {
+  applyReservation,
+  applyReservations,
+  findCachedReservation,
+} from '../../../queries/reservationCopies';
 import { findReusedKeyError } from '../../../utils/findReusedKeyError';
 import { matchesReservationBody } from '../../../utils/reservations/reservationInput';
 
@@ -16,6 +20,12 @@ async function fetchEarlierAttempt({ http, cache }, error) {
   const earlierAttempt = await fetchReservation(http, keyError.params.reservationId);
   applyReservation(cache, earlierAttempt);
   return { earlierAttempt };
+}
+
+/** A repeated request gets the first response again, which the cache may know to be outdated. */
+function getLatestCopy(cache, reservation) {
+  const copy = findCachedReservation(cache.store.getState(), reservation.id);
+  return copy?.version > reservation.version ? copy : reservation;
 }
 
 /**
@@ -30,7 +40,7 @@ export function useCreation() {
     try {
       const reservation = await createReservation(account.http, body, idempotencyKey);
       applyReservation(account.cache, reservation);
-      return { reservation };
+      return { reservation: getLatestCopy(account.cache, reservation) };
     } catch (error) {
       return fetchEarlierAttempt(account, error);
     }
@@ -40,7 +50,8 @@ export function useCreation() {
     try {
       const series = await createSeries(account.http, body, idempotencyKey);
       applyReservations(account.cache, series.items);
-      return { series };
+      const items = series.items.map((row) => getLatestCopy(account.cache, row));
+      return { series: { ...series, items } };
     } catch (error) {
       return fetchEarlierAttempt(account, error);
     }
