@@ -6,9 +6,22 @@ import {
 } from '../../api/reservations';
 import { changeSeriesStatus } from '../../api/series';
 import { applyReservations } from '../../queries/reservationCopies';
-import { isActionApplied } from '../../utils/reservations/statuses';
+import { isActionApplied, isPending } from '../../utils/reservations/statuses';
 import { useAccount } from '../account/useAccount';
 import { useScheduleMutation } from './useScheduleMutation';
+
+/** Sends a request for each row. One that is still pending is cancelled, having nothing to release. */
+async function releaseEach(http, reservations, reason) {
+  const requests = reservations.map((row) =>
+    isPending(row)
+      ? changeReservationStatus(http, row, 'cancel')
+      : changeReservationStatus(http, row, 'release', reason),
+  );
+  // After a failure the rows are read again, so no request may still be running.
+  await Promise.allSettled(requests);
+  const rows = await Promise.all(requests);
+  return { results: rows.map((reservation) => ({ reservation, error: null })) };
+}
 
 async function sendStatusChange(http, reservations, action, reason) {
   const [first] = reservations;
@@ -18,8 +31,9 @@ async function sendStatusChange(http, reservations, action, reason) {
     return { results: [{ reservation, error: null }], competingRequests };
   }
   const isOneSeries = reservations.every(({ seriesId }) => seriesId && seriesId === first.seriesId);
-  return isOneSeries
-    ? changeSeriesStatus(http, reservations, action, reason)
+  if (isOneSeries) return changeSeriesStatus(http, reservations, action, reason);
+  return action === 'release'
+    ? releaseEach(http, reservations, reason)
     : rejectReservations(http, reservations, reason);
 }
 
@@ -38,7 +52,7 @@ async function fetchFailedResults(http, reservations, error) {
 
 /**
  * A `useMutation` whose `run(reservations, reason)` changes them at the given versions: one, several
- * occurrences of one series, or for "reject" any requests. Its `data` is `{results,
+ * occurrences of one series, or for "reject" and "release" any. Its `data` is `{results,
  * competingRequests}`, with a `{reservation, error}` for each. The refusal of a single reservation
  * is the mutation's `error`. An action whose response was lost is a success, and so is its repeat.
  * @param {'approve' | 'reject' | 'cancel' | 'release'} action

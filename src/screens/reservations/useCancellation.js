@@ -18,7 +18,7 @@ export function useCancellation(action = 'cancel') {
     const changedCount = results.filter(({ error }) => !error).length;
     if (changedCount < totalCount) {
       toast.showError(t(`series.results.${action}`, { changedCount, totalCount }));
-    } else if (totalCount === 1 && isApproved(results[0].reservation)) {
+    } else if (isApproved(results[0].reservation)) {
       toast.showSuccess(t('actions.ended'));
     } else {
       toast.showSuccess(t(`series.done.${action}`, { count: totalCount }));

@@ -107,6 +107,41 @@ describe('release', () => {
   });
 });
 
+describe('ending a reservation that was extended', () => {
+  async function openEndSheet(extensionStatus) {
+    const { ana, createReservation } = await createTeam(server, { allowRelease: true });
+    await createReservation({ ...STARTING_NOW, status: 'approved' });
+    await createReservation({
+      start: STARTING_NOW.end,
+      end: '2027-01-11T12:00',
+      status: extensionStatus,
+    });
+    await server.setTime('2027-01-11T10:00:20');
+    await launchApp({ server, user: ana });
+    await press('End now');
+    return ana;
+  }
+
+  test.each(['approved', 'pending'])('an extension that is %s ends with it', async (status) => {
+    const ana = await openEndSheet(status);
+
+    await press('Yes, end it');
+
+    await screen.findByText('Reservation ended');
+    expect(await fetchValues(ana, 'status')).toEqual(['approved', 'cancelled']);
+  });
+
+  test('the owner can keep the extension', async () => {
+    const ana = await openEndSheet('approved');
+
+    await press('Keep 11:00 – 12:00', 'radio');
+    await press('Yes, end it');
+
+    await screen.findByText('Reservation ended');
+    expect(await fetchValues(ana, 'status')).toEqual(['approved', 'approved']);
+  });
+});
+
 describe('release of a series', () => {
   let ana;
 

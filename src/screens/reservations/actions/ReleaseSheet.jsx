@@ -8,11 +8,14 @@ import { Text } from '../../../components/Text';
 import { WriteNotice } from '../../../components/WriteNotice';
 import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useProfile } from '../../../hooks/account/useProfile';
+import { useOwnReservations } from '../../../hooks/reservations/useOwnReservations';
 import { useSeries } from '../../../hooks/reservations/useSeries';
 import { formatDateSpan } from '../../../i18n/formatRecurrence';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { listExtensions } from '../../../utils/reservations/listExtensions';
 import { hasStarted, isReleasable } from '../../../utils/reservations/reservationActions';
 import { compareByStart } from '../../../utils/reservations/reservationFilters';
+import { isActive } from '../../../utils/reservations/statuses';
 import { ReasonField, useReasonForm } from '../ReasonField';
 import { useCancellation } from '../useCancellation';
 
@@ -41,9 +44,29 @@ function ScopeChips({ reservation, now, includesLaterDates, onChange }) {
   );
 }
 
+/** Chooses whether `extensions` end together with the reservation that they continue. */
+function ExtensionChips({ extensions, isIncluded, onChange }) {
+  const { t, formatTimeRange } = useFormatters();
+  const range = formatTimeRange(extensions[0].start, extensions.at(-1).end);
+  return (
+    <ChipGroup role="radiogroup" aria-label={t('actions.endSheet.scope')}>
+      <Chip
+        label={t('actions.endSheet.withExtension')}
+        isSelected={isIncluded}
+        onPress={() => onChange(true)}
+      />
+      <Chip
+        label={t('actions.endSheet.keepExtension', { range })}
+        isSelected={!isIncluded}
+        onPress={() => onChange(false)}
+      />
+    </ChipGroup>
+  );
+}
+
 /**
  * Confirms the release of one reservation or of several dates of a series, or the early end of one
- * in progress. An administrator gives the owner a reason.
+ * in progress and of its owner's extensions. An administrator gives the owner a reason.
  */
 export function ReleaseSheet({ reservations, now, onClose }) {
   const formatters = useFormatters();
@@ -57,11 +80,19 @@ export function ReleaseSheet({ reservations, now, onClose }) {
   const rows = [...reservations, ...laterDates];
   const count = rows.length;
   const isEnding = hasStarted(first, now);
+  const ownRows = useOwnReservations().items ?? [];
+  // Fixed when the sheet opens, so that a row that arrives later is not released unseen.
+  const [extensions] = useState(() =>
+    isEnding && !needsReason ? listExtensions(first, ownRows.filter(isActive)) : [],
+  );
+  const [includesExtensions, setIncludesExtensions] = useState(true);
+  const endedExtensions = includesExtensions ? extensions : [];
+  const { end } = endedExtensions.at(-1) ?? first;
   const getText = (name) =>
     t(`actions.${isEnding ? 'endSheet' : 'releaseSheet'}.${name}`, { count });
 
   const confirmRelease = handleSubmit(async ({ reason }) => {
-    const { data } = await release.run(rows, reason || undefined);
+    const { data } = await release.run([...rows, ...endedExtensions], reason || undefined);
     if (data) onClose();
   });
 
@@ -76,7 +107,7 @@ export function ReleaseSheet({ reservations, now, onClose }) {
           {needsReason ? `${first.userDisplayName} · ${first.resourceName}` : first.resourceName}
         </Text>
         <Text color="secondaryText">
-          {count === 1 ? formatInterval(first.start, first.end) : formatDateSpan(rows, formatters)}
+          {count === 1 ? formatInterval(first.start, end) : formatDateSpan(rows, formatters)}
         </Text>
       </View>
       {first.seriesId && reservations.length === 1 && !isEnding && (
@@ -85,6 +116,13 @@ export function ReleaseSheet({ reservations, now, onClose }) {
           now={now}
           includesLaterDates={laterDates.length > 0}
           onChange={setLaterDates}
+        />
+      )}
+      {extensions.length > 0 && (
+        <ExtensionChips
+          extensions={extensions}
+          isIncluded={includesExtensions}
+          onChange={setIncludesExtensions}
         />
       )}
       <Text color="secondaryText">{getText('message')}</Text>

@@ -1,9 +1,9 @@
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
+import { useOwnReservations } from '../../../hooks/reservations/useOwnReservations';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { isCheckInOpen } from '../../../utils/reservations/reservationActions';
 import { CheckInButton } from '../../reservations/actions/CheckInButton';
-import { useOwnReservations } from '../useOwnReservations';
 
 /** Offers Check in while one of the user's reservations of the resource waits for it. */
 export function CheckInCard({ resourceId, now }) {

@@ -8,13 +8,13 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useOpenReservation } from '../../../hooks/reservations/useOpenReservation';
+import { useOwnReservations } from '../../../hooks/reservations/useOwnReservations';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { sizes, spacing } from '../../../theme';
 import { formatClosureSummary } from '../../../utils/reservations/closures';
 import { isPending } from '../../../utils/reservations/statuses';
 import { isSameDate } from '../../../utils/time/wallClock';
 import { ReservationActions } from '../../reservations/actions/ReservationActions';
-import { useOwnReservations } from '../useOwnReservations';
 import { findUpNext } from './upNext';
 
 /** "Now · until 11:00" or "Tomorrow · 09:00 – 10:00" */
@@ -73,8 +73,8 @@ export function UpNextCard({ now }) {
   const upNext = findUpNext(useOwnReservations().items ?? [], now);
   if (!upNext) return null;
 
-  const { reservation, moreTodayCount } = upNext;
-  const period = formatPeriod(reservation, now, formatters);
+  const { reservation, end, moreTodayCount } = upNext;
+  const period = formatPeriod({ start: reservation.start, end }, now, formatters);
   const details = formatDetails(reservation, formatters);
   const warning = getWarning(reservation, formatters);
 

@@ -1,4 +1,5 @@
-import { isCheckInOpen } from '../../../utils/reservations/reservationActions';
+import { listExtensions } from '../../../utils/reservations/listExtensions';
+import { hasStarted, isCheckInOpen } from '../../../utils/reservations/reservationActions';
 import { isApproved, isPending } from '../../../utils/reservations/statuses';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../../../utils/time/timeUnits';
 import { isSameDate } from '../../../utils/time/wallClock';
@@ -14,7 +15,8 @@ function isAhead(reservation, now) {
 /**
  * The reservation that is in progress or starts within 24 hours, and the count of the others today.
  * One that waits for a check-in comes first. `reservations` are the user's, by start.
- * @returns {{reservation: object, moreTodayCount: number} | null}
+ * @returns {{reservation: object, end: string, moreTodayCount: number} | null} For a reservation
+ *   in progress, `end` is that of its last approved extension.
  */
 export function findUpNext(reservations, now) {
   const candidates = reservations.filter(
@@ -24,6 +26,11 @@ export function findUpNext(reservations, now) {
 
   const reservation = candidates.find((row) => isCheckInOpen(row, now)) ?? candidates[0];
   const isToday = ({ start }) => Date.parse(start) <= now || isSameDate(start, now);
-  const moreTodayCount = candidates.filter((row) => row !== reservation && isToday(row)).length;
-  return { reservation, moreTodayCount };
+  const usableRows = reservations.filter((row) => isApproved(row) && !row.closure);
+  const extensions = hasStarted(reservation, now) ? listExtensions(reservation, usableRows) : [];
+  const shownRows = [reservation, ...extensions];
+  const moreTodayCount = candidates.filter(
+    (row) => !shownRows.includes(row) && isToday(row),
+  ).length;
+  return { reservation, end: shownRows.at(-1).end, moreTodayCount };
 }

@@ -28,6 +28,18 @@ test.each([
   expect(findUpNext([row], now)).toBeNull();
 });
 
+describe('with a reservation in progress that was extended', () => {
+  const rows = [createRow('11T09:00', '11T10:00'), createRow('11T10:00', '11T10:30')];
+
+  test('it ends with the extension', () => {
+    expect(findUpNext(rows, now).end).toBe('2027-01-11T10:30');
+  });
+
+  test('the extension is not counted as another reservation', () => {
+    expect(findUpNext(rows, now).moreTodayCount).toBe(0);
+  });
+});
+
 test("only today's other reservations are counted", () => {
   const rows = [
     createRow('11T10:00', '11T11:00'),

@@ -1,5 +1,5 @@
-import { useAccount } from '../../hooks/account/useAccount';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useAccount } from '../account/useAccount';
+import { usePagedQuery } from '../usePagedQuery';
 import { createOwnReservationsQuery } from '../../queries/ownReservations';
 
 /**
