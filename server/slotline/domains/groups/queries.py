@@ -1,6 +1,5 @@
 """Finds groups and their members."""
 
-from collections.abc import Iterable
 from typing import get_args
 
 from sqlalchemy import ColumnElement, func, select
@@ -42,18 +41,13 @@ async def find_group(connection: AsyncConnection, name: str) -> Group | None:
     return groups[0] if groups else None
 
 
-async def get_group_by_name(connection: AsyncConnection, name: str, field: str = "name") -> Group:
-    """Raise an error for `field` if no group has `name`."""
+async def get_group_by_name(connection: AsyncConnection, name: str) -> Group:
     group = await find_group(connection, name)
     if group is None:
         raise InvalidFieldError(
-            field, FieldErrorCode.UNKNOWN_GROUP, f"No group has the name {name!r}", {"name": name}
+            "name", FieldErrorCode.UNKNOWN_GROUP, f"No group has the name {name!r}", {"name": name}
         )
     return group
-
-
-async def get_group_ids(connection: AsyncConnection, names: Iterable[str], field: str) -> list[int]:
-    return sorted({(await get_group_by_name(connection, name, field)).id for name in names})
 
 
 async def list_group_names_by_user(connection: AsyncConnection) -> dict[int, list[str]]:
