@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.pill,
     backgroundColor: palette.card,
   },
-  halfWidth: { flexGrow: 1, minWidth: '45%' },
+  halfWidth: { flexGrow: 1, minWidth: '48%' },
   narrowPadding: { paddingHorizontal: spacing.sm },
   round: { minWidth: 38, alignSelf: 'center', paddingHorizontal: 0 },
   selected: { borderColor: palette.barApproved, backgroundColor: palette.brand },

@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsNarrow } from './useIsNarrow';
 
 /** Fills the space of absent content, and announces a failure. `children` hold the next action. */
 export function EmptyState({ icon, tone, title, message, children }) {
+  const isNarrow = useIsNarrow();
   useAnnouncement(tone === 'danger' || tone === 'warning' ? [title, message] : []);
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={72} />
+    <View style={[styles.container, isNarrow && styles.narrowContainer]}>
+      <IconTile icon={icon} tone={tone} size={isNarrow ? sizes.tile : 72} />
       <View style={styles.texts}>
         <Text variant="heading" style={styles.text}>
           {title}
@@ -35,6 +37,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
+  // Under a tall header on a small phone, the title still shows without scrolling.
+  narrowContainer: { gap: spacing.md, paddingVertical: spacing.sm },
   texts: { gap: spacing.xs },
   text: { textAlign: 'center' },
 });

@@ -79,7 +79,8 @@ export function TextField({
 const useStyles = createThemedStyles((palette) => ({
   frameWithAccessory: { paddingRight: spacing.xs },
   input: {
-    ...textStyles.input,
+    // No line height, with which iOS draws the text of a single-line input off centre.
+    fontSize: textStyles.input.fontSize,
     flex: 1,
     minWidth: 0,
     minHeight: sizes.control - 2,

@@ -8,7 +8,7 @@ export const textStyles = {
   display: { fontSize: 30, lineHeight: 36, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: '700' },
-  input: { fontSize: 16 },
+  input: { fontSize: 16, lineHeight: 22 },
   body: { fontSize: 15, lineHeight: 21 },
   label: { fontSize: 15, lineHeight: 21, fontWeight: '500' },
   strong: { fontSize: 15, lineHeight: 21, fontWeight: '700' },

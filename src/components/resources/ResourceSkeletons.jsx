@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../theme';
 import { Card } from '../Card';
 import { Skeleton, SkeletonBlock, SkeletonRow } from '../Skeleton';
+import { useIsNarrow } from '../useIsNarrow';
 
 /** Takes the height of a DayBar, so that the list does not move when the bars arrive. */
 export function DayBarSkeleton() {
@@ -23,10 +24,11 @@ export function ResourceListSkeleton() {
 
 /** The search field, the view switch, the filters and the cards of the Resources tab. */
 export function ResourcesTabSkeleton() {
+  const isNarrow = useIsNarrow();
   return (
     <Skeleton>
       <SkeletonBlock height={sizes.touchTarget} borderRadius={radii.lg} />
-      <SkeletonBlock height={sizes.touchTarget} borderRadius={radii.md} />
+      {!isNarrow && <SkeletonBlock height={sizes.touchTarget} borderRadius={radii.md} />}
       <SkeletonBlock width="70%" height={36} borderRadius={radii.pill} />
       {[0, 1, 2].map((index) => (
         <Card key={index}>

@@ -4,10 +4,14 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 
 /** Stands in for the resources when the search or the filters exclude all of them. */
-export function NoMatchState({ onClear }) {
+export function NoMatchState({ isSearching, onClear }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="magnify" title={t('resources.noMatch')} message={t('resources.noMatchHint')}>
+    <EmptyState
+      icon="magnify"
+      title={t('resources.noMatch')}
+      message={t(isSearching ? 'resources.noMatchHint' : 'resources.noFilterMatchHint')}
+    >
       <Button isCompact variant="secondary" label={t('resources.clearFilters')} onPress={onClear} />
     </EmptyState>
   );

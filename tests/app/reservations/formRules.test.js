@@ -90,7 +90,7 @@ describe('for a time that is taken', () => {
     await press('Back');
 
     expect(await screen.findByRole('button', { name: 'Waitlist' })).toHaveAccessibilityValue({
-      text: '1 time',
+      text: '1 time slot',
     });
   });
 

@@ -1,8 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DayBar } from '../../../components/DayBar';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { spacing } from '../../../theme';
 import { toDateString } from '../../../utils/time/wallClock';
 
 /** The day bar of `date`, and a second one when `selection` ends on a later day. */
@@ -15,7 +16,7 @@ export function SelectionBars({ date, availability, selection, now }) {
   return dates.map((barDate) => (
     <View key={barDate}>
       {dates.length > 1 && (
-        <Text aria-hidden variant="caption" color="secondaryText">
+        <Text aria-hidden variant="caption" color="secondaryText" style={styles.date}>
           {formatDay(barDate)}
         </Text>
       )}
@@ -23,3 +24,7 @@ export function SelectionBars({ date, availability, selection, now }) {
     </View>
   ));
 }
+
+const styles = StyleSheet.create({
+  date: { marginBottom: spacing.xs },
+});

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { ChipScroller } from '../../../components/ChipScroller';
-import { LinkRow } from '../../../components/LinkRow';
-import { radii, spacing } from '../../../theme';
+import { LinkCard } from '../../../components/LinkCard';
+import { spacing } from '../../../theme';
 import { MONTH_COUNTS } from '../../../utils/reservations/reservationFilters';
 import { ResourcePicker } from '../picker/ResourcePicker';
 
@@ -40,14 +39,17 @@ export function FilterBar({ filters, resources, onChange, onOpenAllMine }) {
           />
         ))}
       </ChipGroup>
-      <Card style={styles.link}>
-        <LinkRow icon="history" label={t('reservations.allMine.link')} onPress={onOpenAllMine} />
-      </Card>
+      <LinkCard
+        icon="history"
+        label={t('reservations.allMine.link')}
+        onPress={onOpenAllMine}
+        style={styles.link}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { marginBottom: spacing.xs },
-  link: { marginTop: spacing.sm, paddingVertical: 10, borderRadius: radii.lg },
+  link: { marginTop: spacing.sm },
 });

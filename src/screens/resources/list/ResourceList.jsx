@@ -101,7 +101,9 @@ export function ResourceList({ resources, filters, query, dayQuery, now, viewSwi
         />
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={<NoMatchState onClear={clearSearchAndFilters} />}
+      ListEmptyComponent={
+        <NoMatchState isSearching={isSearching} onClear={clearSearchAndFilters} />
+      }
     />
   );
 }

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '../../../components/Card';
-import { LinkRow } from '../../../components/LinkRow';
+import { LinkCard } from '../../../components/LinkCard';
 import { useWaitlist } from '../../../hooks/reservations/useWaitlist';
-import { radii, spacing } from '../../../theme';
 
 /** Leads to the Waitlist screen while the user waits for a time. */
 export function WaitlistLink({ now }) {
@@ -14,17 +11,11 @@ export function WaitlistLink({ now }) {
   const { entries } = useWaitlist(now);
   if (entries.length === 0) return null;
   return (
-    <Card style={styles.card}>
-      <LinkRow
-        icon="bell-ring-outline"
-        label={t('waitlist.title')}
-        value={t('waitlist.entryCount', { count: entries.length })}
-        onPress={() => navigation.navigate('Waitlist')}
-      />
-    </Card>
+    <LinkCard
+      icon="bell-ring-outline"
+      label={t('waitlist.title')}
+      value={t('waitlist.entryCount', { count: entries.length })}
+      onPress={() => navigation.navigate('Waitlist')}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm, borderRadius: radii.lg },
-});

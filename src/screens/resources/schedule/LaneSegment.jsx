@@ -39,7 +39,7 @@ export function GapSegment({ segment, isToday, isDisabled, onPress }) {
   const widthRef = useRef(0);
   const fractionRef = useRef(undefined);
 
-  function rememberPosition({ nativeEvent: { locationX } }) {
+  function recordPosition({ nativeEvent: { locationX } }) {
     const fraction = locationX / widthRef.current;
     fractionRef.current = Number.isFinite(fraction) ? fraction : undefined;
   }
@@ -56,7 +56,7 @@ export function GapSegment({ segment, isToday, isDisabled, onPress }) {
       accessibilityHint={formatters.t('resources.gap.hint')}
       disabled={isDisabled}
       onLayout={({ nativeEvent }) => (widthRef.current = nativeEvent.layout.width)}
-      onPressIn={rememberPosition}
+      onPressIn={recordPosition}
       onPress={handlePress}
       style={({ pressed }) => [styles.block, pressed && styles.pressedGap]}
     />

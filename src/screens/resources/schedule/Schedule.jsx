@@ -147,7 +147,7 @@ export function Schedule({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  header: { gap: spacing.sm, marginBottom: spacing.md },
+  header: { gap: spacing.md, marginBottom: spacing.md },
   cell: {
     paddingHorizontal: spacing.lg,
     borderLeftWidth: 1,

@@ -48,6 +48,14 @@ function listClosures({ closed }) {
   ];
 }
 
+/** Ends `segment` where one of `bookings` covers the rest of it, so that its label stays in view. */
+function trimCoveredEnd(segment, bookings) {
+  const visibleWidths = bookings
+    .filter(({ left, end }) => left > segment.left && end >= segment.end)
+    .map(({ left }) => left - segment.left);
+  return { ...segment, width: Math.min(segment.width, ...visibleWidths) };
+}
+
 /**
  * What one lane shows, in time order: `{type, start, end, left, width}` with the position in
  * percent of `axis`. `type` is "closed", "gap", "pending" or "approved". The other properties are
@@ -66,12 +74,14 @@ export function listLaneSegments({ date, axis, availability, limits, now }) {
     });
   const { resourceId } = availability;
   const parseTimes = (interval) => ({ ...interval, resourceId, ...toTimeRange(interval) });
+  const pending = createSegments('pending', availability.pending.map(parseTimes));
+  const approved = createSegments('approved', availability.approved.map(parseTimes));
 
   return [
     ...createSegments('closed', listClosures(availability)),
     ...createSegments('gap', findFreeGaps({ date, availability, limits, now })),
-    ...createSegments('pending', availability.pending.map(parseTimes)),
-    ...createSegments('approved', availability.approved.map(parseTimes)),
+    ...pending.map((segment) => trimCoveredEnd(segment, [...pending, ...approved])),
+    ...approved,
   ].sort((a, b) => a.start - b.start);
 }
 

@@ -27,6 +27,28 @@ describe('computeAxis', () => {
   });
 });
 
+describe('the width of a pending request from 11:00 to 17:00', () => {
+  function getWidth(laterRequest) {
+    const pending = [{ start: '2027-01-12T11:00', end: '2027-01-12T17:00' }, laterRequest];
+    const segments = listLaneSegments({
+      date: '2027-01-12',
+      axis: DAYTIME_AXIS,
+      availability: { ...createAvailability([]), pending },
+      limits,
+      now: Date.parse('2027-01-11T09:30'),
+    });
+    return segments.find(({ type }) => type === 'pending').width;
+  }
+
+  test('ends where a later request covers the rest of it', () => {
+    expect(getWidth({ start: '2027-01-12T14:00', end: '2027-01-12T18:00' })).toBe(25);
+  });
+
+  test('is whole around a request inside it', () => {
+    expect(getWidth({ start: '2027-01-12T14:00', end: '2027-01-12T15:00' })).toBe(50);
+  });
+});
+
 describe('getSlotAt', () => {
   function getStartTime({ date = '2027-01-12', approved = [], fraction }) {
     const options = { date, axis: DAYTIME_AXIS };
