@@ -40,6 +40,11 @@ export class ApiError extends Error {
   get isOutcomeUnknown() {
     return this.isOfflineCause || this.status >= 500;
   }
+
+  /** Whether to ask for the outcome at once. After a timeout, the user would wait as long again. */
+  get needsOutcomeCheck() {
+    return this.isOutcomeUnknown && this.code !== 'timeout';
+  }
 }
 
 /** Whether a query's `error` means that the user may no longer see its data, or a copy of it. */

@@ -39,8 +39,7 @@ async function sendStatusChange(http, reservations, action, reason) {
 
 /** Reads the rows of a change that failed with `error`, which this or an earlier attempt may have made. */
 async function fetchFailedResults(http, reservations, error) {
-  // After a timeout, the user would wait as long again.
-  const mayBeApplied = error.status === 409 || (error.isOutcomeUnknown && error.code !== 'timeout');
+  const mayBeApplied = error.status === 409 || error.needsOutcomeCheck;
   if (!mayBeApplied) throw error;
 
   const ids = reservations.map(({ id }) => id);

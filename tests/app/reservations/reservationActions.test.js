@@ -219,6 +219,16 @@ describe('check-in', () => {
     expect(await screen.findByText('Checked in at 09:30')).toBeOnTheScreen();
   });
 
+  test('a check-in whose response was lost is not reported as a failure', async () => {
+    const { app } = await launchInstantBooking({ resourceValues, times: STARTING_NOW });
+    app.loseNextResponse('POST');
+
+    await press('Check in');
+
+    await screen.findByText('Checked in at 09:30');
+    expect(screen.queryByText('The server is unreachable')).not.toBeOnTheScreen();
+  });
+
   test('it is not offered before it opens', async () => {
     await launchInstantBooking({ resourceValues });
 

@@ -15,10 +15,14 @@ export function useAvailableActions(reservation, now) {
   return listAvailableActions(reservation, { isOwner, isAdministrator }, now);
 }
 
-/** `run(reservationId)` checks in. The server accepts a repeat. */
+/** `run(reservationId)` checks in. The server accepts a repeat, which replaces a lost response. */
 export function useCheckIn() {
   return useScheduleMutation(async ({ http, cache }, reservationId) => {
-    applyReservation(cache, await checkInReservation(http, reservationId));
+    const reservation = await checkInReservation(http, reservationId).catch((error) => {
+      if (!error.needsOutcomeCheck) throw error;
+      return checkInReservation(http, reservationId);
+    });
+    applyReservation(cache, reservation);
   });
 }
 
