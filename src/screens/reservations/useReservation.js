@@ -1,7 +1,7 @@
-import { useCachedReservation } from '../../hooks/reservations/useCachedReservation';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { createReservationQuery } from '../../queries/reservations';
 import { isAccessLost } from '../../stores/createQueryCache';
+import { useCachedReservation } from './useCachedReservation';
 
 /**
  * One reservation with its history. Until it loads, `data` is the row of a cached list, which has

@@ -9,7 +9,6 @@ import { WriteNotice } from '../../../components/WriteNotice';
 import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useOwnReservations } from '../../../hooks/reservations/useOwnReservations';
-import { useSeries } from '../../../hooks/reservations/useSeries';
 import { formatDateSpan } from '../../../i18n/formatRecurrence';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { listExtensions } from '../../../utils/reservations/listExtensions';
@@ -18,6 +17,7 @@ import { compareByStart } from '../../../utils/reservations/reservationFilters';
 import { isActive } from '../../../utils/reservations/statuses';
 import { ReasonField, useReasonForm } from '../ReasonField';
 import { useCancellation } from '../useCancellation';
+import { useSeries } from '../useSeries';
 
 /** Chooses between one date of a series and its rest. `onChange` receives the added occurrences. */
 function ScopeChips({ reservation, now, includesLaterDates, onChange }) {

@@ -5,11 +5,11 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { WriteNotice } from '../../../components/WriteNotice';
 import { useIsOffline } from '../../../hooks/account/useAccount';
-import { useSeries } from '../../../hooks/reservations/useSeries';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { isFinalStatusError } from '../../../utils/reservations/reservationAccess';
 import { isPending } from '../../../utils/reservations/statuses';
 import { useCancellation } from '../useCancellation';
+import { useSeries } from '../useSeries';
 
 /** The button for every pending occurrence of a series. It is absent when only one is left. */
 function CancelSeriesButton({ seriesId, onPress, ...props }) {

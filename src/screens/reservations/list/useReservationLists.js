@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useAccount } from '../../../hooks/account/useAccount';
-import { useCachedReservation } from '../../../hooks/reservations/useCachedReservation';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { readCachedLists, selectListEntries } from '../../../queries/reservationCopies';
 import {
@@ -18,6 +17,7 @@ import {
   matchesScope,
   startsBefore,
 } from '../../../utils/reservations/reservationFilters';
+import { useCachedReservation } from '../useCachedReservation';
 import { coversWindow, mergeReservationLists } from './mergeReservationLists';
 
 /** All cached lists, their rows and the time of the latest response; null if disabled or empty. */

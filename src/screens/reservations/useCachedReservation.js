@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
+import { useAccount } from '../../hooks/account/useAccount';
 import { findCachedReservation } from '../../queries/reservationCopies';
-import { useAccount } from '../account/useAccount';
 
 /** The latest copy of a reservation in any cached result, or undefined. It makes no request. */
 export function useCachedReservation(reservationId) {

@@ -1,5 +1,5 @@
+import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { createSeriesQuery } from '../../queries/series';
-import { useCachedQuery } from '../useCachedQuery';
 
 /** `data` holds the series' `recurrence`, and in `items` the occurrences that the user may see. */
 export function useSeries(seriesId) {
