@@ -79,7 +79,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: palette.divider },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
 }));
