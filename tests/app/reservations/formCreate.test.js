@@ -6,29 +6,15 @@ import {
   fetchOwnReservations,
   fillField,
   launchApp,
-  openNewForm,
   openTab,
   press,
   setPickerValue,
   setTimes,
   setUpServer,
 } from '../../support';
+import { launchNewForm, saveForm } from './newForm';
 
 const server = setUpServer();
-
-async function launchNewForm({ resourceValues, createData, ...options } = {}) {
-  const team = await createTeam(server, resourceValues);
-  await createData?.(team);
-  const app = await launchApp({ server, user: team.ana, ...options });
-  await openNewForm();
-  await app.waitForRequests();
-  return { app, ...team };
-}
-
-async function saveForm() {
-  await press('Save');
-  await screen.findByText('Request sent');
-}
 
 describe('with the resource picker', () => {
   async function launchPickerForm(resourceValues) {
@@ -65,7 +51,7 @@ describe('with the resource picker', () => {
 });
 
 test('an end before the start offers the next day', async () => {
-  const { ana } = await launchNewForm();
+  const { ana } = await launchNewForm(server);
   await setTimes('2027-01-12', '23:30', '00:30');
   await setPickerValue('End date', '2027-01-12');
 
@@ -76,7 +62,7 @@ test('an end before the start offers the next day', async () => {
 });
 
 test('a duration below the configured minimum states that minimum', async () => {
-  await launchNewForm({ createData: () => server.setSetting('min_minutes', 30) });
+  await launchNewForm(server, { createData: () => server.setSetting('min_minutes', 30) });
 
   await setTimes('2027-01-12', '10:00', '10:20');
 
@@ -84,7 +70,7 @@ test('a duration below the configured minimum states that minimum', async () => 
 });
 
 test('a duration chip sets the end', async () => {
-  await launchNewForm();
+  await launchNewForm(server);
   await setPickerValue('Start', '10:00');
 
   await press(/^1\sh 30\smin$/, 'radio');
@@ -95,7 +81,7 @@ test('a duration chip sets the end', async () => {
 });
 
 test('a description over 500 characters blocks Save', async () => {
-  const { app } = await launchNewForm();
+  const { app } = await launchNewForm(server);
 
   await fillField('Description (optional)', 'ș'.repeat(501));
   await press('Save');
@@ -105,7 +91,7 @@ test('a description over 500 characters blocks Save', async () => {
 });
 
 test('an overlap with a pending request is noted before saving', async () => {
-  await launchNewForm({
+  await launchNewForm(server, {
     createData: ({ createReservation, radu }) => createReservation({ user: radu }),
   });
 
@@ -115,7 +101,7 @@ test('an overlap with a pending request is noted before saving', async () => {
 });
 
 test("an overlap with the member's own request says that it is theirs", async () => {
-  await launchNewForm({ createData: ({ createReservation }) => createReservation() });
+  await launchNewForm(server, { createData: ({ createReservation }) => createReservation() });
 
   await setTimes('2027-01-12', '10:30', '11:30');
 
@@ -128,7 +114,7 @@ describe('the description', () => {
   }
 
   test('is hidden from other members', async () => {
-    const { radu } = await launchNewForm();
+    const { radu } = await launchNewForm(server);
     await fillField('Description (optional)', 'Interview');
 
     await saveForm();
@@ -137,7 +123,7 @@ describe('the description', () => {
   });
 
   test('is shown to them with "Show to everyone"', async () => {
-    const { radu } = await launchNewForm();
+    const { radu } = await launchNewForm(server);
     await fillField('Description (optional)', 'Team lunch');
 
     fireEvent(screen.getByLabelText('Show to everyone'), 'valueChange', true);
@@ -151,7 +137,7 @@ describe('after the server refuses an overlap', () => {
   const CARD_OFFSET = 140;
 
   async function launchRefusedForm() {
-    const context = await launchNewForm({
+    const context = await launchNewForm(server, {
       createData: ({ createReservation, radu }) =>
         createReservation({ user: radu, status: 'approved' }),
     });
@@ -187,7 +173,7 @@ describe('around a DST change', () => {
   beforeEach(() => server.setTime('2027-03-22T09:00'));
 
   test('02:30–04:30 on the night that the clocks go forward is saved as 60 minutes', async () => {
-    const { ana } = await launchNewForm();
+    const { ana } = await launchNewForm(server);
 
     await setTimes('2027-03-28', '02:30', '04:30');
     await saveForm();
@@ -198,7 +184,7 @@ describe('around a DST change', () => {
   });
 
   test('02:30–04:30 on the night that the clocks go back is refused as too long', async () => {
-    await launchNewForm();
+    await launchNewForm(server);
 
     await setTimes('2027-10-31', '02:30', '04:30');
 
@@ -206,7 +192,7 @@ describe('around a DST change', () => {
   });
 
   test('a local time that does not exist is reported and not saved', async () => {
-    const { app } = await launchNewForm();
+    const { app } = await launchNewForm(server);
 
     await setTimes('2027-03-28', '03:30', '05:00');
     await press('Save');
@@ -217,126 +203,11 @@ describe('around a DST change', () => {
   });
 
   test('a later date is saved with its own UTC offset', async () => {
-    const { ana } = await launchNewForm();
+    const { ana } = await launchNewForm(server);
 
     await setTimes('2027-03-29', '09:00', '10:00');
     await saveForm();
 
     expect(await fetchOwnReservations(ana)).toMatchObject([{ start: '2027-03-29T06:00:00Z' }]);
-  });
-});
-
-test('a double tap on Save sends one request', async () => {
-  const { app } = await launchNewForm();
-
-  await Promise.all([press('Save'), press('Save')]);
-  await screen.findByText('Request sent');
-
-  expect(app.listRequests('POST /reservations')).toHaveLength(1);
-});
-
-test('saving again after a lost response creates one reservation', async () => {
-  const { app, ana } = await launchNewForm();
-  app.loseNextResponse('POST');
-  await press('Save');
-  await screen.findByText('Saving again will not create a duplicate.');
-  await app.advanceTime(2000);
-
-  await saveForm();
-
-  expect(await fetchOwnReservations(ana)).toHaveLength(1);
-});
-
-test('saving again says that the first request has since been rejected', async () => {
-  const { app, ana, resource } = await launchNewForm();
-  app.loseNextResponse('POST');
-  await press('Save');
-  await screen.findByText('Saving again will not create a duplicate.');
-  const [request] = await fetchOwnReservations(ana);
-  await server.changeStatus(request, { resource, status: 'rejected' });
-  await app.advanceTime(2000);
-  await app.waitForRequests();
-
-  await press('Save');
-
-  expect(
-    await screen.findByText('Your earlier attempt was saved, but has since been rejected'),
-  ).toBeOnTheScreen();
-});
-
-describe('a form that is changed after a lost response', () => {
-  async function saveChangedForm() {
-    const { app, ana } = await launchNewForm();
-    app.loseNextResponse('POST');
-    await press('Save');
-    await screen.findByText('Saving again will not create a duplicate.');
-    await app.advanceTime(2000);
-    await setPickerValue('Start', '14:00');
-    await press('Save');
-    await screen.findByText('Your earlier attempt was saved');
-    return ana;
-  }
-
-  test('creates no second request', async () => {
-    const ana = await saveChangedForm();
-
-    expect(await fetchOwnReservations(ana)).toMatchObject([{ start: '2027-01-11T07:45:00Z' }]);
-  });
-
-  test('can apply its changes to the first request', async () => {
-    const ana = await saveChangedForm();
-
-    await press('Apply my changes to it');
-    await screen.findByText('Changes saved');
-
-    expect(await fetchOwnReservations(ana)).toMatchObject([{ start: '2027-01-11T12:00:00Z' }]);
-  });
-});
-
-test('Save is disabled offline, with the reason', async () => {
-  const { app } = await launchNewForm();
-
-  await app.setConnected(false);
-
-  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-  expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
-});
-
-test('the first save asks for the notification permission', async () => {
-  const { app } = await launchNewForm({ permission: 'undetermined' });
-
-  await saveForm();
-
-  await waitFor(async () => expect(await app.notifications.getPermission()).toBe('granted'));
-});
-
-describe('going back', () => {
-  test('leaves an untouched form at once', async () => {
-    await launchNewForm();
-
-    await press('Back');
-
-    await waitFor(() => expect(screen.queryByText('New reservation')).not.toBeOnTheScreen());
-  });
-
-  test('after a lost response, does not claim that nothing was saved', async () => {
-    const { app } = await launchNewForm();
-    await fillField('Description (optional)', 'Quarter review');
-    app.loseNextResponse('POST');
-    await press('Save');
-    await screen.findByText('Saving again will not create a duplicate.');
-
-    await press('Back');
-
-    expect(await screen.findByText(/^An earlier attempt got no answer/)).toBeOnTheScreen();
-  });
-
-  test('asks before discarding a description', async () => {
-    await launchNewForm();
-    await fillField('Description (optional)', 'Quarter review');
-
-    await press('Back');
-
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
