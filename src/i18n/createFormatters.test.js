@@ -74,7 +74,9 @@ test("a user's text in an error is not interpolated", () => {
 test('a long maximum is also stated in days', () => {
   const error = { code: 'duration_above_maximum', params: { maxMinutes: 4320 } };
 
-  expect(english.formatFieldError(error)).toBe('Too long: the limit is 3 days (4320 minutes)');
+  expect(replaceFixedSpaces(english.formatFieldError(error))).toBe(
+    'Too long: the limit is 3 days (4320 minutes)',
+  );
 });
 
 test("opening hours are stated for the device's day and zone", () => {

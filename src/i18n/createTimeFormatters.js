@@ -113,7 +113,7 @@ export function createTimeFormatters({ t, language, is24Hour }) {
       const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
       const minutes = totalMinutes % MINUTES_PER_HOUR;
       const parts = [];
-      if (days) parts.push(t('time.days', { count: days }));
+      if (days) parts.push(t('time.days', { count: days }).replaceAll(' ', '\u00a0'));
       if (hours) parts.push(`${hours}\u00a0h`);
       if (minutes || totalMinutes === 0) parts.push(`${minutes}\u00a0min`);
       return parts.join(' ');
