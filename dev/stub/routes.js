@@ -92,7 +92,7 @@ function markRead(request) {
 }
 
 const ROUTES = {
-  'GET /health': () => ({ service: 'slotline', version: '1.0.0', apiVersion: 1 }),
+  'GET /health': () => ({ service: 'slotline', version: '1.1.0', apiVersion: 1 }),
   'POST /login': ({ data, user }) => createSession(data, user),
   'POST /logout': () => {},
   'GET /me': ({ user }) => user,

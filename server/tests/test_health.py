@@ -15,7 +15,7 @@ async def request_readiness(settings, database_url):
 async def test_health_identifies_the_server(client):
     response = await client.get("/health")
 
-    assert response.json() == {"service": "slotline", "version": "1.0.0", "apiVersion": 1}
+    assert response.json() == {"service": "slotline", "version": "1.1.0", "apiVersion": 1}
 
 
 async def test_ready_returns_200_when_migrated(client):
