@@ -175,3 +175,13 @@ def test_exception_that_could_belong_to_two_series_is_refused():
 
     with pytest.raises(InvalidFileError, match="same UID"):
         convert_content(build_calendar(*series, moved))
+
+
+@pytest.mark.parametrize("year", [1969, 2200])
+def test_single_event_outside_the_supported_years_is_refused(year):
+    event = build_event(f"DTSTART:{year}0322T090000Z", f"DTEND:{year}0322T100000Z")
+
+    with pytest.raises(InvalidFileError) as error:
+        convert_content(build_calendar(event))
+
+    assert [problem.code for problem in error.value.problems] == ["invalid_time"]

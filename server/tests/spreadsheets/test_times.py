@@ -62,3 +62,7 @@ def test_doubtful_time_is_refused_with_its_cause(text, date_order, expected_code
         parse_as_utc(text, date_order)
 
     assert raised.value.problem.code == expected_code
+
+
+def test_two_digit_year_from_70_is_in_the_last_century():
+    assert parse_as_utc("25.03.99 09:00") == "1999-03-25 07:00"

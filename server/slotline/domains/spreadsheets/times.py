@@ -71,7 +71,8 @@ def _parse_date(text: str, date_order: DateOrder | None) -> date:
     first, second, third = map(int, match.groups())
     if len(match[1]) == 4:
         return date(first, second, third)
-    year = third if len(match[3]) == 4 else 2000 + third
+    # Two digits name one of the hundred years from the first supported one.
+    year = third if len(match[3]) == 4 else MIN_TIME.year + (third - MIN_TIME.year) % 100
     if date_order is None and first != second and max(first, second) <= 12:
         raise InvalidCellError("ambiguous_date", value=text)
     is_day_first = date_order == "day-first" if date_order else first > 12

@@ -128,6 +128,8 @@ def _parse_event(content: bytes) -> Any:
             raise InvalidCellError("unknown_time_zone", value=zone_name)
     if event.end < event.start:
         raise InvalidCellError("not_after_start")
+    if not event.rrules and not FIRST_YEAR <= event.start.year <= LAST_YEAR:
+        raise InvalidCellError("invalid_time", value=event.start.isoformat())
     for rule in event.rrules:
         _check_rule(rule)
     return event
