@@ -37,7 +37,8 @@ export function createNotificationDelivery({ runtime, account }) {
       if (slot) {
         cache.invalidateGroups(queryGroups.waitlist);
       } else if (threadId) {
-        if (!messageIds.includes(item.refId)) cache.invalidateQuery([queryGroups.messages, threadId]);
+        if (!messageIds.includes(item.refId))
+          cache.invalidateQuery([queryGroups.messages, threadId]);
       } else if (!reservationIds.includes(item.refId)) {
         cache.invalidateGroups(...scheduleGroups);
       }
