@@ -4,7 +4,7 @@ import itertools
 from types import SimpleNamespace
 
 from passlib.hash import bcrypt_sha256
-from sqlalchemy import delete, func, insert, select, text, update
+from sqlalchemy import func, insert, select, text, update
 
 from slotline.domains.accounts.sessions import create_session
 from slotline.domains.organisation.service import save_setting
@@ -21,8 +21,9 @@ PASSWORD_HASH = bcrypt_sha256.using(rounds=4).hash(PASSWORD)
 
 async def delete_all_rows(database):
     async with database.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            await connection.execute(delete(table))
+        # One statement, because every test runs this.
+        deletes = "".join(f"DELETE FROM {table.name};" for table in metadata.sorted_tables[::-1])
+        await connection.execute(text(f"DO $$ BEGIN {deletes} END $$"))
 
 
 class Factory:

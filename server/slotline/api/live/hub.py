@@ -10,6 +10,9 @@ from uuid import UUID
 
 MAX_SOCKETS_PER_USER = 10
 MAX_QUEUED_EVENTS = 100
+# Every write is broadcast, so a burst of them on many sockets would leave no CPU for requests.
+MAX_BROADCAST_SENDS = 10_000
+BUDGET_SECONDS = 2
 RESYNC_EVENT = json.dumps({"type": "resync"})
 
 
@@ -36,7 +39,14 @@ class Subscription:
 
 
 class SocketHub:
-    def __init__(self) -> None:
+    def __init__(
+        self, max_broadcast_sends: int = MAX_BROADCAST_SENDS, budget_seconds: float = BUDGET_SECONDS
+    ) -> None:
+        self._max_broadcast_sends = max_broadcast_sends
+        self._budget_seconds = budget_seconds
+        self._budget_timer: asyncio.TimerHandle | None = None
+        self._broadcast_send_count = 0
+        self._has_dropped_broadcast = False
         self._subscriptions_by_user: dict[int, set[Subscription]] = {}
 
     @contextmanager
@@ -66,5 +76,20 @@ class SocketHub:
             subscription.enqueue_event(event)
 
     def send_to_all(self, event: str) -> None:
+        """Past the period's budget, drop `event` and send one resync when the period ends."""
+        if self._budget_timer is None:
+            loop = asyncio.get_running_loop()
+            self._budget_timer = loop.call_later(self._budget_seconds, self._renew_budget)
+        if self._broadcast_send_count >= self._max_broadcast_sends:
+            self._has_dropped_broadcast = True
+            return
         for subscription in self.list_subscriptions():
             subscription.enqueue_event(event)
+            self._broadcast_send_count += 1
+
+    def _renew_budget(self) -> None:
+        self._budget_timer = None
+        self._broadcast_send_count = 0
+        if self._has_dropped_broadcast:
+            self._has_dropped_broadcast = False
+            self.send_to_all(RESYNC_EVENT)

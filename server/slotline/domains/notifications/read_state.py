@@ -6,7 +6,7 @@ from sqlalchemy import (
     ColumnElement,
     Update,
     bindparam,
-    exists,
+    func,
     select,
     union,
     update,
@@ -43,16 +43,14 @@ _PUBLISH_READ = build_notify_call(
 )
 
 _changed = aliased(ReservationRow)
-_occurrence = aliased(ReservationRow)
 _IS_CHANGED = filter_by_id_parameter(_changed.id, "reservation_ids")
 # The notification of a series refers to its first occurrence, which may not be among the changed.
 _SETTLED_REQUEST_IDS = union(
     select(_changed.id).where(_IS_CHANGED, _changed.series_id.is_(None)),
-    select(_occurrence.id)
-    .join_from(_changed, _occurrence, _occurrence.series_id == _changed.series_id)
-    .where(
-        _IS_CHANGED, ~exists().where(ReservationRow.series_id == _changed.series_id, IS_PENDING)
-    ),
+    select(func.unnest(func.array_agg(ReservationRow.id)))
+    .where(ReservationRow.series_id.in_(select(_changed.series_id).where(_IS_CHANGED)))
+    .group_by(ReservationRow.series_id)
+    .having(~func.bool_or(IS_PENDING)),
 )
 _MARK_REQUESTS_READ = build_read_update(
     IS_REQUEST, NotificationRow.ref_id.in_(_SETTLED_REQUEST_IDS)
