@@ -109,11 +109,45 @@ async def test_address_signs_in_with_a_filter_on_the_username(open_client):
         assert (await log_in_as_radu(client, username="radu@example.test")).status_code == 200
 
 
-async def test_every_spelling_shares_the_throttle(open_client):
+async def test_wrong_passwords_are_throttled(open_client):
+    async with open_client(max_password_failures=1) as client:
+        await log_in(client, "radu", "wrong password")
+
+        assert get_error(await log_in_as_radu(client)) == (429, "rate_limited")
+
+
+async def test_correct_password_resets_the_count(open_client):
+    async with open_client(max_password_failures=1) as client:
+        assert [(await log_in_as_radu(client)).status_code for _ in range(3)] == [200] * 3
+
+
+async def test_count_does_not_link_an_email_address_to_its_username(open_client):
     async with open_client(max_password_failures=1) as client:
         await log_in(client, "radu@example.test", "wrong password")
 
-        assert get_error(await log_in_as_radu(client)) == (429, "rate_limited")
+        assert get_error(await log_in(client, "radu", "wrong password")) == INVALID_CREDENTIALS
+
+
+@pytest.mark.parametrize(("failure_count", "expected_status"), [(1, 200), (2, 401)])
+async def test_further_spellings_allow_no_further_guesses(
+    open_client, failure_count, expected_status
+):
+    async with open_client(max_password_failures=1) as client:
+        # The directory matches full-width letters with ordinary ones.
+        for username in ["\uff52adu", "r\uff41du"][:failure_count]:
+            await log_in(client, username, "wrong password")
+
+        assert (await log_in_as_radu(client)).status_code == expected_status
+
+
+async def test_directory_password_does_not_reset_the_count_of_a_local_account(
+    open_client, slapd, member
+):
+    slapd.add_person("Other", uid="other", mail=member.username)
+    async with open_client(max_password_failures=1) as client:
+        await log_in(client, member.username, DIRECTORY_PASSWORD)
+
+        assert get_error(await log_in(client)) == (429, "rate_limited")
 
 
 @pytest.mark.parametrize("username", ["radu", "radu@example.test"])
@@ -168,6 +202,16 @@ async def test_local_account_signs_in_during_an_outage(client, slapd, member):
     slapd.stop()
 
     assert (await log_in(client)).status_code == 200
+
+
+@pytest.mark.parametrize("username", ["member1", "radu", "nobody"])
+async def test_outage_answers_wrong_passwords_alike(open_client, slapd, member, username):
+    slapd.stop()
+
+    async with open_client(max_password_failures=1) as client:
+        responses = [await log_in(client, username, "wrong password") for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [503, 429]
 
 
 @pytest.mark.parametrize("scheme", ["ldap", "ldaps"])

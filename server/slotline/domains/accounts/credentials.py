@@ -107,11 +107,12 @@ async def store_credential(
         update(UserRow)
         .where(UserRow.id == user_id)
         .values(**credential.build_columns(), password_changed_at=now)
-        .returning(UserRow.username)
+        .returning(UserRow.username, UserRow.email)
     )
     await revoke_access(transaction, [user_id], now, except_session_id=except_session_id)
     await revoke_password_links(transaction, [user_id])
-    await clear_attempts(transaction, result.scalar_one())
+    for name in filter(None, result.one()):
+        await clear_attempts(transaction, name)
 
 
 def require_local_account(user: User) -> None:

@@ -1,6 +1,8 @@
 """Accounts whose password the directory checks."""
 
 import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from functools import partial
 
 from pydantic import ValidationError
@@ -9,11 +11,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from slotline.core.database import Transaction
-from slotline.core.errors import ApiError, ErrorCode
+from slotline.core.errors import ApiError, ErrorCode, RateLimitError
 from slotline.core.operator_lookup import filter_by_name
 from slotline.domains.accounts.fields import is_email_address, normalize_identifier
 from slotline.domains.accounts.schemas import LoginRequest, UserFields
-from slotline.domains.accounts.throttle import run_throttled_check
+from slotline.domains.accounts.throttle import clear_attempts, run_throttled_check
 from slotline.domains.context import AppContext
 from slotline.domains.directory.client import (
     DirectoryUnavailableError,
@@ -25,31 +27,29 @@ from slotline.models.accounts import MAX_DISPLAY_NAME_LENGTH, UserRow
 
 logger = logging.getLogger(__name__)
 
+# A person has a count for their username and one for their email address.
+NAMES_PER_ENTRY = 2
+
+
+async def find_user_entry(
+    app: AppContext, entered_name: str, account_username: str | None
+) -> DirectoryEntry | None:
+    """Search for `entered_name`, and then for the username of the account that it matches."""
+    names = filter(None, [normalize_identifier(entered_name), account_username])
+    with _log_outage():
+        for name in dict.fromkeys(names):
+            if entry := await find_entry(app.settings, name, app.clock()):
+                return entry
+    return None
+
 
 async def verify_directory_user(
-    app: AppContext, client_address: str, request: LoginRequest, username: str
-) -> DirectoryEntry:
-    """Return the person's entry, having created or updated their account.
-
-    `username` differs from the request's if that is the email address of an account.
-    """
-    entered_name = normalize_identifier(request.username)
-    try:
-        entry = await find_entry(app.settings, entered_name, app.clock())
-        if entry is None and username != entered_name:
-            entry = await find_entry(app.settings, username, app.clock())
-        # The directory matches many spellings of a name, which must share one count.
-        is_correct = await run_throttled_check(
-            app,
-            client_address,
-            entry.username if entry else username,
-            partial(verify_entry_password, app.settings, entry, request.password),
-        )
-    except DirectoryUnavailableError as error:
-        logger.warning("The directory is unavailable: %s", error.cause_text)
-        raise
-    fields = convert_entry(entry) if entry and is_correct else None
-    if entry is None or fields is None:
+    app: AppContext, client_address: str, request: LoginRequest, entry: DirectoryEntry
+) -> None:
+    """Create or update the account of `entry`, or raise invalid_credentials."""
+    is_correct = await _check_password(app, client_address, entry, request.password)
+    fields = convert_entry(entry) if is_correct else None
+    if fields is None:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS)
     async with app.database.begin() as transaction:
         await _link_account(transaction, entry, fields)
@@ -63,7 +63,7 @@ async def verify_directory_user(
                 directory_checked_at=app.clock(),
             )
         )
-    return entry
+        await clear_attempts(transaction, request.username, client_address)
 
 
 def convert_entry(entry: DirectoryEntry) -> UserFields | None:
@@ -94,6 +94,30 @@ async def copy_entry_fields(
             email=fields.email or UserRow.email,
         )
     )
+
+
+async def _check_password(
+    app: AppContext, client_address: str, entry: DirectoryEntry, password: str
+) -> bool:
+    """Count failures by `entry` too, because the directory matches many spellings of a name."""
+    check = partial(verify_entry_password, app.settings, entry, password)
+    try:
+        with _log_outage():
+            return await run_throttled_check(
+                app, client_address, str(entry.id), check, limit_multiplier=NAMES_PER_ENTRY
+            )
+    except RateLimitError:
+        # A 429 would reveal that the spellings belong to an entry.
+        return False
+
+
+@contextmanager
+def _log_outage() -> Iterator[None]:
+    try:
+        yield
+    except DirectoryUnavailableError as error:
+        logger.warning("The directory is unavailable: %s", error.cause_text)
+        raise
 
 
 async def _link_account(

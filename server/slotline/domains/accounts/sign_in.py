@@ -12,7 +12,6 @@ from sqlalchemy import ColumnElement, and_, select
 
 from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.domains.accounts.fields import normalize_identifier
 from slotline.domains.accounts.passwords import verify_password
 from slotline.domains.accounts.queries import filter_by_username_or_email
 from slotline.domains.accounts.schemas import LoginRequest, Session
@@ -65,21 +64,19 @@ async def _verify_credentials(
     async with app.password_queue.acquire_slot(client_address):
         async with app.database.connect() as connection:
             user = (await connection.execute(statement)).first()
-        username = user.username if user else normalize_identifier(request.username)
+        # Without a local password the check fails, and takes as long as with one.
         check = partial(verify_password, request.password, user.password_hash if user else None)
-        uses_directory = app.settings.directory_enabled and (not user or user.is_directory_user)
-        if uses_directory:
-            # It fails, and takes as long as for a local account, which is thus not revealed.
-            is_correct = await check()
-        else:
-            is_correct = await run_throttled_check(app, client_address, username, check)
-    # Outside the queue, so that a slow directory delays no local account.
-    if uses_directory:
+        is_correct = await run_throttled_check(app, client_address, request.username, check)
+    if user and is_correct:
+        return and_(UserRow.id == user.id, UserRow.password_hash == user.password_hash)
+    # Outside the queue, so that a slow directory delays no correct local password.
+    if app.settings.directory_enabled:
         # Imported here, because the LDAP library would add to the memory of every idle worker.
-        from slotline.domains.accounts.directory_users import verify_directory_user
+        from slotline.domains.accounts.directory_users import find_user_entry, verify_directory_user
 
-        entry = await verify_directory_user(app, client_address, request, username)
-        return UserRow.directory_id == entry.id
-    if user is None or not is_correct:
-        raise ApiError(ErrorCode.INVALID_CREDENTIALS)
-    return and_(UserRow.id == user.id, UserRow.password_hash == user.password_hash)
+        # Also for a local account, so that an outage answers every wrong password with 503.
+        entry = await find_user_entry(app, request.username, user.username if user else None)
+        if entry and (user is None or user.is_directory_user):
+            await verify_directory_user(app, client_address, request, entry)
+            return UserRow.directory_id == entry.id
+    raise ApiError(ErrorCode.INVALID_CREDENTIALS)

@@ -1,6 +1,6 @@
-"""Counts attempts by username and client address together, across all workers.
+"""Counts attempts by the entered name and the client address together, across all workers.
 
-A username that does not exist is counted like any other.
+The account is never looked up, so a 429 reveals neither that it exists nor its email address.
 """
 
 import math
@@ -12,13 +12,14 @@ from sqlalchemy.dialects.postgresql import insert
 
 from slotline.core.database import Transaction
 from slotline.core.errors import RateLimitError
+from slotline.domains.accounts.fields import normalize_identifier
 from slotline.domains.context import AppContext
 from slotline.models.accounts import PasswordAttemptRow, ThrottledAction
 
 ATTEMPT_WINDOW = timedelta(minutes=15)
 
 _MESSAGE_BY_ACTION: dict[ThrottledAction, str] = {
-    "check_password": "Too many incorrect passwords for this account from this address",
+    "check_password": "Too many incorrect passwords for this name from this address",
     "request_reset": "Too many password resets were requested from this address",
 }
 
@@ -51,7 +52,7 @@ _DELETE_BY_USERNAME = delete(PasswordAttemptRow).where(
 async def record_attempt(
     transaction: Transaction,
     action: ThrottledAction,
-    username: str,
+    name: str,
     client_address: str,
     *,
     now: datetime,
@@ -60,7 +61,7 @@ async def record_attempt(
     """Count an attempt, or raise rate_limited."""
     parameters = {
         "action_name": action,
-        "username": username,
+        "username": normalize_identifier(name),
         "address": client_address,
         "now": now,
         "window_end": now + ATTEMPT_WINDOW,
@@ -74,17 +75,22 @@ async def record_attempt(
 
 
 async def clear_attempts(
-    transaction: Transaction, username: str, client_address: str | None = None
+    transaction: Transaction, name: str, client_address: str | None = None
 ) -> None:
-    """Reset the count at `client_address`, by default at every address."""
+    """Reset the count of `name` at `client_address`, by default at every address."""
     statement = _DELETE_BY_USERNAME
     if client_address is not None:
         statement = statement.where(PasswordAttemptRow.client_address == client_address)
-    await transaction.execute(statement, {"username": username})
+    await transaction.execute(statement, {"username": normalize_identifier(name)})
 
 
 async def run_throttled_check(
-    app: AppContext, client_address: str, username: str, check: Callable[[], Awaitable[bool]]
+    app: AppContext,
+    client_address: str,
+    name: str,
+    check: Callable[[], Awaitable[bool]],
+    *,
+    limit_multiplier: int = 1,
 ) -> bool:
     """Return the result of a password `check`, or raise rate_limited after too many failures."""
     # The attempt is counted first, so that concurrent guesses cannot exceed the limit.
@@ -92,13 +98,13 @@ async def run_throttled_check(
         await record_attempt(
             transaction,
             "check_password",
-            username,
+            name,
             client_address,
             now=app.clock(),
-            max_count=app.settings.max_password_failures,
+            max_count=app.settings.max_password_failures * limit_multiplier,
         )
     if not await check():
         return False
     async with app.database.begin() as transaction:
-        await clear_attempts(transaction, username, client_address)
+        await clear_attempts(transaction, name, client_address)
     return True

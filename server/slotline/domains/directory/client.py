@@ -66,12 +66,10 @@ async def has_entries(settings: Settings, now: datetime) -> bool:
     return bool(await _run_call(lambda: _search(settings, search_filter, now, IDS_PER_SEARCH)))
 
 
-async def verify_entry_password(
-    settings: Settings, entry: DirectoryEntry | None, password: str
-) -> bool:
+async def verify_entry_password(settings: Settings, entry: DirectoryEntry, password: str) -> bool:
     # A bind with an empty password is anonymous, and can succeed (RFC 4513, section 5.1.2).
     # libldap would end the password at a NUL.
-    if entry is None or entry.is_disabled or not password or "\0" in password:
+    if entry.is_disabled or not password or "\0" in password:
         return False
 
     def bind_as_user() -> bool:

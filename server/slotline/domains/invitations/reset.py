@@ -4,7 +4,6 @@ from datetime import datetime
 
 from sqlalchemy import Insert, func, insert, literal, select
 
-from slotline.domains.accounts.fields import normalize_identifier
 from slotline.domains.accounts.queries import filter_by_username_or_email
 from slotline.domains.accounts.throttle import record_attempt
 from slotline.domains.context import AppContext
@@ -43,7 +42,7 @@ async def request_password_reset(
     now = app.clock()
     limits = [
         (_ANY_USERNAME, MAX_REQUESTS_PER_ADDRESS),
-        (normalize_identifier(request.username), MAX_REQUESTS_PER_USERNAME),
+        (request.username, MAX_REQUESTS_PER_USERNAME),
     ]
     async with app.database.begin() as transaction:
         for username, max_count in limits:
