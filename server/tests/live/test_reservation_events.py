@@ -1,26 +1,4 @@
-import asyncio
-import json
-
-import pytest
-
-from tests.support.api import post_action, post_message, post_series, put_reservation
-from tests.support.waiting import TIMEOUT_SECONDS
-
-
-@pytest.fixture
-async def list_events(client, open_socket, other_member, resource):
-    """Return a function that gives the events that an uninvolved member has received."""
-    websocket = await open_socket(other_member.token)
-
-    async def receive_events():
-        await post_message(client, other_member, resource, "The last event")
-        events = []
-        async with asyncio.timeout(TIMEOUT_SECONDS):
-            while (event := json.loads(await websocket.recv()))["type"] != "message_new":
-                events.append(event)
-        return events
-
-    return receive_events
+from tests.support.api import post_action, post_series, put_reservation
 
 
 def build_event(resource, reservation_ids):

@@ -13,6 +13,7 @@ from slotline.domains.accounts.revocation import revoke_password_links
 from slotline.domains.accounts.schemas import User, UserChanges, UserFields
 from slotline.domains.activity.service import diff_fields, record_activity
 from slotline.domains.context import OperatorContext
+from slotline.domains.resource_events import publish_administrator_changes
 from slotline.models.accounts import UserRow
 from slotline.models.updates import update_column
 
@@ -80,6 +81,8 @@ async def save_user_changes(
         if name == "email":
             # The previous address may belong to somebody else.
             await revoke_password_links(context.connection, changed_ids)
+        if name in ("display_name", "role"):
+            await publish_administrator_changes(context.connection, changed_ids)
         if name == "is_operator":
             await require_remaining_operator(context, "isOperator")
 

@@ -18,6 +18,7 @@ from slotline.domains.groups.queries import (
     list_group_rules,
 )
 from slotline.domains.groups.schemas import Group, GroupFields
+from slotline.domains.resource_events import publish_group_changes
 from slotline.models.accounts import UserRow
 from slotline.models.filters import filter_by_ids
 from slotline.models.groups import GroupMemberRow, GroupRow
@@ -40,6 +41,7 @@ async def rename_group(context: OperatorContext, group_id: int, fields: GroupFie
         await record_activity(
             context, "group.update", fields.name, subject_id=group_id, details=differences
         )
+        await publish_group_changes(context.connection, [group_id])
     return await get_group(context.connection, group_id)
 
 
@@ -65,7 +67,7 @@ async def add_members(context: OperatorContext, group_id: int, user_ids: Collect
     users = await list_users(context.connection, filter_by_ids(UserRow.id, user_ids))
     pairs = [(group_id, user.id) for user in users]
     added_ids = await _insert_members(context.connection, pairs)
-    await _record_members(context, "group.add_members", group, added_ids)
+    await _record_and_publish_members(context, "group.add_members", group, added_ids)
     return len(added_ids)
 
 
@@ -78,7 +80,7 @@ async def remove_members(context: OperatorContext, group_id: int, user_ids: Coll
         .returning(GroupMemberRow.user_id)
     )
     removed_ids = list(await context.connection.scalars(statement))
-    await _record_members(context, "group.remove_members", group, removed_ids)
+    await _record_and_publish_members(context, "group.remove_members", group, removed_ids)
     return len(removed_ids)
 
 
@@ -107,8 +109,10 @@ async def create_missing_groups(transaction: Transaction, names: Collection[str]
 async def replace_memberships(
     transaction: Transaction, group_ids_by_user_id: Mapping[int, Collection[int]]
 ) -> None:
-    await transaction.execute(
-        delete(GroupMemberRow).where(filter_by_ids(GroupMemberRow.user_id, group_ids_by_user_id))
+    previous_group_ids = await transaction.scalars(
+        delete(GroupMemberRow)
+        .where(filter_by_ids(GroupMemberRow.user_id, group_ids_by_user_id))
+        .returning(GroupMemberRow.group_id)
     )
     pairs = [
         (group_id, user_id)
@@ -116,6 +120,9 @@ async def replace_memberships(
         for group_id in group_ids
     ]
     await _insert_members(transaction, pairs)
+    await publish_group_changes(
+        transaction, set(previous_group_ids).union(*group_ids_by_user_id.values())
+    )
 
 
 async def _insert_members(transaction: Transaction, pairs: Sequence[tuple[int, int]]) -> list[int]:
@@ -133,7 +140,7 @@ async def _insert_members(transaction: Transaction, pairs: Sequence[tuple[int, i
     return list(await transaction.scalars(statement))
 
 
-async def _record_members(
+async def _record_and_publish_members(
     context: OperatorContext, action: ActivityAction, group: Group, user_ids: list[int]
 ) -> None:
     if not user_ids:
@@ -143,6 +150,7 @@ async def _record_members(
     )
     details = {"usernames": sorted(usernames)}
     await record_activity(context, action, group.name, subject_id=group.id, details=details)
+    await publish_group_changes(context.connection, [group.id])
 
 
 async def _require_unused_name(

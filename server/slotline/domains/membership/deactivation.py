@@ -18,6 +18,7 @@ from slotline.domains.membership.holdings import (
     list_solely_administered_resources,
 )
 from slotline.domains.reservations.operator import cancel_requests_of_users
+from slotline.domains.resource_events import publish_administrator_changes
 from slotline.models.accounts import UserRow
 from slotline.models.filters import filter_by_ids
 from slotline.models.reservations import IS_APPROVED, IS_PENDING, ReservationRow
@@ -96,6 +97,7 @@ async def _set_active(
         .where(filter_by_ids(UserRow.id, user_ids))
         .values(active=active, is_deactivated_by_directory=by_directory)
     )
+    await publish_administrator_changes(context.connection, user_ids)
 
 
 async def _list_approved_ahead(

@@ -15,7 +15,7 @@ from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.domains.photos import storage
 from slotline.domains.photos.images import ImageTooLargeError, InvalidImageError, render_photo_sizes
-from slotline.domains.resources.changes import publish_resource_changes
+from slotline.domains.resource_events import publish_resource_changes
 from slotline.models.resources import ResourceRow
 
 logger = logging.getLogger(__name__)

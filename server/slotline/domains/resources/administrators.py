@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.domains.activity.service import record_activity
 from slotline.domains.context import OperatorContext
-from slotline.domains.resources.changes import publish_resource_changes
+from slotline.domains.resource_events import publish_resource_changes
 from slotline.domains.resources.records import lock_resource_record
 from slotline.models.accounts import UserRow
 from slotline.models.base import order_by_name

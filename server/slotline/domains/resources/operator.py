@@ -10,10 +10,8 @@ from slotline.core.errors import FieldErrorCode, InvalidFieldError
 from slotline.domains.activity.service import diff_fields, record_activity
 from slotline.domains.context import OperatorContext
 from slotline.domains.notifications.sending import NotificationDraft
-from slotline.domains.resources.changes import (
-    announce_availability_changes,
-    publish_resource_changes,
-)
+from slotline.domains.resource_events import publish_resource_changes
+from slotline.domains.resources.changes import announce_availability_changes
 from slotline.domains.resources.closures import (
     AffectedReservation,
     build_closure_drafts,
