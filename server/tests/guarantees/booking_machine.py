@@ -182,6 +182,7 @@ class BookingMachine(RuleBasedStateMachine):
         resource = self.model.resources[self.resource_ids[index]]
         path = f"/resources/{self.resource_ids[index]}/blackouts"
         if resource.blackouts:
+            self.model.waive_check_in(self.resource_ids[index])
             path = f"{path}/{resource.blackouts.popitem()[0]}"
             self.driver.send_request(resource.administrator_id, "DELETE", path).raise_for_status()
         elif start + 15 > self.model.now:

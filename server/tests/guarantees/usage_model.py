@@ -48,6 +48,13 @@ class UsageModel(BookingModel):
                 item.version += 1
         return None
 
+    def waive_check_in(self, resource_id):
+        """Exempt the reservation in progress whose blackout is about to be removed."""
+        for item in self.reservations:
+            is_in_progress = item.status == "approved" and self.now in item.minutes
+            if item.resource_id == resource_id and is_in_progress and self.is_in_blackout(item):
+                self.resources[resource_id].check_in_since = self.now
+
     def release_no_shows(self):
         self.cancel_and_notify(filter(self._is_no_show, self.reservations), "reservation_no_show")
 

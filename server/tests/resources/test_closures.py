@@ -118,14 +118,43 @@ async def test_reactivation_marks_the_notification_read(
     assert (await list_closures())[0]["readAt"] is not None
 
 
-async def test_lifted_closure_asks_no_check_in_of_a_reservation_in_progress(
-    client, factory, clock, admin, member, resource, approved_reservation
-):
+@pytest.fixture
+async def get_check_in_deadline(client, factory, clock, member, resource, approved_reservation):
+    """Turn check-in on, and move the clock into the reservation."""
     await factory.update_row(ResourceRow, resource.id, check_in_minutes=10, check_in_since=clock())
-    blackout = await factory.create_blackout(resource)
     clock.now = parse_time("10:30")
+
+    async def get_deadline():
+        body = await get_json(client, member, f"/reservations/{approved_reservation.id}")
+        return body["checkInDeadline"]
+
+    return get_deadline
+
+
+async def test_lifted_closure_asks_no_check_in_of_a_reservation_in_progress(
+    client, factory, admin, resource, get_check_in_deadline
+):
+    await delete_blackout(client, admin, resource, await factory.create_blackout(resource))
+
+    assert await get_check_in_deadline() is None
+
+
+async def test_reactivation_asks_no_check_in_of_a_reservation_in_progress(
+    factory, resource, get_check_in_deadline
+):
+    await run_as_operator(factory, deactivate_resource, resource.id)
+
+    await run_as_operator(factory, activate_resource, resource.id)
+
+    assert await get_check_in_deadline() is None
+
+
+async def test_lifted_closure_of_another_time_keeps_the_check_in_deadline(
+    client, factory, admin, member, resource, get_check_in_deadline
+):
+    await factory.create_reservation(resource, member, "15:00", "16:00", status="approved")
+    blackout = await factory.create_blackout(resource, "15:00", "16:00")
 
     await delete_blackout(client, admin, resource, blackout)
 
-    body = await get_json(client, member, f"/reservations/{approved_reservation.id}")
-    assert body["checkInDeadline"] is None
+    assert await get_check_in_deadline() == format_time("10:10")

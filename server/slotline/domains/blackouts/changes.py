@@ -14,8 +14,9 @@ from slotline.domains.resources.changes import announce_availability_changes
 from slotline.domains.resources.closures import (
     AffectedReservation,
     build_closure_drafts,
-    lift_closures,
     list_affected_reservations,
+    waive_check_ins,
+    withdraw_closure_notifications,
 )
 from slotline.domains.schedules.policies import lock_resources
 from slotline.models.blackouts import BlackoutRow
@@ -66,13 +67,16 @@ async def delete_blackouts(
 ) -> list[Blackout]:
     """Delete all of `blackout_ids`, or raise not_found, and return what was deleted."""
     is_selected = BlackoutRow.id.in_(blackout_ids)
-    await lock_resources(context.connection, select(BlackoutRow.resource_id).where(is_selected))
+    resource_ids = set(
+        await context.connection.scalars(select(BlackoutRow.resource_id).where(is_selected))
+    )
+    await lock_resources(context.connection, resource_ids)
+    await waive_check_ins(context, resource_ids)
     statement = delete(BlackoutRow).where(is_selected).returning(*BLACKOUT_COLUMNS)
     deleted = [Blackout(**row) for row in (await context.connection.execute(statement)).mappings()]
     if unknown_ids := set(blackout_ids).difference(blackout.id for blackout in deleted):
         raise ApiError(ErrorCode.NOT_FOUND, f"No blackout has the id {min(unknown_ids)}")
-    resource_ids = {blackout.resource_id for blackout in deleted}
-    await lift_closures(context, resource_ids)
+    await withdraw_closure_notifications(context, resource_ids)
     await announce_availability_changes(context, resource_ids)
     return deleted
 

@@ -17,7 +17,7 @@ from slotline.domains.schedules.windows import filter_ends_after
 from slotline.models.accounts import UserRow
 from slotline.models.blackouts import BlackoutRow
 from slotline.models.notifications import IS_CLOSURE, NotificationRow
-from slotline.models.reservations import IS_PENDING_OR_APPROVED, ReservationRow
+from slotline.models.reservations import IS_APPROVED, IS_PENDING_OR_APPROVED, ReservationRow
 from slotline.models.resources import ResourceRow
 
 
@@ -51,7 +51,7 @@ _SELECT_AFFECTED = (
     .join(UserRow, UserRow.id == ReservationRow.user_id)
     .order_by(ReservationRow.start_at, ReservationRow.id)
 )
-_IS_IN_BLACKOUT = exists().where(
+_IS_CLOSED = ~ResourceRow.active | exists().where(
     BlackoutRow.resource_id == ReservationRow.resource_id,
     BlackoutRow.start_at < ReservationRow.end_at,
     BlackoutRow.end_at > ReservationRow.start_at,
@@ -59,7 +59,7 @@ _IS_IN_BLACKOUT = exists().where(
 _REFERS_TO_OPEN_RESERVATION = (
     select(ReservationRow.id)
     .join(ResourceRow)
-    .where(ReservationRow.id == NotificationRow.ref_id, ResourceRow.active, ~_IS_IN_BLACKOUT)
+    .where(ReservationRow.id == NotificationRow.ref_id, ~_IS_CLOSED)
     .exists()
 )
 
@@ -100,15 +100,35 @@ def build_closure_drafts(
     ]
 
 
-async def lift_closures(context: AnyWriteContext, resource_ids: Collection[int]) -> None:
-    """Undo what a closure that no longer applies would still do to the owners."""
-    # An owner who stayed away from a closed resource is not a no-show.
+async def waive_check_ins(context: AnyWriteContext, resource_ids: Collection[int]) -> None:
+    """Keep a closed reservation in progress from becoming a no-show once its closure is lifted.
+
+    Call this while the closure applies. Approved reservations never overlap, so the resource's
+    check_in_since exempts no other.
+    """
+    closed_resource_ids = (
+        select(ReservationRow.resource_id)
+        .join(ResourceRow)
+        .where(
+            ReservationRow.resource_id.in_(resource_ids),
+            IS_APPROVED,
+            ReservationRow.start_at <= context.now,
+            filter_ends_after(literal(context.now)),
+            _IS_CLOSED,
+        )
+        .correlate(None)
+    )
     await context.connection.execute(
         update(ResourceRow)
-        .where(ResourceRow.id.in_(resource_ids))
+        .where(ResourceRow.id.in_(closed_resource_ids))
         .values(check_in_since=context.now)
     )
-    # A notification that is read is not mailed.
+
+
+async def withdraw_closure_notifications(
+    context: AnyWriteContext, resource_ids: Collection[int]
+) -> None:
+    """Mark the `resource_closed` of each reservation that is open again as read."""
     await withdraw_notifications(
         context,
         IS_CLOSURE,

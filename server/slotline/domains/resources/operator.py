@@ -15,8 +15,9 @@ from slotline.domains.resources.changes import announce_availability_changes
 from slotline.domains.resources.closures import (
     AffectedReservation,
     build_closure_drafts,
-    lift_closures,
     list_remaining_reservations,
+    waive_check_ins,
+    withdraw_closure_notifications,
 )
 from slotline.domains.resources.operator_schemas import ResourceChanges, ResourceFields
 from slotline.domains.resources.records import (
@@ -97,7 +98,9 @@ async def deactivate_resources(
 
 async def activate_resources(context: OperatorContext, resource_ids: Collection[int]) -> None:
     """The caller has the same duties as that of deactivate_resources."""
-    await lift_closures(context, await _set_active(context, resource_ids, active=True))
+    await waive_check_ins(context, resource_ids)
+    changed_ids = await _set_active(context, resource_ids, active=True)
+    await withdraw_closure_notifications(context, changed_ids)
 
 
 async def _set_active(
