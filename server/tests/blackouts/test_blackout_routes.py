@@ -1,6 +1,9 @@
 import pytest
+from sqlalchemy import func, insert, literal, select
 
+from slotline.domains.blackouts.schemas import MAX_LISTED_RESERVATIONS, CreatedBlackout
 from slotline.models.blackouts import BlackoutRow
+from slotline.models.reservations import ReservationRow
 from tests.support.api import get_error, get_field_codes, get_json, list_ids, post_reservation
 from tests.support.blackouts import delete_blackout, post_blackout
 
@@ -99,3 +102,22 @@ async def test_affected_list_can_be_reopened(client, factory, admin, resource, r
     body = await get_json(client, admin, f"/resources/{resource.id}/blackouts/{blackout.id}")
 
     assert [item["id"] for item in body["affectedReservations"]] == [reservation.id]
+
+
+async def test_long_affected_list_is_cut_and_counted(client, factory, admin, resource, reservation):
+    names = ["resource_id", "user_id", "start_at", "end_at"]
+    copies = select(*(literal(getattr(reservation, name)) for name in names)).select_from(
+        func.generate_series(1, MAX_LISTED_RESERVATIONS)
+    )
+    await factory.execute(insert(ReservationRow).from_select(names, copies))
+
+    body = (await post_blackout(client, admin, resource)).json()
+
+    assert (len(body["affectedReservations"]), body["affectedCount"]) == (1000, 1001)
+
+
+async def test_stored_response_without_a_count_is_readable(client, admin, resource, reservation):
+    body = (await post_blackout(client, admin, resource)).json()
+    del body["affectedCount"]
+
+    assert CreatedBlackout.model_validate(body).affected_count == 1

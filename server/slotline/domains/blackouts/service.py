@@ -1,18 +1,26 @@
 """A resource's blackouts, as its members and administrators see and change them."""
 
-from sqlalchemy import BigInteger, bindparam, select
+from sqlalchemy import BigInteger, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.domains.blackouts.changes import BLACKOUT_COLUMNS, create_blackouts, delete_blackouts
-from slotline.domains.blackouts.schemas import Blackout, BlackoutRequest, CreatedBlackout
+from slotline.domains.blackouts.schemas import (
+    MAX_LISTED_RESERVATIONS,
+    Blackout,
+    BlackoutRequest,
+    CreatedBlackout,
+)
 from slotline.domains.context import RequestContext, WriteContext
-from slotline.domains.reservations.selects import SELECT_RESERVATIONS, fetch_reservations
+from slotline.domains.reservations.selects import (
+    SELECT_RESERVATIONS,
+    START_ORDER,
+    fetch_reservations,
+)
 from slotline.domains.resources.closures import filter_affected
 from slotline.domains.schedules.access import get_active_resource_name, require_administrator
 from slotline.models.blackouts import BlackoutRow
-from slotline.models.reservations import ReservationRow
 
 _SELECT_BLACKOUTS = select(*BLACKOUT_COLUMNS).where(
     BlackoutRow.resource_id == bindparam("resource_id", type_=BigInteger)
@@ -64,8 +72,13 @@ async def load_blackout(
 async def _add_affected_reservations(
     context: RequestContext, blackout: Blackout
 ) -> CreatedBlackout:
-    statement = SELECT_RESERVATIONS.where(
-        filter_affected([blackout.resource_id], blackout.interval, context.now)
-    ).order_by(ReservationRow.start_at, ReservationRow.id)
-    affected = fetch_reservations(await context.connection.execute(statement))
-    return CreatedBlackout(**dict(blackout), affected_reservations=affected)
+    is_affected = filter_affected([blackout.resource_id], blackout.interval, context.now)
+    result = await context.connection.execute(
+        SELECT_RESERVATIONS.where(is_affected).order_by(*START_ORDER).limit(MAX_LISTED_RESERVATIONS)
+    )
+    count_result = await context.connection.execute(select(func.count()).where(is_affected))
+    return CreatedBlackout(
+        **dict(blackout),
+        affected_reservations=fetch_reservations(result),
+        affected_count=count_result.scalar_one(),
+    )
