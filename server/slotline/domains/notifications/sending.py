@@ -68,11 +68,12 @@ _NAMED_DELIVERIES = (
     .table_valued("number", "user_id")
     .render_derived()
 )
+# A subquery, because PostgreSQL would plan a join as a scan of all users.
+_ASSIGNEE_ROLE = select(UserRow.role).where(UserRow.id == ResourceAdminRow.user_id)
 _ADMINISTRATOR_DELIVERIES = (
     select(_DRAFTS.c.number, ResourceAdminRow.user_id)
     .join_from(_DRAFTS, ResourceAdminRow, ResourceAdminRow.resource_id == _DRAFTS.c.resource_id)
-    .join(UserRow, UserRow.id == ResourceAdminRow.user_id)
-    .where(_DRAFTS.c.to_administrators, UserRow.role == "admin")
+    .where(_DRAFTS.c.to_administrators, _ASSIGNEE_ROLE.scalar_subquery() == "admin")
 )
 _DELIVERIES = union(select(_NAMED_DELIVERIES), _ADMINISTRATOR_DELIVERIES).cte("deliveries")
 
