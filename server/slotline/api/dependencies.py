@@ -1,17 +1,24 @@
 """The dependencies of API routes: the authenticated caller, with a connection or a transaction."""
 
 from collections.abc import AsyncIterator, Callable, Coroutine
-from typing import Annotated, Any
+from contextlib import AbstractAsyncContextManager
+from datetime import datetime
+from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Header, Request, Response
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from slotline.core.config import Settings
+from slotline.core.database import Database
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.domains.accounts.sessions import decode_session_id, load_session_user
 from slotline.domains.context import AppContext, RequestContext, SessionUser, WriteContext
 from slotline.web.dependencies import get_app_context
+
+ConnectionT = TypeVar("ConnectionT", bound=AsyncConnection)
 
 
 async def authenticate_token(app: AppContext, token: str) -> SessionUser:
@@ -58,30 +65,30 @@ class _UserDependency(_BearerDependency):
         return user
 
 
-class _ReadDependency(_BearerDependency):
+class _ContextDependency(_BearerDependency, Generic[ConnectionT]):
+    """Authenticates on the connection that the route then uses."""
+
+    def __init__(
+        self,
+        open_connection: Callable[[Database], AbstractAsyncContextManager[ConnectionT]],
+        context_type: Callable[[ConnectionT, SessionUser, datetime, Settings], RequestContext],
+        *,
+        is_account_route: bool = False,
+    ) -> None:
+        super().__init__(is_account_route=is_account_route)
+        self.open_connection = open_connection
+        self.context_type = context_type
+
     async def __call__(  # type: ignore[override]
         self, request: Request
     ) -> AsyncIterator[RequestContext]:
         app = await get_app_context(request)
         session_id = await self.read_session_id(app, request)
-        async with app.database.connect() as connection:
+        async with self.open_connection(app.database) as connection:
             now = app.clock()
             user = await load_session_user(connection, session_id, now)
             self.enforce_limits(app, request, user)
-            yield RequestContext(connection, user, now, app.settings)
-
-
-class _WriteDependency(_BearerDependency):
-    async def __call__(  # type: ignore[override]
-        self, request: Request
-    ) -> AsyncIterator[WriteContext]:
-        app = await get_app_context(request)
-        session_id = await self.read_session_id(app, request)
-        async with app.database.begin() as transaction:
-            now = app.clock()
-            user = await load_session_user(transaction, session_id, now)
-            self.enforce_limits(app, request, user)
-            yield WriteContext(transaction, user, now, app.settings)
+            yield self.context_type(connection, user, now, app.settings)
 
 
 class UploadRoute(APIRoute):
@@ -99,15 +106,16 @@ class UploadRoute(APIRoute):
         return authenticate_and_handle
 
 
+_READ = _ContextDependency(Database.connect, RequestContext)
+_WRITE = _ContextDependency(Database.begin, WriteContext)
+_ACCOUNT_READ = _ContextDependency(Database.connect, RequestContext, is_account_route=True)
+_ACCOUNT_WRITE = _ContextDependency(Database.begin, WriteContext, is_account_route=True)
+
 # scope="function" commits, and returns the connection to the pool, before the response is sent.
-Reader = Annotated[RequestContext, Depends(_ReadDependency(), scope="function")]
-Writer = Annotated[WriteContext, Depends(_WriteDependency(), scope="function")]
-AccountReader = Annotated[
-    RequestContext, Depends(_ReadDependency(is_account_route=True), scope="function")
-]
-AccountWriter = Annotated[
-    WriteContext, Depends(_WriteDependency(is_account_route=True), scope="function")
-]
+Reader = Annotated[RequestContext, Depends(_READ, scope="function")]
+Writer = Annotated[WriteContext, Depends(_WRITE, scope="function")]
+AccountReader = Annotated[RequestContext, Depends(_ACCOUNT_READ, scope="function")]
+AccountWriter = Annotated[WriteContext, Depends(_ACCOUNT_WRITE, scope="function")]
 # These hold no connection while the route does slow work.
 Caller = Annotated[SessionUser, Depends(_UserDependency())]
 AccountCaller = Annotated[SessionUser, Depends(_UserDependency(is_account_route=True))]
