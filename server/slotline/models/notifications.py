@@ -1,10 +1,11 @@
 from datetime import datetime
 from typing import Any, Literal, get_args
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, literal_column, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from slotline.core.sql_literals import build_text_literal
 from slotline.models.base import Base, DefaultNow, PrimaryKey, build_choice_constraint
 
 NotificationType = Literal[
@@ -51,6 +52,5 @@ class NotificationRow(Base):
 
 
 IS_UNREAD = NotificationRow.read_at.is_(None)
-# Literals, because the plan of a prepared statement uses a partial index only for a constant.
-IS_REQUEST = NotificationRow.type == literal_column("'reservation_new'")
-IS_CLOSURE = NotificationRow.type == literal_column("'resource_closed'")
+IS_REQUEST = NotificationRow.type == build_text_literal("reservation_new")
+IS_CLOSURE = NotificationRow.type == build_text_literal("resource_closed")

@@ -10,12 +10,12 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     false,
-    literal_column,
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from slotline.core.sql_literals import build_text_literal
 from slotline.models.base import (
     Base,
     DefaultNow,
@@ -127,11 +127,10 @@ class ReservationEventRow(Base):
     reason: Mapped[str | None]
 
 
-# Literals, because the plan of a prepared statement uses a partial index only for a constant.
 def filter_pending_or_approved(status: SQLColumnExpression[str]) -> ColumnElement[bool]:
-    return status.in_([literal_column("'pending'"), literal_column("'approved'")])
+    return status.in_([build_text_literal("pending"), build_text_literal("approved")])
 
 
-IS_PENDING = ReservationRow.status == literal_column("'pending'")
-IS_APPROVED = ReservationRow.status == literal_column("'approved'")
+IS_PENDING = ReservationRow.status == build_text_literal("pending")
+IS_APPROVED = ReservationRow.status == build_text_literal("approved")
 IS_PENDING_OR_APPROVED = filter_pending_or_approved(ReservationRow.status)

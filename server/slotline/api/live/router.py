@@ -3,9 +3,7 @@ from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
-from slotline.api.dependencies import (
-    authenticate_token,
-)
+from slotline.api.dependencies import authenticate_token
 from slotline.api.live.hub import MAX_SOCKETS_PER_USER, CloseCode, SocketHub, Subscription
 from slotline.core.database import DatabaseUnavailableError
 from slotline.core.errors import ApiError

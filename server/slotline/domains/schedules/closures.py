@@ -3,9 +3,10 @@
 from datetime import datetime
 from typing import Any, Literal
 
-from sqlalchemy import JSON, ColumnElement, FromClause, case, func, literal_column, select
+from sqlalchemy import ColumnElement, FromClause, case, null, select
 
 from slotline.core.schema_types import ApiModel
+from slotline.core.sql_literals import build_json_object, build_text_literal
 from slotline.models.blackouts import BlackoutRow
 from slotline.models.reservations import ReservationRow, filter_pending_or_approved
 from slotline.models.resources import ResourceRow
@@ -20,21 +21,15 @@ class Closure(ApiModel):
     end: datetime | None
 
 
-def _build_json(cause: str, reason: Any, start: Any, end: Any) -> ColumnElement[Any]:
-    # Literals, because every list of reservations would otherwise bind each of these texts.
-    return func.json_build_object(
-        *(literal_column("'cause'"), literal_column(f"'{cause}'")),
-        *(literal_column("'reason'"), reason),
-        *(literal_column("'start'"), start),
-        *(literal_column("'end'"), end),
-        type_=JSON,
-    )
-
-
-_BLACKOUT_JSON = _build_json(
-    "blackout", BlackoutRow.reason, BlackoutRow.start_at, BlackoutRow.end_at
+_BLACKOUT_JSON = build_json_object(
+    cause=build_text_literal("blackout"),
+    reason=BlackoutRow.reason,
+    start=BlackoutRow.start_at,
+    end=BlackoutRow.end_at,
 )
-_INACTIVE_JSON = _build_json("inactive", None, None, None)
+_INACTIVE_JSON = build_json_object(
+    cause=build_text_literal("inactive"), reason=null(), start=null(), end=null()
+)
 
 
 def build_closure_column(reservations: FromClause) -> ColumnElement[Any]:

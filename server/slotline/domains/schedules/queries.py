@@ -5,10 +5,8 @@ from collections.abc import Sequence
 from sqlalchemy import (
     BigInteger,
     DateTime,
-    Text,
     column,
     func,
-    literal_column,
     null,
     select,
     true,
@@ -19,6 +17,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from slotline.booking.intervals import Interval
 from slotline.booking.rules import check_duration
 from slotline.booking.schedule import BlackoutInterval, Booking, BookingPolicy, Schedule
+from slotline.core.sql_literals import build_text_literal
 from slotline.domains.schedules.windows import filter_ends_after
 from slotline.models.base import bind_array
 from slotline.models.blackouts import BlackoutRow
@@ -59,7 +58,7 @@ _BOOKINGS = (
 )
 _BLACKOUTS = (
     select(
-        literal_column("'blackout'", Text),
+        build_text_literal("blackout"),
         BlackoutRow.start_at,
         BlackoutRow.end_at,
         BlackoutRow.id,
