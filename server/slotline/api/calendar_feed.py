@@ -6,8 +6,8 @@ from fastapi.concurrency import run_in_threadpool
 from slotline.api.dependencies import Writer
 from slotline.core.schema_types import ApiModel
 from slotline.domains.calendar_feed import service
-from slotline.domains.calendar_feed.ical import Feed, render_calendar
 from slotline.domains.calendar_feed.resource_feed import load_resource_feed
+from slotline.domains.calendar_feed.schemas import Feed
 from slotline.models.accounts import Language
 from slotline.web.dependencies import App
 
@@ -54,5 +54,8 @@ async def get_resource_feed(app: App, resource_secret: str, language: Language =
 
 
 async def _build_response(feed: Feed) -> Response:
+    # Imported here, because icalendar would add to the memory of every idle worker.
+    from slotline.domains.calendar_feed.ical import render_calendar
+
     # In a thread, so that a long feed does not stall other requests.
     return Response(await run_in_threadpool(render_calendar, feed), media_type="text/calendar")

@@ -5,7 +5,7 @@ from typing import Any
 
 from sqlalchemy import Row, select
 
-from slotline.domains.calendar_feed.ical import FeedEvent
+from slotline.domains.calendar_feed.schemas import FeedEvent
 from slotline.domains.calendar_feed.texts import FeedTexts
 from slotline.domains.schedules.closures import CLOSURE_JSON
 from slotline.models.accounts import UserRow

@@ -1,35 +1,15 @@
 """Writes a feed as iCalendar (RFC 5545)."""
 
-from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID, uuid5
 
 from icalendar import Calendar, Event, Timezone, vDuration, vText
 
+from slotline.domains.calendar_feed.schemas import Feed, FeedEvent
+
 REFRESH_INTERVAL = timedelta(minutes=15)
 
 _UID_NAMESPACE = UUID("5d0f3c0e-6a3b-4f0c-9a57-0c1f6f3b8e21")
-
-
-@dataclass(frozen=True, kw_only=True)
-class FeedEvent:
-    # Unique within one server. With `created_at`, it is unique across servers too.
-    key: str
-    created_at: datetime
-    updated_at: datetime
-    sequence: int
-    start: datetime
-    end: datetime
-    is_confirmed: bool
-    summary: str
-    location: str | None
-    description_lines: list[str | None]
-
-
-@dataclass(frozen=True)
-class Feed:
-    name: str
-    events: list[FeedEvent]
 
 
 class LiteralText(vText):

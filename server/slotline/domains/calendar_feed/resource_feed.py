@@ -14,7 +14,7 @@ from slotline.domains.calendar_feed.events import (
     FeedRow,
     build_event,
 )
-from slotline.domains.calendar_feed.ical import Feed, FeedEvent
+from slotline.domains.calendar_feed.schemas import Feed, FeedEvent
 from slotline.domains.calendar_feed.texts import FEED_TEXTS, FeedTexts
 from slotline.domains.context import OperatorContext
 from slotline.domains.resources.operator import save_resource_columns

@@ -9,7 +9,7 @@ from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.link_secrets import generate_secret, hash_secret
 from slotline.domains.accounts.sessions import load_session_user
 from slotline.domains.calendar_feed.events import HISTORY_PERIOD, SELECT_FEED_ROWS, build_event
-from slotline.domains.calendar_feed.ical import Feed
+from slotline.domains.calendar_feed.schemas import Feed
 from slotline.domains.calendar_feed.texts import FEED_TEXTS
 from slotline.domains.context import WriteContext
 from slotline.domains.schedules.windows import WINDOW_START, filter_ends_after
