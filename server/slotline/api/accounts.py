@@ -1,10 +1,6 @@
 from fastapi import APIRouter
 
-from slotline.api.dependencies import (
-    AccountCaller,
-    AccountReader,
-    AccountWriter,
-)
+from slotline.api.dependencies import AccountCaller, AccountReader, AccountWriter
 from slotline.domains.accounts import service, sessions, sign_in
 from slotline.domains.accounts.schemas import (
     LoginRequest,

@@ -2,9 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from slotline.api.dependencies import (
-    Reader,
-)
+from slotline.api.dependencies import Reader
 from slotline.core.schema_types import Id
 from slotline.domains.availability import service
 from slotline.domains.availability.schemas import (

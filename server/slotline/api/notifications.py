@@ -2,10 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from slotline.api.dependencies import (
-    Reader,
-    Writer,
-)
+from slotline.api.dependencies import Reader, Writer
 from slotline.core.id_pagination import IdPageQuery
 from slotline.domains.notifications import service
 from slotline.domains.notifications.schemas import (

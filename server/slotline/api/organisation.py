@@ -1,8 +1,6 @@
 from fastapi import APIRouter
 
-from slotline.api.dependencies import (
-    AccountReader,
-)
+from slotline.api.dependencies import AccountReader
 from slotline.core.schema_types import ApiModel
 from slotline.domains.organisation.service import load_organisation_settings
 

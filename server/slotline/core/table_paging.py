@@ -5,12 +5,7 @@ from dataclasses import dataclass
 from typing import Annotated, Any
 
 from pydantic import Field
-from sqlalchemy import (
-    Select,
-    SQLColumnExpression,
-    func,
-    select,
-)
+from sqlalchemy import Select, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.schema_types import ApiModel, constrain_text

@@ -2,15 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import (
-    ColumnElement,
-    Update,
-    bindparam,
-    func,
-    select,
-    union,
-    update,
-)
+from sqlalchemy import ColumnElement, Update, bindparam, func, select, union, update
 from sqlalchemy.orm import aliased
 
 from slotline.core.events import RECIPIENT_KEY, build_notify_call
