@@ -21,7 +21,7 @@ const LINK_WARNINGS = ['revoked', 'unknown', 'lost'];
 
 export function CalendarFeedScreen({ navigation }) {
   const { t } = useFormatters();
-  const { showSuccess } = useToast();
+  const { showSuccess, showError } = useToast();
   const isOffline = useIsOffline();
   const { linkState, feedUrl, creation, revocation } = useCalendarFeed();
   const hasLink = linkState === 'active' || linkState === 'shown';
@@ -33,8 +33,14 @@ export function CalendarFeedScreen({ navigation }) {
   // The state of the link answers a failed attempt once it shows that the attempt was applied.
   const unresolvedError = (linkState !== 'lost' && creation.error) || (hasLink && revocation.error);
 
+  async function createLink() {
+    const result = await creation.run();
+    if (result.data?.isChangedElsewhere) showError(t('settings.calendarChangedElsewhere'));
+    return result;
+  }
+
   async function confirmAction() {
-    const { data, error } = await mutation.run({ mayReplace: true });
+    const { data, error } = await (isRevoking ? revocation.run() : createLink());
     // Without an answer, the sheet must not offer to keep a link that may be gone.
     if (data || error?.isOutcomeUnknown) setPendingAction(null);
     if (data && isRevoking) showSuccess(t('settings.calendarRevoked'));
@@ -104,9 +110,7 @@ export function CalendarFeedScreen({ navigation }) {
             label={t('settings.calendarCreate')}
             isBusy={creation.isPending}
             isDisabled={isOffline}
-            onPress={() =>
-              creation.run({ mayReplace: linkState === 'lost' || linkState === 'unknown' })
-            }
+            onPress={createLink}
           />
         )}
       </ActionBar>

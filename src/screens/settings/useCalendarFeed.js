@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { createCalendarFeed, fetchMe, revokeCalendarFeed } from '../../api/account';
 import { useAccount } from '../../hooks/account/useAccount';
-import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useActiveQuery } from '../../hooks/useCachedQuery';
 import { useMutation } from '../../hooks/useMutation';
 import { profileQuery, updateCachedUser } from '../../queries/profile';
 
@@ -19,21 +19,46 @@ function getLinkState({ user, updatedAt }, attempt) {
   return updatedAt >= attempt.failedAt ? 'active' : 'unknown';
 }
 
-/** The user's calendar link. The server shows its address, `feedUrl`, only when it creates it. */
+async function reloadUser({ http, cache }) {
+  const user = await fetchMe(http);
+  updateCachedUser(cache, user);
+  return user;
+}
+
+/**
+ * The user's calendar link. The server shows its address, `feedUrl`, only when it creates it.
+ * `creation` replaces no link but the one that the screen shows. When another phone has made a link
+ * since, it sends nothing and resolves with `{isChangedElsewhere: true}`.
+ */
 export function useCalendarFeed() {
-  const { http, cache, session } = useAccount();
-  const { data: profile, updatedAt } = useCachedQuery(profileQuery);
+  const account = useAccount();
+  const { http, cache, session } = account;
+  const { data: profile, updatedAt } = useActiveQuery({ ...profileQuery, isEnabled: false });
   const [attempt, setAttempt] = useState(null);
 
-  // `run({mayReplace})`. Without `mayReplace`, a link that was made on another phone is kept.
-  const creation = useMutation(async ({ mayReplace }) => {
-    const user = await fetchMe(http);
-    updateCachedUser(cache, user);
-    if (user.calendarFeedActive && !mayReplace) return;
+  // No event reports a link of another phone. After a failure, `creation` repeats the check.
+  useEffect(() => {
+    reloadUser(account).catch(() => {});
+  }, [account]);
+
+  const creation = useMutation(async () => {
+    const user = await reloadUser(account);
+    if (
+      user.calendarFeedActive &&
+      user.calendarFeedCreatedAt !== profile.user.calendarFeedCreatedAt
+    ) {
+      // After an attempt whose outcome is still unknown, the link is taken to be its result.
+      if (updatedAt < attempt?.failedAt) return {};
+      setAttempt(null);
+      return { isChangedElsewhere: true };
+    }
     try {
       const { feedPath } = await createCalendarFeed(http);
       setAttempt({ feedUrl: session.baseUrl + feedPath });
       updateCachedUser(cache, { calendarFeedActive: true, calendarFeedRevokedAt: null });
+      // The response lacks `calendarFeedCreatedAt`, which identifies the link.
+      cache.invalidateQuery(profileQuery.key);
+      return {};
     } catch (error) {
       if (!error.isOutcomeUnknown) throw error;
       setAttempt({ previousCreatedAt: user.calendarFeedCreatedAt, failedAt: Date.now() });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, launchApp, openTab, press, setUpServer } from '../../support';
+import { fillField, launchApp, launchOnTab, openTab, press, setUpServer } from '../../support';
 
 const NEW_PASSWORD = 'a longer passphrase';
 
@@ -82,6 +82,41 @@ test('Create link keeps a link that was made on another phone', async () => {
 
   await screen.findByText('Your link is active');
   expect(await user.api.get(feedPath)).toContain('BEGIN:VCALENDAR');
+});
+
+test('a link that another phone has just made shows when the screen opens', async () => {
+  await launchOnTab('Settings', { server, user });
+  await user.api.post('/me/calendar-feed');
+
+  await press('Calendar subscription');
+
+  expect(await screen.findByText('Your link is active')).toBeOnTheScreen();
+});
+
+test('after a lost response, Create link keeps a later link of another phone', async () => {
+  const app = await openSetting('Calendar subscription');
+  app.loseNextResponse('POST');
+  await press('Create link');
+  await screen.findByText('The new link did not reach this phone');
+  await app.advanceTime(3000);
+  const { feedPath } = await user.api.post('/me/calendar-feed');
+
+  await press('Create link');
+
+  await screen.findByText('Your link is active');
+  expect(await user.api.get(feedPath)).toContain('BEGIN:VCALENDAR');
+});
+
+test('a link can be replaced right after its creation', async () => {
+  const app = await openSetting('Calendar subscription');
+  await press('Create link');
+  await press('Replace link');
+  await app.waitForRequests();
+
+  await press('Replace it');
+
+  await app.waitForRequests();
+  expect(app.listRequests('POST /me/calendar-feed')).toHaveLength(2);
 });
 
 test('a directory account has no Change password', async () => {
