@@ -1,10 +1,15 @@
-import { createIdempotentOptions } from './createHttpClient';
+import { createIdempotentOptions, MAX_PAGE_SIZE } from './createHttpClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** @returns {Promise<Schemas['ReservationPage']>} */
 export function fetchReservations(http, params) {
   return http.get('/reservations', { params });
+}
+
+/** Those of up to `MAX_PAGE_SIZE` reservations that the user may see. */
+export async function fetchReservationsById(http, ids) {
+  return (await fetchReservations(http, { id: ids, limit: MAX_PAGE_SIZE })).items;
 }
 
 /** @returns {Promise<Schemas['ReservationDetail']>} */
@@ -48,7 +53,16 @@ export function fetchExtensions(http, reservationId) {
   return http.get(`/reservations/${reservationId}/extensions`);
 }
 
-/** @returns {Promise<Schemas['ApprovalPage']>} */
+/**
+ * The reservations `changedIds` in `changedReservations`, and in `items` the requests of the queue
+ * that lie near any time that those have held.
+ * @returns {Promise<Schemas['QueuePage']>}
+ */
+export function fetchApprovalChanges(http, changedIds) {
+  return fetchApprovals(http, { changedId: changedIds, limit: MAX_PAGE_SIZE });
+}
+
+/** @returns {Promise<Schemas['QueuePage']>} */
 export function fetchApprovals(http, params) {
   return http.get('/approvals', { params });
 }

@@ -50,6 +50,10 @@ function updateThread(cache, resourceId, getChanges) {
   );
 }
 
+export function invalidateThread(cache, resourceId) {
+  cache.invalidateQuery(createThreadQuery(resourceId).key);
+}
+
 export function insertMessage(cache, message) {
   updateThread(cache, message.resourceId, ({ items }) => ({
     items: mergeMessages(items, [message]),

@@ -1,10 +1,12 @@
 // A reservation has copies in several cached results. These functions keep them equal.
 import { mergePages } from '../stores/queryPages';
+import { compareByStart } from '../utils/reservations/reservationFilters';
 import { isActive, isPending } from '../utils/reservations/statuses';
 import { queryGroups } from './queryGroups';
 import { invalidateDayBars, patchDayBars } from './reservationIntervals';
-import { invalidateLists, patchLists, patchRow, patchRows } from './reservationLists';
-import { invalidateReviews, patchQueue } from './reservationReviews';
+import { patchLists, patchRow, patchRows } from './reservationLists';
+import { invalidateReviews, patchAssessments, patchQueue } from './reservationReviews';
+import { invalidateSearches } from './reservationSearches';
 
 /** For each group that holds reservations, the function that lists those of one result. */
 const ROW_READERS = {
@@ -54,7 +56,7 @@ export function readCachedLists(listEntries) {
 function patchCopies(cache, change, detailRows = change.rows) {
   cache.updateGroup(queryGroups.reservation, (detail) => patchRow(detail, detailRows));
   cache.updateGroup(queryGroups.series, (series, [, seriesId]) => {
-    const items = patchRows(series.items, change);
+    const items = patchRows(series.items, change).sort(compareByStart);
     const isChanged =
       change.rows.some((row) => row.seriesId === seriesId) || items.length < series.items.length;
     return isChanged ? { ...series, items } : series;
@@ -77,8 +79,9 @@ function invalidateDetails(cache, rows, removedIds) {
 /**
  * Applies the results of a write or of an event to every cached copy, and invalidates only the
  * results that cannot be derived from them.
+ * @param {object} [approvalPage] The requests near the change, as `fetchApprovalChanges` has them.
  */
-export function applyReservations(cache, reservations, removedIds = []) {
+export function applyReservations(cache, reservations, removedIds = [], approvalPage) {
   const findCopy = (id) => findCachedReservation(cache.store.getState(), id);
   // The response to a write can arrive after the event of a later change.
   const detailRows = reservations.filter(({ id, version }) => !(findCopy(id)?.version > version));
@@ -88,11 +91,11 @@ export function applyReservations(cache, reservations, removedIds = []) {
   const previousRows = [...rows.map(({ id }) => id), ...removedIds].map(findCopy).filter(Boolean);
 
   invalidateDetails(cache, detailRows, removedIds);
-  invalidateLists(cache, change);
-  invalidateReviews(cache, change, previousRows);
+  invalidateReviews(cache, change, previousRows, approvalPage?.items);
   invalidateDayBars(cache, change);
-  cache.invalidateGroups(queryGroups.freeResources, queryGroups.suggestions);
+  invalidateSearches(cache, change, previousRows);
   patchCopies(cache, change, detailRows);
+  if (approvalPage) patchAssessments(cache, change, approvalPage);
 }
 
 export function applyReservation(cache, reservation) {

@@ -1,14 +1,26 @@
 // How a ReservationChange updates the paged lists of reservations.
 import { mergePages, updatePages } from '../stores/queryPages';
-import { compareByStart, matchesScope } from '../utils/reservations/reservationFilters';
+import {
+  compareByStart,
+  matchesScope,
+  startsBefore,
+} from '../utils/reservations/reservationFilters';
 import { isActive } from '../utils/reservations/statuses';
+import { getCachedUser } from './profile';
 import { queryGroups } from './queryGroups';
-import { UPCOMING } from './reservations';
+import { PAST, RESOURCE_DAYS, UPCOMING } from './reservations';
 
-/** For each kind of list that is sorted by start: whether a row belongs in it, given its key. */
-const ROW_FILTERS = {
-  [UPCOMING]: (row, scope) => matchesScope(row, scope),
-  resourceDays: (row, resourceId) => row.resourceId === resourceId && isActive(row),
+/** For each kind of sorted list: its order, and whether a row belongs in it, given its key. */
+const LIST_RULES = {
+  [UPCOMING]: (scope) => ({ compare: compareByStart, isListed: (row) => matchesScope(row, scope) }),
+  [RESOURCE_DAYS]: (resourceId) => ({
+    compare: compareByStart,
+    isListed: (row) => row.resourceId === resourceId && isActive(row),
+  }),
+  [PAST]: (_, userId) => ({
+    compare: (a, b) => compareByStart(b, a),
+    isListed: (row) => row.userId === userId && startsBefore(row, Date.now()),
+  }),
 };
 
 /** `copy` with the values of its row among `rows`, unless that row is older. */
@@ -22,14 +34,13 @@ export function patchRows(copies, { rows, removedIds }) {
 }
 
 /** The index of the page on which the server would list `row`; -1 when that page is not loaded. */
-function findPageIndex(pages, row) {
+function findPageIndex(pages, row, compare) {
   return pages.findIndex(
-    ({ items, nextCursor }) =>
-      !nextCursor || (items.length > 0 && compareByStart(row, items.at(-1)) <= 0),
+    ({ items, nextCursor }) => !nextCursor || (items.length > 0 && compare(row, items.at(-1)) <= 0),
   );
 }
 
-function patchSortedList(data, { rows, removedIds }, isListed) {
+function patchSortedList(data, { rows, removedIds }, { compare, isListed }) {
   const copiesById = new Map(mergePages(data).map((copy) => [copy.id, copy]));
   const replacedIds = new Set([...rows.map(({ id }) => id), ...removedIds]);
   const listedRows = rows
@@ -39,24 +50,17 @@ function patchSortedList(data, { rows, removedIds }, isListed) {
   return updatePages(data, (items, pageIndex) =>
     [
       ...items.filter(({ id }) => !replacedIds.has(id)),
-      ...listedRows.filter((row) => findPageIndex(data.pages, row) === pageIndex),
-    ].sort(compareByStart),
+      ...listedRows.filter((row) => findPageIndex(data.pages, row, compare) === pageIndex),
+    ].sort(compare),
   );
 }
 
+/** A list without rules, that of a blackout, cannot gain a row. */
 export function patchLists(cache, change) {
+  const userId = getCachedUser(cache)?.id;
   cache.updateGroup(queryGroups.reservations, (data, [, kind, parameter]) =>
-    ROW_FILTERS[kind]
-      ? patchSortedList(data, change, (row) => ROW_FILTERS[kind](row, parameter))
+    LIST_RULES[kind]
+      ? patchSortedList(data, change, LIST_RULES[kind](parameter, userId))
       : updatePages(data, (items) => patchRows(items, change)),
-  );
-}
-
-/** The other lists hold reservations that have started, and may lack one that just did. */
-export function invalidateLists(cache, { rows }) {
-  const startedRows = rows.filter(({ start }) => Date.parse(start) <= Date.now());
-  cache.invalidateMatching(
-    queryGroups.reservations,
-    ({ key: [, kind] }) => !ROW_FILTERS[kind] && startedRows.length > 0,
   );
 }

@@ -25,17 +25,54 @@ export function patchQueue(cache, change) {
 }
 
 /**
- * The server computes a request's warnings from the reservations around it, so those near a change
- * are reloaded: in the queue one by one, elsewhere with their screen. The whole queue is reloaded
- * when it lacks a request, or has an earlier version of it.
+ * Stores the warnings and day bars of `requests`, which the server assessed after the change of
+ * `rows`. A new request is the last of the queue, so it is added only when the last page is loaded.
  */
-export function invalidateReviews(cache, { rows, removedIds }, previousRows) {
+export function patchAssessments(cache, { rows }, { items: requests, waitingCount }) {
+  const findRequest = (copy) =>
+    requests.find(({ id, version }) => id === copy.id && version === copy.version);
+  function patchWarnings(copy) {
+    const request = findRequest(copy);
+    if (!request) return copy;
+    const { conflict, overlappingPendingCount } = request;
+    return { ...copy, conflict, overlappingPendingCount };
+  }
+  const changedRequests = rows.map(findRequest).filter(Boolean);
+
+  cache.updateGroup(queryGroups.approvals, (data) => {
+    const loadedIds = new Set(mergePages(data).map(({ id }) => id));
+    const newRequests = changedRequests.filter(({ id }) => !loadedIds.has(id));
+    const pages = data.pages.map((page) => {
+      const items = page.items.map((copy) => findRequest(copy) ?? copy);
+      return { ...page, waitingCount, items: page.nextCursor ? items : [...items, ...newRequests] };
+    });
+    return { pages };
+  });
+  cache.updateGroup(queryGroups.series, (series) =>
+    series.items.some(findRequest) ? { ...series, items: series.items.map(patchWarnings) } : series,
+  );
+  cache.updateGroup(queryGroups.reservation, patchWarnings);
+}
+
+/**
+ * The server computes a request's warnings from the reservations around it, so those near a change
+ * are reloaded, unless they are among `assessedRequests`: in the queue one by one, elsewhere with
+ * their screen. The whole queue is reloaded when it lacks a request, or has an earlier version of it.
+ */
+export function invalidateReviews(
+  cache,
+  { rows, removedIds },
+  previousRows,
+  assessedRequests = [],
+) {
   const assignedIds = getCachedUser(cache)?.assignedResourceIds ?? [];
   const isAssigned = ({ resourceId }) => assignedIds.includes(resourceId);
   const changedRows = [...rows, ...previousRows].filter(isAssigned);
   if (changedRows.length === 0) return;
 
+  const lacksAssessment = ({ id }) => !assessedRequests.some((request) => request.id === id);
   const isNearChange = (request) =>
+    lacksAssessment(request) &&
     !removedIds.includes(request.id) &&
     isPending(rows.find(({ id }) => id === request.id) ?? request) &&
     changedRows.some(
@@ -44,7 +81,7 @@ export function invalidateReviews(cache, { rows, removedIds }, previousRows) {
         row.id !== request.id &&
         isWithinDayOf(toTimeRange(row), toTimeRange(request)),
     );
-  const newRequests = rows.filter(isAssigned).filter(isPending);
+  const newRequests = rows.filter(isAssigned).filter(isPending).filter(lacksAssessment);
   const lacksAny = (requests, expectedRows) =>
     expectedRows.some(
       (row) => !requests.some(({ id, version }) => id === row.id && version >= row.version),

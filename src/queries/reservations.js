@@ -5,7 +5,11 @@ import { fetchExtensions, fetchReservation, fetchReservations } from '../api/res
 import { ACTIVE_STATUSES } from '../utils/reservations/statuses';
 import { queryGroups } from './queryGroups';
 
+// The second element of a list's key.
 export const UPCOMING = 'upcoming';
+export const PAST = 'past';
+export const RESOURCE_DAYS = 'resourceDays';
+
 const PAGE_SIZE = 100;
 
 /** One reservation with its history. */
@@ -42,7 +46,7 @@ export function createUpcomingQuery({ resourceId = null, userId = null } = {}) {
 
 /** The user's reservations that have started, newest first. */
 export const pastReservationsQuery = {
-  key: [queryGroups.reservations, 'past'],
+  key: [queryGroups.reservations, PAST],
   loadPage: (http, cursor) =>
     fetchReservations(http, {
       to: new Date().toISOString(),
@@ -56,7 +60,7 @@ export const pastReservationsQuery = {
 /** One resource's pending and approved reservations, from the start of today. */
 export function createResourceReservationsQuery(resourceId) {
   return {
-    key: [queryGroups.reservations, 'resourceDays', resourceId],
+    key: [queryGroups.reservations, RESOURCE_DAYS, resourceId],
     loadPage: (http, cursor) =>
       fetchReservations(http, {
         resourceId,

@@ -19,6 +19,10 @@ export function createFreeResourcesQuery(interval) {
   };
 }
 
+export function getCachedRules(cache, resourceId) {
+  return cache.getData(resourcesQuery.key)?.items.find(({ id }) => id === resourceId)?.rules;
+}
+
 export function updateCachedResource(cache, resourceId, changes) {
   cache.updateGroup(queryGroups.resources, (list) => ({
     ...list,

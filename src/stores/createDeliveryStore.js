@@ -5,8 +5,8 @@ const NO_ANNOUNCEMENTS = { messageIds: [], reservationIds: [] };
 /**
  * What the screens, the socket and notification delivery tell each other. `visibleThreadId` is the
  * resource id of the thread on screen. Each increment of `pollRequestCount` asks the notification
- * source for a poll. `socketOpenedAt` is null unless a socket is known to be open. `announced` holds the ids of
- * the rows whose socket events have been handled since the last poll.
+ * source for a poll. `socketOpenedAt` is null unless a socket is known to be open. `announced`
+ * holds the ids of the rows whose socket events have been handled since the last poll began.
  */
 export function createDeliveryStore() {
   return createStore(() => ({
@@ -27,10 +27,13 @@ export function subscribeToPollRequests(deliveryStore, listener) {
   });
 }
 
+export function isSocketOpen(deliveryStore) {
+  return deliveryStore.getState().socketOpenedAt !== null;
+}
+
 /** Whether the socket has reported every change since a request that began at `requestTime`. */
 export function isCoveredBySocket(deliveryStore, requestTime) {
-  const { socketOpenedAt } = deliveryStore.getState();
-  return socketOpenedAt !== null && requestTime > socketOpenedAt;
+  return isSocketOpen(deliveryStore) && requestTime > deliveryStore.getState().socketOpenedAt;
 }
 
 export function recordAnnouncement(deliveryStore, { messageIds = [], reservationIds = [] }) {

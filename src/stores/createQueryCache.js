@@ -31,7 +31,7 @@ function revalidateData(query, http, data) {
  * `createHttp(signal)` returns the HTTP client of one request.
  */
 export function createQueryCache({ persistence, createHttp }) {
-  const { store, getEntry, patchEntry, evictUnusedEntries, retainEntry, restore } =
+  const { store, getEntry, patchEntry, evictUnusedEntries, isObserved, retainEntry, restore } =
     createQueryEntries(persistence);
   // By query id: `{load, completion, abortController, updates, isInvalidated}`.
   const requests = new Map();
@@ -115,6 +115,7 @@ export function createQueryCache({ persistence, createHttp }) {
   return {
     store,
     getEntry,
+    isObserved,
     retainEntry,
     restore,
     updateGroup,

@@ -74,6 +74,9 @@ export function createQueryEntries(persistence) {
     patchEntry,
     evictUnusedEntries,
 
+    /** Whether a mounted component uses the query `key`. */
+    isObserved: (key) => observerCounts.has(getQueryId(key)),
+
     /** Keeps the entry and all of its pages in memory until the returned function is called. */
     retainEntry(id) {
       observerCounts.set(id, (observerCounts.get(id) ?? 0) + 1);

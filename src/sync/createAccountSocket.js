@@ -1,6 +1,7 @@
 import { createSocketClient } from '../api/createSocketClient';
+import { invalidateThread } from '../queries/messages';
 import { queryGroups, scheduleGroups } from '../queries/queryGroups';
-import { recordAnnouncement, requestPoll } from '../stores/createDeliveryStore';
+import { isSocketOpen, recordAnnouncement, requestPoll } from '../stores/createDeliveryStore';
 import { createReservationUpdater } from './createReservationUpdater';
 import { applyServerRead } from './readState';
 
@@ -20,7 +21,7 @@ export function createAccountSocket({ runtime, account }) {
   const eventHandlers = {
     message_new({ resourceId, messageId }) {
       recordAnnouncement(deliveryStore, { messageIds: [messageId] });
-      cache.invalidateQuery([queryGroups.messages, resourceId]);
+      invalidateThread(cache, resourceId);
     },
     notification_new({ threadId }) {
       // The thread on screen shows the message itself, and the next poll adds it to the inbox.
@@ -29,10 +30,10 @@ export function createAccountSocket({ runtime, account }) {
     },
     notifications_read: ({ notificationId }) =>
       applyServerRead({ runtime, account }, notificationId),
-    reservations_changed({ reservationIds }) {
+    reservations_changed({ resourceId, reservationIds }) {
       if (!reservationIds) return cache.invalidateGroups(...scheduleGroups);
       recordAnnouncement(deliveryStore, { reservationIds });
-      updateReservations(reservationIds);
+      updateReservations(resourceId, reservationIds);
     },
     // The user's assignments are part of the profile.
     resource_changed: () => cache.invalidateGroups(queryGroups.profile, ...RESOURCE_GROUPS),
@@ -52,7 +53,7 @@ export function createAccountSocket({ runtime, account }) {
     onClose: () => setOpenedAt(null),
     onEvent(event) {
       // An event proves that the socket has survived an outage.
-      if (deliveryStore.getState().socketOpenedAt === null) setOpenedAt(Date.now());
+      if (!isSocketOpen(deliveryStore)) setOpenedAt(Date.now());
       eventHandlers[event.type]?.(event);
     },
     // The profile request then gets the 401 that ends the session, or the password flag.

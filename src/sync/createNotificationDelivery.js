@@ -1,3 +1,4 @@
+import { invalidateThread } from '../queries/messages';
 import { applyUnreadCount } from '../queries/notifications';
 import { getCachedUser } from '../queries/profile';
 import { queryGroups, scheduleGroups } from '../queries/queryGroups';
@@ -12,14 +13,15 @@ const isMessage = (notification) => notification.type === 'message_new';
 export function createNotificationDelivery({ runtime, account }) {
   const { http, cache, deliveryStore } = account;
   let isStarted = false;
+  let announcedBeforePoll = takeAnnouncements(deliveryStore);
 
   const source = runtime.services.createNotificationSource({
     http,
     subscribeToPollRequests: (listener) => subscribeToPollRequests(deliveryStore, listener),
-    onUnreadCount(unreadCount) {
-      takeAnnouncements(deliveryStore);
-      applyUnreadCount(cache, unreadCount);
+    onPollStart() {
+      announcedBeforePoll = takeAnnouncements(deliveryStore);
     },
+    onUnreadCount: (unreadCount) => applyUnreadCount(cache, unreadCount),
   });
 
   /** A request for a resource that the cached profile lacks means that it was assigned since. */
@@ -28,18 +30,22 @@ export function createNotificationDelivery({ runtime, account }) {
     return isRequest && !getCachedUser(cache)?.assignedResourceIds.includes(resourceId);
   }
 
+  /** An announcement made during a poll counts for that poll and for the next one. */
+  function isAnnounced(listName, id) {
+    const announcements = [announcedBeforePoll, deliveryStore.getState().announced];
+    return announcements.some((announced) => announced[listName].includes(id));
+  }
+
   /** Reloads what the unread `items` refer to, unless a socket event has already done so. */
   function invalidateSubjects(items) {
-    const { messageIds, reservationIds } = takeAnnouncements(deliveryStore);
     for (const item of items.filter(({ readAt }) => !readAt)) {
       if (isNewAssignment(item)) cache.invalidateGroups(queryGroups.profile, queryGroups.approvals);
       const { slot, threadId } = getNotificationSubject(item);
       if (slot) {
         cache.invalidateGroups(queryGroups.waitlist);
       } else if (threadId) {
-        if (!messageIds.includes(item.refId))
-          cache.invalidateQuery([queryGroups.messages, threadId]);
-      } else if (!reservationIds.includes(item.refId)) {
+        if (!isAnnounced('messageIds', item.refId)) invalidateThread(cache, threadId);
+      } else if (!isAnnounced('reservationIds', item.refId)) {
         cache.invalidateGroups(...scheduleGroups);
       }
     }

@@ -12,10 +12,11 @@ export const POLL_INTERVAL_MS = 60_000;
  */
 
 /**
- * Polls on `start`, every 60 seconds, and on each poll request.
+ * Polls on `start`, every 60 seconds, and on each poll request. `onPollStart()` precedes each poll,
+ * and `onUnreadCount(count)` follows one that found no notification.
  * @returns {NotificationSource}
  */
-export function createPollingSource({ http, subscribeToPollRequests, onUnreadCount }) {
+export function createPollingSource({ http, subscribeToPollRequests, onPollStart, onUnreadCount }) {
   let stopPolling = () => {};
 
   function start(initialLastId, onItems) {
@@ -25,6 +26,7 @@ export function createPollingSource({ http, subscribeToPollRequests, onUnreadCou
     let isPollRequested = false;
 
     async function pollOnce() {
+      onPollStart?.();
       const { items, unreadCount, isFirstSync } = await fetchNewNotifications(http, lastId);
       if (isStopped) return;
       lastId = items.at(-1)?.id ?? lastId ?? 0;

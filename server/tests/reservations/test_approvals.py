@@ -1,3 +1,5 @@
+from types import SimpleNamespace
+
 import pytest
 
 from tests.support.api import (
@@ -7,8 +9,12 @@ from tests.support.api import (
     list_ids,
     list_items,
     post_action,
+    post_reservation,
     post_series,
+    put_reservation,
 )
+
+LATER_TIMES = ("2027-02-20T10:00", "2027-02-20T11:00")
 
 
 async def test_queue_holds_only_pending_rows_of_assigned_resources(
@@ -29,6 +35,40 @@ async def test_id_selects_among_the_callers_queue(
     listed_ids = await list_ids(client, admin, "/approvals", id=[reservation.id, unassigned.id])
 
     assert listed_ids == [reservation.id]
+
+
+async def test_changed_id_selects_the_requests_near_that_reservation(
+    client, factory, admin, member, resource, reservation
+):
+    changed = await factory.create_reservation(
+        resource, member, "12:00", "13:00", status="approved"
+    )
+    await factory.create_reservation(resource, member, *LATER_TIMES)
+
+    assert await list_ids(client, admin, "/approvals", changedId=changed.id) == [reservation.id]
+
+
+async def test_changed_id_selects_the_requests_near_the_time_before_an_edit(
+    client, admin, member, resource, reservation
+):
+    edited = SimpleNamespace(**(await post_reservation(client, member, resource)).json())
+    await put_reservation(client, member, edited, *LATER_TIMES)
+
+    listed_ids = await list_ids(client, admin, "/approvals", changedId=edited.id)
+
+    assert listed_ids == [reservation.id, edited.id]
+
+
+async def test_changed_reservations_are_those_that_the_caller_may_see(
+    client, factory, admin, member, resource
+):
+    assigned = await factory.create_reservation(resource, member, status="rejected")
+    other_resource = await factory.create_resource()
+    unassigned = await factory.create_reservation(other_resource, member, status="rejected")
+
+    page = await get_json(client, admin, "/approvals", changedId=[assigned.id, unassigned.id])
+
+    assert [item["id"] for item in page["changedReservations"]] == [assigned.id]
 
 
 async def test_member_gets_403(client, member):

@@ -7,8 +7,12 @@ import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { approvalsQuery, reloadOutdatedRequests } from '../../queries/approvals';
 import { profileQuery } from '../../queries/profile';
+import { isSocketOpen } from '../../stores/createDeliveryStore';
 import { useLatestCallback } from '../../utils/useLatestCallback';
 import { groupIntoRequests } from './approvalRequests';
+
+// The time in which the socket event of the user's own write normally reloads the outdated rows.
+const EVENT_TIMEOUT_MS = 2000;
 
 /** Reloads the profile when the operator may have changed the user's role or assignments. */
 function useAssignmentCheck({ items = [], error }) {
@@ -30,8 +34,11 @@ function useOutdatedRequestReload({ items = [], isStale, isOffline }) {
 
   const reloadRows = useLatestCallback(() => reloadOutdatedRequests(account, outdatedRows));
   useEffect(() => {
-    if (lastOutdatedAt > 0 && canReload) reloadRows();
-  }, [lastOutdatedAt, canReload, reloadRows]);
+    if (lastOutdatedAt === 0 || !canReload) return undefined;
+    const timeoutMs = isSocketOpen(account.deliveryStore) ? EVENT_TIMEOUT_MS : 0;
+    const timer = setTimeout(reloadRows, lastOutdatedAt + timeoutMs - Date.now());
+    return () => clearTimeout(timer);
+  }, [account, lastOutdatedAt, canReload, reloadRows]);
 }
 
 /** The administrator's queue. `requests` has one element per reservation or series, oldest first. */

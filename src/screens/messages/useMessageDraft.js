@@ -5,7 +5,8 @@ import { createMessage } from '../../api/messages';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useMutation } from '../../hooks/useMutation';
 import { useServices } from '../../hooks/useRuntime';
-import { createThreadQuery, insertMessage } from '../../queries/messages';
+import { insertMessage, invalidateThread } from '../../queries/messages';
+import { isSocketOpen } from '../../stores/createDeliveryStore';
 import { updateDraft } from '../../stores/createDraftStore';
 import { findReusedKeyError } from '../../utils/findReusedKeyError';
 import { useLatestCallback } from '../../utils/useLatestCallback';
@@ -22,7 +23,7 @@ const EMPTY_DRAFT = { text: '', attempt: null };
  * @param {() => void} onDelivered Called once for each message that is known to have arrived.
  */
 export function useMessageDraft(resourceId, thread, onDelivered) {
-  const { http, cache, draftStore, session } = useAccount();
+  const { http, cache, deliveryStore, draftStore, session } = useAccount();
   const { createUuid } = useServices();
   const selectDraft = (drafts) => drafts[resourceId] ?? EMPTY_DRAFT;
   const { text, attempt } = useStore(draftStore, selectDraft);
@@ -46,13 +47,14 @@ export function useMessageDraft(resourceId, thread, onDelivered) {
     try {
       const message = await createMessage(http, { resourceId, body }, newAttempt.idempotencyKey);
       insertMessage(cache, message);
+      // The socket's event, if one can arrive, loads the messages that precede this one.
+      if (!isSocketOpen(deliveryStore)) invalidateThread(cache, resourceId);
       finishAttempt({ remainingText: removeSentText(getDraft().text, body), isTextChanged: false });
     } catch (error) {
+      // The message may have been stored, or the resource may be gone.
+      invalidateThread(cache, resourceId);
       if (!findReusedKeyError(error)) throw error;
       finishAttempt({ remainingText: getDraft().text, isTextChanged: true });
-    } finally {
-      // After a failure too: the message may have been stored, or the resource may be gone.
-      cache.invalidateQuery(createThreadQuery(resourceId).key);
     }
   });
 

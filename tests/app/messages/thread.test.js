@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { createTeam, fillField, openThread, press, setUpServer } from '../../support';
+import { listRoutesDuring } from '../sync/listRoutesDuring';
 import {
   getMessageList,
   insertMessages,
@@ -109,6 +110,18 @@ test('a sent message leaves the composer empty', async () => {
 
   await screen.findByText('Sent');
   await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+});
+
+test("the user's own message costs two requests", async () => {
+  await team.createReservation();
+  const app = await launchThread(server, team);
+
+  const routes = await listRoutesDuring(app, async () => {
+    await sendMessage('Hello');
+    await screen.findByText('Sent');
+  });
+
+  expect(routes).toEqual(['GET /messages', 'POST /messages']);
 });
 
 test('the first sent message asks for the notification permission', async () => {

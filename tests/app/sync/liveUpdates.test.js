@@ -10,6 +10,9 @@ import {
   press,
   setUpServer,
 } from '../../support';
+import { listRoutesDuring } from './listRoutesDuring';
+
+const REVIEW_ROUTES = ['GET /notifications', 'GET /reservations'];
 
 const server = setUpServer();
 let team;
@@ -20,15 +23,6 @@ beforeEach(async () => {
 
 const approveRequest = (reservation) =>
   team.mihai.api.post(`/reservations/${reservation.id}/approve`, {});
-
-/** The paths that the app requests from the start of `causeChange()` until it is idle. */
-async function listRequestedPaths(app, causeChange) {
-  await app.waitForRequests();
-  const requestCount = app.requests.length;
-  await causeChange();
-  await app.waitForRequests();
-  return app.requests.slice(requestCount).map(({ url }) => new URL(url).pathname);
-}
 
 describe("another member's reservation", () => {
   let reservation;
@@ -52,19 +46,56 @@ describe("another member's reservation", () => {
 test.each([
   ['Resources', () => {}],
   ['a resource', () => press('Boardroom')],
+  ['a search for another day', () => press('Find a free resource')],
   ['Reservations', () => openTab('Reservations')],
   ['Inbox', () => openTab('Inbox')],
 ])('a review costs two requests on %s', async (_, openScreen) => {
-  const reservation = await team.createReservation();
+  const reservation = await team.createReservation({ date: '2027-01-14' });
   const app = await launchApp({ server, user: team.ana });
   await openScreen();
 
-  const paths = await listRequestedPaths(app, async () => {
+  const routes = await listRoutesDuring(app, async () => {
     await approveRequest(reservation);
     await waitFor(() => expect(app.notifications.presented).toHaveLength(1));
   });
 
-  expect(paths.sort()).toEqual(['/notifications', '/reservations']);
+  expect(routes).toEqual(REVIEW_ROUTES);
+});
+
+test('a review of a past request costs two requests on Past', async () => {
+  const reservation = await team.createReservation();
+  await server.setTime('2027-01-13T09:00');
+  const app = await launchOnTab('Reservations', { server, user: team.ana });
+  await press('My past and later reservations');
+  await press('Past', 'radio');
+
+  const routes = await listRoutesDuring(app, async () => {
+    await approveRequest(reservation);
+    await waitFor(() => expect(listRowNames()).toEqual([expect.stringMatching(/Approved$/)]));
+  });
+
+  expect(routes).toEqual(REVIEW_ROUTES);
+});
+
+test('a review during the poll for another one reloads no list', async () => {
+  const first = await team.createReservation();
+  const second = await team.createReservation({ date: '2027-01-13' });
+  const app = await launchOnTab('Reservations', { server, user: team.ana });
+  const isApproved = (name) => name.endsWith('Approved');
+  let releasePoll;
+  const pollRelease = new Promise((resolve) => (releasePoll = resolve));
+  const holdPoll = jest.fn(() => pollRelease);
+  app.interceptResponses(({ url }) => (url.includes('/notifications') ? holdPoll() : undefined));
+
+  const routes = await listRoutesDuring(app, async () => {
+    await approveRequest(first);
+    await waitFor(() => expect(holdPoll).toHaveBeenCalled());
+    await approveRequest(second);
+    await waitFor(() => expect(listRowNames().filter(isApproved)).toHaveLength(2));
+    releasePoll();
+  });
+
+  expect(routes).toEqual([...REVIEW_ROUTES, ...REVIEW_ROUTES].sort());
 });
 
 test('an idle minute on a resource costs one request', async () => {
@@ -72,7 +103,9 @@ test('an idle minute on a resource costs one request', async () => {
   await app.advanceTime(1000);
   await press('Boardroom');
 
-  expect(await listRequestedPaths(app, () => app.advanceTime(61_000))).toEqual(['/notifications']);
+  const routes = await listRoutesDuring(app, () => app.advanceTime(61_000));
+
+  expect(routes).toEqual(['GET /notifications']);
 });
 
 test('a change during a break of the socket shows when it reconnects', async () => {

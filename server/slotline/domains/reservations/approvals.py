@@ -1,19 +1,34 @@
 """An administrator's queue of pending requests."""
 
-from sqlalchemy import bindparam, distinct, func, select, tuple_
+from pydantic import Field
+from sqlalchemy import bindparam, distinct, exists, func, select, tuple_, union
+from sqlalchemy.orm import aliased
 
+from slotline.booking.rules import LOCAL_DAY_MARGIN
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.core.pagination import split_page
+from slotline.core.pagination import MAX_PAGE_SIZE, split_page
+from slotline.core.schema_types import Id
 from slotline.domains.availability.timeline import build_timeline
 from slotline.domains.context import RequestContext
 from slotline.domains.reservations.assessments import assess_requests, get_day_bar_window
-from slotline.domains.reservations.queries import CURSOR_KEY, build_cursor_parameters
-from slotline.domains.reservations.schemas import Approval, ApprovalPage, ApprovalQuery, Reservation
+from slotline.domains.reservations.queries import (
+    CURSOR_KEY,
+    build_cursor_parameters,
+    list_reservations,
+)
+from slotline.domains.reservations.schemas import (
+    Approval,
+    ApprovalPage,
+    ApprovalQuery,
+    Reservation,
+    ReservationQuery,
+)
 from slotline.domains.reservations.selects import SELECT_RESERVATIONS, fetch_reservations
 from slotline.domains.schedules.access import build_caller_parameters
 from slotline.domains.schedules.requesters import load_group_names
 from slotline.domains.schedules.visibility import IS_ADMINISTERED
-from slotline.models.reservations import IS_PENDING, ReservationRow
+from slotline.models.filters import filter_by_id_parameter
+from slotline.models.reservations import IS_PENDING, ReservationEventRow, ReservationRow
 
 # Each item carries a day bar, so a page ends early when the days are crowded.
 MAX_PAGE_BYTES = 250_000
@@ -29,23 +44,63 @@ _COUNT_WAITING = select(
     + func.count(distinct(ReservationRow.series_id))
 ).where(_IS_IN_QUEUE)
 
+_changed = aliased(ReservationRow)
+_IS_CHANGED = filter_by_id_parameter(_changed.id, "changed_ids")
+# The history holds the times before an edit. A row that direct SQL inserted has no history.
+_CHANGED_TIMES = union(
+    select(_changed.resource_id, _changed.start_at, _changed.end_at).where(_IS_CHANGED),
+    select(_changed.resource_id, ReservationEventRow.start_at, ReservationEventRow.end_at)
+    .join_from(_changed, ReservationEventRow)
+    .where(_IS_CHANGED),
+).subquery("changed_times")
+_IS_NEAR_CHANGE = exists().where(
+    _CHANGED_TIMES.c.resource_id == ReservationRow.resource_id,
+    _CHANGED_TIMES.c.start_at - LOCAL_DAY_MARGIN < ReservationRow.end_at,
+    _CHANGED_TIMES.c.end_at + LOCAL_DAY_MARGIN > ReservationRow.start_at,
+)
 
-async def list_approvals(context: RequestContext, query: ApprovalQuery) -> ApprovalPage:
+
+class QueueQuery(ApprovalQuery):
+    changed_id: list[Id] = Field(
+        default_factory=list,
+        max_length=MAX_PAGE_SIZE,
+        description="Selects the requests near any time that these reservations have held.",
+    )
+
+
+class QueuePage(ApprovalPage):
+    changed_reservations: list[Reservation] | None = Field(
+        default=None,
+        exclude_if=lambda reservations: reservations is None,
+        description="Only with `changedId`: those of its reservations that the caller may see.",
+    )
+
+
+async def list_approvals(context: RequestContext, query: QueueQuery) -> QueuePage:
     if context.user.role != "admin":
         raise ApiError(ErrorCode.FORBIDDEN)
-    caller = build_caller_parameters(context.user)
     statement = _SELECT_FIRST_PAGE if query.cursor is None else _SELECT_NEXT_PAGE
+    if query.id:
+        statement = statement.where(ReservationRow.id.in_(query.id))
+    changed_reservations = None
+    if query.changed_id:
+        statement = statement.where(_IS_NEAR_CHANGE)
+        changed_query = ReservationQuery(id=query.changed_id, limit=MAX_PAGE_SIZE)
+        changed_reservations = (await list_reservations(context, changed_query)).items
+
+    caller = build_caller_parameters(context.user)
+    parameters = {"changed_ids": query.changed_id, "limit": query.limit + 1}
     result = await context.connection.execute(
-        statement.where(ReservationRow.id.in_(query.id)) if query.id else statement,
-        {**caller, **build_cursor_parameters(query.cursor), "limit": query.limit + 1},
+        statement, {**caller, **build_cursor_parameters(query.cursor), **parameters}
     )
     requests = fetch_reservations(result)
     items = await _build_approvals(context, requests[: query.limit])
     _, next_cursor = split_page(requests, len(items), lambda item: (item.created_at, item.id))
-    return ApprovalPage(
+    return QueuePage(
         items=items,
         next_cursor=next_cursor,
         waiting_count=(await context.connection.execute(_COUNT_WAITING, caller)).scalar_one(),
+        changed_reservations=changed_reservations,
     )
 
 
