@@ -1,5 +1,8 @@
-import { fetchApprovals } from '../api/reservations';
+import { fetchApprovalChanges, fetchApprovals } from '../api/reservations';
+import { compareByStart } from '../utils/reservations/reservationFilters';
+import { filterOverlapping, padRange, toTimeRange } from '../utils/time/timeRanges';
 import { queryGroups } from './queryGroups';
+import { getCachedRules } from './resources';
 
 // More than the longest series (104), so that every page completes at least one request.
 const PAGE_SIZE = 120;
@@ -32,4 +35,18 @@ export async function reloadOutdatedRequests({ http, cache }, outdatedRows) {
   cache.updateItems(queryGroups.approvals, (rows) =>
     rows.map((row) => (isReloaded(row) ? page.items.find(({ id }) => id === row.id) : row)),
   );
+}
+
+/** The requests that cannot be approved because of `approvedRows`, which share one resource. */
+export async function fetchCompetingRequests({ http, cache }, approvedRows) {
+  const { items } = await fetchApprovalChanges(
+    http,
+    approvedRows.map(({ id }) => id),
+  );
+  const bufferMinutes = getCachedRules(cache, approvedRows[0].resourceId)?.bufferMinutes ?? 0;
+  const isWithinBuffer = (request) =>
+    filterOverlapping(approvedRows, padRange(toTimeRange(request), bufferMinutes)).length > 0;
+  return items
+    .filter((request) => request.conflict && isWithinBuffer(request))
+    .sort(compareByStart);
 }

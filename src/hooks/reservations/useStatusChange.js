@@ -1,12 +1,12 @@
-import { MAX_PAGE_SIZE } from '../../api/createHttpClient';
 import {
   changeReservationStatus,
-  fetchReservations,
+  fetchReservationsById,
   rejectReservations,
 } from '../../api/reservations';
 import { changeSeriesStatus } from '../../api/series';
+import { fetchCompetingRequests } from '../../queries/approvals';
 import { applyReservations } from '../../queries/reservationCopies';
-import { isActionApplied, isPending } from '../../utils/reservations/statuses';
+import { isActionApplied, isApproved, isPending } from '../../utils/reservations/statuses';
 import { useAccount } from '../account/useAccount';
 import { useScheduleMutation } from './useScheduleMutation';
 
@@ -43,8 +43,8 @@ async function fetchFailedResults(http, reservations, error) {
   if (!mayBeApplied) throw error;
 
   const ids = reservations.map(({ id }) => id);
-  const page = await fetchReservations(http, { id: ids, limit: MAX_PAGE_SIZE }).catch(() => null);
-  const rows = ids.map((id) => page?.items.find((row) => row.id === id));
+  const visibleRows = await fetchReservationsById(http, ids).catch(() => []);
+  const rows = ids.map((id) => visibleRows.find((row) => row.id === id));
   if (rows.includes(undefined)) throw error;
   return { results: rows.map((reservation) => ({ reservation, error })), failure: error };
 }
@@ -72,6 +72,15 @@ export function useStatusChange(action) {
     applyReservations(cache, currentRows);
 
     if (response.failure && results.every(({ error }) => error)) throw response.failure;
-    return { results, competingRequests: response.competingRequests ?? [] };
+
+    // Only the response to the attempt that made an approval lists its competing requests.
+    const isRecovered = results.some(({ error }, index) => !error && response.results[index].error);
+    const competingRequests =
+      action === 'approve' && isRecovered
+        ? await fetchCompetingRequests({ http, cache }, currentRows.filter(isApproved)).catch(
+            () => [],
+          )
+        : (response.competingRequests ?? []);
+    return { results, competingRequests };
   });
 }

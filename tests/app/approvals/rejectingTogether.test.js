@@ -32,6 +32,20 @@ describe('after approving one of three requests for the same time', () => {
   });
 });
 
+test('an approval whose response is lost offers to reject only its competitors', async () => {
+  await team.createReservation();
+  await team.createReservation({ user: team.radu });
+  const afternoon = { start: '2027-01-12T15:00', end: '2027-01-12T16:00' };
+  await team.createReservation({ ...afternoon, user: team.radu });
+  await team.createReservation({ ...afternoon, status: 'approved' });
+  const app = await launchOnTab('Approvals', { server, user: team.mihai });
+  app.loseNextResponse('POST');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Approve' })[0]);
+
+  expect(await screen.findByText('Reject the competing request?')).toBeOnTheScreen();
+});
+
 test('requests whose time has passed are rejected together, and later ones stay', async () => {
   for (const date of ['2027-01-11', '2027-01-12', '2027-01-14'])
     await team.createReservation({ date });
