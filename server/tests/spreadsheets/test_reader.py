@@ -165,3 +165,34 @@ def test_exported_text_that_resembles_a_broken_formula_is_read_back():
     [row] = read_table(write_cell("#N/A")).iterate_rows()
 
     assert (row.cells["description"], row.problems) == ("#N/A", [])
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("Item,Kind,Detail\nVan,Resource,blue\n", id="no known title"),
+        pytest.param("Name,Kind,Detail\nVan,Resource,Description\n", id="one known title"),
+        pytest.param("Item,Kind,Detail\nVan,car,red\n\nBus,Resource,\n", id="later row"),
+        pytest.param(",Item,Kind\n1,Van,Resource\n", id="untitled column"),
+        pytest.param(",Item,Kind\n1,Van,car\n", id="untitled column and no known title"),
+        pytest.param("Item,Kind,2027\nVan,Resource,yes\n", id="numeric title"),
+    ],
+)
+def test_row_below_unknown_titles_is_not_the_header(text):
+    table = find_table(Source("file.csv", "csv", text.encode()), COLUMNS, choices={})
+
+    assert table.header.number == 1
+
+
+@pytest.mark.parametrize(
+    "preamble", ["Fleet, north depot", "Exported,2027-01-11,09:30", "Vehicle,Limits,"]
+)
+def test_preamble_of_several_cells_is_not_the_header(preamble):
+    table = read_table(f"{preamble}\nname,maxBookingMinutes,description\nVan,60,\n")
+
+    assert table.header.number == 2
+
+
+def test_preamble_as_wide_as_the_header_is_refused_with_the_remedy():
+    with pytest.raises(InvalidFileError, match="Remove any rows above the header"):
+        read_table("Fleet,North\nname,maxBookingMinutes\nVan,60\n")

@@ -28,10 +28,12 @@ MESSAGES = {
     "unexpected_calendar": "The file is a calendar. Only reservations can be imported from one.",
     "no_header": (
         "No header row with the columns {columns} was found. The file must be an .xlsx workbook, "
-        "or CSV separated by commas, semicolons or tabs. Name a column with --column TITLE=COLUMN."
+        "or CSV separated by commas, semicolons or tabs. Remove any rows above the header, or "
+        "name a column with --column TITLE=COLUMN."
     ),
     "missing_columns": (
-        "The header row lacks the columns: {columns}. Name one with --column TITLE=COLUMN."
+        "The header row lacks the columns: {columns}. Remove any rows above the header, or name a "
+        "column with --column TITLE=COLUMN."
     ),
     "duplicate_column": "The header row has the column {column} more than once.",
     "unknown_title": "The header row has no column {title!r}.",

@@ -1,6 +1,7 @@
 """Finds the table in a file, and reads its rows."""
 
 import re
+from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
@@ -131,24 +132,43 @@ def find_table(
 ) -> Table:
     """Take as the header the first row that names the most columns, or else the widest row.
 
-    This also fixes the delimiter of CSV, and the sheet of a workbook.
+    This also fixes the delimiter of CSV, and the sheet of a workbook. Values such as "Room",
+    "User" and "Admin" are also known titles, so rows of data are excluded first.
     """
     matcher = ColumnMatcher(columns, choices)
     header, best_score = Record(",", 0, []), (0, 0)
-    sections: dict[str, None] = {}
+    # For each section, the indexes of the text cells in each of its rows so far.
+    text_indexes_by_section: dict[str, list[set[int]]] = defaultdict(list)
     for record in iterate_header_candidates(source, encoding):
-        sections[record.section] = None
         titles = _trim_titles(record.values[:MAX_COLUMN_COUNT])
-        # Values such as "Room", "User" and "Active" are also known titles.
-        is_data = any(map(_DATA_VALUE.search, titles))
-        match_count = 0 if is_data else len(matcher.match_titles(titles))
-        score = (match_count, 0 if match_count > 1 else sum(map(bool, titles)))
-        if score > best_score:
+        filled_indexes = {index for index, title in enumerate(titles) if title}
+        text_indexes = {index for index in filled_indexes if not _DATA_VALUE.search(titles[index])}
+        matched_indexes = set(matcher.match_titles(titles).values())
+        has_data_value = text_indexes != filled_indexes
+        rows_above = text_indexes_by_section[record.section]
+        is_data_row = (has_data_value or bool(matched_indexes)) and any(
+            _is_header_of(row, filled_indexes, matched_indexes) for row in rows_above
+        )
+        rows_above.append(text_indexes)
+        match_count = 0 if has_data_value else len(matched_indexes)
+        score = (match_count, 0 if match_count > 1 else len(filled_indexes))
+        if score > best_score and not is_data_row:
             header, best_score = record._replace(values=titles), score
-    other_sheets = [name for name in sections if name != header.section]
+    other_sheets = [name for name in text_indexes_by_section if name != header.section]
     return Table(
         source, encoding, header, columns, matcher, [] if source.format == "csv" else other_sheets
     )
+
+
+def _is_header_of(
+    title_indexes: set[int], filled_indexes: set[int], matched_indexes: set[int]
+) -> bool:
+    """Return whether a row with text at `title_indexes` can be the header of a later row.
+
+    It must have a title above each of that row's `matched_indexes`, and more than half as many
+    titles as that row has `filled_indexes`. A caption above a table has fewer.
+    """
+    return matched_indexes <= title_indexes and len(title_indexes) > len(filled_indexes) / 2
 
 
 def _trim_value(value: str) -> str:
