@@ -41,14 +41,36 @@ module.exports = [
     },
   },
   {
-    name: 'error-expired-form',
-    path: 'password',
+    name: 'error-internal',
+    path: 'activity',
+    async run(page, { query }) {
+      await query('ALTER TABLE activity RENAME TO renamed_activity');
+      await page.reload();
+      await query('ALTER TABLE renamed_activity RENAME TO activity');
+    },
+  },
+  {
+    name: 'error-session-ended',
+    path: 'settings',
     async run(page) {
-      await page.locator('[name=_token]').evaluate((input) => {
+      const cookies = await page.context().cookies();
+      await page.context().clearCookies({ name: 'slotline_console' });
+      await page.locator('main .button-primary').click();
+      await page.locator('.card-page').waitFor();
+      await page.context().addCookies(cookies);
+    },
+  },
+  {
+    name: 'error-expired-form',
+    path: 'groups/new',
+    async run(page) {
+      await page.locator('[name=name]').fill('Marketing');
+      await page.locator('main [name=_token]').evaluate((input) => {
         input.value = 'expired';
         input.form.submit();
       });
-      await page.locator('.empty-state').waitFor();
+      await page.getByRole('alert').waitFor();
     },
   },
+  { name: 'error-invalid-link', path: 'reservations?firstDay=tomorrow' },
 ];

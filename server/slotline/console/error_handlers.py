@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from starlette.exceptions import HTTPException
 from starlette.types import Receive, Scope, Send
 
-from slotline.console.guards import RedirectRequired
+from slotline.console.guards import RedirectRequired, SessionEndedError
 from slotline.console.refusals import ConsoleError, ErrorTranslator
 from slotline.console.rendering import (
     CONSOLE_PATH,
@@ -49,6 +49,7 @@ class RedisplayResponse(Response):
 
 def add_error_handlers(console: FastAPI) -> None:
     console.exception_handler(RedirectRequired)(_handle_redirect)
+    console.exception_handler(SessionEndedError)(_handle_ended_session)
     console.exception_handler(ApiError)(_handle_refusal)
     console.exception_handler(ValidationError)(_handle_refusal)
     console.exception_handler(RequestValidationError)(_handle_invalid_address)
@@ -58,6 +59,11 @@ def add_error_handlers(console: FastAPI) -> None:
 
 async def _handle_redirect(request: Request, redirect: RedirectRequired) -> Response:
     return build_redirect(request, redirect.console_path)
+
+
+async def _handle_ended_session(request: Request, error: SessionEndedError) -> Response:
+    variables = {"fields": error.form.list_fields()}
+    return render_console_page(request, "account/session_ended.html", variables, status_code=403)
 
 
 async def _handle_refusal(request: Request, error: ApiError | ValidationError) -> Response:

@@ -37,6 +37,20 @@ class PostedForm:
                 values[name] = None if is_none else self.values[name]
         return model.model_validate(values | overrides, strict=False)
 
+    def list_fields(self) -> list[tuple[str, str]]:
+        """Return the (name, value) pairs that post this form again, without its token or files."""
+        fields = [
+            ("_action", self.action),
+            ("_page", self.page_path),
+            ("_baseline", urlencode(self.baseline)),
+        ]
+        for name, value in self.values.items():
+            if isinstance(value, list):
+                fields += [(name + LIST_SUFFIX, item) for item in ["", *value]]
+            else:
+                fields.append((name, value))
+        return fields
+
     def differs_from_baseline(self, name: str, value: object) -> bool:
         return name in self.baseline and self.baseline[name] != _digest_value(value)
 

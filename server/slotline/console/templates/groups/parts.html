@@ -11,6 +11,7 @@
 {{ ui.filter_bar(query, t("people.search")) }}
 {% call(form) ui.form(action) %}
 <input type="hidden" name="user_ids[]" value="">
+{% set selected_ids = form.get_value("user_ids") or [] %}
 {% set select_all %}<input type="checkbox" data-selects-all aria-label="{{ t('groups.select_all') }}"><span class="visually-hidden">{{ t("groups.select_all") }}</span>{% endset %}
 {% call(row) ui.table(table, [
   (none, select_all, "selection"),
@@ -18,7 +19,7 @@
   (none, t("navigation.groups")),
   ("status", t("people.status.label")),
 ], caption) %}
-<td class="selection"><input type="checkbox" name="user_ids[]" value="{{ row.id }}" aria-label="{{ row.display_name }}"></td>
+<td class="selection"><input type="checkbox" name="user_ids[]" value="{{ row.id }}" aria-label="{{ row.display_name }}"{% if row.id|string in selected_ids %} checked{% endif %}></td>
 {{ people.name_cell(row) }}
 <td>{{ row.group_names|join(", ") }}</td>
 <td class="nowrap">{{ people.status_tag(row.status) }}</td>
