@@ -2,6 +2,8 @@
 
 import asyncio
 
+import pytest
+
 from slotline.models.activity import ActivityRow
 
 
@@ -42,6 +44,24 @@ async def test_a_stale_form_saves_nothing(browser):
     assert page.status_code == 409
     assert "changed this meanwhile, to “30”" in page.text
     assert (await browser.open("settings")).get_value("min_minutes") == "30"
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_text"),
+    [
+        ({"time_zone": "America/New_York"}, "changed this meanwhile, to “America/New York”"),
+        ({"allow_overlap_pending": False}, "changed this meanwhile, to “No”"),
+        ({"help_contact": ""}, "cleared this meanwhile"),
+    ],
+)
+async def test_a_stale_form_names_the_other_change(browser, changes, expected_text):
+    await browser.submit(await browser.open("settings"), "Save", help_contact="Reception")
+    stale_page = await browser.open("settings")
+    await browser.submit(await browser.open("settings"), "Save", **changes)
+
+    page = await browser.submit(stale_page, "Save")
+
+    assert expected_text in page.text
 
 
 async def test_resending_a_stale_form_keeps_both_changes(browser):

@@ -95,6 +95,25 @@ async def test_stale_form_does_not_overwrite_a_newer_change(browser, factory, re
     assert (page.status_code, row.location, row.capacity) == (409, "Iași", None)
 
 
+async def test_stale_form_names_the_newer_icon(browser, factory, resource, open_tab):
+    form = await open_tab()
+    await factory.update_row(ResourceRow, resource.id, icon="desk")
+
+    page = await browser.submit(form, "Save", icon="bike")
+
+    assert "changed this meanwhile, to “Desk”" in page.text
+
+
+async def test_stale_form_names_the_newer_administrators(browser, factory, admin, open_tab):
+    ana = await factory.create_admin(display_name="Ana Pop")
+    form = await open_tab("administrators")
+    await browser.submit(await open_tab("administrators"), "Save", admin_ids=[ana.id])
+
+    page = await browser.submit(form, "Save", admin_ids=[])
+
+    assert "changed this meanwhile, to “Ana Pop”" in page.text
+
+
 async def test_uploaded_photo_is_shown(browser, resource, upload_photo):
     await upload_photo(create_png(40, 30))
 

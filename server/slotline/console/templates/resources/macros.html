@@ -24,7 +24,7 @@
 
 {% macro icon_picker(form, icon_names) %}
 {% set selected_name = form.get_value("icon") %}
-<fieldset class="field">
+<fieldset class="field" aria-describedby="{{ form.build_field_id('icon') }}-messages">
   <legend>{{ t("resources.fields.icon") }}</legend>
   <div class="icon-picker">
     <label>
@@ -38,6 +38,7 @@
     </label>
     {% endfor %}
   </div>
+  {{ ui.field_messages(form, "icon", options=t.list_options("resources.icons", icon_names)) }}
 </fieldset>
 {% endmacro %}
 

@@ -26,15 +26,22 @@
 {%- if form.display_error(name) %} aria-invalid="true"{% endif %}
 {% endmacro %}
 
-{% macro field_messages(form, name, hint=none, shows_stored_value=false) %}
+{# The field's stored value: as it is, or as its labels in `options`. #}
+{% macro stored_text(form, name, options) -%}
+{% set value = form.get_stored_value(name) %}
+{% if options %}
+{% set values = [value] if value is string else value %}
+{% for option in options if option[0]|string in values %}{{ option[1] }}{{ ", " if not loop.last }}{% endfor %}
+{% else %}{{ value }}{% endif %}
+{%- endmacro %}
+
+{% macro field_messages(form, name, hint=none, options=none) %}
 {% set error = form.display_error(name) %}
 <div class="field-messages" id="{{ form.build_field_id(name) }}-messages">
   {%- if error %}<p class="field-error" data-field="{{ name }}">{{ error }}</p>{% endif %}
   {%- if form.is_changed_by_another(name) %}
-  {% set stored_value = form.get_stored_value(name) %}
-  <p class="field-change">
-    {{ t("common.changed_to", value=stored_value) if shows_stored_value and stored_value else t("common.changed") }}
-  </p>
+  {% set text = stored_text(form, name, options).unescape() %}
+  <p class="field-change">{{ t("common.changed_to", value=text) if text else t("common.cleared") }}</p>
   {% endif %}
   {%- if hint %}<p class="caption">{{ hint }}</p>{% endif -%}
 </div>
@@ -44,7 +51,7 @@
 <div class="field">
   <label for="{{ form.build_field_id(name) }}">{{ label }}</label>
   <input class="input" type="{{ type }}" value="{{ form.get_value(name) if type != 'password' }}"{{ field_attributes(form, name, kwargs) }}>
-  {{ field_messages(form, name, hint, shows_stored_value=true) }}
+  {{ field_messages(form, name, hint) }}
 </div>
 {% endmacro %}
 
@@ -52,7 +59,7 @@
 <div class="field">
   <label for="{{ form.build_field_id(name) }}">{{ label }}</label>
   <textarea class="input" rows="{{ rows }}"{{ field_attributes(form, name, kwargs) }}>{{ form.get_value(name) }}</textarea>
-  {{ field_messages(form, name, hint, shows_stored_value=true) }}
+  {{ field_messages(form, name, hint) }}
 </div>
 {% endmacro %}
 
@@ -68,7 +75,7 @@
     </select>
     {{ icon("chevron-down") }}
   </div>
-  {{ field_messages(form, name, hint) }}
+  {{ field_messages(form, name, hint, options) }}
 </div>
 {% endmacro %}
 
@@ -89,7 +96,7 @@
     <input type="checkbox" value="true"{% if form.get_value(name) == "true" %} checked{% endif %}{{ field_attributes(form, name, kwargs) }}>
     <span>{{ label }}{% if hint %} <span class="caption">{{ hint }}</span>{% endif %}</span>
   </label>
-  {{ field_messages(form, name) }}
+  {{ field_messages(form, name, options=[("true", t("common.yes")), ("false", t("common.no"))]) }}
 </div>
 {% endmacro %}
 
@@ -112,7 +119,7 @@
   <input class="input" type="search" data-filters-choices aria-label="{{ t('common.filter_list') }}" placeholder="{{ t('common.filter_list') }}">
   {% endif %}
   <div class="choices{{ ' choices-long' if is_long }}">{{ choices("checkbox", name ~ "[]", options, form.get_value(name) or []) }}</div>
-  {{ field_messages(form, name, hint) }}
+  {{ field_messages(form, name, hint, options) }}
 </fieldset>
 {% endmacro %}
 
@@ -120,6 +127,6 @@
 <fieldset class="field" aria-describedby="{{ form.build_field_id(name) }}-messages">
   <legend>{{ label }}</legend>
   <div>{{ choices("radio", name, options, [form.get_value(name)]) }}</div>
-  {{ field_messages(form, name, hint) }}
+  {{ field_messages(form, name, hint, options) }}
 </fieldset>
 {% endmacro %}
