@@ -76,6 +76,38 @@ test('a refused form focuses the field to correct', async () => {
   expect(await desktop.locator(':focus').getAttribute('name')).toBe('app_download_url');
 });
 
+describe('while a form waits for its response', () => {
+  // Counts the submissions that the console's script allows, and sends none of them.
+  const COUNT_SUBMISSIONS = `
+    window.submissionCount = 0;
+    addEventListener('submit', (event) => {
+      if (!event.defaultPrevented) submissionCount += 1;
+      event.preventDefault();
+    });`;
+
+  beforeEach(async () => {
+    await desktop.goto('people/new');
+    await desktop.locator('[name=display_name]').fill('Sorina Dinu');
+    await desktop.locator('[name=username]').fill('sorina');
+    await desktop.evaluate(COUNT_SUBMISSIONS);
+    await desktop.locator('main .button-primary').click();
+  });
+
+  test('a second click sends nothing', async () => {
+    await desktop.locator('main .button-primary').click();
+
+    expect(await desktop.evaluate('submissionCount')).toBe(1);
+  });
+
+  test('stopping the navigation allows another attempt', async () => {
+    await desktop.evaluate("location.assign('new?stopped'); stop()");
+
+    await desktop.locator('main .button-primary').click();
+
+    expect(await desktop.evaluate('submissionCount')).toBe(2);
+  });
+});
+
 test('the rows of a search are selected and cancelled by keyboard', async () => {
   await desktop.goto('reservations?search=dacia&status=approved');
   const rowCount = await desktop.locator('tbody tr').count();

@@ -97,5 +97,6 @@ async def change_own_password(submission: Submission, client_address: ClientAddr
         raise InvalidFieldError(
             "repeatedPassword", FieldErrorCode.INVALID, "The two passwords must be equal"
         )
-    await change_password(submission.app, client_address, submission.operator, change)
+    async with submission.deduplicate():
+        await change_password(submission.app, client_address, submission.operator, change)
     return await submission.redirect("", "account.password_changed")

@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request, Response
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from starlette.datastructures import UploadFile
@@ -91,7 +91,7 @@ class SubmissionRequest(ConsoleRequest):
         """Open the form's transaction. A repeat of an applied form gets the first one's answer."""
         async with self.app.database.begin() as transaction:
             if await self._insert_row(transaction):
-                # Two operators who post to one path take turns, so the second sees the change.
+                # Serializes the posts to one path, so that the second reads the first's change.
                 path_key = func.hashtextextended(self.request.scope["path"], 0)
                 await transaction.execute(select(func.pg_advisory_xact_lock(path_key)))
                 self._transaction = transaction
@@ -103,29 +103,45 @@ class SubmissionRequest(ConsoleRequest):
             location = await self._repeat_answer(transaction)
         raise RedirectRequired(location)
 
-    async def claim(self) -> None:
-        """Like `begin`, for work that runs outside the form's transaction."""
+    @asynccontextmanager
+    async def deduplicate(self) -> AsyncIterator[None]:
+        """Like `begin`, for work outside a transaction. If that work fails, a repeat retries it."""
         async with self.begin():
             pass
+        try:
+            yield
+        except Exception:
+            async with self.app.database.begin() as transaction:
+                await transaction.execute(
+                    delete(ConsoleSubmissionRow).where(self._filter_own_row())
+                )
+            raise
 
     async def redirect(self, console_path: str, message_key: str, /, **params: Any) -> Response:
         """Answer with the page at `console_path`, which shows the message once."""
+        message = self.translate(message_key, **params)
+        await self._save_answer(console_path, message, is_message_unread=True)
+        return build_redirect(self.request, console_path)
+
+    async def render_secret(
+        self, template_name: str, repeat_path: str, /, **variables: object
+    ) -> Response:
+        """Answer with a page that is not stored. A repeat is told so at `repeat_path`."""
+        message = self.translate("common.secret_already_shown")
+        await self._save_answer(repeat_path, message, is_message_unread=False)
+        return self.render(template_name, **variables)
+
+    async def _save_answer(self, location: str, message: str, *, is_message_unread: bool) -> None:
         statement = (
             update(ConsoleSubmissionRow)
             .where(self._filter_own_row())
-            .values(
-                location=console_path,
-                message=self.translate(message_key, **params),
-                is_message_unread=True,
-            )
+            .values(location=location, message=message, is_message_unread=is_message_unread)
         )
         if self._transaction is not None:
             await self._transaction.execute(statement)
         else:
             async with self.app.database.begin() as transaction:
-                await self._insert_row(transaction)
                 await transaction.execute(statement)
-        return build_redirect(self.request, console_path)
 
     async def _insert_row(self, transaction: Transaction) -> bool:
         """Return whether the form is new. A concurrent repeat waits here for the first."""

@@ -59,6 +59,16 @@ async def test_one_time_password_signs_in(browser, client):
     assert (await log_in(client, "ana", password)).status_code == 200
 
 
+async def test_repeat_says_that_the_password_cannot_be_shown_again(browser):
+    form = await browser.open("people/new")
+    values = {"display_name": "Ana Pop", "username": "ana", "method": "password"}
+    await browser.submit(form, "Add", **values)
+
+    page = await browser.submit(form, "Add", **values)
+
+    assert (page.list_texts("h1"), "shown only once" in page.flash) == (["Ana Pop"], True)
+
+
 async def test_added_person_joins_the_chosen_groups(browser, factory):
     group = await create_group(factory, "Lab")
 

@@ -71,3 +71,14 @@ async def test_a_test_email_needs_an_address(browser):
     page = await browser.submit(await browser.open("settings"), "Send a test email", email=" ")
 
     assert page.field_errors == {"email": "Fill this in."}
+
+
+async def test_a_repeat_of_a_refused_test_email_is_sent(browser, smtp):
+    page = await browser.open("settings")
+    smtp.refused_addresses.add("olga@example.test")
+    await send_test_email(browser, page)
+    smtp.refused_addresses.clear()
+
+    await send_test_email(browser, page)
+
+    assert smtp.list_recipients() == ["olga@example.test"]

@@ -13,9 +13,9 @@ async def sign_in(browser, username="operator1", password=PASSWORD, path=""):
     return await browser.submit(page, "Sign in", username=username, password=password)
 
 
-async def replace_password(browser, repeated_password=NEW_PASSWORD):
+async def replace_password(browser, repeated_password=NEW_PASSWORD, page=None):
     return await browser.submit(
-        await browser.open("password"),
+        page or await browser.open("password"),
         "Save the password",
         current_password=PASSWORD,
         new_password=NEW_PASSWORD,
@@ -112,6 +112,15 @@ async def test_replacing_a_one_time_password_opens_the_console(browser, factory,
     page = await replace_password(browser)
 
     assert (page.path, page.flash) == ("", "Your password was changed.")
+
+
+async def test_a_repeated_password_change_gets_the_first_answer(browser):
+    form_page = await browser.open("password")
+    await replace_password(browser, page=form_page)
+
+    page = await replace_password(browser, page=form_page)
+
+    assert page.flash == "Your password was changed."
 
 
 async def test_a_mistyped_repeat_of_the_password_is_refused(browser):

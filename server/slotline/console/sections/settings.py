@@ -59,15 +59,16 @@ async def send_test_email(submission: Submission) -> Response:
     address = submission.parse(TestMailFields).email
     if not address:
         raise InvalidFieldError("email", FieldErrorCode.REQUIRED, "email is required")
-    await submission.claim()
+    operator = submission.operator
     try:
-        await send_test_mail(
-            submission.app,
-            submission.operator.id,
-            address=address,
-            subject=submission.translate("settings.mail.subject"),
-            body=submission.translate("settings.mail.body", name=submission.operator.display_name),
-        )
+        async with submission.deduplicate():
+            await send_test_mail(
+                submission.app,
+                operator.id,
+                address=address,
+                subject=submission.translate("settings.mail.subject"),
+                body=submission.translate("settings.mail.body", name=operator.display_name),
+            )
     except (MailRefusedError, MailServerError) as error:
         raise ConsoleError(ErrorCode.UNAVAILABLE, "settings.mail.failed", cause=error) from error
     return await submission.redirect("settings", "settings.mail.sent", address=address)

@@ -11,7 +11,7 @@
   <p>{{ message }}</p>
   <div class="row">
     {% if status_code >= 500 %}
-    {{ ui.link_button(t("errors.page.retry"), current_url(), "primary") }}
+    {{ ui.link_button(t("errors.page.retry"), current_url(), "primary", data_reloads=true) }}
     {% elif kind == "refused" %}
     {{ ui.button(t("errors.page.back"), "primary", type="button", data_goes_back=true) }}
     {% endif %}

@@ -94,8 +94,9 @@ async def grant_access(
     if choice.method == "password":
         credential = await create_credential(None)
         await set_password(context, user_id, credential)
-        return submission.render(
+        return await submission.render_secret(
             "people/password.html",
+            person_path,
             user=user,
             password=credential.one_time_password,
             public_url=submission.settings.public_url,
@@ -108,4 +109,4 @@ async def grant_access(
         [link] = await invite_users(context, [user_id], by_email=by_email)
     if link.url is None:
         return await submission.redirect(person_path, "people.access.emailed", email=link.email)
-    return submission.render("people/links.html", links=[link])
+    return await submission.render_secret("people/links.html", person_path, links=[link])

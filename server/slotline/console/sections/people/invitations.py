@@ -30,5 +30,5 @@ async def invite_people(submission: Submission) -> Response:
         submission.require_unchanged({"user_ids": user_ids})
         links = await invite_users(context, user_ids)
         if any(link.url for link in links):
-            return submission.render("people/links.html", links=links)
+            return await submission.render_secret("people/links.html", "people", links=links)
         return await submission.redirect("people", "people.invite.emailed", count=len(links))

@@ -46,13 +46,14 @@ async def create_feed(submission: Submission, resource_id: Id) -> Response:
         resource = await lock_resource_record(context.connection, resource_id)
         submission.require_unchanged(dict(resource))
         path = await create_resource_feed(context, resource_id)
-    public_url = submission.settings.public_url
-    return submission.render(
-        "resources/feed_link.html",
-        resource=resource,
-        link=f"{public_url or ''}{path}?language={submission.translate.language}",
-        is_absolute=public_url is not None,
-    )
+        public_url = submission.settings.public_url
+        return await submission.render_secret(
+            "resources/feed_link.html",
+            f"resources/{resource_id}/sharing",
+            resource=resource,
+            link=f"{public_url or ''}{path}?language={submission.translate.language}",
+            is_absolute=public_url is not None,
+        )
 
 
 @router.get("/{resource_id}/feed/revoke")

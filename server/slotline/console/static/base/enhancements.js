@@ -35,6 +35,12 @@ async function copyText(button) {
   button.querySelector('span').textContent = button.dataset.copiedLabel;
 }
 
+function clearBusyButtons() {
+  for (const button of document.querySelectorAll('button[aria-busy]')) {
+    button.removeAttribute('aria-busy');
+  }
+}
+
 document.addEventListener('input', ({ target }) => {
   if (target.matches('[data-filters-choices]')) filterChoices(target);
   if (target.matches('[data-max-bytes]')) checkFileSize(target);
@@ -51,27 +57,31 @@ document.addEventListener('keydown', (event) => {
   }
 });
 
-document.addEventListener('click', ({ target }) => {
+document.addEventListener('click', (event) => {
+  const { target } = event;
   const copyButton = target.closest('[data-copy]');
   if (copyButton) copyText(copyButton);
   if (target.closest('[data-goes-back]')) history.back();
   if (target.closest('[data-prints]')) window.print();
+  // Unlike the link, a reload repeats a failed POST with its input.
+  if (target.closest('[data-reloads]')) {
+    event.preventDefault();
+    location.reload();
+  }
 });
 
 // The server applies a repeated form once, but a secret is only in its first answer.
-// A form that answers with a file stays on screen, so it is marked data-downloads.
 document.addEventListener('submit', (event) => {
   const form = event.target;
-  if (form.method !== 'post' || form.matches('[data-downloads]')) return;
+  // A field named "method" shadows `form.method`.
+  if (form.getAttribute('method') !== 'post') return;
   if (form.querySelector('[aria-busy]')) event.preventDefault();
   event.submitter?.setAttribute('aria-busy', 'true');
 });
 
-window.addEventListener('pageshow', () => {
-  for (const button of document.querySelectorAll('button[aria-busy]')) {
-    button.removeAttribute('aria-busy');
-  }
-});
+window.addEventListener('pageshow', clearBusyButtons);
+// The operator stopped a request, so the form is still on screen.
+window.navigation?.addEventListener('navigateerror', clearBusyButtons);
 
 document.querySelectorAll('.table').forEach(labelCells);
 document.querySelector('[aria-invalid="true"]')?.focus();
