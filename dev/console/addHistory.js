@@ -4,13 +4,16 @@ const INSERT_RESERVATIONS = `
   INSERT INTO reservations
     (resource_id, user_id, start_at, end_at, status, created_at, updated_at, reviewed_at, reviewed_by)
   SELECT resources.id, owner.id, slot, slot + '1 hour', 'approved',
-    slot - '2 days'::interval, slot - '43 hours'::interval, slot - '43 hours'::interval,
+    slot - '43 hours'::interval - wait, slot - '43 hours'::interval, slot - '43 hours'::interval,
     (SELECT min(user_id) FROM resource_admins WHERE resource_id = resources.id)
   FROM resources
   CROSS JOIN generate_series(
     date_trunc('hour', $1::timestamptz) - '8 weeks'::interval, $1::timestamptz - '1 day'::interval, '1 hour'
   ) AS slot
   CROSS JOIN LATERAL (SELECT slot AT TIME ZONE 'Europe/Bucharest' AS local_time) AS local
+  CROSS JOIN LATERAL (
+    SELECT make_interval(mins => 10 + abs(hashtext(local_time::text) % (90 * resources.id))::int) AS wait
+  ) AS review
   CROSS JOIN LATERAL (
     SELECT id FROM users ORDER BY hashtext(username || resources.name || local_time) LIMIT 1
   ) AS owner

@@ -34,7 +34,8 @@ class Formatter:
     def period(self, start: dt.datetime, end: dt.datetime) -> str:
         if self._convert_to_local_date(start) == self._convert_to_local_date(end):
             return f"{self.date(start, 'EEE, d MMM y')}, {self.time(start)}–{self.time(end)}"
-        return f"{self.date_time(start)} – {self.date_time(end)}"
+        # Non-breaking spaces, so that the text wraps only at the dash.
+        return " – ".join(self.date_time(moment).replace(" ", "\u00a0") for moment in (start, end))
 
     def weekday(self, iso_weekday: int, *, is_short: bool = False) -> str:
         names = dates.get_day_names("abbreviated" if is_short else "wide", locale=self.locale)

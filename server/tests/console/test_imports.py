@@ -40,7 +40,8 @@ def upload(browser):
     return upload_file
 
 
-def list_placeholders(text):
+def list_placeholders(message):
+    text = message["other"] if isinstance(message, dict) else message
     return {name for _, name, _, _ in Formatter().parse(text) if name}
 
 

@@ -190,3 +190,14 @@ def test_every_history_event_has_a_translation():
     keys = {f"reservations.events.{event_type}" for event_type in get_args(EventType)}
 
     assert keys <= get_translator("en").messages.keys()
+
+
+async def test_past_list_does_not_offer_to_cancel_all(
+    browser, factory, clock, operator, member, reservation
+):
+    clock.advance(days=2)
+    await browser.start_session(factory, operator)
+
+    page = await browser.open(f"reservations?period=past&userId={member.id}")
+
+    assert (len(page.rows), "Cancel all that match" in page.text) == (1, False)

@@ -49,6 +49,7 @@
   display: flex;
   flex-wrap: wrap;
   column-gap: var(--space-2);
+  margin-block: -0.625rem;
 }
 
 .import-counts a {
@@ -92,7 +93,10 @@
   display: block;
   width: fit-content;
   max-width: 16rem;
-  margin-block: 0.125rem;
+}
+
+.import-result .tag + .tag {
+  margin-top: var(--space-1);
 }
 
 .import-actions {
@@ -109,6 +113,10 @@
 
 .stats.import-totals {
   grid-template-columns: repeat(3, minmax(0, 1fr));
+}
+
+.import-totals .stat {
+  grid-row: span 2;
 }
 
 @media screen and (max-width: 44rem) {
@@ -129,7 +137,7 @@
 .import-progress {
   position: fixed;
   z-index: 1;
-  right: var(--space-4);
+  right: clamp(var(--space-4), 4vw, 3rem);
   bottom: 6rem;
   width: min(22rem, 100vw - 2rem);
   border-color: var(--color-brand);
@@ -142,5 +150,26 @@
   width: 100%;
   margin-top: var(--space-2);
   accent-color: var(--color-action);
-  color-scheme: light;
+}
+
+/* Without a value, the bar keeps the browser's animation. */
+.import-progress progress[value] {
+  height: var(--space-2);
+  overflow: hidden;
+  border: 0;
+  border-radius: var(--radius-pill);
+  background: var(--color-brand-selection);
+  appearance: none;
+}
+
+.import-progress progress[value]::-webkit-progress-bar {
+  background: none;
+}
+
+.import-progress progress[value]::-webkit-progress-value {
+  background: var(--color-action);
+}
+
+.import-progress progress[value]::-moz-progress-bar {
+  background: var(--color-action);
 }

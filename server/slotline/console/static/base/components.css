@@ -73,6 +73,10 @@ a.stat:hover {
   min-width: 0;
 }
 
+.list-item-text a:not(:hover) {
+  text-decoration: none;
+}
+
 .empty-state {
   display: flex;
   flex-direction: column;

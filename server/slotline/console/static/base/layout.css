@@ -134,7 +134,8 @@
   text-decoration: underline;
 }
 
-.medium-width {
+.medium-width,
+.page:has(> .medium-width) > .notice {
   max-width: 48rem;
 }
 

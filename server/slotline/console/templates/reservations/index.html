@@ -55,7 +55,7 @@
     </td>
     <td class="reservation-period">
       <a href="{{ url('reservations', row.id) }}">{{ period }}</a>
-      {% if row.description %}<p class="caption">{{ row.description|truncate(48) }}</p>{% endif %}
+      {% if row.description %}<p class="caption">{{ row.description|truncate(48, end="…") }}</p>{% endif %}
     </td>
     <td>{{ row.resource_name }}</td>
     <td>{{ row.user_display_name }}</td>
@@ -65,7 +65,7 @@
     {% if table.rows|selectattr("is_cancellable")|first is defined %}
     <div class="row selection-actions">
       {{ ui.button(t("reservations.cancel.selected"), "danger", "calendar-remove-outline") }}
-      {% if filters|reject("eq", "period")|list %}
+      {% if filters|reject("eq", "period")|list and (query.period != "past" or has_days) %}
       {{ ui.link_button(t("reservations.cancel.matching"), url("reservations/cancel", allMatching="true", **filters), "plain") }}
       {% endif %}
     </div>

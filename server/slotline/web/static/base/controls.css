@@ -120,12 +120,13 @@
 }
 
 .input:focus-visible {
-  outline-width: 2px;
+  outline: 2px solid var(--color-link);
   outline-offset: -1px;
 }
 
 .input[aria-invalid='true'] {
   border-color: var(--color-danger);
+  outline-color: var(--color-danger);
   box-shadow: inset 0 0 0 1px var(--color-danger);
 }
 
