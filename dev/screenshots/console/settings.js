@@ -1,4 +1,4 @@
-async function save(page) {
+async function submitRefusedForm(page) {
   await page.locator('main .button-primary').click();
   await page.getByRole('alert').waitFor();
 }
@@ -10,7 +10,7 @@ module.exports = [
     path: 'settings',
     async run(page) {
       await page.locator('[name=app_download_url]').fill('example.org/app');
-      await save(page);
+      await submitRefusedForm(page);
     },
   },
   {
@@ -19,7 +19,7 @@ module.exports = [
     async run(page, { factories }) {
       await factories.setSetting('min_minutes', 30);
       await page.locator('[name=help_contact]').fill('Reception, extension 100');
-      await save(page);
+      await submitRefusedForm(page);
       await factories.setSetting('min_minutes', 15);
     },
   },

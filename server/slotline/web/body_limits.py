@@ -52,7 +52,7 @@ class BodyLimitsMiddleware:
                 return await receive()
             delay_seconds = max(waited_seconds - byte_count / MIN_BYTES_PER_SECOND, 0)
             start_time = time.monotonic()
-            message = await _receive_in_time(receive, self.timeout_seconds - delay_seconds)
+            message = await _receive_with_timeout(receive, self.timeout_seconds - delay_seconds)
             waited_seconds += time.monotonic() - start_time
             is_complete = not message.get("more_body")
             chunk = message.get("body", b"")
@@ -69,7 +69,7 @@ class BodyLimitsMiddleware:
         await self.app(scope, receive_within_limits, send)
 
 
-async def _receive_in_time(receive: Receive, timeout_seconds: float) -> Message:
+async def _receive_with_timeout(receive: Receive, timeout_seconds: float) -> Message:
     try:
         async with asyncio.timeout(timeout_seconds):
             return await receive()

@@ -55,6 +55,7 @@ def render_page(
 def get_environment() -> Environment:
     environment = Environment(
         loader=FileSystemLoader(list(get_package_directories("templates").values())),
+        extensions=["jinja2.ext.do"],
         autoescape=True,
         auto_reload=False,
         undefined=StrictUndefined,

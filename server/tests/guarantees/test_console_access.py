@@ -101,7 +101,7 @@ def test_route_names_are_unique_and_include_the_table(routes):
 
 
 @pytest.mark.parametrize("caller_name", list(CALLER_VALUES)[:-1])
-async def test_callers_are_turned_away_as_in_the_table(
+async def test_callers_are_refused_as_in_the_table(
     client, factory, settings, routes, call_route, caller_name
 ):
     await sign_in_as(client, factory, caller_name)

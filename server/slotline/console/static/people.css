@@ -31,7 +31,7 @@
   gap: var(--space-4);
 }
 
-.held-reservations {
+.reservation-links {
   display: grid;
   flex-basis: 100%;
   gap: var(--space-2);
@@ -39,13 +39,13 @@
   list-style: none;
 }
 
-.held-reservations li {
+.reservation-links li {
   display: flex;
   flex-wrap: wrap;
   column-gap: var(--space-4);
 }
 
-.held-reservations a {
+.reservation-links a {
   min-width: 11rem;
   font-weight: 500;
   text-decoration: none;

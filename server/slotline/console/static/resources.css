@@ -29,10 +29,6 @@
   gap: var(--space-4);
 }
 
-.resource-cards {
-  align-items: start;
-}
-
 .resource-photo {
   display: grid;
   place-items: center;

@@ -8,5 +8,5 @@
 {% set form, form_actions, text_field, textarea = forms.form, forms.form_actions, forms.text_field, forms.textarea %}
 {% set select, checkbox, file_field = forms.select, forms.checkbox, forms.file_field %}
 {% set checkbox_group, radio_group, field_messages = forms.checkbox_group, forms.radio_group, forms.field_messages %}
-{% set table, pagination, filter_bar = tables.table, tables.pagination, tables.filter_bar %}
+{% set table, pagination, filter_bar, select_all = tables.table, tables.pagination, tables.filter_bar, tables.select_all %}
 {% set filter_select, filter_date, no_match = tables.filter_select, tables.filter_date, tables.no_match %}

@@ -32,7 +32,7 @@ def has_time(text: str) -> bool:
     return bool(_TIME.search(text))
 
 
-def split_date(text: str) -> str:
+def strip_time(text: str) -> str:
     """Return `text` without its time."""
     return _TIME.sub("", text).rstrip("Tt, ")
 
@@ -41,7 +41,7 @@ def split_date(text: str) -> str:
 def parse_moment(text: str, zone: ZoneInfo, date_order: DateOrder | None) -> datetime:
     """Return UTC. Without an offset `text` is in `zone`, and without a time it is midnight."""
     try:
-        day = _parse_date(split_date(text), date_order)
+        day = _parse_date(strip_time(text), date_order)
         time_match = _TIME.search(text)
         moment = datetime.combine(day, time(), _parse_offset(time_match) or zone)
         moment += _parse_time_of_day(time_match)

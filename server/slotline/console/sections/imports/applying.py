@@ -12,7 +12,7 @@ from fastapi import APIRouter, Query, Response
 from slotline.console.dependencies import Submission, SubmissionRequest
 from slotline.console.refusals import ConsoleError
 from slotline.console.sections.imports.choices import ImportQuery, read_chosen_table
-from slotline.console.sections.imports.problem_text import describe_problems
+from slotline.console.sections.imports.problem_text import convert_file_error
 from slotline.core.errors import ErrorCode
 from slotline.domains.context import OperatorContext
 from slotline.domains.spreadsheets.plan import ImportPlan
@@ -36,8 +36,7 @@ async def apply_import(submission: Submission, query: Annotated[ImportQuery, Que
             plan = await _rebuild_plan(submission, query, report_progress)
             results = await _apply_plan(submission, query.kind, plan, report_progress)
     except InvalidFileError as error:
-        reason = describe_problems(error.problems, submission.translate)
-        raise ConsoleError(ErrorCode.VALIDATION_FAILED, "imports.refused", reason=reason) from error
+        raise convert_file_error(error, submission.translate) from error
     return submission.render(
         "imports/result.html",
         kind=query.kind,

@@ -91,16 +91,16 @@ async def _describe_deactivations(
     translate = page.translate
     if query.kind == "resources":
         return [translate("imports.deactivates_resources", count=len(deactivated_ids))]
-    held = await preview_deactivation(page.connection, deactivated_ids, page.now)
+    effects = await preview_deactivation(page.connection, deactivated_ids, page.now)
     sentences = [
         translate(
             "imports.deactivates_people",
             count=len(deactivated_ids),
-            pending=len(held.pending),
-            approved=len(held.approved_ahead),
+            pending=len(effects.pending),
+            approved=len(effects.approved_ahead),
         )
     ]
-    if held.unreviewed_resources:
-        names = ", ".join(held.unreviewed_resources)
+    if effects.unreviewed_resources:
+        names = ", ".join(effects.unreviewed_resources)
         sentences.append(translate("imports.unreviewed_resources", names=names))
     return sentences

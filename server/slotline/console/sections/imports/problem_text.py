@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 
-from slotline.domains.spreadsheets.problems import Problem
+from slotline.console.refusals import ConsoleError
+from slotline.domains.spreadsheets.problems import InvalidFileError, Problem
 from slotline.web.translations import Translator
 
 MAX_LISTED_PROBLEMS = 5
@@ -33,3 +34,8 @@ def describe_problems(problems: Sequence[Problem], translate: Translator) -> str
     if len(problems) > MAX_LISTED_PROBLEMS:
         sentences.append(translate("imports.more", count=len(problems) - MAX_LISTED_PROBLEMS))
     return " ".join(sentences)
+
+
+def convert_file_error(error: InvalidFileError, translate: Translator) -> ConsoleError:
+    reason = describe_problems(error.problems, translate)
+    return ConsoleError(error.code, "imports.refused", reason=reason)

@@ -5,10 +5,8 @@ from fastapi.responses import JSONResponse
 
 from slotline.console.csv_download import CsvDownload
 from slotline.console.dependencies import Page, PageRequest, Submission
-from slotline.console.refusals import ConsoleError
 from slotline.console.rendering import build_redirect
-from slotline.console.sections.imports.problem_text import describe_problems
-from slotline.core.errors import ErrorCode
+from slotline.console.sections.imports.problem_text import convert_file_error
 from slotline.core.operator_fields import normalize_name
 from slotline.domains.spreadsheets.limits import MAX_FILE_MEGABYTES, MAX_ROW_COUNT
 from slotline.domains.spreadsheets.problems import InvalidFileError
@@ -48,8 +46,7 @@ async def upload_import_file(submission: Submission, kind: ImportKind = "users")
                 file_name, await file.read(), submission.now, report_progress
             )
     except InvalidFileError as error:
-        reason = describe_problems(error.problems, submission.translate)
-        raise ConsoleError(ErrorCode.VALIDATION_FAILED, "imports.refused", reason=reason) from error
+        raise convert_file_error(error, submission.translate) from error
     # Not submission.begin(): a corrected file of the same name and size is no repeat.
     async with database.begin() as transaction:
         await save_upload(transaction, session_id, kind, source)

@@ -21,7 +21,6 @@ DEFAULT_LENGTH = timedelta(days=27)
 MAX_YEAR_COUNT = 5
 CHARTED_ROW_COUNT = 10
 
-
 router = APIRouter(prefix="/reports")
 
 
@@ -100,7 +99,9 @@ async def _write_table(
     writer = CsvWriter(download.output, [*name_columns, *table.columns])
     for row in sort_rows(table.rows, f"-{table.charted_column}"):
         names = [row.name, row.username] if has_usernames else [row.name]
-        figures = (round(x, 4) if isinstance(x, float) else x for x in row.figures.values())
+        figures = [
+            round(value, 4) if isinstance(value, float) else value for value in row.figures.values()
+        ]
         writer.write_row([*names, *figures])
 
 

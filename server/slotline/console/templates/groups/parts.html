@@ -12,9 +12,8 @@
 {% call(form) ui.form(action) %}
 <input type="hidden" name="user_ids[]" value="">
 {% set selected_ids = form.get_value("user_ids") or [] %}
-{% set select_all %}<input type="checkbox" data-selects-all aria-label="{{ t('groups.select_all') }}"><span class="visually-hidden">{{ t("groups.select_all") }}</span>{% endset %}
 {% call(row) ui.table(table, [
-  (none, select_all, "selection"),
+  (none, ui.select_all(t("groups.select_all")), "selection"),
   ("name", t("people.name")),
   (none, t("navigation.groups")),
   ("status", t("people.status.label")),

@@ -1,3 +1,5 @@
+{% from "ui/forms.html" import select_control with context %}
+
 {# imports.js shows it, and keeps it current, while a form of the page is being answered. #}
 {% macro progress_notice() %}
 <div class="card import-progress" data-progress-url="{{ url('import', 'progress') }}" hidden>
@@ -9,13 +11,6 @@
 {% macro choice_field(id, name, label, options, selected_value, is_ignored=false) %}
 <div class="field{{ ' import-ignored' if is_ignored }}">
   <label for="{{ id }}">{{ label }}</label>
-  <div class="select">
-    <select class="input" id="{{ id }}" name="{{ name }}">
-      {% for value, text in options %}
-      <option value="{{ value }}"{% if value == selected_value %} selected{% endif %}>{{ text }}</option>
-      {% endfor %}
-    </select>
-    {{ icon("chevron-down") }}
-  </div>
+  {{ select_control({"id": id, "name": name}|attributes, options, selected_value) }}
 </div>
 {% endmacro %}

@@ -27,8 +27,8 @@
   {% set column_count = preview_columns|length if preview_columns|length <= 6 else 1 %}
   {% set has_details = column_count < preview_columns|length %}
   {% set columns = [(none, t("imports.check.line" if source.format == "calendar" else "imports.check.row"))] %}
-  {% for column in preview_columns[:column_count] %}{{ columns.append((none, t("imports.columns." ~ column))) or "" }}{% endfor %}
-  {% if has_details %}{{ columns.append((none, t("imports.check.details"))) or "" }}{% endif %}
+  {% for column in preview_columns[:column_count] %}{% do columns.append((none, t("imports.columns." ~ column))) %}{% endfor %}
+  {% if has_details %}{% do columns.append((none, t("imports.check.details"))) %}{% endif %}
   <div class="import-rows stack">
     {% call(row) ui.table(preview, columns + [(none, t("imports.check.result"))], t("imports.check.caption")) %}
     <td data-prefix="{{ columns[0][1] }}">{{ row.number }}</td>

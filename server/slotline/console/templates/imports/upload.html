@@ -8,7 +8,7 @@
 {% block content %}
 {% from "imports/parts.html" import progress_notice with context %}
 {% set tabs = [] %}
-{% for name in kinds %}{{ tabs.append((t("imports." ~ name ~ ".tab"), url("import", kind=name), name == kind)) or "" }}{% endfor %}
+{% for name in kinds %}{% do tabs.append((t("imports." ~ name ~ ".tab"), url("import", kind=name), name == kind)) %}{% endfor %}
 {{ ui.tabs(tabs, t("imports.upload.kinds")) }}
 
 <div class="grid">

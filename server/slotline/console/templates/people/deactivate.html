@@ -5,7 +5,7 @@
 
 {% macro reservation_list(reservations) %}
 {% set max_count = 8 %}
-<ul class="held-reservations">
+<ul class="reservation-links">
   {% for reservation in reservations[:max_count] %}
   <li><a href="{{ url('reservations', reservation.id) }}">{{ reservation.resource_name }}</a> <span class="muted">{{ format.period(reservation.start, reservation.end) }}</span></li>
   {% endfor %}

@@ -49,7 +49,7 @@
 {% for method in methods %}
 {% set key = "people.methods." ~ method ~ ("_" ~ purpose if method in ("email", "link") else "") %}
 {% set hint_suffix = "_new_hint" if is_new and method in ("password", "directory") else "_hint" %}
-{% set _ = options.append((method, t(key), t(key ~ hint_suffix))) %}
+{% do options.append((method, t(key), t(key ~ hint_suffix))) %}
 {% endfor %}
 {{ ui.radio_group(form, "method", t("people.methods.label"), options, hint=t("people.errors.public_url_missing") if "link" not in methods) }}
 {% endmacro %}

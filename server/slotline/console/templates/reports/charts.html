@@ -4,7 +4,7 @@
 {% set peak = minutes|map("max")|max %}
 {% set threshold = 1 if shows_figures else [peak / 4, 1]|max %}
 {% set used_hours = [8, 17] %}
-{% for hour in range(24) if minutes|map(attribute=hour)|max >= threshold %}{{ used_hours.append(hour) or "" }}{% endfor %}
+{% for hour in range(24) if minutes|map(attribute=hour)|max >= threshold %}{% do used_hours.append(hour) %}{% endfor %}
 {% set hours = range(used_hours|min, used_hours|max + 1) %}
 {% set day_count = 7 if minutes[5:]|map("max")|max >= threshold else 5 %}
 <div class="heat-map{{ ' heat-map-figures' if shows_figures }}"{% if shows_figures %} tabindex="0" role="region" aria-label="{{ t('reports.hours.caption') }}"{% endif %}>

@@ -18,7 +18,7 @@
   </form>
   {% set preset_tabs = [] %}
   {% for name, days in presets.items() %}
-  {{- preset_tabs.append((t("reports.presets." ~ name), current_url(firstDay=days[0], lastDay=days[1], page=none), days == (first_day, last_day))) or "" -}}
+  {% do preset_tabs.append((t("reports.presets." ~ name), current_url(firstDay=days[0], lastDay=days[1], page=none), days == (first_day, last_day))) %}
   {% endfor %}
   {{ ui.tabs(preset_tabs, t("reports.period")) }}
 </div>
@@ -38,7 +38,7 @@
 {% set text_key = "reports." ~ view %}
 {% set view_tabs = [] %}
 {% for name in ["resources", "members", "groups", "hours", "no-shows", "reviews"] %}
-{{- view_tabs.append((t("reports." ~ name ~ ".tab"), current_url(view=name, search=none, sort=none, page=none), name == view)) or "" -}}
+{% do view_tabs.append((t("reports." ~ name ~ ".tab"), current_url(view=name, search=none, sort=none, page=none), name == view)) %}
 {% endfor %}
 <div class="no-print">{{ ui.tabs(view_tabs, t("reports.views")) }}</div>
 
@@ -77,7 +77,7 @@
   <input type="hidden" name="lastDay" value="{{ last_day }}">
   {% endcall %}
   {% set columns = [("name", t("reports.columns." ~ report.dimension))] %}
-  {% for name in report.columns %}{{ columns.append((name, t("reports.columns." ~ name), "numeric")) or "" }}{% endfor %}
+  {% for name in report.columns %}{% do columns.append((name, t("reports.columns." ~ name), "numeric")) %}{% endfor %}
   {% if report_page.rows %}
   {% call(row) ui.table(report_page, columns, t(text_key ~ ".tab")) %}
   <td>

@@ -40,9 +40,8 @@
   {% else %}
   <form class="stack" action="{{ url('reservations/cancel') }}">
     {% for name, value in filters.items() %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endfor %}
-    {% set select_all %}<input type="checkbox" data-selects-all aria-label="{{ t('reservations.select_all') }}"><span class="visually-hidden">{{ t("reservations.select_all") }}</span>{% endset %}
     {% call(row) ui.table(table, [
-      (none, select_all, "selection"),
+      (none, ui.select_all(t("reservations.select_all")), "selection"),
       ("start", t("reservations.when")),
       ("resource", t("reservations.resource")),
       ("owner", t("reservations.owner")),

@@ -5,7 +5,7 @@
 {% if candidates %}
 {% set options = [] %}
 {% for user in candidates %}
-{% set _ = options.append((user.id, user.display_name, user.username if user.active else t("resources.administrators.inactive", username=user.username))) %}
+{% do options.append((user.id, user.display_name, user.username if user.active else t("resources.administrators.inactive", username=user.username))) %}
 {% endfor %}
 {% call(form) ui.form(url("resources", resource.id, "administrators"), {"admin_ids": resource.admin_ids}, class="card stack medium-width") %}
 <p class="muted">{{ t("resources.administrators.text") }}</p>

@@ -2,7 +2,7 @@
 {% set tab = "blackouts" %}
 
 {% block tab_content %}
-<div class="grid resource-cards">
+<div class="grid align-start">
   <section class="card stack">
     {% if blackouts %}
     <h2>{{ t("resources.blackouts.upcoming") }}</h2>

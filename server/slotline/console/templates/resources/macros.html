@@ -81,9 +81,16 @@
 </figure>
 {% endmacro %}
 
+{% macro rule_form_actions() %}
+<div class="row">
+  {{ ui.button(t("common.save"), "primary") }}
+  <p class="caption">{{ t("resources.existing_stay") }}</p>
+</div>
+{% endmacro %}
+
 {% macro location_filter(locations, selected_location) %}
 {% set options = [] %}
-{% for location in locations %}{% set _ = options.append((location, location)) %}{% endfor %}
+{% for location in locations %}{% do options.append((location, location)) %}{% endfor %}
 {{ ui.filter_select("location", t("resources.fields.location"), options, selected_location) }}
 {% endmacro %}
 

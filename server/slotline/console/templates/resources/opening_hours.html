@@ -1,4 +1,5 @@
 {% extends "resources/layout.html" %}
+{% import "resources/macros.html" as parts with context %}
 {% set tab = "opening-hours" %}
 
 {% block tab_content %}
@@ -28,9 +29,6 @@
   {% endif %}
   <p class="caption">{{ t("resources.hours.format_hint") }}</p>
 </div>
-<div class="row">
-  {{ ui.button(t("common.save"), "primary") }}
-  <p class="caption">{{ t("resources.existing_stay") }}</p>
-</div>
+{{ parts.rule_form_actions() }}
 {% endcall %}
 {% endblock %}

@@ -1,4 +1,5 @@
 {% extends "resources/layout.html" %}
+{% import "resources/macros.html" as parts with context %}
 {% set tab = "rules" %}
 
 {% block tab_content %}
@@ -30,7 +31,7 @@
   {% if groups %}
   {% set options = [] %}
   {% for group in groups %}
-  {% set _ = options.append((group.name, group.name, t("resources.rules.member_count", count=group.member_count))) %}
+  {% do options.append((group.name, group.name, t("resources.rules.member_count", count=group.member_count))) %}
   {% endfor %}
   <div class="grid resource-groups">
     {{ ui.checkbox_group(form, "allowed_groups", t("resources.rules.allowed_groups"), options, t("resources.rules.allowed_groups_hint")) }}
@@ -41,9 +42,6 @@
   {% endif %}
 </section>
 
-<div class="row">
-  {{ ui.button(t("common.save"), "primary") }}
-  <p class="caption">{{ t("resources.existing_stay") }}</p>
-</div>
+{{ parts.rule_form_actions() }}
 {% endcall %}
 {% endblock %}

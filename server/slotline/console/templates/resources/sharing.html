@@ -3,7 +3,7 @@
 {% set tab = "sharing" %}
 
 {% block tab_content %}
-<div class="grid resource-cards">
+<div class="grid align-start">
   <section class="card stack">
     <h2>{{ t("resources.labels.single") }}</h2>
     <p class="muted">{{ t("resources.labels.text") }}</p>

@@ -4,7 +4,7 @@
 {% block actions %}{{ ui.link_button(t("checks.again"), current_url(), icon_name="refresh") }}{% endblock %}
 
 {% block content %}
-{% set looks = {
+{% set status_styles = {
   "ok": ("check-circle-outline", "success"),
   "warning": ("alert-outline", "warning"),
   "error": ("alert-circle-outline", "danger"),
@@ -14,7 +14,7 @@
   <h2>{{ t("checks.checked_at", time=format.time(report.checked_at)) }}</h2>
   <ul class="list">
     {% for result in report.results %}
-    {% set icon_name, tone = looks[result.status] %}
+    {% set icon_name, tone = status_styles[result.status] %}
     <li class="list-item">
       <span class="icon-tile tone-{{ tone }}">{{ icon(icon_name) }}</span>
       <div class="list-item-text">

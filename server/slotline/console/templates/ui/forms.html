@@ -63,18 +63,22 @@
 </div>
 {% endmacro %}
 
+{# `attribute_markup` is the rendered attributes of the select element. #}
+{% macro select_control(attribute_markup, options, selected_value) %}
+<div class="select">
+  <select class="input"{{ attribute_markup }}>
+    {% for value, text in options %}
+    <option value="{{ value }}"{% if value|string == selected_value|string %} selected{% endif %}>{{ text }}</option>
+    {% endfor %}
+  </select>
+  {{ icon("chevron-down") }}
+</div>
+{% endmacro %}
+
 {% macro select(form, name, label, options, hint=none) %}
-{% set selected_value = form.get_value(name) %}
 <div class="field">
   <label for="{{ form.build_field_id(name) }}">{{ label }}</label>
-  <div class="select">
-    <select class="input"{{ field_attributes(form, name, kwargs) }}>
-      {% for value, text in options %}
-      <option value="{{ value }}"{% if value|string == selected_value %} selected{% endif %}>{{ text }}</option>
-      {% endfor %}
-    </select>
-    {{ icon("chevron-down") }}
-  </div>
+  {{ select_control(field_attributes(form, name, kwargs), options, form.get_value(name)) }}
   {{ field_messages(form, name, hint, options) }}
 </div>
 {% endmacro %}

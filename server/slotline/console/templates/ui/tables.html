@@ -1,4 +1,5 @@
 {% from "ui/content.html" import button, empty_state, link_button with context %}
+{% from "ui/forms.html" import select_control with context %}
 
 {# A search field. The body of the call adds filters. #}
 {% macro filter_bar(query, search_label) %}
@@ -16,19 +17,11 @@
 </form>
 {% endmacro %}
 
-{# `options` is a list of (value, label). "All" comes first unless one has the value "". #}
-{% macro filter_select(name, label, options, selected_value, has_all_option=true) %}
+{# `options` is a list of (value, label). "All" comes first. #}
+{% macro filter_select(name, label, options, selected_value) %}
 <div class="field">
   <label for="filter-{{ name }}">{{ label }}</label>
-  <div class="select">
-    <select class="input" id="filter-{{ name }}" name="{{ name }}">
-      {% if has_all_option and "" not in options|map("first") %}<option value="">{{ t("common.all") }}</option>{% endif %}
-      {% for value, text in options %}
-      <option value="{{ value }}"{% if value|string == selected_value|string %} selected{% endif %}>{{ text }}</option>
-      {% endfor %}
-    </select>
-    {{ icon("chevron-down") }}
-  </div>
+  {{ select_control({"id": "filter-" ~ name, "name": name}|attributes, [("", t("common.all"))] + options|list, selected_value) }}
 </div>
 {% endmacro %}
 
@@ -74,6 +67,11 @@
 {% else %}
 {{ no_match() }}
 {% endif %}
+{% endmacro %}
+
+{# The header of a column of checkboxes. #}
+{% macro select_all(label) %}
+<input type="checkbox" data-selects-all aria-label="{{ label }}"><span class="visually-hidden">{{ label }}</span>
 {% endmacro %}
 
 {% macro no_match() %}

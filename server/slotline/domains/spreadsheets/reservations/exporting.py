@@ -8,11 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import InstrumentedAttribute
 
 from slotline.core.database import Transaction
-from slotline.domains.spreadsheets.writer import (
-    build_line,
-    build_text_cell,
-    build_time_cell,
-)
+from slotline.domains.spreadsheets.writer import build_line, build_text_cell, build_time_cell
 from slotline.models.accounts import UserRow
 from slotline.models.reservations import ReservationRow
 from slotline.models.resources import ResourceRow

@@ -31,7 +31,7 @@ from slotline.domains.spreadsheets.times import (
     has_time,
     parse_moment,
     round_to_minute,
-    split_date,
+    strip_time,
 )
 from slotline.models.reservations import (
     MAX_DESCRIPTION_LENGTH,
@@ -141,7 +141,7 @@ class _RowPlanner:
             description=texts.description or None,
             reviewed_by=reviewer.id if reviewer and status != "pending" else None,
             reviewed_at=reviewed_at if status != "pending" else None,
-            reject_reason=texts.reject_reason or None if status == "rejected" else None,
+            reject_reason=(texts.reject_reason or None) if status == "rejected" else None,
             created_at=parser.parse_cell("createdAt", self._parse_optional_time),
         )
         return PlannedRow(parser.number, reservation)
@@ -160,7 +160,7 @@ class _RowPlanner:
         cells["start"], cells["end"] = start_text, _join_date_and_time(end_date, end_text)
         start = parser.parse_cell("start", self._parse_minute)
         # An end that takes its date from a refused start would only repeat the error.
-        has_end = start is not None or end_date != start_text or bool(split_date(end_text))
+        has_end = start is not None or end_date != start_text or bool(strip_time(end_text))
         end = parser.parse_cell("end", self._parse_minute) if has_end else None
         if start and end and end <= start:
             parser.add_problem("end", create_problem("not_after_start"))
@@ -181,6 +181,6 @@ def _join_date_and_time(date_text: str, time_text: str) -> str:
     """Put the date of `date_text` before `time_text`, unless that has a date of its own."""
     if not time_text:
         return date_text
-    if not date_text or split_date(time_text):
+    if not date_text or strip_time(time_text):
         return time_text
-    return f"{split_date(date_text)} {time_text}"
+    return f"{strip_time(date_text)} {time_text}"

@@ -8,9 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from slotline.domains.resources.opening_hours_text import format_opening_hours
 from slotline.domains.resources.records import list_resource_records
 from slotline.domains.spreadsheets.resources.planning import COLUMNS
-from slotline.domains.spreadsheets.writer import (
-    CsvWriter,
-)
+from slotline.domains.spreadsheets.writer import CsvWriter
 
 
 async def export_resources(connection: AsyncConnection, output: TextIO) -> None:

@@ -31,7 +31,10 @@ _COLUMN_FIELDS = [name for name in ImportedResource.model_fields if name in Reso
 async def apply_resource_import(
     context: OperatorContext, plan: ImportPlan[ImportedResource]
 ) -> list[AffectedReservation] | None:
-    """Return the reservations ahead on the resources that it deactivates, if there are any such."""
+    """Return the reservations ahead on the resources that `plan` deactivates.
+
+    Return None if it deactivates no resource.
+    """
     plan.require_valid()
     transaction = context.connection
     changed_ids = [row.stored_id for row in plan.rows if row.stored_id and row.previous]

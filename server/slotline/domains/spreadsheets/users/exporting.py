@@ -7,9 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.domains.accounts.queries import list_users
 from slotline.domains.groups.queries import list_group_names_by_user
-from slotline.domains.spreadsheets.writer import (
-    CsvWriter,
-)
+from slotline.domains.spreadsheets.writer import CsvWriter
 
 COLUMNS = ("username", "displayName", "role", "email", "active", "groups", "language")
 
