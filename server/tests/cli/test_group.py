@@ -81,3 +81,12 @@ async def test_group_with_members_is_deleted(run_command, factory, member):
     await run_command("group delete Lab")
 
     assert await factory.count_rows(GroupRow) == 0
+
+
+async def test_rule_finds_a_group_by_the_name_it_was_created_with(run_command, resource):
+    # The stored name has no emoji selector.
+    await run_command("group create Lab\u2764\ufe0f")
+
+    result = await run_command("rule set Boardroom --allowed-groups Lab\u2764\ufe0f")
+
+    assert result.exit_code == 0

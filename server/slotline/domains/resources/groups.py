@@ -2,12 +2,11 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, insert
 
 from slotline.core.database import Transaction
 from slotline.core.errors import FieldErrorCode, InvalidFieldError
-from slotline.core.operator_lookup import filter_by_name
-from slotline.models.groups import GroupRow
+from slotline.domains.groups.queries import find_group
 from slotline.models.resource_groups import GroupKind, ResourceGroupRow
 
 
@@ -22,13 +21,12 @@ async def replace_groups(
 
 
 async def _get_group_id(connection: Transaction, kind: GroupKind, name: str) -> int:
-    statement = select(GroupRow.id).where(filter_by_name(GroupRow.name, name))
-    group_id = await connection.scalar(statement)
-    if group_id is None:
+    group = await find_group(connection, name)
+    if group is None:
         raise InvalidFieldError(
             f"{kind}Groups",
             FieldErrorCode.UNKNOWN_GROUP,
             f"No group has the name {name!r}",
             {"name": name},
         )
-    return group_id
+    return group.id
