@@ -28,16 +28,14 @@ from slotline.models.resources import ResourceRow
 async def run_checks(settings: Settings, now: datetime) -> list[CheckResult]:
     try:
         async with Database(settings.database_url) as database, database.connect() as connection:
-            if await is_schema_current(connection):
-                await database.require_writable()
-            results = await _check_database(connection, settings, now)
+            results = await _check_database(database, connection, settings, now)
     except DatabaseUnavailableError as error:
         results = [CheckResult("database", "error", error.cause_text)]
     return [*results, await _check_mail(settings)]
 
 
 async def _check_database(
-    connection: AsyncConnection, settings: Settings, now: datetime
+    database: Database, connection: AsyncConnection, settings: Settings, now: datetime
 ) -> list[CheckResult]:
     version = await connection.scalar(select(func.current_setting("server_version")))
     reachable = CheckResult("database", "ok", f"PostgreSQL {version}")
@@ -47,6 +45,7 @@ async def _check_database(
             f"at {revision or 'none'}, expected {get_head_revision()}; run: slotline db upgrade"
         )
         return [reachable, CheckResult("migrations", "error", detail)]
+    await database.require_writable()
     return [
         reachable,
         CheckResult("migrations", "ok", f"at {revision}"),
