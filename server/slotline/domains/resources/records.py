@@ -1,6 +1,6 @@
 """Resources as the operator sees them: every column, inactive ones included."""
 
-from pydantic import BaseModel
+from pydantic import ConfigDict
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -8,37 +8,23 @@ from slotline.booking.local_time import OpeningPeriod
 from slotline.core.database import Transaction, fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
 from slotline.core.operator_lookup import filter_by_name
+from slotline.domains.resources.schemas import BaseResource, BaseRules
 from slotline.domains.schedules.policies import OPENING_PERIODS, lock_resources
 from slotline.models.accounts import UserRow
 from slotline.models.base import order_by_name
 from slotline.models.resource_groups import ALLOWED_GROUPS, AUTOMATIC_GROUPS
-from slotline.models.resources import Approval, ResourceAdminRow, ResourceRow
+from slotline.models.resources import ResourceAdminRow, ResourceRow
 
 
-class ResourceRecord(BaseModel):
-    id: int
-    name: str
-    type: str
-    description: str | None
-    max_booking_minutes: int
-    location: str | None
-    capacity: int | None
-    icon: str | None
-    active: bool
-    photo_id: str | None
+class ResourceRecord(BaseResource, BaseRules):
+    # It fills forms, whose fields are in snake case.
+    model_config = ConfigDict(serialize_by_alias=False)
+
     has_calendar_feed: bool
     # The usernames and ids of the assigned users who have the admin role.
     admins: list[str]
     admin_ids: list[int]
     opening_periods: list[OpeningPeriod]
-    buffer_minutes: int
-    max_advance_days: int | None
-    weekly_quota_minutes: int | None
-    approval: Approval
-    allow_release: bool
-    check_in_minutes: int | None
-    allowed_groups: list[str]
-    automatic_groups: list[str]
 
 
 _SELECT_ADMINS = (

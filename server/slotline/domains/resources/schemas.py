@@ -17,8 +17,9 @@ class OpeningHours(DayHours):
     weekday: int
 
 
-class ResourceRules(ApiModel):
-    opening_hours: list[OpeningHours]
+class BaseRules(ApiModel):
+    """The rules that have one form for members and for the operator."""
+
     buffer_minutes: int
     max_advance_days: int | None
     weekly_quota_minutes: int | None
@@ -29,7 +30,13 @@ class ResourceRules(ApiModel):
     automatic_groups: list[str]
 
 
-class Resource(ApiModel):
+class ResourceRules(BaseRules):
+    opening_hours: list[OpeningHours]
+
+
+class BaseResource(ApiModel):
+    """The fields that have one form for members and for the operator."""
+
     id: int
     name: str
     type: str
@@ -39,8 +46,11 @@ class Resource(ApiModel):
     capacity: int | None
     icon: str | None
     active: bool
-    administrators: list[Administrator]
     photo_id: str | None
+
+
+class Resource(BaseResource):
+    administrators: list[Administrator]
     rules: ResourceRules
     can_reserve: bool = Field(description="False if the caller is in none of `allowedGroups`")
     is_instant: bool = Field(description="Whether the caller's requests are approved at once")
