@@ -2,15 +2,22 @@
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.cli.reservation_table import format_remaining_reservations
+from slotline.cli.formatting import format_table
+from slotline.domains.organisation.service import load_organisation_settings
 from slotline.domains.resources.closures import AffectedReservation
 
 
 async def format_affected_reservations(
-    connection: AsyncConnection, affected: list[AffectedReservation]
+    connection: AsyncConnection,
+    affected: list[AffectedReservation],
+    heading: str = "Affected reservations",
 ) -> str:
+    if not affected:
+        return f"{heading}: none"
     rows = [
         (item.id, item.resource_name, item.username, item.status, item.start, item.end)
         for item in affected
     ]
-    return await format_remaining_reservations(connection, "Affected reservations", rows)
+    time_zone = (await load_organisation_settings(connection)).time_zone
+    table = format_table(["id", "resource", "username", "status", "start", "end"], rows, time_zone)
+    return f"{heading} (release one with `slotline reservation cancel`):\n{table}"

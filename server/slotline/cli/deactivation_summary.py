@@ -2,7 +2,7 @@
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from slotline.cli.reservation_table import format_remaining_reservations
+from slotline.cli.affected_reservations import format_affected_reservations
 from slotline.domains.membership.deactivation import Deactivation
 
 
@@ -11,7 +11,7 @@ async def format_deactivation(connection: AsyncConnection, deactivation: Deactiv
     lines = [
         f"Sessions ended: {deactivation.ended_session_count}",
         f"Pending requests cancelled: {deactivation.cancelled_request_count}",
-        await format_remaining_reservations(connection, "Approved ahead", approved),
+        await format_affected_reservations(connection, approved, "Approved ahead"),
     ]
     return "\n".join([*lines, *format_review_warnings(deactivation.unreviewed_resources)])
 

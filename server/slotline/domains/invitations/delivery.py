@@ -15,6 +15,7 @@ from sqlalchemy import select, update
 from slotline.domains.context import AppContext
 from slotline.domains.invitations.links import GeneratedLink, can_email_links, generate_link
 from slotline.domains.mail.smtp import (
+    REFUSAL_RETRY_INTERVAL,
     MailRefusedError,
     MailServerError,
     build_smtp_config,
@@ -29,7 +30,6 @@ MAX_MAILS_PER_RUN = 100
 # Longer than one mail can take, so that no other worker sends it too.
 SENDING_TIMEOUT = timedelta(minutes=5)
 OUTAGE_RETRY_INTERVAL = timedelta(minutes=1)
-REFUSAL_RETRY_INTERVAL = timedelta(minutes=15)
 
 logger = logging.getLogger(__name__)
 

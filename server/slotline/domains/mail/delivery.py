@@ -14,6 +14,7 @@ from slotline.domains.context import AppContext
 from slotline.domains.mail import outbox
 from slotline.domains.mail.digest import render_digest
 from slotline.domains.mail.smtp import (
+    REFUSAL_RETRY_INTERVAL,
     MailRefusedError,
     MailServerError,
     SmtpConfig,
@@ -24,7 +25,6 @@ from slotline.domains.notifications.schemas import Notification
 from slotline.domains.organisation.service import load_organisation_settings
 from slotline.models.accounts import UserRow
 
-REFUSAL_RETRY_INTERVAL = timedelta(minutes=15)
 MAX_REFUSED_AGE = timedelta(days=7)
 
 logger = logging.getLogger(__name__)

@@ -1,5 +1,6 @@
 """The connection to the organisation's SMTP server. Web processes do not import this module."""
 
+from datetime import timedelta
 from email.message import Message
 from typing import cast
 
@@ -13,6 +14,7 @@ from pydantic import NameEmail
 from slotline.core.config import Settings
 
 SMTP_TIMEOUT_SECONDS = 30
+REFUSAL_RETRY_INTERVAL = timedelta(minutes=15)
 
 
 class MailServerError(Exception):

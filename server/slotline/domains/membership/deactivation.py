@@ -13,20 +13,20 @@ from slotline.domains.accounts.users import require_remaining_operator
 from slotline.domains.activity.service import record_activity
 from slotline.domains.context import OperatorContext
 from slotline.domains.membership.holdings import (
-    HeldReservation,
-    list_held_reservations,
+    list_owned_reservations,
     list_solely_administered_resources,
 )
 from slotline.domains.reservations.operator import cancel_requests_of_users
 from slotline.domains.resource_events import publish_administrator_changes
+from slotline.domains.resources.closures import AffectedReservation
 from slotline.models.accounts import UserRow
 from slotline.models.filters import filter_by_ids
 from slotline.models.reservations import IS_APPROVED, IS_PENDING, ReservationRow
 
 
 class DeactivationPreview(NamedTuple):
-    pending: list[HeldReservation]
-    approved_ahead: list[HeldReservation]
+    pending: list[AffectedReservation]
+    approved_ahead: list[AffectedReservation]
     # The names of the resources that are left without an active administrator.
     unreviewed_resources: list[str]
 
@@ -34,7 +34,7 @@ class DeactivationPreview(NamedTuple):
 class Deactivation(NamedTuple):
     ended_session_count: int
     cancelled_request_count: int
-    approved_ahead: list[HeldReservation]
+    approved_ahead: list[AffectedReservation]
     unreviewed_resources: list[str]
 
 
@@ -42,7 +42,7 @@ async def preview_deactivation(
     connection: AsyncConnection, user_ids: Collection[int], now: datetime
 ) -> DeactivationPreview:
     return DeactivationPreview(
-        await list_held_reservations(connection, user_ids, IS_PENDING),
+        await list_owned_reservations(connection, user_ids, IS_PENDING),
         await _list_approved_ahead(connection, user_ids, now),
         await list_solely_administered_resources(connection, user_ids),
     )
@@ -102,6 +102,6 @@ async def _set_active(
 
 async def _list_approved_ahead(
     connection: AsyncConnection, user_ids: Collection[int], now: datetime
-) -> list[HeldReservation]:
+) -> list[AffectedReservation]:
     is_ahead = ReservationRow.end_at > now
-    return await list_held_reservations(connection, user_ids, IS_APPROVED & is_ahead)
+    return await list_owned_reservations(connection, user_ids, IS_APPROVED & is_ahead)

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
+from slotline.domains.accounts.queries import get_user
 from slotline.domains.activity.service import record_activity
 from slotline.domains.context import OperatorContext
 from slotline.domains.resource_events import publish_resource_changes
@@ -39,18 +40,18 @@ async def list_candidates(
 async def assign_administrator(context: OperatorContext, resource_id: int, user_id: int) -> None:
     connection = context.connection
     resource = await lock_resource_record(connection, resource_id)
-    username, role = await _get_username_and_role(context, user_id)
-    if role != "admin":
+    user = await get_user(connection, user_id)
+    if user.role != "admin":
         raise InvalidFieldError(
             "userId",
             FieldErrorCode.ADMIN_ROLE_REQUIRED,
-            f"The user {username!r} has the role member; give them the role admin first",
-            {"username": username},
+            f"The user {user.username!r} has the role member; give them the role admin first",
+            {"username": user.username},
         )
     statement = insert(ResourceAdminRow).values(resource_id=resource_id, user_id=user_id)
     if (await connection.execute(statement.on_conflict_do_nothing())).rowcount == 0:
         return
-    details = {"username": username}
+    details = {"username": user.username}
     await record_activity(
         context, "resource.assign", resource.name, subject_id=resource_id, details=details
     )
@@ -60,13 +61,13 @@ async def assign_administrator(context: OperatorContext, resource_id: int, user_
 async def unassign_administrator(context: OperatorContext, resource_id: int, user_id: int) -> None:
     connection = context.connection
     resource = await lock_resource_record(connection, resource_id)
-    username, _role = await _get_username_and_role(context, user_id)
+    user = await get_user(connection, user_id)
     statement = delete(ResourceAdminRow).filter_by(resource_id=resource_id, user_id=user_id)
     if (await connection.execute(statement)).rowcount == 0:
         raise ApiError(
-            ErrorCode.NOT_FOUND, f"The user {username!r} is not assigned to {resource.name!r}"
+            ErrorCode.NOT_FOUND, f"The user {user.username!r} is not assigned to {resource.name!r}"
         )
-    details = {"username": username}
+    details = {"username": user.username}
     await record_activity(
         context, "resource.unassign", resource.name, subject_id=resource_id, details=details
     )
@@ -84,11 +85,3 @@ async def replace_administrators(
         await unassign_administrator(context, resource_id, user_id)
     for user_id in sorted(set(user_ids) - assigned_ids):
         await assign_administrator(context, resource_id, user_id)
-
-
-async def _get_username_and_role(context: OperatorContext, user_id: int) -> tuple[str, str]:
-    statement = select(UserRow.username, UserRow.role).where(UserRow.id == user_id)
-    user = (await context.connection.execute(statement)).first()
-    if user is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"No user has the id {user_id}")
-    return user.username, user.role

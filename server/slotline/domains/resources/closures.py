@@ -76,11 +76,17 @@ def filter_affected(
     )
 
 
+async def fetch_affected_reservations(
+    connection: AsyncConnection, condition: ColumnElement[bool]
+) -> list[AffectedReservation]:
+    result = await connection.execute(_SELECT_AFFECTED.where(condition))
+    return [AffectedReservation._make(row) for row in result]
+
+
 async def list_affected_reservations(
     connection: AsyncConnection, resource_ids: Collection[int], closed: Interval, now: datetime
 ) -> list[AffectedReservation]:
-    statement = _SELECT_AFFECTED.where(filter_affected(resource_ids, closed, now))
-    return [AffectedReservation._make(row) for row in await connection.execute(statement)]
+    return await fetch_affected_reservations(connection, filter_affected(resource_ids, closed, now))
 
 
 async def list_remaining_reservations(
