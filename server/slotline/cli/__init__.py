@@ -23,13 +23,13 @@ COMMANDS = {
     "group": ("group", "Manage groups and their members."),
     "import": ("import_file", "Read users, resources or reservations from a file."),
     "report": ("report", "Show approved hours by resource, member or group."),
-    "reservation": ("reservation", "Cancel a reservation."),
+    "reservation": ("reservation", "Cancel reservations."),
     "resource": ("resource", "Manage resources and their administrators."),
-    "rule": ("rule", "Set opening hours and booking limits."),
+    "rule": ("rule", "Set opening hours and booking rules."),
     "serve": ("serve", "Serve the API."),
     "setting": ("setting", "Set the time zone and other organisation settings."),
     "user": ("user", "Manage accounts."),
-    "worker": ("worker", "Send email and remove expired rows."),
+    "worker": ("worker", "Send email and run the other periodic jobs."),
 }
 
 

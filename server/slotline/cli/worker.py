@@ -3,10 +3,7 @@ import asyncio
 import click
 
 from slotline.cli.environment import load_settings
-from slotline.cli.transaction import (
-    report_database_errors,
-    require_current_schema,
-)
+from slotline.cli.transaction import report_database_errors, require_current_schema
 from slotline.core.config import Settings
 from slotline.core.database import Database
 from slotline.domains.mail.smtp import MailServerError, build_smtp_config
@@ -16,7 +13,7 @@ from slotline.jobs.worker import run_worker
 @click.command()
 @click.pass_context
 def worker(click_context: click.Context) -> None:
-    """Send email and remove expired rows, on a schedule."""
+    """Send email, release no-shows, synchronise the directory and remove expired rows."""
     settings = load_settings(Settings)
     if settings.mail_enabled:
         try:

@@ -31,9 +31,9 @@ Job = Callable[[AppContext], Awaitable[None]]
 MAIL_INTERVAL = timedelta(minutes=1)
 WAITLIST_INTERVAL = timedelta(minutes=1)
 NO_SHOW_INTERVAL = timedelta(minutes=1)
-# Somebody who forgot their password is waiting for this mail.
+# Short, because a user waits for the mail with a reset link.
 PASSWORD_LINK_INTERVAL = timedelta(seconds=15)
-# Short enough that a leaver loses access within an hour even if one run fails.
+# Short enough that a removed user loses access within an hour, even if one run fails.
 DIRECTORY_INTERVAL = timedelta(minutes=25)
 CLEANUP_INTERVAL = timedelta(hours=1)
 QUEUE_NAME = "slotline"

@@ -1,4 +1,4 @@
-"""What every public page shares: the way into the app, and errors as pages instead of JSON."""
+"""The public pages' router, which renders errors as HTML, and their links into the app."""
 
 from collections.abc import Callable, Coroutine
 from typing import Any

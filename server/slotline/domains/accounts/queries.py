@@ -2,12 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import (
-    ColumnElement,
-    ScalarSelect,
-    func,
-    select,
-)
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.database import Transaction, fetch_dicts

@@ -9,7 +9,6 @@ ActivityAction = Literal[
     "user.revoke_sessions",
     "user.invite",
     "user.reset_password",
-    "user.unlock",
     "group.create",
     "group.update",
     "group.delete",

@@ -5,11 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.core.config import Settings
 from slotline.core.database import Database, DatabaseUnavailableError
-from slotline.core.revisions import (
-    get_head_revision,
-    is_schema_current,
-    load_current_revision,
-)
+from slotline.core.revisions import get_head_revision, is_schema_current, load_current_revision
 from slotline.domains.checks.attention import (
     LONG_WAIT_HOURS,
     list_overdue_requests,

@@ -1,4 +1,4 @@
-"""The checks of what people need to get in: the directory, and invitation and reset mail."""
+"""Checks the directory, and the mail with invitation and reset links."""
 
 from datetime import datetime, timedelta
 
@@ -11,7 +11,7 @@ from slotline.domains.directory.client import DirectoryUnavailableError, has_ent
 from slotline.models.accounts import UserRow
 from slotline.models.password_links import PasswordLinkRow
 
-# A large batch of invitations takes a while.
+# Allows for a large batch of invitations, of which each run sends MAX_MAILS_PER_RUN.
 LINK_OVERDUE_AFTER = timedelta(minutes=30)
 SYNC_OVERDUE_AFTER = timedelta(hours=1)
 

@@ -90,7 +90,7 @@ async def _claim_due_mail(app: AppContext, link: GeneratedLink) -> DueMail | Non
             UserRow.active,
             UserRow.email.is_not(None),
         )
-        # Somebody is waiting for a reset, so it comes before any invitation.
+        # Resets come first, because their users wait for the mail.
         .order_by(PasswordLinkRow.purpose != "reset", PasswordLinkRow.mail_due_at)
         .limit(1)
         .with_for_update(of=PasswordLinkRow, skip_locked=True)

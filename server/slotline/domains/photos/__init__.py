@@ -1,1 +1,1 @@
-"""Resource photos: image processing, file storage and routes."""
+"""Resource photos: image processing and file storage."""

@@ -86,7 +86,7 @@ def _read_orientation(source: Image.Image) -> object:
     try:
         return source.getexif().get(ExifTags.Base.Orientation)
     except _DECODING_ERRORS:
-        # Damaged metadata does not spoil the picture.
+        # The pixels are usable although the Exif data is corrupt.
         return None
 
 

@@ -37,7 +37,7 @@ async def _write_file(path: Path, content: bytes) -> None:
 
 
 async def probe_media_directory(media_directory: Path) -> None:
-    """Raise OSError unless a photo's worth of bytes can be stored."""
+    """Raise OSError unless PROBE_BYTES can be stored in `media_directory`."""
     # The first upload creates the directory, so its nearest existing ancestor decides.
     paths = (media_directory, *media_directory.parents)
     existing_path = next(path for path in paths if os.path.exists(path))

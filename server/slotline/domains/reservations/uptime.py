@@ -13,8 +13,8 @@ from slotline.domains.context import AppContext
 from slotline.models.uptime import UptimeRow
 
 HEARTBEAT_INTERVAL = timedelta(seconds=10)
-# A longer silence is an outage that no process noticed, such as a suspended host.
-MAX_SILENCE = 3 * HEARTBEAT_INTERVAL
+# A longer gap is an outage that no process noticed, such as a suspended host.
+MAX_HEARTBEAT_GAP = 3 * HEARTBEAT_INTERVAL
 
 logger = logging.getLogger(__name__)
 
@@ -44,7 +44,7 @@ async def _send_heartbeats(app: AppContext) -> None:
 async def record_heartbeat(app: AppContext, *, was_interrupted: bool) -> None:
     """`was_interrupted` says that this process has just started, or had lost the database."""
     now = app.clock()
-    has_restarted = literal(was_interrupted) | (UptimeRow.last_seen_at < now - MAX_SILENCE)
+    has_restarted = literal(was_interrupted) | (UptimeRow.last_seen_at < now - MAX_HEARTBEAT_GAP)
     changes = {
         "up_since": case((has_restarted, now), else_=UptimeRow.up_since),
         "last_seen_at": now,

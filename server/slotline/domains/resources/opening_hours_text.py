@@ -7,9 +7,7 @@ from itertools import pairwise
 
 from slotline.booking.local_time import OpeningPeriod, format_minute
 from slotline.core.errors import FieldErrorCode, InvalidFieldError
-from slotline.models.resources import (
-    MINUTES_PER_DAY,
-)
+from slotline.models.resources import MINUTES_PER_DAY
 
 WEEKDAY_NAMES = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
 _DAY = f"({'|'.join(WEEKDAY_NAMES)})"

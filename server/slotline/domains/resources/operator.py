@@ -97,7 +97,7 @@ async def deactivate_resources(
 
 
 async def activate_resources(context: OperatorContext, resource_ids: Collection[int]) -> None:
-    """The caller has the same duties as that of deactivate_resources."""
+    """The caller holds the locks of `resource_ids`, records the activity and announces it."""
     await waive_check_ins(context, resource_ids)
     changed_ids = await _set_active(context, resource_ids, active=True)
     await withdraw_closure_notifications(context, changed_ids)

@@ -9,10 +9,7 @@ from slotline.core.schema_types import EMPTY_AS_NONE, constrain_text
 from slotline.domains.activity.service import diff_fields, record_activity
 from slotline.domains.context import OperatorContext
 from slotline.domains.notifications.sending import send_notifications
-from slotline.domains.organisation.service import (
-    load_organisation_settings,
-    save_setting,
-)
+from slotline.domains.organisation.service import load_organisation_settings, save_setting
 from slotline.domains.schedules.policies import lock_resources
 from slotline.domains.waitlist.offers import SELECT_AWAITED_RESOURCE_IDS, claim_freed_slots
 
