@@ -147,8 +147,8 @@ async def set_sign_in(context: OperatorContext, method: str, usernames: tuple[st
 
     This signs the users out and removes their local passwords.
     """
-    for user_id in await resolve_user_ids(context, usernames):
-        await set_sign_in_method(context, user_id, is_directory_user=method == "directory")
+    user_ids = await resolve_user_ids(context, usernames)
+    await set_sign_in_method(context, user_ids, is_directory_user=method == "directory")
     return f"Accounts with {method} sign-in: {', '.join(usernames)}"
 
 

@@ -1,8 +1,8 @@
 """Resolves the usernames that a command was given."""
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 
-from slotline.domains.accounts.queries import get_user_by_username
+from slotline.domains.accounts.queries import get_user_by_username, get_user_ids
 from slotline.domains.context import OperatorContext
 
 
@@ -10,5 +10,5 @@ async def resolve_user_id(context: OperatorContext, username: str) -> int:
     return (await get_user_by_username(context.connection, username)).id
 
 
-async def resolve_user_ids(context: OperatorContext, usernames: Iterable[str]) -> list[int]:
-    return [await resolve_user_id(context, username) for username in usernames]
+async def resolve_user_ids(context: OperatorContext, usernames: Sequence[str]) -> list[int]:
+    return await get_user_ids(context.connection, usernames)

@@ -90,3 +90,21 @@ async def test_rule_finds_a_group_by_the_name_it_was_created_with(run_command, r
     result = await run_command("rule set Boardroom --allowed-groups Lab\u2764\ufe0f")
 
     assert result.exit_code == 0
+
+
+async def test_exact_spelling_of_a_username_comes_first(run_command, factory):
+    await factory.create_user(username="ana")
+    user = await factory.create_user(username="a\u200bna")
+    await create_group(factory, "Lab")
+
+    await run_command("group add Lab a\u200bna")
+
+    assert await factory.count_rows(GroupMemberRow, GroupMemberRow.user_id == user.id) == 1
+
+
+async def test_unknown_username_is_named(run_command, factory, member):
+    await create_group(factory, "Lab")
+
+    result = await run_command("group add Lab member1 nobody")
+
+    assert "No user has the username 'nobody'" in result.stderr

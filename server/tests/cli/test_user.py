@@ -169,3 +169,17 @@ async def test_deactivate_lists_only_approved_reservations_ahead(
 
     assert "2027-02-02 10:00" in result.stdout
     assert "2027-01-05" not in result.stdout
+
+
+async def test_set_sign_in_hands_every_account_to_the_directory(
+    run_command, factory, member, other_member
+):
+    await run_command("user set-sign-in directory member1 member2")
+
+    assert await factory.count_rows(UserRow, UserRow.is_directory_user) == 2
+
+
+async def test_set_sign_in_local_keeps_the_password_of_a_local_account(run_command, client, member):
+    await run_command("user set-sign-in local member1")
+
+    assert (await log_in(client)).status_code == 200

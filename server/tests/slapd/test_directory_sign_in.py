@@ -169,7 +169,7 @@ async def test_new_person_with_a_previous_username_gets_no_account(client, slapd
 async def test_account_that_the_operator_handed_over_signs_in(client, factory):
     user = await factory.create_user(username="radu")
 
-    await run_as_operator(factory, partial(set_sign_in_method, is_directory_user=True), user.id)
+    await run_as_operator(factory, partial(set_sign_in_method, is_directory_user=True), [user.id])
 
     assert (await get_me(client))["id"] == user.id
 

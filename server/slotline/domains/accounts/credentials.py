@@ -1,5 +1,6 @@
 """Replaces a password or the sign-in method, and signs a user out."""
 
+from collections.abc import Collection
 from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -14,13 +15,14 @@ from slotline.domains.accounts.passwords import (
     generate_one_time_password,
     hash_password,
 )
-from slotline.domains.accounts.queries import get_user
+from slotline.domains.accounts.queries import get_user, list_users
 from slotline.domains.accounts.revocation import revoke_access, revoke_password_links
 from slotline.domains.accounts.schemas import User
 from slotline.domains.accounts.throttle import clear_attempts
 from slotline.domains.activity.service import record_activity
 from slotline.domains.context import OperatorContext
 from slotline.models.accounts import UserRow
+from slotline.models.filters import filter_by_ids
 
 
 class Credential(NamedTuple):
@@ -59,20 +61,23 @@ async def set_password(context: OperatorContext, user_id: int, credential: Crede
 
 
 async def set_sign_in_method(
-    context: OperatorContext, user_id: int, *, is_directory_user: bool
+    context: OperatorContext, user_ids: Collection[int], *, is_directory_user: bool
 ) -> None:
-    """Hand an account to the directory's entry of the same username, or make it local again.
+    """Hand accounts to the directory's entries of the same usernames, or make them local again.
 
-    Either way the user is signed out and has no local password.
+    Each is signed out and has no local password, except a local account that stays local.
     """
-    user = await get_user(context.connection, user_id)
-    if not user.is_directory_user and not is_directory_user:
-        return
-    await revoke_access(context.connection, [user_id], context.now)
-    await revoke_password_links(context.connection, [user_id])
+    users = [
+        user
+        for user in await list_users(context.connection, filter_by_ids(UserRow.id, user_ids))
+        if user.is_directory_user or is_directory_user
+    ]
+    changed_ids = [user.id for user in users]
+    await revoke_access(context.connection, changed_ids, context.now)
+    await revoke_password_links(context.connection, changed_ids)
     await context.connection.execute(
         update(UserRow)
-        .where(UserRow.id == user_id)
+        .where(filter_by_ids(UserRow.id, changed_ids))
         .values(
             is_directory_user=is_directory_user,
             directory_id=None,
@@ -80,10 +85,11 @@ async def set_sign_in_method(
             must_change_password=False,
         )
     )
-    details = {"is_directory_user": {"from": user.is_directory_user, "to": is_directory_user}}
-    await record_activity(
-        context, "user.update", user.username, subject_id=user_id, details=details
-    )
+    for user in users:
+        details = {"is_directory_user": {"from": user.is_directory_user, "to": is_directory_user}}
+        await record_activity(
+            context, "user.update", user.username, subject_id=user.id, details=details
+        )
 
 
 async def sign_out_user(context: OperatorContext, user_id: int) -> int:

@@ -1,13 +1,14 @@
 """Finds and locks users."""
 
-from collections.abc import Collection
+from collections.abc import Callable, Collection, Iterable, Sequence
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy import ARRAY, ColumnElement, Text, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.orm import aliased
 
 from slotline.core.database import Transaction, fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.core.operator_lookup import filter_by_name
+from slotline.core.operator_fields import normalize_name
 from slotline.domains.accounts.fields import normalize_identifier
 from slotline.domains.accounts.schemas import User
 from slotline.models.accounts import UserRow
@@ -15,6 +16,9 @@ from slotline.models.base import order_by_name
 from slotline.models.filters import filter_by_ids
 
 SELECT_USERS = select(*(UserRow.__table__.c[name] for name in User.model_fields))
+
+# The exact spelling comes first, because a stored username can hold invisible characters.
+_SPELLING_FUNCTIONS: list[Callable[[str], str]] = [str, normalize_name, normalize_identifier]
 
 
 async def list_users(connection: AsyncConnection, *conditions: ColumnElement[bool]) -> list[User]:
@@ -38,8 +42,24 @@ async def find_user(connection: AsyncConnection, username: str) -> User | None:
 async def get_user_by_username(connection: AsyncConnection, username: str) -> User:
     user = await find_user(connection, username)
     if user is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"No user has the username {username!r}")
+        raise _build_unknown_user_error(username)
     return user
+
+
+async def get_user_ids(connection: AsyncConnection, usernames: Sequence[str]) -> list[int]:
+    """Like get_user_by_username, in one statement for all of `usernames`."""
+    arrays = (
+        literal(list(map(normalize, usernames)), ARRAY(Text)) for normalize in _SPELLING_FUNCTIONS
+    )
+    spellings = func.unnest(*arrays).table_valued("exact", "name", "identifier").render_derived()
+    result = await connection.execute(
+        select(spellings.c.exact, _select_id_by_spellings(spellings.c))
+    )
+    id_by_username = dict(result.all())
+    for username in usernames:
+        if id_by_username[username] is None:
+            raise _build_unknown_user_error(username)
+    return [id_by_username[username] for username in usernames]
 
 
 def filter_by_username_or_email(text: str) -> ColumnElement[bool]:
@@ -64,14 +84,19 @@ async def lock_users(transaction: Transaction, user_ids: Collection[int]) -> Non
     )
 
 
-def _select_id_by_username(username: str) -> ScalarSelect[int]:
-    # The exact spelling comes first, because a stored username can hold invisible characters.
-    is_exact = filter_by_name(UserRow.username, username)
-    return (
-        select(UserRow.id)
-        .where(is_exact | filter_by_name(UserRow.username, normalize_identifier(username)))
-        .order_by(is_exact.desc())
-        .limit(1)
-        .correlate(None)
-        .scalar_subquery()
+def _select_id_by_username(username: str) -> ColumnElement[int]:
+    return _select_id_by_spellings(normalize(username) for normalize in _SPELLING_FUNCTIONS)
+
+
+def _select_id_by_spellings(spellings: Iterable[str | ColumnElement[str]]) -> ColumnElement[int]:
+    """Return the id of the user whom the first of `spellings` matches, or else the next."""
+    user = aliased(UserRow)
+    lookups = (
+        select(user.id).where(func.lower(user.username) == func.lower(spelling))
+        for spelling in spellings
     )
+    return func.coalesce(*(lookup.correlate_except(user).scalar_subquery() for lookup in lookups))
+
+
+def _build_unknown_user_error(username: str) -> ApiError:
+    return ApiError(ErrorCode.NOT_FOUND, f"No user has the username {username!r}")

@@ -85,7 +85,7 @@ async def grant_access(
     # Without an address, "email" becomes a link to hand over.
     if choice.method != "email" and choice.method not in list_access_methods(submission, user):
         raise ConsoleError(ErrorCode.VALIDATION_FAILED, "errors.stale_form")
-    await set_sign_in_method(context, user_id, is_directory_user=choice.method == "directory")
+    await set_sign_in_method(context, [user_id], is_directory_user=choice.method == "directory")
     person_path = f"people/{user_id}"
     if choice.method == "directory":
         return await submission.redirect(
