@@ -3,7 +3,7 @@ from fastapi import APIRouter, Response, UploadFile
 from slotline.api.dependencies import Caller, Reader, UploadRoute
 from slotline.core.schema_types import Id
 from slotline.domains.photos import service
-from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.schemas import PhotoSize
 from slotline.domains.resources.schemas import Resource
 from slotline.web.dependencies import App
 

@@ -5,7 +5,7 @@ from types import SimpleNamespace
 from typing import NamedTuple
 
 from slotline.core.link_secrets import hash_secret
-from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.schemas import PhotoSize
 from slotline.domains.photos.storage import build_photo_path
 from slotline.models.reservations import SeriesRow
 from slotline.models.resources import ResourceAdminRow

@@ -7,7 +7,7 @@ from fastapi.routing import iter_route_contexts
 from sqlalchemy import select
 
 from slotline.console.session import SESSION_COOKIE, create_form_token
-from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.schemas import PhotoSize
 from slotline.domains.photos.storage import write_photo
 from slotline.models.groups import GroupRow
 from slotline.models.metadata import metadata

@@ -84,4 +84,4 @@ def test_web_process_does_not_import_the_libraries_that_it_rarely_uses():
 
     modules = subprocess.check_output([sys.executable, "-c", script], timeout=TIMEOUT_SECONDS)
 
-    assert {b"bonsai", b"celery", b"fastapi_mail", b"segno"}.isdisjoint(modules.split())
+    assert {b"PIL", b"bonsai", b"celery", b"fastapi_mail", b"segno"}.isdisjoint(modules.split())

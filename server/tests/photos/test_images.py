@@ -4,12 +4,9 @@ import struct
 import pytest
 from PIL import ExifTags, Image, TiffTags
 
-from slotline.domains.photos.images import (
-    ImageTooLargeError,
-    InvalidImageError,
-    PhotoSize,
-    render_photo_sizes,
-)
+from slotline.domains.photos.errors import ImageTooLargeError, InvalidImageError
+from slotline.domains.photos.images import render_photo_sizes
+from slotline.domains.photos.schemas import PhotoSize
 from tests.support.images import encode_image
 
 

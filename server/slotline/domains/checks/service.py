@@ -15,7 +15,7 @@ from slotline.domains.checks.result import CheckResult
 from slotline.domains.checks.sign_in import check_directory, check_password_links
 from slotline.domains.mail.outbox import load_outbox_backlog
 from slotline.domains.mail.smtp import MailServerError, probe_mail_server
-from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.schemas import PhotoSize
 from slotline.domains.photos.storage import build_photo_path, probe_media_directory
 from slotline.models.base import order_by_name
 from slotline.models.resources import ResourceRow

@@ -14,7 +14,7 @@ from sqlalchemy import select, update
 from slotline.core.database import Transaction
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.domains.photos import storage
-from slotline.domains.photos.images import ImageTooLargeError, InvalidImageError, render_photo_sizes
+from slotline.domains.photos.errors import ImageTooLargeError, InvalidImageError
 from slotline.domains.resource_events import publish_resource_changes
 from slotline.models.resources import ResourceRow
 
@@ -69,6 +69,9 @@ async def apply_photo_change(
 
 
 async def _store_upload(media_directory: Path, upload: BinaryIO) -> str:
+    # Imported here, because Pillow would add to the memory of every idle worker.
+    from slotline.domains.photos.images import render_photo_sizes
+
     try:
         images = await asyncio.wrap_future(_executor.submit(render_photo_sizes, upload))
         return await storage.write_photo(media_directory, images)

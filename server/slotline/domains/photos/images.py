@@ -2,10 +2,12 @@
 
 import io
 import struct
-from enum import StrEnum
 from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageOps
+
+from slotline.domains.photos.errors import ImageTooLargeError, InvalidImageError
+from slotline.domains.photos.schemas import PhotoSize
 
 # Each keeps decoding under about 300 MB. JPEG is decoded at a reduced size, so it can take the
 # "50 MP" of phones, up to 8192 x 6144 pixels. MPO is a JPEG that holds further pictures.
@@ -18,25 +20,7 @@ JPEG_QUALITY = 82
 # Pillow raises each of these for corrupt data.
 _DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, struct.error)
 
-
-class PhotoSize(StrEnum):
-    CARD = "card"
-    DETAIL = "detail"
-
-
 MAX_EDGE_PIXELS = {PhotoSize.CARD: 480, PhotoSize.DETAIL: 1440}
-
-
-class InvalidImageError(Exception):
-    """The upload is not a complete photo in one of ACCEPTED_FORMATS."""
-
-
-class ImageTooLargeError(Exception):
-    """The image has more pixels than its format's MAX_MEGAPIXELS."""
-
-    def __init__(self, max_megapixels: int) -> None:
-        super().__init__(f"The image has more than {max_megapixels} megapixels")
-        self.max_megapixels = max_megapixels
 
 
 def render_photo_sizes(upload: BinaryIO) -> dict[PhotoSize, bytes]:

@@ -10,7 +10,7 @@ from slotline.core.errors import ApiError, ErrorCode
 from slotline.domains.context import AppContext, RequestContext, SessionUser, WriteContext
 from slotline.domains.photos import storage
 from slotline.domains.photos.changes import apply_photo_change, prepare_photo_change
-from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.schemas import PhotoSize
 from slotline.domains.resources.schemas import Resource
 from slotline.domains.resources.service import get_resource
 from slotline.domains.schedules.access import require_administrator

@@ -10,7 +10,7 @@ import aiofiles
 import aiofiles.os
 import aiofiles.tempfile
 
-from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.schemas import PhotoSize
 
 PROBE_BYTES = 1024 * 1024
 

@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import JSON, BigInteger, bindparam, func, literal_column, select
+from sqlalchemy import JSON, BigInteger, bindparam, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from slotline.booking.intervals import Interval
@@ -8,6 +8,7 @@ from slotline.booking.local_time import format_minute
 from slotline.core.database import fetch_dicts
 from slotline.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from slotline.core.operator_lookup import filter_by_name
+from slotline.core.sql_literals import build_json_object
 from slotline.domains.availability.search import search_free_resources
 from slotline.domains.context import RequestContext
 from slotline.domains.resources.schemas import Resource, ResourceQuery
@@ -22,9 +23,7 @@ from slotline.models.resource_groups import (
 )
 from slotline.models.resources import FavoriteRow, ResourceAdminRow, ResourceRow
 
-_ADMINISTRATOR_JSON = func.json_build_object(
-    literal_column("'id'"), UserRow.id, literal_column("'display_name'"), UserRow.display_name
-)
+_ADMINISTRATOR_JSON = build_json_object(id=UserRow.id, display_name=UserRow.display_name)
 ADMINISTRATORS = (
     select(
         func.json_agg(

@@ -8,7 +8,7 @@ from slotline.console.dependencies import Page, Submission
 from slotline.core.schema_types import Id
 from slotline.domains.activity.service import record_activity
 from slotline.domains.photos.changes import apply_photo_change, prepare_photo_change
-from slotline.domains.photos.images import PhotoSize
+from slotline.domains.photos.schemas import PhotoSize
 from slotline.domains.photos.service import get_photo
 from slotline.domains.resources.records import get_resource_record, lock_resource_record
 

@@ -1,0 +1,6 @@
+from enum import StrEnum
+
+
+class PhotoSize(StrEnum):
+    CARD = "card"
+    DETAIL = "detail"
