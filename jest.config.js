@@ -11,12 +11,33 @@ const BUNDLE_TEST = '<rootDir>/tests/build/productionBundles.test.js';
 const IOS_DIRECTORIES = ['src/**', 'tests/acceptance', 'tests/app/**', 'tests/support'];
 const ANDROID_DIRECTORIES = ['src/**', 'tests/acceptance', 'tests/app'];
 
+// A global lookup in Jest's sandbox is slow, so modules receive these as local variables.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Symbol',
+  'WeakMap',
+];
+
 function createPhoneProject(platform, directoryPatterns) {
+  // The preset names no engine, so Babel would compile to ES5, which Metro does not for Hermes.
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: directoryPatterns.map((pattern) => `<rootDir>/${pattern}/*.test.{js,jsx}`),
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     testEnvironment: '<rootDir>/tests/support/host/environment.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeModules.js'],
   };
@@ -34,6 +55,7 @@ function createNodeProject(displayName, options) {
 
 module.exports = {
   testTimeout: 60_000,
+  testSequencer: '<rootDir>/tests/support/host/sequencer.js',
   globalTeardown: '<rootDir>/tests/support/host/globalTeardown.js',
   projects: [
     createPhoneProject('ios', IOS_DIRECTORIES),

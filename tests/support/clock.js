@@ -1,9 +1,11 @@
 import { configure } from '@testing-library/react-native';
 
 /** Monday 11 January 2027, 09:30 in Europe/Bucharest. */
-export const START_TIME = '2027-01-11T09:30';
+const START_TIME = '2027-01-11T09:30';
 
 const TICK_MS = 10;
+// A screen's modules load when it first renders, which takes seconds with an empty Babel cache.
+const QUERY_TIMEOUT_MS = 10_000;
 
 /**
  * Runs each test on a fake clock that starts at START_TIME and follows real time, so that real
@@ -13,7 +15,7 @@ export function setUpClock() {
   beforeEach(() => {
     // Otherwise waitFor would advance the clock itself, and time out before a response arrives.
     process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
-    configure({ asyncUtilTimeout: 5000 });
+    configure({ asyncUtilTimeout: QUERY_TIMEOUT_MS });
     jest.useFakeTimers({
       now: new Date(START_TIME),
       advanceTimers: TICK_MS,

@@ -7,6 +7,8 @@ import { createNetwork } from './createNetwork';
 import { createTestServices } from './createTestServices';
 
 const CLOCK_STEP_MS = 1000;
+// With an empty cache, the first launch of a worker includes Babel's transform of the app.
+const LAUNCH_TIMEOUT_MS = 45_000;
 const REQUEST_TIMEOUT_MS = 15_000;
 
 const formatRoute = ({ method, url }) => `${method} ${new URL(url).pathname}`;
@@ -68,7 +70,10 @@ export async function launchApp({
   async function startApp({ waitsForRequests = true } = {}) {
     services.splashScreen.hide.mockClear();
     rendering = render(<App services={services} />, { wrapper: network.wrapper });
-    await waitFor(() => expect(services.splashScreen.hide).toHaveBeenCalled(), { interval: 10 });
+    await waitFor(() => expect(services.splashScreen.hide).toHaveBeenCalled(), {
+      interval: 10,
+      timeout: LAUNCH_TIMEOUT_MS,
+    });
     if (waitsForRequests) await waitForRequests();
   }
 
