@@ -1,7 +1,7 @@
 """The ASGI application."""
 
 import gc
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
@@ -63,8 +63,13 @@ ROUTERS = [
 ]
 
 
-def create_app(settings: Settings, clock: Clock = get_utc_now) -> FastAPI:
-    database = Database(
+def create_app(
+    settings: Settings,
+    clock: Clock = get_utc_now,
+    create_database: Callable[..., Database] = Database,
+) -> FastAPI:
+    """`create_database` takes the arguments of Database, and may return one that already exists."""
+    database = create_database(
         settings.database_url,
         pool_size=settings.database_pool_size,
         statement_timeout_ms=settings.database_timeout_ms,

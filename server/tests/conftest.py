@@ -1,13 +1,33 @@
+import asyncio
+import gc
+
 import pytest
 
+from slotline.app import GC_ALLOCATION_THRESHOLD, create_app
 from slotline.core.config import Settings
-from slotline.core.database import Database
 from slotline.migrations.upgrade import upgrade_database
-from tests.support.application import create_client, open_app
+from tests.support.application import create_client
 from tests.support.clock import FakeClock
-from tests.support.databases import create_temporary_database
+from tests.support.databases import DatabaseCache, create_temporary_database
 from tests.support.factory import Factory, delete_all_rows
 from tests.support.smtp import SmtpServer
+
+DATABASE_CACHE = DatabaseCache()
+
+
+def pytest_configure():
+    """Collect garbage as rarely as a server does."""
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
+@pytest.fixture(autouse=True)
+async def cancel_remaining_tasks():
+    """Tests share one event loop, so a task that a failed test left could hold a row lock."""
+    yield
+    tasks = asyncio.all_tasks() - {asyncio.current_task()}
+    for task in tasks:
+        task.cancel()
+    await asyncio.gather(*tasks, return_exceptions=True)
 
 
 @pytest.fixture(scope="session")
@@ -18,12 +38,19 @@ def database_url():
         yield url
 
 
+@pytest.fixture(scope="module")
+async def database_cache():
+    """Disconnects after each file, so that many workers stay within `max_connections`."""
+    yield DATABASE_CACHE
+    await DATABASE_CACHE.close_connections()
+
+
 @pytest.fixture
-async def database(database_url):
-    """A pool of the test's own, with every table emptied."""
-    async with Database(database_url) as database:
-        await delete_all_rows(database)
-        yield database
+async def database(database_cache, database_url):
+    """Pools that the app does not use, with every table emptied."""
+    database = database_cache.get_database(database_url)
+    await delete_all_rows(database)
+    return database
 
 
 @pytest.fixture
@@ -41,9 +68,9 @@ def clock():
 
 
 @pytest.fixture
-async def app(settings, clock, database):
-    async with open_app(settings, clock) as app:
-        yield app
+def app(settings, clock, database, database_cache):
+    """A new application on the process's pools. Without its lifespan, it has no background task."""
+    return create_app(settings, clock, database_cache.get_database)
 
 
 @pytest.fixture

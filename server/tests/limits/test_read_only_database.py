@@ -7,16 +7,19 @@ from tests.support.databases import execute_on_server
 
 
 @pytest.fixture
-def restore_writes(database_url, member, resource):
-    """Make the database read-only for new connections, and return the function that undoes it."""
+async def restore_writes(database_url, app, member, resource):
+    """Make the database read-only for `app`, and return the function that undoes it."""
     alter_database = f"ALTER DATABASE {make_url(database_url).database}"
 
     def reset_setting():
         execute_on_server(f"{alter_database} RESET default_transaction_read_only")
 
     execute_on_server(f"{alter_database} SET default_transaction_read_only = on")
+    # A connection keeps the value that it started with, and the pools outlive a test.
+    await app.state.context.database.close()
     yield reset_setting
     reset_setting()
+    await app.state.context.database.close()
 
 
 async def test_write_returns_503(restore_writes, client, member, resource):

@@ -9,6 +9,8 @@ from contextlib import contextmanager
 import asyncpg
 from sqlalchemy import make_url
 
+from slotline.core.database import Database
+
 SERVER_URL = os.environ.get("DATABASE_URL") or "postgresql:///postgres"
 
 
@@ -42,3 +44,20 @@ def create_temporary_database(template="template1", *, durable=False):
         yield replace_database_name(SERVER_URL, name)
     finally:
         execute_on_server(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+class DatabaseCache:
+    """One Database for each set of arguments. A test reuses its connections and compiled SQL."""
+
+    def __init__(self):
+        self._databases = {}
+
+    def get_database(self, url, **options):
+        key = (url, *options.items())
+        if key not in self._databases:
+            self._databases[key] = Database(url, **options)
+        return self._databases[key]
+
+    async def close_connections(self):
+        for database in self._databases.values():
+            await database.close()

@@ -15,8 +15,10 @@ async def run_server(app, **options):
     server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listening_socket:
         listening_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
-        serving = asyncio.create_task(server.serve([listening_socket]))
-        await wait_until(lambda: server.started)
-        yield SimpleNamespace(app=app, address=f"127.0.0.1:{listening_socket.getsockname()[1]}")
-        server.should_exit = True
-        await serving
+        server_task = asyncio.create_task(server.serve([listening_socket]))
+        try:
+            await wait_until(lambda: server.started)
+            yield SimpleNamespace(app=app, address=f"127.0.0.1:{listening_socket.getsockname()[1]}")
+        finally:
+            server.should_exit = True
+            await server_task
