@@ -6,6 +6,7 @@ answers one JSON command per line of standard input, and exits when that input c
 
 import argparse
 import asyncio
+import gc
 import json
 import logging
 import socket
@@ -14,10 +15,10 @@ from datetime import datetime, timedelta
 
 import uvicorn
 from passlib.hash import bcrypt_sha256
-from sqlalchemy import delete
+from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
-from slotline.app import create_app
+from slotline.app import GC_ALLOCATION_THRESHOLD, create_app
 from slotline.core.clock import get_utc_now
 from slotline.core.config import Settings
 from slotline.domains.accounts.sessions import create_session
@@ -26,6 +27,9 @@ from slotline.migrations.upgrade import upgrade_database
 from slotline.models.metadata import metadata
 
 MINIMUM_BCRYPT_ROUNDS = 4
+# One statement, because every test runs it.
+DELETES = "".join(f"DELETE FROM {table.name};" for table in reversed(metadata.sorted_tables))
+DELETE_ALL_ROWS = text(f"DO $$ BEGIN {DELETES} END $$")
 
 
 class OffsetClock:
@@ -63,15 +67,16 @@ class Commands:
 
     async def _empty_tables(self) -> None:
         async with self.context.database.begin() as connection:
-            for table in reversed(metadata.sorted_tables):
-                await connection.execute(delete(table))
+            await connection.execute(DELETE_ALL_ROWS)
 
 
 def write_reply(reply: object) -> None:
     print(json.dumps(reply), flush=True)
 
 
-async def serve(settings: Settings, certificate_file: str | None, key_file: str | None) -> None:
+async def run_server(
+    settings: Settings, certificate_file: str | None, key_file: str | None
+) -> None:
     clock = OffsetClock()
     app = create_app(settings, clock)
     config = uvicorn.Config(
@@ -104,9 +109,10 @@ def main() -> None:
     parser.add_argument("--tls-key")
     options = parser.parse_args()
     logging.basicConfig(level=logging.ERROR)
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     settings = Settings()
     upgrade_database(settings.database_url)
-    asyncio.run(serve(settings, options.tls_cert, options.tls_key))
+    asyncio.run(run_server(settings, options.tls_cert, options.tls_key))
 
 
 if __name__ == "__main__":
