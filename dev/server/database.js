@@ -4,8 +4,9 @@ const pg = require('pg');
 
 // Like psql, a URL without a host or user means the local socket and the current user.
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const SOCKET_NAME = `.s.PGSQL.${process.env.PGPORT || pg.defaults.port}`;
 pg.defaults.host =
-  SOCKET_DIRECTORIES.find((directory) => fs.existsSync(`${directory}/.s.PGSQL.5432`)) ??
+  SOCKET_DIRECTORIES.find((directory) => fs.existsSync(`${directory}/${SOCKET_NAME}`)) ??
   'localhost';
 pg.defaults.user = os.userInfo().username;
 
