@@ -153,13 +153,13 @@ async function main() {
 
   let api = await startApi(environment);
   let worker = startWorker(environment);
-  async function restartApi(environment) {
+  async function restartApi() {
     await Promise.all([stopChild(api), stopChild(worker)]);
     await migrateDatabase(environment);
     api = await startApi(environment);
     worker = startWorker(environment);
   }
-  process.on('SIGUSR2', () => restartApi(environment).catch(exitWithError));
+  process.on('SIGUSR2', () => restartApi().catch(exitWithError));
 
   const host = settings.isLoopbackOnly ? '127.0.0.1' : '0.0.0.0';
   await startProxy({ host, port: settings.proxyPort, apiPort: settings.apiPort });

@@ -6,7 +6,7 @@ export async function dropResponsesDuring(app, sendWrite) {
   });
   await sendWrite();
   await app.waitForRequests();
-  app.interceptResponses((_, response) => response);
+  app.interceptResponses(null);
   await app.resume();
   await app.waitForRequests();
 }
