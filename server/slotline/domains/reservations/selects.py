@@ -18,7 +18,7 @@ from sqlalchemy import (
 
 from slotline.core.database import fetch_dicts
 from slotline.domains.reservations.schemas import Reservation
-from slotline.domains.schedules.closures import build_closure_column
+from slotline.domains.schedules.closures import build_closure_column, filter_closed
 from slotline.domains.schedules.visibility import IS_VISIBLE, READABLE_DESCRIPTION
 from slotline.models.accounts import UserRow
 from slotline.models.filters import filter_by_id_parameter
@@ -72,7 +72,7 @@ def build_check_in_deadline(source: FromClause) -> ColumnElement[Any]:
         & row.checked_in_at.is_(None)
         & (began_at >= ResourceRow.check_in_since)
         & (deadline < row.end_at)
-        & build_closure_column(source).is_(None)
+        & ~filter_closed(source)
     )
     return case((awaits_check_in, deadline))
 

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, exists, literal, select, update
+from sqlalchemy import ColumnElement, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from slotline.booking.intervals import Interval
@@ -13,9 +13,9 @@ from slotline.domains.context import AnyWriteContext
 from slotline.domains.notifications.read_state import withdraw_notifications
 from slotline.domains.notifications.reservation_drafts import build_draft, group_by_series
 from slotline.domains.notifications.sending import NotificationDraft
+from slotline.domains.schedules.closures import IS_CLOSED
 from slotline.domains.schedules.windows import filter_ends_after
 from slotline.models.accounts import UserRow
-from slotline.models.blackouts import BlackoutRow
 from slotline.models.notifications import IS_CLOSURE, NotificationRow
 from slotline.models.reservations import IS_APPROVED, IS_PENDING_OR_APPROVED, ReservationRow
 from slotline.models.resources import ResourceRow
@@ -51,15 +51,10 @@ _SELECT_AFFECTED = (
     .join(UserRow, UserRow.id == ReservationRow.user_id)
     .order_by(ReservationRow.start_at, ReservationRow.id)
 )
-_IS_CLOSED = ~ResourceRow.active | exists().where(
-    BlackoutRow.resource_id == ReservationRow.resource_id,
-    BlackoutRow.start_at < ReservationRow.end_at,
-    BlackoutRow.end_at > ReservationRow.start_at,
-)
 _REFERS_TO_OPEN_RESERVATION = (
     select(ReservationRow.id)
     .join(ResourceRow)
-    .where(ReservationRow.id == NotificationRow.ref_id, ~_IS_CLOSED)
+    .where(ReservationRow.id == NotificationRow.ref_id, ~IS_CLOSED)
     .exists()
 )
 
@@ -120,7 +115,7 @@ async def waive_check_ins(context: AnyWriteContext, resource_ids: Collection[int
             IS_APPROVED,
             ReservationRow.start_at <= context.now,
             filter_ends_after(literal(context.now)),
-            _IS_CLOSED,
+            IS_CLOSED,
         )
         .correlate(None)
     )
