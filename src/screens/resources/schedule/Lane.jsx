@@ -15,8 +15,20 @@ import { ResourceName } from '../ResourceName';
 import { BookingSegment, ClosedSegment, GapSegment } from './LaneSegment';
 import { getSlotAt, listLaneSegments } from './scheduleLayout';
 
-// Segments stand in time order, for screen readers; this is the order in which they are drawn.
+// Segments are in time order, for screen readers, so their stacking order is set by type.
 const Z_INDICES = { gap: 0, closed: 1, pending: 2, approved: 3 };
+const ROW_HEIGHT = sizes.touchTarget;
+
+/** A reservation takes the row `rowIndex`; a gap or a closure takes the lane's whole height. */
+function getSegmentPosition({ type, left, width, rowIndex }) {
+  return {
+    left: `${left}%`,
+    width: `${width}%`,
+    top: (rowIndex ?? 0) * ROW_HEIGHT,
+    height: rowIndex === undefined ? '100%' : ROW_HEIGHT,
+    zIndex: Z_INDICES[type],
+  };
+}
 
 /** Why the user cannot reserve the free time of a lane, or else the resource's capacity. */
 function formatNote({ resource, availability, date, minMinutes }, formatters) {
@@ -43,6 +55,7 @@ export const Lane = memo(function Lane({
   const formatters = useFormatters();
   const limits = getSlotLimits(resource, minMinutes);
   const segments = listLaneSegments({ date, axis, availability, limits, now });
+  const rowCount = 1 + Math.max(0, ...segments.map(({ rowIndex = 0 }) => rowIndex));
   const nowPercent = getNowPercent({ date, now, ...axis });
   const note = formatNote({ resource, availability, date, minMinutes }, formatters);
 
@@ -87,20 +100,13 @@ export const Lane = memo(function Lane({
       <View
         role="list"
         aria-label={formatters.t('schedule.lane', { name: resource.name })}
-        style={styles.track}
+        style={[styles.track, { height: rowCount * ROW_HEIGHT }]}
       >
         {segments.map((segment) => (
           <View
             key={`${segment.type}-${segment.reservationId ?? `${segment.start}-${segment.reason}`}`}
             role="listitem"
-            style={[
-              styles.segment,
-              {
-                left: `${segment.left}%`,
-                width: `${segment.width}%`,
-                zIndex: Z_INDICES[segment.type],
-              },
-            ]}
+            style={[styles.segment, getSegmentPosition(segment)]}
           >
             {renderSegment(segment)}
           </View>
@@ -122,8 +128,8 @@ const useStyles = createThemedStyles((palette) => ({
     paddingBottom: spacing.xs,
   },
   note: { flexShrink: 0 },
-  track: { height: sizes.touchTarget, borderRadius: radii.sm, backgroundColor: palette.brandTint },
-  segment: { position: 'absolute', top: 0, bottom: 0, minWidth: spacing.sm },
+  track: { borderRadius: radii.sm, backgroundColor: palette.brandTint },
+  segment: { position: 'absolute', minWidth: spacing.sm },
   nowMark: {
     position: 'absolute',
     top: -2,

@@ -48,18 +48,24 @@ function listClosures({ closed }) {
   ];
 }
 
-/** Ends `segment` where one of `bookings` covers the rest of it, so that its label stays in view. */
-function trimCoveredEnd(segment, bookings) {
-  const visibleWidths = bookings
-    .filter(({ left, end }) => left > segment.left && end >= segment.end)
-    .map(({ left }) => left - segment.left);
-  return { ...segment, width: Math.min(segment.width, ...visibleWidths) };
+/** Gives each of `bookings`, in order, the lowest `rowIndex` at which it overlaps no other. */
+function assignRows(bookings) {
+  const segments = [];
+  for (const booking of bookings) {
+    const occupiedRows = segments
+      .filter(({ start, end }) => start < booking.end && end > booking.start)
+      .map(({ rowIndex }) => rowIndex);
+    let rowIndex = 0;
+    while (occupiedRows.includes(rowIndex)) rowIndex += 1;
+    segments.push({ ...booking, rowIndex });
+  }
+  return segments;
 }
 
 /**
  * What one lane shows, in time order: `{type, start, end, left, width}` with the position in
- * percent of `axis`. `type` is "closed", "gap", "pending" or "approved". The other properties are
- * those of the gap or of the API's interval.
+ * percent of `axis`. `type` is "closed", "gap", "pending" or "approved"; the last two have a
+ * `rowIndex`. The other properties are those of the gap or of the API's interval.
  */
 export function listLaneSegments({ date, axis, availability, limits, now }) {
   const toPercent = (hour) =>
@@ -80,8 +86,7 @@ export function listLaneSegments({ date, axis, availability, limits, now }) {
   return [
     ...createSegments('closed', listClosures(availability)),
     ...createSegments('gap', findFreeGaps({ date, availability, limits, now })),
-    ...pending.map((segment) => trimCoveredEnd(segment, [...pending, ...approved])),
-    ...approved,
+    ...assignRows([...approved, ...pending]),
   ].sort((a, b) => a.start - b.start);
 }
 

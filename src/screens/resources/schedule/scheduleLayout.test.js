@@ -27,25 +27,40 @@ describe('computeAxis', () => {
   });
 });
 
-describe('the width of a pending request from 11:00 to 17:00', () => {
-  function getWidth(laterRequest) {
-    const pending = [{ start: '2027-01-12T11:00', end: '2027-01-12T17:00' }, laterRequest];
+describe('the rows of a lane', () => {
+  const createInterval = (start, end) => ({
+    start: `2027-01-12T${start}`,
+    end: `2027-01-12T${end}`,
+  });
+
+  function listRequestRows({ approved = [], pending }) {
     const segments = listLaneSegments({
       date: '2027-01-12',
       axis: DAYTIME_AXIS,
-      availability: { ...createAvailability([]), pending },
+      availability: { ...createAvailability(approved), pending },
       limits,
       now: Date.parse('2027-01-11T09:30'),
     });
-    return segments.find(({ type }) => type === 'pending').width;
+    return segments.filter(({ type }) => type === 'pending').map(({ rowIndex }) => rowIndex);
   }
 
-  test('ends where a later request covers the rest of it', () => {
-    expect(getWidth({ start: '2027-01-12T14:00', end: '2027-01-12T18:00' })).toBe(25);
+  test('requests with identical times get a row each', () => {
+    const request = createInterval('11:00', '12:00');
+    expect(listRequestRows({ pending: [request, request, request] })).toEqual([0, 1, 2]);
   });
 
-  test('is whole around a request inside it', () => {
-    expect(getWidth({ start: '2027-01-12T14:00', end: '2027-01-12T15:00' })).toBe(50);
+  test('a request lies below an approved reservation that overlaps it', () => {
+    const approved = [createInterval('12:00', '14:00')];
+    expect(listRequestRows({ approved, pending: [createInterval('11:00', '13:00')] })).toEqual([1]);
+  });
+
+  test('a request that starts when another ends shares its row', () => {
+    const pending = [
+      createInterval('11:00', '12:00'),
+      createInterval('11:30', '13:00'),
+      createInterval('12:00', '13:00'),
+    ];
+    expect(listRequestRows({ pending })).toEqual([0, 1, 0]);
   });
 });
 
