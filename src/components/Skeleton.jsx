@@ -9,11 +9,11 @@ export function SkeletonBlock({ width = '100%', height = 12, borderRadius = radi
 }
 
 /** A tile beside two lines: the shape of most rows. */
-export function SkeletonRow() {
+export function SkeletonRow({ tileSize = sizes.tile, tileRadius = radii.md }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <SkeletonBlock width={sizes.tile} height={sizes.tile} borderRadius={radii.md} />
+      <SkeletonBlock width={tileSize} height={tileSize} borderRadius={tileRadius} />
       <View style={styles.lines}>
         <SkeletonBlock width="65%" height={16} />
         <SkeletonBlock width="40%" />
@@ -23,10 +23,15 @@ export function SkeletonRow() {
 }
 
 /** The container of a screen's skeleton, announced as "Loading". */
-export function Skeleton({ children }) {
+export function Skeleton({ style, children }) {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={useStyles().group}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[useStyles().group, style]}
+    >
       {children}
     </View>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../../components/Avatar';
+import { Avatar, AVATAR_SIZE } from '../../../components/Avatar';
 import { EmptyState } from '../../../components/EmptyState';
 import { OptionRow } from '../../../components/OptionRow';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
@@ -11,16 +11,23 @@ import { Sheet } from '../../../components/Sheet';
 import { Skeleton, SkeletonRow } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useProfile } from '../../../hooks/account/useProfile';
-import { sizes } from '../../../theme';
+import { radii, sizes } from '../../../theme';
 import { useUserSearch } from './useUserSearch';
 
-const skeleton = (
-  <Skeleton>
-    <SkeletonRow />
-    <SkeletonRow />
-    <SkeletonRow />
-  </Skeleton>
-);
+// The sheet does not collapse while the results change.
+const MIN_ROW_COUNT = 6;
+
+function OptionsSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: MIN_ROW_COUNT - 1 }, (_, index) => (
+        <View key={index} style={styles.skeletonRow}>
+          <SkeletonRow tileSize={AVATAR_SIZE} tileRadius={radii.pill} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
 
 /** Searches the organisation's users. `onSelect` receives one, or null for the signed-in user. */
 export function OwnerSheet({ owner, onSelect, onClose }) {
@@ -47,7 +54,7 @@ export function OwnerSheet({ owner, onSelect, onClose }) {
       <View role="radiogroup" style={styles.options}>
         {searchText === '' && renderOption(user, t('form.owner.self'), null)}
         {otherUsers?.map((other) => renderOption(other, other.displayName, other))}
-        {!otherUsers && <QueryPlaceholder query={query} skeleton={skeleton} />}
+        {!otherUsers && <QueryPlaceholder query={query} skeleton={<OptionsSkeleton />} />}
         {otherUsers?.length === 0 && searchText !== '' && (
           <EmptyState icon="account-search-outline" title={t('form.owner.noMatch')} />
         )}
@@ -62,6 +69,7 @@ export function OwnerSheet({ owner, onSelect, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  // The sheet does not collapse while the results change.
-  options: { minHeight: 6 * sizes.tile },
+  options: { minHeight: MIN_ROW_COUNT * sizes.tile },
+  skeleton: { gap: 0 },
+  skeletonRow: { height: sizes.tile, justifyContent: 'center' },
 });
