@@ -48,9 +48,18 @@ test('times follow a 12-hour device', () => {
 });
 
 test('an overnight interval names both dates', () => {
-  expect(english.formatInterval('2027-02-05T20:00:00Z', '2027-02-06T04:00:00Z')).toBe(
-    'Fri 5 Feb, 22:00 – Sat 6 Feb, 06:00',
-  );
+  const text = english.formatInterval('2027-02-05T20:00:00Z', '2027-02-06T04:00:00Z');
+
+  expect(replaceFixedSpaces(text)).toBe('Fri 5 Feb, 22:00 – Sat 6 Feb, 06:00');
+});
+
+test.each([
+  ['formatInterval', ['Fri 5 Feb, 22:00 –', 'Mon 7 Feb 2028, 06:00']],
+  ['formatDateRange', ['Fri 5 Feb –', 'Mon 7 Feb 2028']],
+])('the text of %s can wrap only between its start and its end', (name, expectedParts) => {
+  const text = english[name]('2027-02-05T20:00:00Z', '2028-02-07T04:00:00Z');
+
+  expect(text.split(' ').map(replaceFixedSpaces)).toEqual(expectedParts);
 });
 
 test('a date in another year names the year', () => {

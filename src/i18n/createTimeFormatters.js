@@ -10,6 +10,9 @@ const RELATIVE_DAY_KEYS = { [-1]: 'time.yesterday', 0: 'time.today', 1: 'time.to
 const REFERENCE_MONDAY = '2001-01-01';
 
 const isMidnight = (instant) => dayjs(instant).isSame(dayjs(instant).startOf('day'));
+const preventWrapping = (text) => text.replaceAll(' ', '\u00a0');
+/** A line can wrap after the dash, and not before it. */
+const joinRange = (first, last) => `${first}\u00a0– ${last}`;
 
 /** Formats instants in the device's time zone. An `instant` is any value that dayjs accepts. */
 export function createTimeFormatters({ t, language, is24Hour }) {
@@ -26,8 +29,9 @@ export function createTimeFormatters({ t, language, is24Hour }) {
 
   const formatTime = (instant) => dayjs(instant).format(is24Hour ? 'HH:mm' : 'h:mm[\u00a0]A');
   const formatLongDate = (instant) => capitalizeText(formatDatePattern(instant, 'dddd, D MMMM'));
-  const formatShortDate = (instant) => capitalizeText(formatDatePattern(instant, 'ddd D MMM'));
-  const formatDateTime = (instant) => `${formatShortDate(instant)}, ${formatTime(instant)}`;
+  const formatShortDate = (instant) =>
+    preventWrapping(capitalizeText(formatDatePattern(instant, 'ddd D MMM')));
+  const formatDateTime = (instant) => `${formatShortDate(instant)},\u00a0${formatTime(instant)}`;
   const formatWallClockTime = (time) =>
     is24Hour ? time : formatTime(`${REFERENCE_MONDAY}T${time}`);
 
@@ -39,7 +43,7 @@ export function createTimeFormatters({ t, language, is24Hour }) {
   }
 
   function formatTimeRange(start, end) {
-    const range = `${formatTime(start)}\u00a0– ${formatTime(end)}`;
+    const range = joinRange(formatTime(start), formatTime(end));
     const clockChange = formatClockChange(start, end);
     return clockChange ? `${range} (${clockChange})` : range;
   }
@@ -47,13 +51,13 @@ export function createTimeFormatters({ t, language, is24Hour }) {
   function formatDateRange(first, last) {
     return isSameDate(first, last)
       ? formatShortDate(first)
-      : `${formatShortDate(first)} – ${formatShortDate(last)}`;
+      : joinRange(formatShortDate(first), formatShortDate(last));
   }
 
   function formatInterval(start, end) {
     return isSameDate(start, end)
       ? `${formatShortDate(start)}, ${formatTimeRange(start, end)}`
-      : `${formatDateTime(start)} – ${formatDateTime(end)}`;
+      : joinRange(formatDateTime(start), formatDateTime(end));
   }
 
   return {
@@ -80,7 +84,7 @@ export function createTimeFormatters({ t, language, is24Hour }) {
     formatWallClockTime,
     /** "08:00 – 18:00", for one period of a resource's opening hours. */
     formatOpeningPeriod: ({ opensAt, closesAt }) =>
-      `${formatWallClockTime(opensAt)}\u00a0– ${formatWallClockTime(closesAt)}`,
+      joinRange(formatWallClockTime(opensAt), formatWallClockTime(closesAt)),
     /** "Mon 11 Jan – Tue 12 Jan", or one date when both instants lie on it. */
     formatDateRange,
 
@@ -113,7 +117,7 @@ export function createTimeFormatters({ t, language, is24Hour }) {
       const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
       const minutes = totalMinutes % MINUTES_PER_HOUR;
       const parts = [];
-      if (days) parts.push(t('time.days', { count: days }).replaceAll(' ', '\u00a0'));
+      if (days) parts.push(preventWrapping(t('time.days', { count: days })));
       if (hours) parts.push(`${hours}\u00a0h`);
       if (minutes || totalMinutes === 0) parts.push(`${minutes}\u00a0min`);
       return parts.join(' ');

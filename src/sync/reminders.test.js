@@ -28,7 +28,7 @@ test('a reminder is scheduled 15 minutes before the start by default', async () 
     {
       id: 'reminder-5',
       title: 'Boardroom in 15 minutes',
-      body: 'Mon 11 Jan, 11:00\u00a0– 12:00',
+      body: 'Mon\u00a011\u00a0Jan, 11:00\u00a0– 12:00',
       data: { reservationId: 5 },
       date: new Date('2027-01-11T10:45'),
     },

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { useIsNarrow } from '../../components/useIsNarrow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { radii } from '../../theme';
 import { toInterval } from '../../utils/time/timeRanges';
@@ -22,8 +21,7 @@ export function SlotSuggestions({
   formatLabel,
   onSelect,
 }) {
-  const { t, formatTimeRange, formatInterval, formatDateTime } = useFormatters();
-  const isNarrow = useIsNarrow();
+  const { t, formatTimeRange, formatInterval } = useFormatters();
   const query = useSuggestions({
     resourceId,
     ...toInterval(selection),
@@ -33,10 +31,8 @@ export function SlotSuggestions({
   const slots = query.data?.items;
 
   function formatSlot({ start, end }) {
-    if (isSameDate(start, end)) {
-      return (isSameDate(selection.start, start) ? formatTimeRange : formatInterval)(start, end);
-    }
-    return `${formatDateTime(start)} –${isNarrow ? '\n' : ' '}${formatDateTime(end)}`;
+    const isOnSelectedDate = isSameDate(start, selection.start) && isSameDate(start, end);
+    return isOnSelectedDate ? formatTimeRange(start, end) : formatInterval(start, end);
   }
 
   // The refusal above is complete without suggestions, so a failure to load them is not shown.

@@ -2,7 +2,7 @@ import { createFormatters } from '../../i18n/createFormatters';
 import { createI18n } from '../../i18n/createI18n';
 import { describeNotification } from './describeNotification';
 
-const INTERVAL = 'Tue 12 Jan, 09:15\u00a0– 10:00';
+const INTERVAL = 'Tue\u00a012\u00a0Jan, 09:15\u00a0– 10:00';
 const PARAMS = {
   resourceName: 'Projector',
   actorDisplayName: 'Radu Stan',
