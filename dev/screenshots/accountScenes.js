@@ -1,6 +1,6 @@
 // Sign-in, links, Settings and the restart screens.
 const { listScenes } = require('./listScenes');
-const { createError } = require('./stateScenes');
+const { createError, submitSignIn } = require('./steps');
 
 const MAIL_OPTIONS = {
   passwordResetEnabled: true,
@@ -11,12 +11,6 @@ const OTHER_SERVER_LINK =
   'slotline://sign-in?server=https://booking.example.org&username=radu.stan';
 
 const openLink = (app, url) => app.page.evaluate((link) => window.services.links.open(link), url);
-
-async function submitSignIn(app, username) {
-  await app.fillField('auth.username', username);
-  await app.page.getByLabel(app.t('auth.password'), { exact: true }).fill('slotline-demo');
-  await app.pressButton('auth.signIn');
-}
 
 async function openPasswordHelp(app, options) {
   if (options) await app.respondWith('/sign-in-options', 200, options);
@@ -30,10 +24,7 @@ function refuseSignIn(app, params) {
 
 /** Restarts the app with `changes` in the server's answer about the user, and opens Settings. */
 async function openSettingsAs(app, changes) {
-  await app.page.route(/\/me$/, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
-  });
+  await app.changeResponse('/me', (user) => ({ ...user, ...changes }));
   await app.page.reload();
   await app.openTab('Settings');
 }

@@ -1,6 +1,6 @@
 const dayjs = require('dayjs');
 
-/** What Sorin holds: a closed, a running, a due, a released and a recurring reservation. */
+/** Sorin's reservations: closed, in progress, awaiting check-in, released and recurring. */
 async function addMemberCases({ factories, getTimestamp, irina, sorin, tudor, studio, focusRoom }) {
   const createReservation = (resource, start, end, values) =>
     factories.createReservation({ user: sorin, resource, start, end, ...values });
@@ -48,8 +48,9 @@ async function addMemberCases({ factories, getTimestamp, irina, sorin, tudor, st
   await factories.createBlackout({ resource: studio, ...closure });
 }
 
-/** Irina's queue: a series with two edited dates, three competing requests and two past ones. */
+/** Irina's queue: a series with two edited dates, four competing requests and two past ones. */
 async function addQueueCases({ factories, query, getTimestamp, sorin, tudor, studio }) {
+  const oana = await factories.createUser({ displayName: 'Oana Petrescu' });
   const createRequest = (user, day, startTime, endTime, description) =>
     factories.createReservation({
       user,
@@ -83,6 +84,7 @@ async function addQueueCases({ factories, query, getTimestamp, sorin, tudor, stu
   );
 
   await createRequest(tudor, 2, '13:00', '14:30', 'Voice-over');
+  await createRequest(oana, 2, '13:00', '14:30', 'Jingle');
   await createRequest(sorin, 2, '14:00', '15:00', 'Interview');
   await createRequest(sorin, 2, '12:30', '13:30');
 
@@ -97,7 +99,7 @@ async function addQueueCases({ factories, query, getTimestamp, sorin, tudor, stu
   );
 }
 
-/** Adds two resources with release and check-in, their administrator and two members. */
+/** Adds two resources with release and check-in, their administrator and their members. */
 async function addReviewCases({ factories, query }, now) {
   const getTimestamp = (dayOffset, time) =>
     dayjs(`${dayjs(now).add(dayOffset, 'day').format('YYYY-MM-DD')}T${time}`).toISOString();

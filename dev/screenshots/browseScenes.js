@@ -1,6 +1,6 @@
 // Resources, Schedule, the reservation form and the waitlist. No scene changes shared data.
 const { listScenes } = require('./listScenes');
-const { createError } = require('./stateScenes');
+const { createError, openResource, respondWithFailure } = require('./steps');
 
 const WAITLIST_ENTRIES = [
   ['Boardroom', '2027-01-12T08:00:00Z', '2027-01-12T09:00:00Z'],
@@ -23,11 +23,6 @@ const SAVED_REQUEST = {
   start: '2027-01-11T12:00:00Z',
   end: '2027-01-11T13:00:00Z',
 };
-
-async function openResource(app, name) {
-  await app.fillField('resources.search', name);
-  await app.openItem(new RegExp(`^${name}$`));
-}
 
 async function openForm(app, name = 'Boardroom', actionKey = 'common.reserve') {
   await openResource(app, name);
@@ -83,7 +78,7 @@ async function openFormWithoutResources(app) {
 /** A scene in which the request to `pathname` fails with a 500 while `open` runs. */
 const failRequest = (pathname, open) => async (app) => {
   await app.waitForIdle();
-  await app.respondWith(pathname, 500, createError('internal_error'));
+  await respondWithFailure(app, pathname);
   await open(app);
 };
 
@@ -208,7 +203,7 @@ const memberScenes = {
   'waitlist-offline': goOfflineAfter(openWaitlist),
   async 'waitlist-removal-error'(app) {
     await openWaitlist(app);
-    await app.respondWith(/^\/waitlist\/\d+$/, 500, createError('internal_error'));
+    await respondWithFailure(app, /^\/waitlist\/\d+$/);
     await app.openItem(/\sBoardroom,/);
   },
   async 'waitlist-empty'(app) {

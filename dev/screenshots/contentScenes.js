@@ -1,16 +1,21 @@
 // Each screen with data, its sheets, and the states that only it has. No scene changes shared data.
 const { LONG_RESOURCE_NAME } = require('./addEdgeCases');
 const { listScenes } = require('./listScenes');
-const { createError, keepUnread } = require('./stateScenes');
+const {
+  createError,
+  openOwnList,
+  openOwnRow,
+  openSeriesReview,
+  preventMarkingRead,
+  RESERVATION_PATH,
+  respondWithFailure,
+  submitSignIn,
+} = require('./steps');
 
-async function openOwnRequest(app) {
-  await app.openTab('Reservations');
-  await app.pressButton('reservations.allMine.link');
-  await app.openItem(/^Boardroom.*13:00/);
-}
+const openOwnRequest = (app) => openOwnRow(app, /^Boardroom.*13:00/);
 
 async function openThread(app, resourceName = 'Dacia Spring') {
-  await keepUnread(app);
+  await preventMarkingRead(app);
   await app.openItem(resourceName);
   await app.pressButton('common.messages');
 }
@@ -26,11 +31,7 @@ const signedOutScenes = {
     await app.fillField('auth.serverAddress', 'http://example.test');
     await app.pressButton('auth.signIn');
   },
-  async 'first-password'(app) {
-    await app.fillField('auth.username', 'new.member');
-    await app.page.getByLabel(app.t('auth.password'), { exact: true }).fill('slotline-demo');
-    await app.pressButton('auth.signIn');
-  },
+  'first-password': (app) => submitSignIn(app, 'new.member'),
 };
 
 const memberScenes = {
@@ -48,18 +49,11 @@ const memberScenes = {
     await app.openTab('Reservations');
     await app.pressButton('reservations.picker.label');
   },
-  async 'all-mine'(app) {
-    await app.openTab('Reservations');
-    await app.pressButton('reservations.allMine.link');
-  },
-  async 'reservation-rejected'(app) {
-    await app.openTab('Reservations');
-    await app.pressButton('reservations.allMine.link');
-    await app.openItem(/^Projector/);
-  },
+  'all-mine': openOwnList,
+  'reservation-rejected': (app) => openOwnRow(app, /^Projector/),
   async 'reservation-gone'(app) {
-    await app.respondWith(/^\/reservations\/\d+$/, 404, createError('not_found'));
-    await app.respondWith('/notifications/read', 200, { unreadCount: 0 });
+    await app.respondWith(RESERVATION_PATH, 404, createError('not_found'));
+    await preventMarkingRead(app);
     await app.openTab('Inbox');
     await app.openItem(app.t('inbox.titles.rejected', { count: 1, resourceName: 'Projector' }));
   },
@@ -68,7 +62,7 @@ const memberScenes = {
     await openThread(app);
     await app.waitForIdle();
     await app.fillField('messages.label', 'I will charge it tonight.');
-    await app.respondWith('/messages', 500, createError('internal_error'));
+    await respondWithFailure(app, '/messages');
     await app.pressButton('messages.send');
   },
   async 'thread-send-unconfirmed'(app) {
@@ -111,10 +105,7 @@ const administratorScenes = {
     await app.openTab('Approvals');
     await app.pressButton('approvals.approve', { count: 1 });
   },
-  async series(app) {
-    await app.openTab('Approvals');
-    await app.pressButton('approvals.reviewDates');
-  },
+  series: openSeriesReview,
   async blackouts(app) {
     await app.openItem('Dacia Spring');
     await app.pressButton('blackouts.title');
@@ -148,13 +139,13 @@ const longTextScenes = {
   },
   'long-inbox': (app) => app.openTab('Inbox'),
   async 'long-reservation'(app) {
-    await app.respondWith('/notifications/read', 200, { unreadCount: 112 });
+    await preventMarkingRead(app, 112);
     await app.openTab('Inbox');
     await app.openItem(LONG_RESOURCE_NAME);
   },
   'long-thread': (app) => openThread(app, LONG_RESOURCE_NAME),
   async 'long-thread-linked-message'(app) {
-    await keepUnread(app);
+    await preventMarkingRead(app);
     await app.openTab('Inbox');
     await app.openItem('Seat 96 is confirmed');
     await app.waitForIdle();

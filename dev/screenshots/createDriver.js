@@ -43,6 +43,7 @@ function createDriver(page, language) {
     fillField: (key, text) => findControl('textbox', t(key), true).fill(text),
     setPickerValue: (key, value) => setPickerValue(page, t(key), value),
     goOffline: () => page.context().setOffline(true),
+    goOnline: () => page.context().setOffline(false),
 
     async scrollDown(distance) {
       const { width, height } = page.viewportSize();

@@ -1,4 +1,7 @@
-/** The scenes of one user from `{name: run}`. A name that ends in a wait keeps its spinner. */
+/**
+ * The scenes of `username` from `{name: run}`.
+ * A name that ends in "-saving" or "-loading" is captured while busy.
+ */
 function listScenes(username, runByName) {
   return Object.entries(runByName).map(([name, run]) => ({
     name,

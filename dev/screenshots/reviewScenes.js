@@ -1,23 +1,31 @@
 // Reviews, closures and the actions on a reservation, on the data of addReviewCases.js.
 // No scene changes shared data.
 const { listScenes } = require('./listScenes');
-const { createError } = require('./stateScenes');
+const {
+  createError,
+  openOwnList,
+  openOwnRow,
+  openResource,
+  openSeriesReview,
+  RESERVATION_PATH,
+  respondWithFailure,
+  SERIES_PATH,
+} = require('./steps');
 
 const EXTENSIONS_PATH = /\/extensions$/;
-
-async function openOwnList(app) {
-  await app.openTab('Reservations');
-  await app.pressButton('reservations.allMine.link');
-}
-
-async function openOwnRow(app, rowName) {
-  await openOwnList(app);
-  await app.openItem(rowName);
-}
 
 const openClosed = (app) => openOwnRow(app, /^Podcast studio.*14:00.*16:00/);
 const openRunning = (app) => openOwnRow(app, /^Podcast studio.*09:41/);
 const openRecurring = (app) => openOwnRow(app, /^Focus room, One-to-one/);
+
+const isRunning = ({ resourceName, start }) =>
+  resourceName === 'Podcast studio' && start === '2027-01-11T07:41:00Z';
+const createExtension = (row) => ({
+  ...row,
+  id: 9000,
+  start: row.end,
+  end: '2027-01-11T09:00:00Z',
+});
 
 async function openExtension(app) {
   await openRunning(app);
@@ -29,7 +37,7 @@ const memberScenes = {
   'review-inbox': (app) => app.openTab('Inbox'),
   'reservation-closed': openClosed,
   async 'reservation-resource-inactive'(app) {
-    await app.changeResponse(/^\/reservations\/\d+$/, (row) => ({
+    await app.changeResponse(RESERVATION_PATH, (row) => ({
       ...row,
       closure: { cause: 'inactive', reason: null, start: null, end: null },
     }));
@@ -39,7 +47,7 @@ const memberScenes = {
   'reservation-in-progress': openRunning,
   'reservation-released': (app) => openOwnRow(app, /^Focus room.*15:00/),
   async 'reservation-no-show'(app) {
-    await app.changeResponse(/^\/reservations\/\d+$/, (row) => ({
+    await app.changeResponse(RESERVATION_PATH, (row) => ({
       ...row,
       status: 'cancelled',
       checkInDeadline: null,
@@ -51,13 +59,22 @@ const memberScenes = {
     await openRunning(app);
     await app.pressButton('actions.endNow');
   },
+  async 'reservation-end-now-extended'(app) {
+    await app.changeResponse('/reservations', (page) => ({
+      ...page,
+      items: page.items.flatMap((row) => (isRunning(row) ? [row, createExtension(row)] : [row])),
+    }));
+    await app.restartWithoutCache();
+    await openRunning(app);
+    await app.pressButton('actions.endNow');
+  },
   async 'reservation-release-series'(app) {
     await openRecurring(app);
     await app.pressButton('actions.release');
     await app.selectRadio('actions.releaseSheet.laterDates', { count: 4 });
   },
   async 'reservation-release-failed'(app) {
-    await app.respondWith(/\/release$/, 500, createError('internal_error'));
+    await respondWithFailure(app, /\/release$/);
     await openClosed(app);
     await app.pressButton('actions.release');
     await app.pressButton('actions.releaseSheet.confirm', { count: 1 });
@@ -72,7 +89,7 @@ const memberScenes = {
     await openExtension(app);
   },
   async 'reservation-extend-error'(app) {
-    await app.respondWith(EXTENSIONS_PATH, 500, createError('internal_error'));
+    await respondWithFailure(app, EXTENSIONS_PATH);
     await openExtension(app);
   },
   async 'series-approved'(app) {
@@ -82,8 +99,7 @@ const memberScenes = {
 };
 
 async function openBlackouts(app) {
-  await app.fillField('resources.search', 'Podcast');
-  await app.openItem(/^Podcast studio$/);
+  await openResource(app, 'Podcast studio');
   await app.pressButton('blackouts.title');
 }
 
@@ -118,7 +134,7 @@ const administratorScenes = {
   async 'approvals-reject-edited'(app) {
     await openCompetingRequest(app);
     await app.respondWith(/\/reject$/, 409, createError('version_mismatch'));
-    await app.changeResponse(/^\/reservations\/\d+$/, (row) => ({
+    await app.changeResponse(RESERVATION_PATH, (row) => ({
       ...row,
       version: row.version + 1,
       end: '2027-01-13T16:00:00Z',
@@ -127,9 +143,28 @@ const administratorScenes = {
     await app.fillField('approvals.rejectSheet.reason', 'Too short for a recording');
     await app.pressButton('approvals.rejectSheet.confirm', { count: 1 });
   },
-  async 'series-changed-dates'(app) {
-    await app.openTab('Approvals');
-    await app.pressButton('approvals.reviewDates');
+  'series-changed-dates': openSeriesReview,
+  async 'series-edited'(app) {
+    await openSeriesReview(app);
+    await app.waitForIdle();
+    const editRequest = (row) => ({ ...row, version: row.version + 1, description: 'Live show' });
+    await app.changeResponse(SERIES_PATH, (series) => ({
+      ...series,
+      items: series.items.with(-1, editRequest(series.items.at(-1))),
+    }));
+    // The app reloads the open screen when its connection returns.
+    await app.goOffline();
+    await app.waitForIdle();
+    await app.goOnline();
+    await app.page.getByText(app.t('approvals.rejectSheet.edited')).waitFor();
+  },
+  async 'schedule-overlapping-requests'(app) {
+    await app.selectRadio('resources.views.schedule');
+    await app.page.getByText('13', { exact: true }).first().click();
+    await app.waitForIdle();
+    await app.page
+      .getByText('Podcast studio')
+      .evaluate((title) => title.scrollIntoView({ block: 'center' }));
   },
   'blackout-affected': openAffected,
   async 'blackout-release'(app) {

@@ -37,7 +37,7 @@ async function serveDirectory(directory) {
 }
 
 /**
- * Serves an optimised build of the dev entry against a temporary organisation as it stands at
+ * Serves an optimised build of the dev entry against a temporary organisation seeded for
  * `now`. Resolves with the `settings` for openApp, the means to add data, and `stop()`.
  */
 async function startPreview(now, proxyOptions) {

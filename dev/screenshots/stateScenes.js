@@ -1,15 +1,17 @@
 // The states that every loading screen has, for each of those screens.
+const {
+  openOwnList,
+  preventMarkingRead,
+  RESERVATION_PATH,
+  respondWithFailure,
+  SERIES_PATH,
+} = require('./steps');
+
 const EMPTY_PAGE = { items: [], nextCursor: null, unreadCount: 0, waitingCount: 0 };
-const createError = (code) => ({ code, message: code, params: {}, fieldErrors: {} });
 
-/** Keeps a thread from marking the shared notifications as read. */
-const keepUnread = (app) => app.respondWith('/notifications/read', 200, { unreadCount: 0 });
-
-const DETAIL_PATH = /^\/reservations\/\d+$/;
-
-/** Opens the Inbox with no saved list that could stand in for a notification's subject. */
+/** Opens the Inbox with no saved list from which a notification's subject could be shown. */
 async function prepareInbox(app) {
-  await keepUnread(app);
+  await preventMarkingRead(app);
   await app.respondWith('/reservations', 200, EMPTY_PAGE);
   await app.respondWith('/approvals', 200, EMPTY_PAGE);
   await app.restartWithoutCache();
@@ -38,7 +40,7 @@ const LOADING_SCREENS = {
   thread: {
     pathname: '/messages',
     async prepare(app) {
-      await keepUnread(app);
+      await preventMarkingRead(app);
       await app.openItem('Dacia Spring');
     },
     open: (app) => app.pressButton('common.messages'),
@@ -46,20 +48,17 @@ const LOADING_SCREENS = {
   reservations: { pathname: '/reservations', open: (app) => app.openTab('Reservations') },
   'all-mine': {
     pathname: '/reservations',
-    async open(app) {
-      await app.openTab('Reservations');
-      await app.pressButton('reservations.allMine.link');
-    },
+    open: openOwnList,
   },
   'reservation-detail': {
-    pathname: DETAIL_PATH,
+    pathname: RESERVATION_PATH,
     prepare: prepareInbox,
     open: (app) =>
       app.openItem(app.t('inbox.titles.requested', { count: 1, resourceName: 'Projector' })),
     canBeEmpty: false,
   },
   series: {
-    pathname: /^\/reservations\/series\/\d+$/,
+    pathname: SERIES_PATH,
     prepare: (app) => app.openTab('Approvals'),
     open: (app) => app.pressButton('approvals.reviewDates'),
     canBeEmpty: false,
@@ -80,7 +79,7 @@ const LOADING_SCREENS = {
 const FAULTS = {
   loading: (app, pathname) => app.holdResponse(pathname),
   empty: (app, pathname) => app.respondWith(pathname, 200, EMPTY_PAGE),
-  error: (app, pathname) => app.respondWith(pathname, 500, createError('internal_error')),
+  error: respondWithFailure,
 };
 
 function createScenes([screenName, { pathname, prepare, open, canBeEmpty = true }]) {
@@ -121,7 +120,5 @@ function createScenes([screenName, { pathname, prepare, open, canBeEmpty = true 
 }
 
 module.exports = {
-  createError,
-  keepUnread,
   stateScenes: Object.entries(LOADING_SCREENS).flatMap(createScenes),
 };
