@@ -18,7 +18,7 @@ export function ConfirmSheet({
   onClose,
 }) {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isBusy={isBusy} onClose={onClose}>
       <Text color="secondaryText">{message}</Text>
       <WriteNotice error={error} isOffline={isOffline} />
       <Button
@@ -28,7 +28,7 @@ export function ConfirmSheet({
         isDisabled={isOffline}
         onPress={onConfirm}
       />
-      <Button variant="secondary" label={dismissLabel} onPress={onClose} />
+      <Button variant="secondary" label={dismissLabel} isDisabled={isBusy} onPress={onClose} />
     </Sheet>
   );
 }

@@ -6,20 +6,27 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, spacing } from '../theme';
+import { useLatestCallback } from '../utils/useLatestCallback';
 import { IconButton } from './IconButton';
 import { useBottomMargin } from './Screen';
 import { MAX_PINNED_FONT_SCALE, Text } from './Text';
 
-/** A bottom sheet, open while it is mounted. `footer` stays in view while `children` scroll. */
-export function Sheet({ title, onClose, footer, children }) {
+/**
+ * A bottom sheet, open while it is mounted. `footer` stays in view while `children` scroll.
+ * With `isBusy` it cannot be dismissed, so that the failure of its write is not lost.
+ */
+export function Sheet({ title, isBusy = false, onClose, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const marginTop = useSafeAreaInsets().top + spacing.xxl;
   const paddingBottom = useBottomMargin() + spacing.sm;
   const navigation = useContext(NavigationContext);
+  const closeIfIdle = useLatestCallback(() => {
+    if (!isBusy) onClose();
+  });
 
   // A Modal stays above every screen, including one that a tapped notification opens.
-  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+  useEffect(() => navigation?.addListener('blur', closeIfIdle), [navigation, closeIfIdle]);
 
   return (
     <Modal
@@ -27,11 +34,11 @@ export function Sheet({ title, onClose, footer, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={closeIfIdle}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />
-        <View aria-modal onAccessibilityEscape={onClose} style={[styles.sheet, { marginTop }]}>
+        <Pressable aria-hidden accessible={false} onPress={closeIfIdle} style={styles.backdrop} />
+        <View aria-modal onAccessibilityEscape={closeIfIdle} style={[styles.sheet, { marginTop }]}>
           <View style={styles.header}>
             <Text
               role="heading"
@@ -41,7 +48,12 @@ export function Sheet({ title, onClose, footer, children }) {
             >
               {title}
             </Text>
-            <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onClose} />
+            <IconButton
+              variant="plain"
+              icon="close"
+              label={t('common.close')}
+              onPress={closeIfIdle}
+            />
           </View>
           <ScrollView
             alwaysBounceVertical={false}

@@ -141,20 +141,38 @@ test('adding a blackout lists the reservations that it affects', async () => {
   expect(await screen.findByText('1 reservation overlaps this blackout')).toBeOnTheScreen();
 });
 
-test('a blackout is removed after a confirmation', async () => {
-  await server.createBlackout({
-    resource: team.resource,
-    start: '2027-01-12T08:00',
-    end: '2027-01-12T12:00',
-    reason: 'Repainting',
+describe('removing a blackout', () => {
+  async function openConfirmation() {
+    await server.createBlackout({
+      resource: team.resource,
+      start: '2027-01-12T08:00',
+      end: '2027-01-12T12:00',
+      reason: 'Repainting',
+    });
+    const app = await launchBlackouts();
+    await press('Remove Repainting');
+    return app;
+  }
+
+  test('it is removed after a confirmation', async () => {
+    await openConfirmation();
+
+    await press('Remove blackout');
+
+    expect(await screen.findByText('No blackouts planned')).toBeOnTheScreen();
+    expect((await team.mihai.api.get(`/resources/${team.resource.id}/blackouts`)).items).toEqual(
+      [],
+    );
   });
-  await launchBlackouts();
 
-  await press('Remove Repainting');
-  await press('Remove blackout');
+  test('Keep is disabled once the removal is sent', async () => {
+    const app = await openConfirmation();
+    app.holdWrites();
 
-  expect(await screen.findByText('No blackouts planned')).toBeOnTheScreen();
-  expect((await team.mihai.api.get(`/resources/${team.resource.id}/blackouts`)).items).toEqual([]);
+    await press('Remove blackout');
+
+    expect(screen.getByRole('button', { name: /^Keep/ })).toBeDisabled();
+  });
 });
 
 test('a refused save shows the cause and keeps the reason', async () => {

@@ -194,6 +194,19 @@ describe('extension', () => {
     expect(await screen.findByText('It can’t be extended')).toBeOnTheScreen();
   });
 
+  test('a refusal is shown although Close was pressed during the request', async () => {
+    const { app, radu, createReservation } = await launchInstantBooking();
+    await press('Extend');
+    const releaseWrites = app.holdWrites();
+    await press('Extend until 11:15');
+    await createReservation({ user: radu, start: '2027-01-12T11:10', end: '2027-01-12T12:00' });
+
+    await press('Close');
+    await releaseWrites();
+
+    expect(await screen.findByText('It can’t be extended')).toBeOnTheScreen();
+  });
+
   test('pressing again after a lost response extends once', async () => {
     const { app, ana } = await launchInstantBooking();
     await press('Extend');

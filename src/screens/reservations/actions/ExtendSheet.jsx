@@ -108,7 +108,7 @@ export function ExtendSheet({ reservation, onClose }) {
   }
 
   return (
-    <Sheet title={t('actions.extendSheet.title')} onClose={onClose}>
+    <Sheet title={t('actions.extendSheet.title')} isBusy={extension.isPending} onClose={onClose}>
       <View accessible>
         <Text variant="strong">{reservation.resourceName}</Text>
         <Text color="secondaryText">

@@ -96,12 +96,8 @@ export function ReleaseSheet({ reservations, now, onClose }) {
     if (data) onClose();
   });
 
-  function closeWhenIdle() {
-    if (!release.isPending) onClose();
-  }
-
   return (
-    <Sheet title={getText('title')} onClose={closeWhenIdle}>
+    <Sheet title={getText('title')} isBusy={release.isPending} onClose={onClose}>
       <View accessible>
         <Text variant="strong">
           {needsReason ? `${first.userDisplayName} · ${first.resourceName}` : first.resourceName}
@@ -141,7 +137,12 @@ export function ReleaseSheet({ reservations, now, onClose }) {
         isDisabled={isOffline}
         onPress={confirmRelease}
       />
-      <Button variant="secondary" label={t('series.cancelSheet.dismiss')} onPress={closeWhenIdle} />
+      <Button
+        variant="secondary"
+        label={t('series.cancelSheet.dismiss')}
+        isDisabled={release.isPending}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

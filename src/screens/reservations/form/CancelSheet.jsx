@@ -46,17 +46,13 @@ export function CancelSheet({ reservation, onCancelled, onAlreadyFinal, onClose 
     if (results) onCancelled();
   }
 
-  function closeWhenIdle() {
-    if (!cancellation.isPending) onClose();
-  }
-
   const getButtonState = (isPressed) => ({
     isBusy: cancellation.isPending && isPressed,
     isDisabled: isOffline || cancellation.isPending,
   });
 
   return (
-    <Sheet title={t('form.cancelTitle')} onClose={closeWhenIdle}>
+    <Sheet title={t('form.cancelTitle')} isBusy={cancellation.isPending} onClose={onClose}>
       <Text variant="strong">
         {reservation.resourceName} · {formatInterval(reservation.start, reservation.end)}
       </Text>
@@ -77,7 +73,12 @@ export function CancelSheet({ reservation, onCancelled, onAlreadyFinal, onClose 
           {...getButtonState(isWholeSeries)}
         />
       )}
-      <Button variant="secondary" label={t('series.cancelSheet.dismiss')} onPress={closeWhenIdle} />
+      <Button
+        variant="secondary"
+        label={t('series.cancelSheet.dismiss')}
+        isDisabled={cancellation.isPending}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

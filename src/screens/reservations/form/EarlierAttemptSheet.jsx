@@ -31,7 +31,7 @@ export function EarlierAttemptSheet({ reservation, body, onKeep, onReplaced, onC
   }
 
   return (
-    <Sheet title={t('form.earlierAttempt.title')} onClose={() => !update.isPending && onClose()}>
+    <Sheet title={t('form.earlierAttempt.title')} isBusy={update.isPending} onClose={onClose}>
       <Text variant="strong">
         {reservation.resourceName} · {formatInterval(reservation.start, reservation.end)}
       </Text>

@@ -39,7 +39,7 @@ export function SeriesPreviewSheet({ occurrences, isInstant, error, isBusy, onCo
     );
 
   return (
-    <Sheet title={t('form.previewTitle')} footer={footer} onClose={() => !isBusy && onClose()}>
+    <Sheet title={t('form.previewTitle')} footer={footer} isBusy={isBusy} onClose={onClose}>
       {skippedCount === 0 && <Notice tone="success" message={t('form.allDatesAvailable')} />}
       {skippedCount > 0 && (
         <Notice

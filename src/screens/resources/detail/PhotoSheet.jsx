@@ -44,7 +44,7 @@ export function PhotoSheet({ resource, photoUri, onClose }) {
     );
   }
   return (
-    <Sheet title={t('resources.photo.title')} onClose={onClose}>
+    <Sheet title={t('resources.photo.title')} isBusy={choosePhoto.isPending} onClose={onClose}>
       <ResourcePhoto resource={resource} photoUri={photoUri} style={styles.preview} />
       <Text color="secondaryText">{t('resources.photo.hint')}</Text>
       <WriteNotice error={choosePhoto.error} isOffline={isOffline} />
