@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
@@ -17,6 +16,7 @@ import { radii, sizes } from '../../../theme';
 import { isApproved } from '../../../utils/reservations/statuses';
 import { countMinutes, isSameInterval, toTimeRange } from '../../../utils/time/timeRanges';
 import { isSameDate } from '../../../utils/time/wallClock';
+import { SheetSubject } from '../SheetSubject';
 import { useExtension, useExtensions } from './useReservationActions';
 
 const skeleton = (
@@ -109,12 +109,10 @@ export function ExtendSheet({ reservation, onClose }) {
 
   return (
     <Sheet title={t('actions.extendSheet.title')} isBusy={extension.isPending} onClose={onClose}>
-      <View accessible>
-        <Text variant="strong">{reservation.resourceName}</Text>
-        <Text color="secondaryText">
-          {formatInterval(reservation.start, selection?.start ?? reservation.end)}
-        </Text>
-      </View>
+      <SheetSubject
+        name={reservation.resourceName}
+        times={formatInterval(reservation.start, selection?.start ?? reservation.end)}
+      />
       {renderChoice()}
     </Sheet>
   );

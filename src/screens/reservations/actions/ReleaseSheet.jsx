@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
@@ -16,6 +15,7 @@ import { hasStarted, isReleasable } from '../../../utils/reservations/reservatio
 import { compareByStart } from '../../../utils/reservations/reservationFilters';
 import { isActive } from '../../../utils/reservations/statuses';
 import { ReasonField, useReasonForm } from '../ReasonField';
+import { SheetSubject } from '../SheetSubject';
 import { useCancellation } from '../useCancellation';
 import { useSeries } from '../useSeries';
 
@@ -98,14 +98,10 @@ export function ReleaseSheet({ reservations, now, onClose }) {
 
   return (
     <Sheet title={getText('title')} isBusy={release.isPending} onClose={onClose}>
-      <View accessible>
-        <Text variant="strong">
-          {needsReason ? `${first.userDisplayName} · ${first.resourceName}` : first.resourceName}
-        </Text>
-        <Text color="secondaryText">
-          {count === 1 ? formatInterval(first.start, end) : formatDateSpan(rows, formatters)}
-        </Text>
-      </View>
+      <SheetSubject
+        name={needsReason ? `${first.userDisplayName} · ${first.resourceName}` : first.resourceName}
+        times={count === 1 ? formatInterval(first.start, end) : formatDateSpan(rows, formatters)}
+      />
       {first.seriesId && reservations.length === 1 && !isEnding && (
         <ScopeChips
           reservation={first}

@@ -8,6 +8,7 @@ import { useIsOffline } from '../../../hooks/account/useAccount';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { isFinalStatusError } from '../../../utils/reservations/reservationAccess';
 import { isPending } from '../../../utils/reservations/statuses';
+import { SheetSubject } from '../SheetSubject';
 import { useCancellation } from '../useCancellation';
 import { useSeries } from '../useSeries';
 
@@ -53,9 +54,10 @@ export function CancelSheet({ reservation, onCancelled, onAlreadyFinal, onClose 
 
   return (
     <Sheet title={t('form.cancelTitle')} isBusy={cancellation.isPending} onClose={onClose}>
-      <Text variant="strong">
-        {reservation.resourceName} · {formatInterval(reservation.start, reservation.end)}
-      </Text>
+      <SheetSubject
+        name={reservation.resourceName}
+        times={formatInterval(reservation.start, reservation.end)}
+      />
       <Text color="secondaryText">
         {t(seriesId ? 'series.cancelSheet.message' : 'form.cancelMessage')}
       </Text>

@@ -7,6 +7,7 @@ import { useProfile } from '../../../hooks/account/useProfile';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { canEditReservation } from '../../../utils/reservations/reservationAccess';
 import { isSameInterval } from '../../../utils/time/timeRanges';
+import { SheetSubject } from '../SheetSubject';
 import { useUpdateReservation } from './useSaveReservation';
 
 /**
@@ -32,9 +33,10 @@ export function EarlierAttemptSheet({ reservation, body, onKeep, onReplaced, onC
 
   return (
     <Sheet title={t('form.earlierAttempt.title')} isBusy={update.isPending} onClose={onClose}>
-      <Text variant="strong">
-        {reservation.resourceName} · {formatInterval(reservation.start, reservation.end)}
-      </Text>
+      <SheetSubject
+        name={reservation.resourceName}
+        times={formatInterval(reservation.start, reservation.end)}
+      />
       <Text color="secondaryText">
         {t(isSeries ? 'form.earlierAttempt.seriesMessage' : 'form.earlierAttempt.message')}
       </Text>
