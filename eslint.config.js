@@ -106,6 +106,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.test.{js,jsx}'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [{ target: './src', from: './dev' }] },
+      ],
+    },
+  },
+  {
     files: ['src/**'],
     ignores: ['src/services/**', ...TEST_FILES],
     rules: {
