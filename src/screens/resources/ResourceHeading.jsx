@@ -27,7 +27,7 @@ function Trait({ icon, text }) {
  * The texts of a resource's card. `tag` stands beside the name; on a narrow screen it shares a line
  * of the card's full width with the traits.
  */
-export function ResourceHeading({ resource, photoUri, tag }) {
+export function ResourceHeading({ resource, tag }) {
   const formatters = useFormatters();
   const isNarrow = useIsNarrow();
   const traits = listResourceTraits(resource, formatters).map((trait) => (
@@ -37,11 +37,7 @@ export function ResourceHeading({ resource, photoUri, tag }) {
   return (
     <>
       <View style={[styles.heading, isNarrow && styles.narrowHeading]}>
-        <ResourceTile
-          resource={resource}
-          photoUri={photoUri}
-          size={isNarrow ? NARROW_TILE_SIZE : sizes.tile}
-        />
+        <ResourceTile resource={resource} size={isNarrow ? NARROW_TILE_SIZE : sizes.tile} />
         <View style={styles.content}>
           <View style={styles.line}>
             <ResourceName resource={resource} />

@@ -2,9 +2,11 @@ import { Image } from 'expo-image';
 
 import { IconTile } from '../../components/IconTile';
 import { getResourceIcon } from '../../components/resources/getResourceIcon';
+import { useResourcePhoto } from './useResourcePhoto';
 
-/** A resource's photo, or its icon when `photoUri` is absent. */
-export function ResourceTile({ resource, photoUri, size }) {
+/** A resource's photo, or its icon until one has loaded. */
+export function ResourceTile({ resource, size }) {
+  const photoUri = useResourcePhoto(resource);
   if (!photoUri) return <IconTile icon={getResourceIcon(resource)} size={size} />;
   return (
     <Image

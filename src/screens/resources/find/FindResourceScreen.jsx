@@ -24,14 +24,9 @@ import { toDateString } from '../../../utils/time/wallClock';
 import { FilterChips } from '../FilterChips';
 import { filterResources, sortResources } from '../resourceFilters';
 import { useResourceFilters } from '../useResourceFilters';
-import { useResourcePhoto } from '../useResourcePhoto';
 import { FreeResourceCard } from './FreeResourceCard';
 import { validateSearchInput } from './searchInput';
 import { useFreeResources, useSaveResult } from './useFreeResources';
-
-function ResultItem(props) {
-  return <FreeResourceCard photoUri={useResourcePhoto(props.resource)} {...props} />;
-}
 
 export function FindResourceScreen({ navigation }) {
   const { t } = useFormatters();
@@ -114,7 +109,11 @@ export function FindResourceScreen({ navigation }) {
         data={results}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (
-          <ResultItem resource={item} onPress={reserveResource} isDisabled={query.isOffline} />
+          <FreeResourceCard
+            resource={item}
+            onPress={reserveResource}
+            isDisabled={query.isOffline}
+          />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyState()}

@@ -9,12 +9,7 @@ import { spacing } from '../../../theme';
 import { ResourceHeading } from '../ResourceHeading';
 
 /** A search result. `onPress` receives the resource. */
-export const FreeResourceCard = memo(function FreeResourceCard({
-  resource,
-  photoUri,
-  isDisabled,
-  onPress,
-}) {
+export const FreeResourceCard = memo(function FreeResourceCard({ resource, isDisabled, onPress }) {
   const { t } = useTranslation();
   const count = resource.pendingOverlapCount;
   const competitionText = count > 0 ? t('search.competingRequests', { count }) : undefined;
@@ -30,7 +25,6 @@ export const FreeResourceCard = memo(function FreeResourceCard({
       <View style={styles.content}>
         <ResourceHeading
           resource={resource}
-          photoUri={photoUri}
           tag={
             competitionText && <Tag tone="warning" icon="clock-outline" label={competitionText} />
           }

@@ -17,7 +17,6 @@ import { CurrentStatusTag, formatCurrentStatus } from './CurrentStatusTag';
 /** Without today's `availability`, the card has no bar and no status: it never guesses "free". */
 export const ResourceCard = memo(function ResourceCard({
   resource,
-  photoUri,
   availability,
   isLoadingBar,
   now,
@@ -43,7 +42,6 @@ export const ResourceCard = memo(function ResourceCard({
     >
       <ResourceHeading
         resource={resource}
-        photoUri={photoUri}
         tag={status && <CurrentStatusTag status={status} now={now} />}
       />
       {availability && <DayBar date={toDateString(now)} availability={availability} now={now} />}

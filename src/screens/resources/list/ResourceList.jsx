@@ -12,14 +12,9 @@ import { radii, spacing } from '../../../theme';
 import { FilterChips } from '../FilterChips';
 import { NoMatchState } from '../NoMatchState';
 import { filterResources } from '../resourceFilters';
-import { useResourcePhoto } from '../useResourcePhoto';
 import { ResourceCard } from './ResourceCard';
 import { UpNextCard } from './UpNextCard';
 import { WaitlistLink } from './WaitlistLink';
-
-function ResourceItem(props) {
-  return <ResourceCard photoUri={useResourcePhoto(props.resource)} {...props} />;
-}
 
 function FindButton({ onPress }) {
   const { t } = useTranslation();
@@ -92,7 +87,7 @@ export function ResourceList({ resources, filters, query, dayQuery, now, viewSwi
       initialNumToRender={6}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => (
-        <ResourceItem
+        <ResourceCard
           resource={item}
           availability={dayQuery.availabilityById.get(item.id)}
           isLoadingBar={isLoadingBars}
