@@ -32,6 +32,13 @@ export function listTickHours({ startHour, hourCount }, step = hourCount / (TICK
   return Array.from({ length: hourCount / step + 1 }, (_, index) => startHour + index * step);
 }
 
+/** `{left, width}` of `span` in percent of the hour range. Outside that range, `width` is 0. */
+export function getSpanPosition(span, { startHour, hourCount }) {
+  const toPercent = (hour) => Math.min(100, Math.max(0, ((hour - startHour) / hourCount) * 100));
+  const left = toPercent(span.startHour);
+  return { left, width: toPercent(span.endHour) - left };
+}
+
 /** The position of `now` in percent of the hour range on `date`, or null when it lies outside. */
 export function getNowPercent({ date, now, startHour, hourCount }) {
   const span = now && clipToDate({ start: now, end: now }, date);
@@ -49,23 +56,16 @@ export function computeDayBarLayout({ date, availability, selection, now }) {
   const approved = clipAll(availability?.approved);
   const pending = clipAll(availability?.pending);
   const selected = clipAll(selection ? [selection] : []);
-  const { startHour, hourCount } = getHourRange([...approved, ...pending, ...selected]);
-
-  const toPercent = (hour) => ((hour - startHour) / hourCount) * 100;
+  const hourRange = getHourRange([...approved, ...pending, ...selected]);
   const toSegments = (spans) =>
-    spans
-      .map((span) => {
-        const left = Math.max(0, toPercent(span.startHour));
-        return { left, width: Math.min(100, toPercent(span.endHour)) - left };
-      })
-      .filter((segment) => segment.width > 0);
+    spans.map((span) => getSpanPosition(span, hourRange)).filter(({ width }) => width > 0);
 
   return {
     approved: toSegments(approved),
     pending: toSegments(pending),
     closed: toSegments(clipAll(availability?.closed)),
     selection: toSegments(selected),
-    nowPercent: getNowPercent({ date, now, startHour, hourCount }),
-    tickHours: listTickHours({ startHour, hourCount }),
+    nowPercent: getNowPercent({ date, now, ...hourRange }),
+    tickHours: listTickHours(hourRange),
   };
 }

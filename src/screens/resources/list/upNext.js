@@ -1,15 +1,16 @@
 import { listExtensions } from '../../../utils/reservations/listExtensions';
 import { hasStarted, isCheckInOpen } from '../../../utils/reservations/reservationActions';
+import { hasEnded, startsBefore } from '../../../utils/reservations/reservationFilters';
 import { isApproved, isPending } from '../../../utils/reservations/statuses';
 import { MINUTE_MS, MINUTES_PER_DAY } from '../../../utils/time/timeUnits';
 import { isSameDate } from '../../../utils/time/wallClock';
 
 const HORIZON_MS = MINUTES_PER_DAY * MINUTE_MS;
 
-/** A request whose start has passed without a review gives its owner nowhere to be. */
-function isAhead(reservation, now) {
-  if (isPending(reservation)) return Date.parse(reservation.start) >= now;
-  return isApproved(reservation) && Date.parse(reservation.end) > now;
+/** False for a pending request whose start has passed, since its owner cannot use it. */
+function isCurrentOrUpcoming(reservation, now) {
+  if (isPending(reservation)) return !startsBefore(reservation, now);
+  return isApproved(reservation) && !hasEnded(reservation, now);
 }
 
 /**
@@ -20,12 +21,12 @@ function isAhead(reservation, now) {
  */
 export function findUpNext(reservations, now) {
   const candidates = reservations.filter(
-    (row) => isAhead(row, now) && Date.parse(row.start) <= now + HORIZON_MS,
+    (row) => isCurrentOrUpcoming(row, now) && hasStarted(row, now + HORIZON_MS),
   );
   if (candidates.length === 0) return null;
 
   const reservation = candidates.find((row) => isCheckInOpen(row, now)) ?? candidates[0];
-  const isToday = ({ start }) => Date.parse(start) <= now || isSameDate(start, now);
+  const isToday = (row) => hasStarted(row, now) || isSameDate(row.start, now);
   const usableRows = reservations.filter((row) => isApproved(row) && !row.closure);
   const extensions = hasStarted(reservation, now) ? listExtensions(reservation, usableRows) : [];
   const shownRows = [reservation, ...extensions];

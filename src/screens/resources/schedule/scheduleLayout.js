@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { clipToDate, getHourRange } from '../../../utils/resources/dayBarLayout';
+import { clipToDate, getHourRange, getSpanPosition } from '../../../utils/resources/dayBarLayout';
 import { createSlotInGap, findFreeGaps } from '../../../utils/resources/freeGaps';
 import { getDayRange, mergeRanges, toTimeRange } from '../../../utils/time/timeRanges';
 import { MINUTES_PER_HOUR } from '../../../utils/time/timeUnits';
@@ -68,15 +68,11 @@ function assignRows(bookings) {
  * `rowIndex`. The other properties are those of the gap or of the API's interval.
  */
 export function listLaneSegments({ date, axis, availability, limits, now }) {
-  const toPercent = (hour) =>
-    Math.min(100, Math.max(0, ((hour - axis.startHour) / axis.hourCount) * 100));
   const createSegments = (type, ranges) =>
     ranges.flatMap((range) => {
       const span = clipToDate(range, date);
-      if (!span) return [];
-      const left = toPercent(span.startHour);
-      const width = toPercent(span.endHour) - left;
-      return width > 0 ? [{ ...range, type, left, width }] : [];
+      const position = span && getSpanPosition(span, axis);
+      return position?.width > 0 ? [{ ...range, type, ...position }] : [];
     });
   const { resourceId } = availability;
   const parseTimes = (interval) => ({ ...interval, resourceId, ...toTimeRange(interval) });
