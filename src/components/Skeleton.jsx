@@ -37,6 +37,19 @@ export function Skeleton({ style, children }) {
   );
 }
 
+/** The skeleton of a list with one card per row. */
+export function CardListSkeleton() {
+  return (
+    <Skeleton>
+      {[0, 1, 2].map((index) => (
+        <Card key={index}>
+          <SkeletonRow />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
 /** The skeleton of a list of rows under day headers. */
 export function GroupedListSkeleton() {
   return (

@@ -9,8 +9,8 @@ import { IconButton } from '../../components/IconButton';
 import { NavigationBar } from '../../components/NavigationBar';
 import { QueryBanner } from '../../components/QueryBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { ResourceListSkeleton } from '../../components/resources/ResourceSkeletons';
 import { Screen } from '../../components/Screen';
+import { CardListSkeleton } from '../../components/Skeleton';
 import { useListProps } from '../../components/useListProps';
 import { useIsOffline } from '../../hooks/account/useAccount';
 import { isAdministratorOf, useProfile } from '../../hooks/account/useProfile';
@@ -96,7 +96,7 @@ export function BlackoutsScreen({ navigation, route }) {
               message={t('blackouts.emptyHint')}
             />
           ) : (
-            <QueryPlaceholder query={query} skeleton={<ResourceListSkeleton />} />
+            <QueryPlaceholder query={query} skeleton={<CardListSkeleton />} />
           )
         }
       />

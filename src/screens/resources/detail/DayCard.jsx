@@ -9,12 +9,12 @@ import { QuotaTag } from '../../../components/resources/QuotaTag';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
+import { getRemainingQuota } from '../../../utils/resources/availability';
+import { getEmptyDayReason, listDayEntries } from '../../../utils/resources/resourceDays';
 import { getDayRange } from '../../../utils/time/timeRanges';
 import { toDateString } from '../../../utils/time/wallClock';
 import { formatClosedPeriod } from '../formatDayPeriods';
 import { GapRow } from './GapRow';
-import { getRemainingQuota } from '../../../utils/resources/availability';
-import { getEmptyDayReason, listDayEntries } from '../../../utils/resources/resourceDays';
 
 /** One day from `listLoadedDays`: its bar, then its reservations, blackouts and free gaps. */
 export const DayCard = memo(function DayCard({

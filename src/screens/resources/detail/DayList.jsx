@@ -4,11 +4,11 @@ import { FlatList, View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
-import { DayListSkeleton } from '../../../components/resources/ResourceSkeletons';
 import { useListProps } from '../../../components/useListProps';
 import { createThemedStyles, spacing } from '../../../theme';
-import { useDayScrolling } from './useDayScrolling';
+import { DayListSkeleton } from '../ResourceSkeletons';
 import { WeekStrip } from '../WeekStrip';
+import { useDayScrolling } from './useDayScrolling';
 
 const STRIP_ROW = { date: null };
 // The list's header is its child 0, which makes the strip child 1.

@@ -8,8 +8,8 @@ import { IntervalFields } from '../../../components/IntervalFields';
 import { NavigationBar } from '../../../components/NavigationBar';
 import { QueryBanner } from '../../../components/QueryBanner';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
-import { ResourceListSkeleton } from '../../../components/resources/ResourceSkeletons';
 import { Screen } from '../../../components/Screen';
+import { CardListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useListProps } from '../../../components/useListProps';
 import { useProfile } from '../../../hooks/account/useProfile';
@@ -61,7 +61,7 @@ export function FindResourceScreen({ navigation }) {
     if (!interval) {
       return <EmptyState icon="clock-edit-outline" title={t('search.invalidInterval')} />;
     }
-    if (!query.data) return <QueryPlaceholder query={query} skeleton={<ResourceListSkeleton />} />;
+    if (!query.data) return <QueryPlaceholder query={query} skeleton={<CardListSkeleton />} />;
     const hasOtherResults = freeResources.length > 0;
     return (
       <EmptyState

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { DayBar } from '../../../components/DayBar';
-import { DayBarSkeleton } from '../../../components/resources/ResourceSkeletons';
 import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { spacing } from '../../../theme';
@@ -11,6 +10,7 @@ import { toDateString } from '../../../utils/time/wallClock';
 import { formatResourceSummary } from '../formatResourceSummary';
 import { listResourceTraits } from '../listResourceTraits';
 import { ResourceHeading } from '../ResourceHeading';
+import { DayBarSkeleton } from '../ResourceSkeletons';
 import { getCurrentStatus } from './currentStatus';
 import { CurrentStatusTag, formatCurrentStatus } from './CurrentStatusTag';
 

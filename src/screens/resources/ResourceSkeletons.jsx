@@ -1,25 +1,13 @@
 import { StyleSheet } from 'react-native';
 
+import { Card } from '../../components/Card';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '../../components/Skeleton';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { radii, sizes, spacing } from '../../theme';
-import { Card } from '../Card';
-import { Skeleton, SkeletonBlock, SkeletonRow } from '../Skeleton';
-import { useIsNarrow } from '../useIsNarrow';
 
 /** Takes the height of a DayBar, so that the list does not move when the bars arrive. */
 export function DayBarSkeleton() {
   return <SkeletonBlock height={10} style={styles.barSkeleton} />;
-}
-
-export function ResourceListSkeleton() {
-  return (
-    <Skeleton>
-      {[0, 1, 2].map((index) => (
-        <Card key={index}>
-          <SkeletonRow />
-        </Card>
-      ))}
-    </Skeleton>
-  );
 }
 
 /** The search field, the view switch, the filters and the cards of the Resources tab. */
