@@ -20,7 +20,7 @@ export function GroupedCell({ index, rowCount, children }) {
 
 /**
  * A virtualised list with a sticky header and one card per day. `sections` come from
- * `groupByDate`; `renderRow(item, section)` returns a row, which brings its vertical padding.
+ * `groupByDate`; `renderRow(item, section)` returns a row, which sets its own vertical padding.
  */
 export function GroupedList({ query, sections, renderRow, ...props }) {
   const styles = useStyles();

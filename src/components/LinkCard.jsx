@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { LinkRow } from './LinkRow';
 
-/** A LinkRow that stands alone among the controls of a list's header. Like them, it has no shadow. */
+/** A single LinkRow in a list's header. Like the other controls there, it has no shadow. */
 export function LinkCard({ style, ...props }) {
   const styles = useStyles();
   return (

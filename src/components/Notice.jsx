@@ -14,7 +14,7 @@ const DEFAULT_ICONS = {
 
 /**
  * An inline message, with a small `caption` above or `detail` below. Errors and successes are
- * announced by default. `children` stand at its trailing edge, or under it when they are wide.
+ * announced by default. `children` render at its trailing edge, or under it when they are wide.
  * Set `isPinned` outside scrolling content.
  */
 export function Notice({

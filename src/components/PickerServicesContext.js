@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Holds the app's services, of which the kit uses only the `DateTimePicker` component. */
+/** The app's services, of which src/components uses only `DateTimePicker`. */
 export const PickerServicesContext = createContext(null);

@@ -17,7 +17,7 @@ function SavedTime({ instant }) {
 }
 
 /**
- * Stands under a screen's title while it shows saved data that could not be refreshed.
+ * The banner under a screen's title while `query` has saved data that could not be refreshed.
  * `query.updatedAt` is null for data that was taken from another query's result.
  */
 export function QueryBanner({ query }) {

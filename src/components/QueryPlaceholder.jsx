@@ -2,7 +2,7 @@ import { useFormatters } from '../i18n/useFormatters';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-/** What stands in for a query that has no data yet: its offline, gone, error or loading state. */
+/** The gone, offline or error state of a `query` without data; `skeleton` while it loads. */
 export function QueryPlaceholder({ query, skeleton }) {
   const { t, formatError } = useFormatters();
   const retryButton = (

@@ -24,7 +24,7 @@ export function useBottomMargin() {
   return Math.max(useSafeAreaInsets().bottom, spacing.md);
 }
 
-/** The `contentContainerStyle` of a screen's list: side margins, and room under the last row. */
+/** The `contentContainerStyle` of a screen's list: side margins, and padding under the last row. */
 export function useContentStyle() {
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = useBottomMargin() + spacing.lg + (hasTabBar ? sizes.tabBar : 0);

@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { sizes, spacing } from '../theme';
 import { ActionBarHeightContext, useContentStyle } from './Screen';
 
-// Room under the focused field for its error and a button.
+// Space under the focused field for its error and a button.
 const MIN_KEYBOARD_CLEARANCE = 2 * sizes.control + spacing.xxl;
 
 /** The scrolling body of a form or a detail screen. It keeps the focused field above the keyboard. */

@@ -4,7 +4,7 @@ import { spacing, usePalette } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A row inside a Card that turns something on or off. `detail` stands under its label. */
+/** A row inside a Card that turns something on or off. `detail` renders under its label. */
 export function SwitchRow({ icon, label, detail, detailLineCount, value, isDisabled, onChange }) {
   const palette = usePalette();
   return (

@@ -11,7 +11,7 @@ import { useFieldStyles } from './useFieldStyles';
 
 /**
  * A labelled input; other props, `ref` included, go to TextInput. `maxLength` shows a counter and
- * does not truncate, so pasted text is never lost. `accessory` stands at the trailing edge.
+ * does not truncate, so pasted text is never lost. `accessory` renders at the trailing edge.
  */
 export function TextField({
   label,

@@ -1,7 +1,7 @@
 import { useFormatters } from '../i18n/useFormatters';
 import { Notice } from './Notice';
 
-/** Stands beside a write's control: why the last attempt failed, or why it is disabled. */
+/** The notice beside a write's control: the `error` of its last attempt, or the offline state. */
 export function WriteNotice({ error, errorDetail, isOffline }) {
   const { t, formatWriteError } = useFormatters();
   if (error) {

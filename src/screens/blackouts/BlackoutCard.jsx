@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 
-/** `children` stand at the trailing edge. With `onOpenAffected`, a link leads to its reservations. */
+/** `children` render at the trailing edge. With `onOpenAffected`, a link leads to its reservations. */
 export function BlackoutCard({ blackout, onOpenAffected, children }) {
   const { t, formatClosedPeriod } = useFormatters();
   return (

@@ -3,7 +3,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { findClosure } from '../../utils/reservations/closures';
 import { isSameDate } from '../../utils/time/wallClock';
 
-/** Says that the resource is closed during `reservation`, and why. Without a closure it is absent. */
+/** The period and the reason of the closure of `reservation`; nothing without a closure. */
 export function ClosureNotice({ reservation, style }) {
   const { t, formatClosedPeriod, formatTimeRange } = useFormatters();
   const { start, end } = reservation;

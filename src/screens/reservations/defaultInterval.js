@@ -35,8 +35,8 @@ export function isFlexible({ start, isTimeFlexible }) {
   return isTimeFlexible ?? !start;
 }
 
-/** Whether the form's `params` name a time that has begun, as the offer of a freed time can. */
-export function hasBegun({ start, end }, now) {
+/** Whether the form's `params` name an interval in progress at `now`, as a waitlist offer can. */
+export function isInProgress({ start, end }, now) {
   return Date.parse(start) <= now && Date.parse(end) > now + MINUTE_MS;
 }
 
@@ -45,7 +45,7 @@ export function hasBegun({ start, end }, now) {
  * Without `end` it has the usual length, within `limits`.
  */
 export function getPreferredSlot({ start, end }, limits, now) {
-  if (hasBegun({ start, end }, now)) return { start: now + MINUTE_MS, end: Date.parse(end) };
+  if (isInProgress({ start, end }, now)) return { start: now + MINUTE_MS, end: Date.parse(end) };
   if (start && end) return toTimeRange({ start, end });
   return createSlot(start ? Date.parse(start) : getDaytimeStart(now), limits);
 }

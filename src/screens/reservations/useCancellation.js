@@ -5,7 +5,7 @@ import { useToast } from '../../hooks/useToast';
 import { isApproved } from '../../utils/reservations/statuses';
 
 /**
- * `useStatusChange` for giving time back, with a toast that says how many reservations changed.
+ * `useStatusChange` for a cancellation or a release, with a toast that states how many reservations changed.
  * @param {'cancel' | 'release'} [action]
  */
 export function useCancellation(action = 'cancel') {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 
-/** Stands in for the resources when the search or the filters exclude all of them. */
+/** Replaces the resources when the search or the filters exclude all of them. */
 export function NoMatchState({ isSearching, onClear }) {
   const { t } = useTranslation();
   return (

@@ -24,7 +24,7 @@ function Trait({ icon, text }) {
 }
 
 /**
- * The texts of a resource's card. `tag` stands beside the name; on a narrow screen it shares a line
+ * The texts of a resource's card. `tag` follows the name; on a narrow screen it shares a line
  * of the card's full width with the traits.
  */
 export function ResourceHeading({ resource, tag }) {

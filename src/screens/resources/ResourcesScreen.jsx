@@ -72,7 +72,7 @@ export function ResourcesScreen() {
 
   const hasResources = allResources?.length > 0;
   const ResourceView = VIEWS[viewName].component;
-  // On a narrow screen, it stands beside the title and leaves its row to the content.
+  // On a narrow screen, the switch renders beside the title instead of in its own row.
   const viewSwitch = <ViewSwitch isCompact={isNarrow} value={viewName} onChange={setViewName} />;
   // A schedule that has no data states its own failure in place of the lanes.
   const hasBanner = viewName === 'list' || Boolean(dayQuery.data);

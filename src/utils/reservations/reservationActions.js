@@ -16,7 +16,7 @@ export function isCheckInOpen(reservation, now) {
   );
 }
 
-/** True for an approved reservation that can be given back whole. */
+/** True for an approved reservation that can be released before its start. */
 export function isReleasable(reservation, now) {
   return (
     isApproved(reservation) && Boolean(reservation.allowRelease) && !hasStarted(reservation, now)

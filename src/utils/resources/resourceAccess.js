@@ -1,4 +1,4 @@
-/** Whether the resource is limited to groups that the user is not in. A saved one may not say. */
+/** Whether the resource is limited to other groups. A cached `resource` may lack `canReserve`. */
 export function isRestricted(resource) {
   return resource.canReserve === false;
 }

@@ -13,7 +13,7 @@ import {
 
 const server = setUpServer();
 
-// The clock stands at 09:30.
+// The clock is set to 09:30.
 const STARTING_NOW = { start: '2027-01-11T09:30', end: '2027-01-11T11:00' };
 
 /** Opens Ana's reservation of a Boardroom that approves automatically, as Ana or as `viewer`. */
@@ -96,7 +96,7 @@ describe('release', () => {
     ]);
   });
 
-  test('after a lost response, the sheet gives way to the released reservation', async () => {
+  test('after a lost response, the sheet closes on the released reservation', async () => {
     const { app } = await launchInstantBooking();
     await press('Release');
 

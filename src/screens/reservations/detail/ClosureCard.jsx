@@ -10,7 +10,7 @@ export function ClosureCard({ reservation, onSelectTime }) {
   const { formatDateTime, formatDay, formatTime } = useFormatters();
   if (!onSelectTime) return <ClosureNotice reservation={reservation} />;
 
-  // Every suggestion is as long as the reservation above, so its start says enough.
+  // Every suggestion is as long as the reservation above, so its label omits the end.
   const formatStart = ({ start }) =>
     countDaysBetween(new Date(), start) <= 1
       ? `${formatDay(start)}, ${formatTime(start)}`

@@ -25,7 +25,11 @@ export function DetailActions({ reservation, canReview, rebooking, now }) {
     <ActionBar>
       <ReservationActions reservation={reservation} now={now}>
         {rebooking && (
-          <Button label={t(rebooking.labelKey)} isDisabled={isOffline} onPress={rebooking.open} />
+          <Button
+            label={t(rebooking.labelKey)}
+            isDisabled={isOffline}
+            onPress={rebooking.openScreen}
+          />
         )}
       </ReservationActions>
     </ActionBar>

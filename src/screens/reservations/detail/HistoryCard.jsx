@@ -50,7 +50,7 @@ function HistoryEvent({ event, title, actor, showsTimes, isLast }) {
 /** The events of a reservation, oldest first. Their times are shown when one of them changed them. */
 export function HistoryCard({ reservation, currentUserId }) {
   const { t } = useFormatters();
-  // A later server may record types that this version has no words for.
+  // A later server may record types that this version has no translation for.
   const history = reservation.history.filter(({ type }) => type in EVENT_APPEARANCES);
   if (history.length === 0) return null;
   const haveTimesChanged = history.some(

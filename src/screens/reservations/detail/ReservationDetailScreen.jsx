@@ -61,7 +61,7 @@ function ReservationContent({ query, errorCode }) {
         <SummaryCard reservation={reservation} />
         {canReview && <ReviewFlags reservations={[reservation]} now={now} />}
         {closure && !(canReview && reservation.conflict) && (
-          <ClosureCard reservation={reservation} onSelectTime={rebooking?.openAt} />
+          <ClosureCard reservation={reservation} onSelectTime={rebooking?.openFormAt} />
         )}
         <OutcomeNotice reservation={reservation} />
         <RequestCard reservation={reservation} isOwn={reservation.userId === user.id} />

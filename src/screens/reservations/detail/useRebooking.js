@@ -6,28 +6,32 @@ import { isApproved } from '../../../utils/reservations/statuses';
 import { getRebookingTimes } from '../defaultInterval';
 
 /**
- * How the owner replaces a reservation that is over, refused or closed, or null when there is no
- * need or no way. `open()` starts a new one, and `openAt({start, end})` does so at a chosen time.
+ * How the owner replaces a reservation that has ended, is inactive or has a closure; otherwise null.
+ * `openScreen()` opens the form or the search, and `openFormAt({start, end})` the form at that time.
  */
 export function useRebooking(reservation, { isResourceActive, now }) {
   const navigation = useNavigation();
   const { user } = useProfile();
   const { resourceId, description, descriptionShared, closure } = reservation;
 
-  const openAt = (times) =>
+  const openFormAt = (times) =>
     navigation.push('ReservationForm', { resourceId, description, descriptionShared, ...times });
-  const open = () => openAt({ ...getRebookingTimes(reservation, now), isTimeFlexible: true });
+  const openScreen = () =>
+    openFormAt({ ...getRebookingTimes(reservation, now), isTimeFlexible: true });
 
   if (canBookAgain(reservation, user, now)) {
-    return isResourceActive ? { labelKey: 'detail.bookAgain', open } : null;
+    return isResourceActive ? { labelKey: 'detail.bookAgain', openScreen } : null;
   }
   if (!closure || reservation.userId !== user.id || !isApproved(reservation)) return null;
   if (closure.cause === 'inactive') {
-    return { labelKey: 'detail.findAnother', open: () => navigation.navigate('FindResource') };
+    return {
+      labelKey: 'detail.findAnother',
+      openScreen: () => navigation.navigate('FindResource'),
+    };
   }
   return {
     labelKey: 'detail.bookAnotherTime',
-    open,
-    openAt: ({ start, end }) => openAt({ start, end }),
+    openScreen,
+    openFormAt: ({ start, end }) => openFormAt({ start, end }),
   };
 }

@@ -42,9 +42,9 @@ export function CancelSheet({ reservation, onCancelled, onAlreadyFinal, onClose 
 
   async function cancelReservations(reservations) {
     setIsWholeSeries(reservations.length > 1);
-    const { data: results, error } = await cancellation.run(reservations);
+    const { data, error } = await cancellation.run(reservations);
     if (isFinalStatusError(error)) onAlreadyFinal(error.code);
-    if (results) onCancelled();
+    if (data) onCancelled();
   }
 
   const getButtonState = (isPressed) => ({

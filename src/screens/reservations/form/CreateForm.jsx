@@ -9,7 +9,7 @@ import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { toReservationBody } from '../../../utils/reservations/reservationInput';
 import { isInstantFor, isRestricted } from '../../../utils/resources/resourceAccess';
 import { toIntervalInput } from '../../../utils/time/intervalInput';
-import { getPreferredSlot, hasBegun } from '../defaultInterval';
+import { getPreferredSlot, isInProgress } from '../defaultInterval';
 import { ResourcePicker } from '../picker/ResourcePicker';
 import { CreateFlowSheet } from './CreateFlowSheet';
 import { FormLayout } from './FormLayout';
@@ -119,7 +119,7 @@ export function CreateForm({ params, resources }) {
         <OwnerField control={control} onChange={flow.clearErrors} />
       )}
       {resource && isRestricted(resource) && !owner && <RestrictionNotice resource={resource} />}
-      {hasBegun(params, now) && !form.formState.dirtyFields.interval && (
+      {isInProgress(params, now) && !form.formState.dirtyFields.interval && (
         <Notice tone="brand" message={t('form.startMoved')} />
       )}
     </>

@@ -5,7 +5,7 @@ import { FormTextField } from '../../../components/FormTextField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { MAX_DESCRIPTION_LENGTH } from '../../../utils/reservations/reservationInput';
 
-/** The description, and the switch that says and sets who can read it. */
+/** The description, and the switch that sets `descriptionShared`. */
 export function DescriptionFields({ control, error, onChangeText }) {
   const { t } = useTranslation();
   const owner = useWatch({ control, name: 'owner' });

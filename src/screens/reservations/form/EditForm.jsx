@@ -120,7 +120,7 @@ export function EditForm({ reservation }) {
               icon="repeat"
               label={t('series.title')}
               value={t('form.onlyThisDateChanges')}
-              // The Series screen takes the place of this form, since it opens forms of its own.
+              // The Series screen replaces this form, since it opens forms of its own.
               onPress={() => navigation.popTo('Series', { seriesId })}
             />
           </>

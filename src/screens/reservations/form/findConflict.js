@@ -1,8 +1,8 @@
 import { filterOverlapping, padRange } from '../../../utils/time/timeRanges';
 
 /**
- * What the loaded `availability` says against the TimeRange `selection`, before the server is
- * asked. `count` is the number of reservations or requests involved. Undefined without a conflict.
+ * The first conflict of the TimeRange `selection` with the loaded `availability`, found without a
+ * request. `count` is the number of intervals involved. Undefined without a conflict.
  * @returns {{type: 'closed' | 'notOpenYet' | 'ownApproved' | 'approved' | 'ownPending' | 'pending' |
  *   'pendingBuffer', count: number} | undefined}
  */

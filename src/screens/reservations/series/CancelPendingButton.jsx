@@ -20,8 +20,8 @@ export function CancelPendingButton({ reservations, isCompact }) {
   }
 
   async function cancelPending() {
-    const { data: results } = await cancellation.run(reservations);
-    if (results) closeSheet();
+    const { data } = await cancellation.run(reservations);
+    if (data) closeSheet();
   }
 
   return (

@@ -31,7 +31,7 @@ import { useResourceDays } from './useResourceDays';
 // The scroll offset from which the navigation bar repeats the resource's name.
 const TITLE_SCROLL_OFFSET = 100;
 
-function ResourceSchedule({ resource, resourceQuery, daysQuery, now, navigation }) {
+function ResourceContent({ resource, resourceQuery, daysQuery, now, navigation }) {
   const { t } = useFormatters();
   const { user, config } = useProfile();
   const openReservation = useOpenReservation();
@@ -140,7 +140,7 @@ export function ResourceDetailScreen({ navigation, route }) {
     );
   }
   return (
-    <ResourceSchedule
+    <ResourceContent
       key={resourceId}
       resource={resourceQuery.data}
       resourceQuery={resourceQuery}

@@ -11,7 +11,7 @@ import { listResourceFacts } from './listResourceFacts';
 import { ResourceDescription } from './ResourceDescription';
 import { ResourcePhoto } from './ResourcePhoto';
 
-/** The text stands below the photo, never on it, so its contrast holds with any photo. */
+/** The text renders below the photo, never on it, so its contrast does not depend on the photo. */
 export function ResourceHero({ resource, photoUri, foreignTimeZone }) {
   const formatters = useFormatters();
   const { name, description, photoId } = resource;

@@ -35,7 +35,7 @@ export function useResourceDays(resourceId, today) {
     days,
     isLoadingMore: availabilityQuery.isLoadingMore || reservationsQuery.isLoadingMore,
     loadMore() {
-      // Until both first pages are known, the list is empty and asks for more.
+      // Until both first pages are known, the list is empty and fires `onEndReached`.
       if (!dailyAvailability || !reservations) return;
       (isLimitedByReservations ? reservationsQuery : availabilityQuery).loadMore();
     },

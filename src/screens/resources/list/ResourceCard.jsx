@@ -14,7 +14,7 @@ import { DayBarSkeleton } from '../ResourceSkeletons';
 import { getCurrentStatus } from './currentStatus';
 import { CurrentStatusTag, formatCurrentStatus } from './CurrentStatusTag';
 
-/** Without today's `availability`, the card has no bar and no status: it never guesses "free". */
+/** Without today's `availability`, the card has no bar and no status, rather than "free". */
 export const ResourceCard = memo(function ResourceCard({
   resource,
   availability,

@@ -10,7 +10,7 @@ import { getInitials } from '../../../utils/text';
 import { isSameDate } from '../../../utils/time/wallClock';
 import { formatClosedPeriod, formatGap } from '../formatDayPeriods';
 
-// A narrower segment, in percent of the lane, has no room for a word.
+// The widths, in percent of the lane, from which a segment shows its owner and its description.
 const MIN_LABELLED_WIDTH = 6;
 const MIN_DESCRIBED_WIDTH = 30;
 const WIDTH_PER_CHARACTER = 2.8;
@@ -84,7 +84,7 @@ export function ClosedSegment({ segment, date }) {
   );
 }
 
-/** As much as the segment has room for: "Radu · Sprint planning", "Radu" or "RS". */
+/** The longest label that fits `width`: "Radu · Sprint planning", "Radu" or "RS". */
 function formatBookingLabel({ width, description }, owner, isOwn) {
   const [firstName] = owner.split(/[\s-]/);
   if (description && width >= MIN_DESCRIBED_WIDTH) return `${firstName} · ${description}`;

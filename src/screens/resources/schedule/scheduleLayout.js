@@ -6,7 +6,7 @@ import { getDayRange, mergeRanges, toTimeRange } from '../../../utils/time/timeR
 import { MINUTES_PER_HOUR } from '../../../utils/time/timeUnits';
 
 const SNAP_MINUTES = 30;
-// Today's axis shows at least this much of what lies ahead.
+// Today's axis shows at least this many hours after the current one.
 const LOOKAHEAD_HOURS = 2;
 
 /** The part of a span that the axis must show: all of it, or one hour when it meets a midnight. */
