@@ -8,8 +8,12 @@ import { Touchable } from './Touchable';
 // Two labels must fit side by side on a 320-point screen without breaking a word.
 const MAX_LABEL_SCALE = 1.6;
 
-/** `options` are `{value, label, icon?}`; an icon is shown in place of its label. */
-export function SegmentedControl({ label, options, value, onChange }) {
+/**
+ * `options` are `{value, label, icon?}`; an icon replaces its label. The segments share the full
+ * width equally. Set `isCompact` in a row with other content: on a phone, unlike in a browser,
+ * growing segments would widen the control to that whole row.
+ */
+export function SegmentedControl({ label, options, value, isCompact = false, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -23,7 +27,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, !isCompact && styles.equalWidth, isSelected && styles.selected]}
           >
             {option.icon ? (
               <Icon name={option.icon} color={color} />
@@ -47,8 +51,6 @@ export function SegmentedControl({ label, options, value, onChange }) {
 const useStyles = createThemedStyles((palette) => ({
   track: { flexDirection: 'row', borderRadius: radii.md, backgroundColor: palette.brandTint },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     alignItems: 'center',
@@ -58,6 +60,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.brandTint,
     borderRadius: radii.md,
   },
+  equalWidth: { flex: 1 },
   selected: { backgroundColor: palette.selectedSegment },
   label: { textAlign: 'center' },
 }));

@@ -32,6 +32,7 @@ export function SignInScreen() {
             {t('common.appName')}
           </Text>
           <SegmentedControl
+            isCompact
             label={t('common.language')}
             options={LANGUAGE_OPTIONS}
             value={language}

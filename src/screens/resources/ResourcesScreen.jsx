@@ -33,7 +33,14 @@ function ViewSwitch({ isCompact, ...props }) {
     label: t(`resources.views.${value}`),
     icon: isCompact ? icon : undefined,
   }));
-  return <SegmentedControl label={t('resources.view')} options={options} {...props} />;
+  return (
+    <SegmentedControl
+      label={t('resources.view')}
+      options={options}
+      isCompact={isCompact}
+      {...props}
+    />
+  );
 }
 
 function PlaceholderContent({ query }) {
