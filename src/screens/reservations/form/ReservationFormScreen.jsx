@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
@@ -8,28 +9,41 @@ import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { useResource, useResources } from '../../../hooks/resources/useResources';
-import { radii, sizes } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme';
 import { useReservation } from '../useReservation';
 import { CreateForm } from './CreateForm';
 import { EditForm } from './EditForm';
 
-const fieldSkeleton = (
-  <>
-    <SkeletonBlock width={72} />
-    <SkeletonBlock height={sizes.control} borderRadius={radii.lg} />
-  </>
-);
+function FieldSkeleton({ height = sizes.control, flex }) {
+  return (
+    <View style={[styles.field, { flex }]}>
+      <SkeletonBlock width={72} height={16} />
+      <SkeletonBlock height={height} borderRadius={radii.lg} />
+    </View>
+  );
+}
 
-const formSkeleton = (
-  <Skeleton>
-    <Card>
-      {fieldSkeleton}
-      {fieldSkeleton}
-      <SkeletonBlock />
-    </Card>
-    <Card>{fieldSkeleton}</Card>
-  </Skeleton>
-);
+function FormSkeleton() {
+  const dateAndTime = (
+    <View style={styles.row}>
+      <FieldSkeleton flex={4} />
+      <FieldSkeleton flex={3} />
+    </View>
+  );
+  return (
+    <Skeleton>
+      <Card>
+        {dateAndTime}
+        {dateAndTime}
+        <SkeletonBlock />
+        <SkeletonBlock width="80%" height={38} borderRadius={radii.pill} />
+      </Card>
+      <Card>
+        <FieldSkeleton height={84} />
+      </Card>
+    </Skeleton>
+  );
+}
 
 function PlaceholderScreen({ title, onBack, children }) {
   return (
@@ -55,7 +69,7 @@ function CreateScreen({ params, onBack }) {
       {query.data ? (
         <EmptyState icon="view-grid-outline" title={t('resources.empty')} />
       ) : (
-        <QueryPlaceholder query={query} skeleton={formSkeleton} />
+        <QueryPlaceholder query={query} skeleton={<FormSkeleton />} />
       )}
     </PlaceholderScreen>
   );
@@ -68,7 +82,7 @@ function EditScreen({ reservationId, onBack }) {
   if (query.data) return <EditForm reservation={query.data} />;
   return (
     <PlaceholderScreen title={t('form.editTitle')} onBack={onBack}>
-      <QueryPlaceholder query={query} skeleton={formSkeleton} />
+      <QueryPlaceholder query={query} skeleton={<FormSkeleton />} />
     </PlaceholderScreen>
   );
 }
@@ -85,3 +99,8 @@ export function ReservationFormScreen({ navigation, route: { params = {} } }) {
     <CreateScreen params={params} onBack={navigation.goBack} />
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
+});
