@@ -128,6 +128,16 @@
     content: attr(data-prefix) ' ';
   }
 
+  .import-options .field {
+    max-width: none;
+  }
+
+  .import-options .button,
+  .import-actions .row,
+  .import-actions .button {
+    flex-grow: 1;
+  }
+
   .page .import-totals .stat {
     padding-inline: var(--space-2);
     text-align: center;

@@ -70,7 +70,7 @@
   display: table-footer-group;
 }
 
-.heat-map thead td {
+.heat-map col {
   width: 2.5rem;
 }
 
@@ -143,6 +143,10 @@
 }
 
 @media (max-width: 44rem) {
+  .heat-map-figures thead th {
+    width: 1.4375rem;
+  }
+
   .bar-chart {
     grid-template-columns: minmax(0, 1fr) auto;
   }

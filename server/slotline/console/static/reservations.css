@@ -19,8 +19,8 @@
 form:has(tbody :checked) .selection-actions {
   position: sticky;
   bottom: 0;
-  padding-block: var(--space-3);
-  margin-block: calc(-1 * var(--space-3));
+  padding: var(--space-3) var(--space-2);
+  margin: calc(-1 * var(--space-3)) calc(-1 * var(--space-2));
   border-top: 1px solid var(--color-divider);
   background: var(--color-card);
 }

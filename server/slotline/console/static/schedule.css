@@ -41,9 +41,14 @@
 }
 
 .lane-axis {
+  position: sticky;
+  z-index: 1;
+  top: var(--top-bar-height);
   display: flex;
   justify-content: space-between;
-  margin: 0 0 var(--space-2) var(--name-width);
+  padding: 0 0 var(--space-1) var(--name-width);
+  margin-bottom: var(--space-1);
+  background: var(--color-card);
   color: var(--color-secondary-text);
   font: var(--font-caption);
 }

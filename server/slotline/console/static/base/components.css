@@ -220,4 +220,29 @@ a.stat:hover {
   .stat strong {
     font: var(--font-heading);
   }
+
+  .tabs a {
+    flex-grow: 1;
+    justify-content: center;
+    padding-inline: 0.625rem;
+  }
+
+  .empty-state > .row {
+    align-self: stretch;
+  }
+
+  .card-header > .row,
+  :is(.card-header > .row, .empty-state > .row, .form-actions, .selection-actions) > .button {
+    flex-grow: 1;
+  }
+
+  .secret {
+    flex-direction: column;
+    align-items: stretch;
+    padding: var(--space-3);
+  }
+
+  .page .card.empty-state {
+    padding-block: var(--space-8);
+  }
 }

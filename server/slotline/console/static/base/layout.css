@@ -1,4 +1,6 @@
 .console {
+  --top-bar-height: 0rem;
+
   display: grid;
   grid-template-columns: 13.5rem minmax(0, 1fr);
   min-height: 100vh;
@@ -159,6 +161,8 @@
 
 @media screen and (max-width: 56rem) {
   .console {
+    --top-bar-height: 3.75rem;
+
     display: block;
     background: none;
   }
@@ -167,7 +171,7 @@
     z-index: 2;
     flex-direction: row;
     justify-content: space-between;
-    height: 3.75rem;
+    height: var(--top-bar-height);
     padding: var(--space-2) var(--space-1);
     overflow: visible;
   }
@@ -179,7 +183,7 @@
 
   .menu {
     position: fixed;
-    inset: 3.75rem 0 0;
+    inset: var(--top-bar-height) 0 0;
     padding: 0 var(--space-2) var(--space-4);
     overflow-y: auto;
   }

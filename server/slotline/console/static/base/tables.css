@@ -146,6 +146,10 @@
     column-gap: var(--space-4);
   }
 
+  .table thead tr {
+    flex-grow: 1;
+  }
+
   .table thead th {
     padding-inline: 0;
   }
@@ -155,10 +159,27 @@
     clip-path: inset(50%);
   }
 
+  .table thead .selection {
+    order: 1;
+    width: auto;
+    margin-left: auto;
+  }
+
+  /* Widened into the card's padding, so that a selected row's tint surrounds its text. */
+  .table-container {
+    margin-inline: calc(-1 * var(--space-2));
+    padding-inline: var(--space-2);
+  }
+
   .table tbody tr {
     position: relative;
     display: block;
     padding-block: var(--space-2);
+  }
+
+  .table tbody tr:has(.selection :checked) {
+    margin-inline: calc(-1 * var(--space-2));
+    padding-inline: var(--space-2);
   }
 
   .table tbody :is(th, td) {

@@ -10,6 +10,7 @@
 <div class="heat-map{{ ' heat-map-figures' if shows_figures }}"{% if shows_figures %} tabindex="0" role="region" aria-label="{{ t('reports.hours.caption') }}"{% endif %}>
   <table>
     <caption class="visually-hidden">{{ t("reports.hours.caption") }}</caption>
+    <colgroup><col></colgroup>
     <thead>
       <tr>
         <td></td>
