@@ -10,8 +10,10 @@ export function createBlackoutsQuery(resourceId) {
   };
 }
 
-function toAffectedPage({ affectedReservations, ...blackout }) {
-  return { blackout, items: affectedReservations, nextCursor: null };
+/** `unlistedCount` is the number of reservations beyond the server's limit for that list. */
+function toAffectedPage({ affectedReservations, affectedCount, ...blackout }) {
+  const unlistedCount = affectedCount - affectedReservations.length;
+  return { blackout, unlistedCount, items: affectedReservations, nextCursor: null };
 }
 
 /** A blackout's reservations as a list of one page, so that it follows their changes. */

@@ -26,7 +26,8 @@ export function AffectedReservationsScreen({ navigation, route }) {
   const resource = useResource(resourceId).data;
   const query = useAffectedReservations(route.params);
   const reservations = query.items?.filter(isActive) ?? [];
-  const count = reservations.length;
+  const { unlistedCount } = query;
+  const count = reservations.length + unlistedCount;
 
   const header = query.blackout && (
     <>
@@ -67,6 +68,11 @@ export function AffectedReservationsScreen({ navigation, route }) {
         sections={groupByDate(reservations, ({ start }) => start)}
         ListHeaderComponent={header}
         renderRow={renderRow}
+        ListFooterComponent={
+          unlistedCount > 0 ? (
+            <Notice tone="brand" message={t('blackouts.unlisted', { count: unlistedCount })} />
+          ) : null
+        }
         ListEmptyComponent={
           query.data ? (
             <EmptyState

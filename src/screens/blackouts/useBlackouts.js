@@ -21,10 +21,11 @@ export function useBlackouts(resourceId) {
   return useCachedQuery(createBlackoutsQuery(resourceId));
 }
 
-/** `items` holds the pending and approved reservations that the blackout overlaps. */
+/** The active reservations that the blackout overlaps: `items`, and `unlistedCount` later ones. */
 export function useAffectedReservations({ resourceId, blackoutId }) {
   const query = usePagedQuery(createAffectedQuery(resourceId, blackoutId));
-  return { ...query, blackout: query.firstPage?.blackout };
+  const { blackout, unlistedCount = 0 } = query.firstPage ?? {};
+  return { ...query, blackout, unlistedCount };
 }
 
 /**

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  createJsonResponse,
   createTeam,
   dropResponsesDuring,
   fillField,
@@ -109,6 +110,22 @@ test('the affected reservations of an earlier blackout can be reopened', async (
   await press('Affected reservations');
 
   expect(await screen.findByRole('button', { name: /^Ana Pop, .*Approved$/ })).toBeOnTheScreen();
+});
+
+test('the count includes the reservations that the server leaves out of its list', async () => {
+  const { start, end } = await team.createReservation({ status: 'approved' });
+  await server.createBlackout({ resource: team.resource, start, end });
+  const app = await launchBlackouts();
+  app.interceptResponses(({ url }, response) => {
+    if (!/\/blackouts\/\d+$/.test(url)) return response;
+    const blackout = JSON.parse(Buffer.from(response.body).toString());
+    return createJsonResponse(200, { ...blackout, affectedCount: 3 });
+  });
+
+  await press('Affected reservations');
+
+  expect(await screen.findByText('3 reservations overlap this blackout')).toBeOnTheScreen();
+  expect(screen.getByText('2 later ones are not listed.')).toBeOnTheScreen();
 });
 
 test('a blackout needs a reason', async () => {
