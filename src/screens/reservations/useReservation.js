@@ -1,6 +1,6 @@
+import { isAccessLost } from '../../api/convertApiError';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { createReservationQuery } from '../../queries/reservations';
-import { isAccessLost } from '../../stores/createQueryCache';
 import { useCachedReservation } from './useCachedReservation';
 
 /**

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { isAccessLost } from '../../../api/convertApiError';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { readCachedLists, selectListEntries } from '../../../queries/reservationCopies';
@@ -10,7 +11,6 @@ import {
   pastReservationsQuery,
   UPCOMING,
 } from '../../../queries/reservations';
-import { isAccessLost } from '../../../stores/createQueryCache';
 import {
   compareByStart,
   hasEnded,
