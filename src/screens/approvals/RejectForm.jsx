@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -8,6 +7,7 @@ import { useIsOffline } from '../../hooks/account/useAccount';
 import { formatDateSpan } from '../../i18n/formatRecurrence';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ReasonField, useReasonForm } from '../reservations/ReasonField';
+import { SheetSubject } from '../reservations/SheetSubject';
 import { groupIntoRequests } from './approvalRequests';
 import { EditNotice } from './EditNotice';
 import { usePressGuard } from './usePressGuard';
@@ -19,16 +19,14 @@ function RequestSummary({ reservations }) {
   const formatters = useFormatters();
   const [first] = reservations;
   return (
-    <View accessible>
-      <Text variant="strong">
-        {first.userDisplayName} · {first.resourceName}
-      </Text>
-      <Text color="secondaryText">
-        {reservations.length === 1
+    <SheetSubject
+      name={`${first.userDisplayName} · ${first.resourceName}`}
+      times={
+        reservations.length === 1
           ? formatters.formatInterval(first.start, first.end)
-          : formatDateSpan(reservations, formatters)}
-      </Text>
-    </View>
+          : formatDateSpan(reservations, formatters)
+      }
+    />
   );
 }
 
