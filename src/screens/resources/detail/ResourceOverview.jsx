@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { RestrictionNotice } from '../../../components/resources/RestrictionNotice';
 import { isAdministratorOf, useProfile } from '../../../hooks/account/useProfile';
 import { useServices } from '../../../hooks/useRuntime';
@@ -24,7 +25,6 @@ export function ResourceOverview({ resource, now }) {
   const cardPhotoUri = useResourcePhoto(resource, 'card', { isEnabled: false });
   const photoUri = useResourcePhoto(resource, 'detail') ?? cardPhotoUri;
   const foreignTimeZone = config.timeZone === locale.getTimeZone() ? null : config.timeZone;
-  const buttonProps = { isCompact: true, variant: 'secondary', style: styles.button };
 
   return (
     <View style={styles.overview}>
@@ -32,20 +32,22 @@ export function ResourceOverview({ resource, now }) {
       <ResourceHero resource={resource} photoUri={photoUri} foreignTimeZone={foreignTimeZone} />
       {isRestricted(resource) && <RestrictionNotice resource={resource} />}
       {isAdministratorOf(user, resource.id) && (
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
-            {...buttonProps}
+            isCompact
+            variant="secondary"
             icon="calendar-remove-outline"
             label={t('blackouts.title')}
             onPress={() => navigation.navigate('Blackouts', { resourceId: resource.id })}
           />
           <Button
-            {...buttonProps}
+            isCompact
+            variant="secondary"
             icon="image-outline"
             label={t('resources.photo.title')}
             onPress={() => setIsPhotoSheetOpen(true)}
           />
-        </View>
+        </ButtonRow>
       )}
       {isPhotoSheetOpen && (
         <PhotoSheet
@@ -60,6 +62,4 @@ export function ResourceOverview({ resource, now }) {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
 });
