@@ -88,6 +88,11 @@ const memberScenes = {
   async 'settings-calendar-link'(app) {
     const feedPath = '/calendar/J0hVq7mXc2LrT9wYb4NfKs8uDe1PaZ6g.ics';
     await app.respondWith('/me/calendar-feed', 200, { feedPath });
+    let calendarFeedActive = false;
+    app.page.on('request', (request) => {
+      calendarFeedActive ||= request.url().endsWith('/me/calendar-feed');
+    });
+    await app.changeResponse('/me', (user) => ({ ...user, calendarFeedActive }));
     await openSetting(app, 'settings.calendar');
     await app.pressButton('settings.calendarCreate');
   },
