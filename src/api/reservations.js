@@ -56,13 +56,13 @@ export function fetchExtensions(http, reservationId) {
 /**
  * The reservations `changedIds` in `changedReservations`, and in `items` the requests of the queue
  * that lie near any time that those have held.
- * @returns {Promise<Schemas['QueuePage']>}
+ * @returns {Promise<Schemas['ApprovalPage']>}
  */
 export function fetchApprovalChanges(http, changedIds) {
   return fetchApprovals(http, { changedId: changedIds, limit: MAX_PAGE_SIZE });
 }
 
-/** @returns {Promise<Schemas['QueuePage']>} */
+/** @returns {Promise<Schemas['ApprovalPage']>} */
 export function fetchApprovals(http, params) {
   return http.get('/approvals', { params });
 }

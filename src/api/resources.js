@@ -6,8 +6,8 @@ export function fetchResources(http, params) {
 }
 
 /** @returns {Promise<Schemas['AvailabilityPage']>} */
-export function fetchAvailability(http, { from, to, resourceId }) {
-  return http.get('/availability', { params: { from, to, resourceId } });
+export function fetchAvailability(http, params) {
+  return http.get('/availability', { params });
 }
 
 /** @returns {Promise<Schemas['SuggestionPage']>} */

@@ -27,6 +27,7 @@ export function useActiveQuery({ isEnabled = true, isPolled = false, ...query })
   const fetchIfStale = useLatestCallback(() => cache.fetchQueryIfStale(query));
 
   useEffect(() => cache.retainEntry(id), [cache, id]);
+  useEffect(() => (isEnabled ? cache.activateEntry(id) : undefined), [cache, id, isEnabled]);
 
   useEffect(() => {
     if (isEnabled) fetchIfStale();

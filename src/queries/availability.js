@@ -6,6 +6,8 @@ import { splitAvailabilityByDay } from '../utils/resources/resourceDays';
 import { addDays, toDateString } from '../utils/time/wallClock';
 import { queryGroups } from './queryGroups';
 
+/** The second element of the key of a daily query. Any other key has a resource id or null there. */
+export const DAILY = 'resourceDays';
 const DAYS_PER_PAGE = 28;
 
 /** The availability of one resource, or of all, for `dayCount` local days from `date`. */
@@ -24,7 +26,7 @@ export function createAvailabilityQuery({ date, dayCount = 1, resourceId }) {
 /** One item per day. The cursor is the first date of a page, and there is always a next page. */
 export function createDailyAvailabilityQuery(resourceId) {
   return {
-    key: [queryGroups.availability, 'resourceDays', resourceId],
+    key: [queryGroups.availability, DAILY, resourceId],
     async loadPage(http, firstDate = toDateString(Date.now())) {
       const nextCursor = addDays(firstDate, DAYS_PER_PAGE);
       const { items } = await fetchAvailability(http, {

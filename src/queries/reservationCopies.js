@@ -3,9 +3,10 @@ import { mergePages } from '../stores/queryPages';
 import { compareByStart } from '../utils/reservations/reservationFilters';
 import { isActive, isPending } from '../utils/reservations/statuses';
 import { queryGroups } from './queryGroups';
-import { invalidateDayBars, patchDayBars } from './reservationIntervals';
+import { patchDayBars } from './reservationIntervals';
 import { patchLists, patchRow, patchRows } from './reservationLists';
 import { invalidateReviews, patchAssessments, patchQueue } from './reservationReviews';
+import { invalidateRuleResults, patchRuleResults } from './reservationRules';
 import { invalidateSearches } from './reservationSearches';
 
 /** For each group that holds reservations, the function that lists those of one result. */
@@ -79,9 +80,11 @@ function invalidateDetails(cache, rows, removedIds) {
 /**
  * Applies the results of a write or of an event to every cached copy, and invalidates only the
  * results that cannot be derived from them.
- * @param {object} [approvalPage] The requests near the change, as `fetchApprovalChanges` has them.
+ * @param {object} [computed] What the server computed after the change: the `approvalPage` of
+ *   `fetchApprovalChanges`, or the `ruleResults` of `fetchRuleResults`.
  */
-export function applyReservations(cache, reservations, removedIds = [], approvalPage) {
+export function applyReservations(cache, reservations, removedIds = [], computed = {}) {
+  const { approvalPage, ruleResults } = computed;
   const findCopy = (id) => findCachedReservation(cache.store.getState(), id);
   // The response to a write can arrive after the event of a later change.
   const detailRows = reservations.filter(({ id, version }) => !(findCopy(id)?.version > version));
@@ -92,10 +95,11 @@ export function applyReservations(cache, reservations, removedIds = [], approval
 
   invalidateDetails(cache, detailRows, removedIds);
   invalidateReviews(cache, change, previousRows, approvalPage?.items);
-  invalidateDayBars(cache, change);
+  invalidateRuleResults(cache, change, ruleResults?.key);
   invalidateSearches(cache, change, previousRows);
   patchCopies(cache, change, detailRows);
   if (approvalPage) patchAssessments(cache, change, approvalPage);
+  if (ruleResults) patchRuleResults(cache, ruleResults);
 }
 
 export function applyReservation(cache, reservation) {

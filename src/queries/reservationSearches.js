@@ -1,9 +1,8 @@
 // How a ReservationChange updates the results of searches for free time, which the server computes.
 import { isWithinDayOf } from '../utils/time/isWithinDayOf';
 import { toTimeRange } from '../utils/time/timeRanges';
-import { getCachedUser } from './profile';
 import { queryGroups } from './queryGroups';
-import { getCachedRules } from './resources';
+import { usesOwnQuota } from './reservationRules';
 
 /** Invalidates the searches that `change` can alter. `previousRows` are the cached earlier copies. */
 export function invalidateSearches(cache, { rows, removedIds }, previousRows) {
@@ -18,14 +17,12 @@ export function invalidateSearches(cache, { rows, removedIds }, previousRows) {
   }
 
   const changedRows = [...rows, ...previousRows];
-  const usesQuota = ({ resourceId, userId }) =>
-    userId === getCachedUser(cache)?.id && getCachedRules(cache, resourceId)?.weeklyQuotaMinutes;
   cache.invalidateMatching(
     queryGroups.freeResources,
     ({ key: [, interval] }) =>
       interval &&
       changedRows.some(
-        (row) => usesQuota(row) || isWithinDayOf(toTimeRange(row), toTimeRange(interval)),
+        (row) => usesOwnQuota(cache, row) || isWithinDayOf(toTimeRange(row), toTimeRange(interval)),
       ),
   );
   cache.invalidateMatching(

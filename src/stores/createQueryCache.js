@@ -31,8 +31,8 @@ function revalidateData(query, http, data) {
  * `createHttp(signal)` returns the HTTP client of one request.
  */
 export function createQueryCache({ persistence, createHttp }) {
-  const { store, getEntry, patchEntry, evictUnusedEntries, isObserved, retainEntry, restore } =
-    createQueryEntries(persistence);
+  const { patchEntry, evictUnusedEntries, ...entries } = createQueryEntries(persistence);
+  const { store, getEntry } = entries;
   // By query id: `{load, completion, abortController, updates, isInvalidated}`.
   const requests = new Map();
 
@@ -113,11 +113,7 @@ export function createQueryCache({ persistence, createHttp }) {
   }
 
   return {
-    store,
-    getEntry,
-    isObserved,
-    retainEntry,
-    restore,
+    ...entries,
     updateGroup,
     abortRequests,
     removeSavedData: () => persistence.removeRecords(Object.keys(store.getState())),

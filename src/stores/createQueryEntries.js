@@ -30,6 +30,8 @@ export function getQueryId(key) {
 export function createQueryEntries(persistence) {
   const store = createStore(() => ({}));
   const observerCounts = new Map();
+  // A query id appears once for each observer that reloads it when it is invalidated.
+  const activeIds = [];
   const getEntry = (id) => store.getState()[id] ?? EMPTY_ENTRY;
 
   function patchEntry(id, changes) {
@@ -74,8 +76,15 @@ export function createQueryEntries(persistence) {
     patchEntry,
     evictUnusedEntries,
 
-    /** Whether a mounted component uses the query `key`. */
-    isObserved: (key) => observerCounts.has(getQueryId(key)),
+    /** Counts the entry among `listActiveEntries` until the returned function is called. */
+    activateEntry(id) {
+      activeIds.push(id);
+      return () => activeIds.splice(activeIds.indexOf(id), 1);
+    },
+
+    /** The loaded entries of `group` for which an invalidation would cost a request now. */
+    listActiveEntries: (group) =>
+      activeIds.map(getEntry).filter(({ key, data }) => data && key[0] === group),
 
     /** Keeps the entry and all of its pages in memory until the returned function is called. */
     retainEntry(id) {

@@ -4,7 +4,7 @@ import { fetchApprovalChanges, fetchReservation, fetchReservationsById } from '.
 import { getCachedUser } from '../queries/profile';
 import { queryGroups, scheduleGroups } from '../queries/queryGroups';
 import { applyReservations } from '../queries/reservationCopies';
-import { createReservationQuery } from '../queries/reservations';
+import { fetchRuleResults, findVisibleRuleResults } from '../queries/reservationRules';
 
 const ASSESSED_GROUPS = [queryGroups.approvals, queryGroups.series, queryGroups.reservation];
 
@@ -17,15 +17,18 @@ export function createReservationUpdater({ http, cache }) {
   const pendingChanges = new Map();
   let isRunning = false;
 
-  /** Resolves with `{rows, approvalPage?}`, from the route that leaves the least to reload. */
+  /** Resolves with `{rows, ...computed}`, from the route that also updates the open screen. */
   async function fetchChanges(ids, resourceIds) {
-    // The detail includes the history, which an open detail screen would have to request again.
-    if (ids.length === 1 && cache.isObserved(createReservationQuery(ids[0]).key)) {
+    const openDetails = cache.listActiveEntries(queryGroups.reservation);
+    // The detail includes the history.
+    if (ids.length === 1 && openDetails.some(({ data }) => data.id === ids[0])) {
       return fetchReservation(http, ids[0]).then(
         (detail) => ({ rows: [detail] }),
         (error) => (isAccessLost(error) ? { rows: [] } : Promise.reject(error)),
       );
     }
+    const dayBars = resourceIds.length === 1 && findVisibleRuleResults(cache, resourceIds[0]);
+    if (dayBars) return fetchRuleResults(http, dayBars, ids);
     if (getCachedUser(cache)?.assignedResourceIds.some((id) => resourceIds.includes(id))) {
       const approvalPage = await fetchApprovalChanges(http, ids);
       return { rows: approvalPage.changedReservations, approvalPage };
@@ -35,15 +38,15 @@ export function createReservationUpdater({ http, cache }) {
 
   async function updateBatch() {
     const ids = [...pendingChanges.keys()].slice(0, MAX_PAGE_SIZE);
-    const resourceIds = ids.map((id) => pendingChanges.get(id));
+    const resourceIds = [...new Set(ids.map((id) => pendingChanges.get(id)))];
     ids.forEach((id) => pendingChanges.delete(id));
-    const { rows, approvalPage } = await fetchChanges(ids, resourceIds).catch(() => ({}));
+    const { rows, ...computed } = await fetchChanges(ids, resourceIds).catch(() => ({}));
     if (!rows) return cache.invalidateGroups(...scheduleGroups);
 
     const removedIds = ids.filter((id) => !rows.some((row) => row.id === id));
-    applyReservations(cache, rows, removedIds, approvalPage);
+    applyReservations(cache, rows, removedIds, computed);
     // More requests lie near the change than one page holds.
-    if (approvalPage?.nextCursor) cache.invalidateGroups(...ASSESSED_GROUPS);
+    if (computed.approvalPage?.nextCursor) cache.invalidateGroups(...ASSESSED_GROUPS);
   }
 
   return async function updateReservations(resourceId, ids) {

@@ -4,23 +4,22 @@ from fastapi import APIRouter, Query
 
 from slotline.api.dependencies import Reader
 from slotline.core.schema_types import Id
-from slotline.domains.availability import service
-from slotline.domains.availability.schemas import (
-    AvailabilityPage,
-    AvailabilityQuery,
-    SuggestionPage,
-    SuggestionQuery,
-)
+from slotline.domains.availability.schemas import SuggestionPage, SuggestionQuery
 from slotline.domains.availability.suggestions import suggest_slots
+from slotline.domains.reservations.changes import (
+    AvailabilityPage,
+    AvailabilityPageQuery,
+    load_availability_page,
+)
 
 router = APIRouter(tags=["availability"])
 
 
 @router.get("/availability")
 async def list_availability(
-    context: Reader, query: Annotated[AvailabilityQuery, Query()]
+    context: Reader, query: Annotated[AvailabilityPageQuery, Query()]
 ) -> AvailabilityPage:
-    return AvailabilityPage(items=await service.list_availability(context, query), next_cursor=None)
+    return await load_availability_page(context, query)
 
 
 @router.get("/resources/{resource_id}/suggestions")

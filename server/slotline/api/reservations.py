@@ -9,6 +9,8 @@ from slotline.domains.idempotency.service import run_idempotent
 from slotline.domains.reservations import actions, approvals, extensions, owners, queries, service
 from slotline.domains.reservations.owners import UserQuery, UserSummaryPage
 from slotline.domains.reservations.schemas import (
+    ApprovalPage,
+    ApprovalQuery,
     ApprovedReservation,
     BulkRejection,
     BulkResult,
@@ -107,9 +109,7 @@ async def list_extensions(context: Reader, reservation_id: Id) -> SuggestionPage
 
 
 @router.get("/approvals")
-async def list_approvals(
-    context: Reader, query: Annotated[approvals.QueueQuery, Query()]
-) -> approvals.QueuePage:
+async def list_approvals(context: Reader, query: Annotated[ApprovalQuery, Query()]) -> ApprovalPage:
     return await approvals.list_approvals(context, query)
 
 

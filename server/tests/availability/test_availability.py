@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.api import get_error, get_field_codes, get_field_params, list_items
+from tests.support.api import get_error, get_field_codes, get_field_params, get_json, list_items
 from tests.support.clock import format_time
 
 DAY = {"from": "2027-02-02T00:00:00Z", "to": "2027-02-03T00:00:00Z"}
@@ -24,6 +24,17 @@ async def test_each_active_resource_has_one_item(client, factory, member, resour
     items = await list_items(client, member, "/availability", **DAY)
 
     assert [item["resourceId"] for item in items] == [resource.id, van.id]
+
+
+async def test_changed_id_adds_the_reservations_that_the_caller_may_see(
+    client, factory, member, other_member, resource
+):
+    own = await factory.create_reservation(resource, member, status="rejected")
+    private = await factory.create_reservation(resource, other_member, status="rejected")
+
+    page = await get_json(client, member, "/availability", changedId=[own.id, private.id], **DAY)
+
+    assert [item["id"] for item in page["changedReservations"]] == [own.id]
 
 
 async def test_reservations_are_listed_by_status_and_unclipped(client, factory, member, resource):

@@ -53,10 +53,6 @@ class Availability(ApiModel):
     quota_weeks: list[QuotaWeek] = Field(description="The caller's. Empty without a quota.")
 
 
-class AvailabilityPage(Page[Availability]):
-    pass
-
-
 class AvailabilityQuery(ApiModel):
     window_start: Timestamp = Field(alias="from")
     window_end: Timestamp = Field(alias="to")

@@ -1,27 +1,24 @@
 """An administrator's queue of pending requests."""
 
-from pydantic import Field
 from sqlalchemy import bindparam, distinct, exists, func, select, tuple_, union
 from sqlalchemy.orm import aliased
 
 from slotline.booking.rules import LOCAL_DAY_MARGIN
 from slotline.core.errors import ApiError, ErrorCode
-from slotline.core.pagination import MAX_PAGE_SIZE, split_page
-from slotline.core.schema_types import Id
+from slotline.core.pagination import split_page
 from slotline.domains.availability.timeline import build_timeline
 from slotline.domains.context import RequestContext
 from slotline.domains.reservations.assessments import assess_requests, get_day_bar_window
+from slotline.domains.reservations.changes import load_changed_reservations
 from slotline.domains.reservations.queries import (
     CURSOR_KEY,
     build_cursor_parameters,
-    list_reservations,
 )
 from slotline.domains.reservations.schemas import (
     Approval,
     ApprovalPage,
     ApprovalQuery,
     Reservation,
-    ReservationQuery,
 )
 from slotline.domains.reservations.selects import SELECT_RESERVATIONS, fetch_reservations
 from slotline.domains.schedules.access import build_caller_parameters
@@ -60,33 +57,15 @@ _IS_NEAR_CHANGE = exists().where(
 )
 
 
-class QueueQuery(ApprovalQuery):
-    changed_id: list[Id] = Field(
-        default_factory=list,
-        max_length=MAX_PAGE_SIZE,
-        description="Selects the requests near any time that these reservations have held.",
-    )
-
-
-class QueuePage(ApprovalPage):
-    changed_reservations: list[Reservation] | None = Field(
-        default=None,
-        exclude_if=lambda reservations: reservations is None,
-        description="Only with `changedId`: those of its reservations that the caller may see.",
-    )
-
-
-async def list_approvals(context: RequestContext, query: QueueQuery) -> QueuePage:
+async def list_approvals(context: RequestContext, query: ApprovalQuery) -> ApprovalPage:
     if context.user.role != "admin":
         raise ApiError(ErrorCode.FORBIDDEN)
     statement = _SELECT_FIRST_PAGE if query.cursor is None else _SELECT_NEXT_PAGE
     if query.id:
         statement = statement.where(ReservationRow.id.in_(query.id))
-    changed_reservations = None
     if query.changed_id:
         statement = statement.where(_IS_NEAR_CHANGE)
-        changed_query = ReservationQuery(id=query.changed_id, limit=MAX_PAGE_SIZE)
-        changed_reservations = (await list_reservations(context, changed_query)).items
+    changed_reservations = await load_changed_reservations(context, query)
 
     caller = build_caller_parameters(context.user)
     parameters = {"changed_ids": query.changed_id, "limit": query.limit + 1}
@@ -96,7 +75,7 @@ async def list_approvals(context: RequestContext, query: QueueQuery) -> QueuePag
     requests = fetch_reservations(result)
     items = await _build_approvals(context, requests[: query.limit])
     _, next_cursor = split_page(requests, len(items), lambda item: (item.created_at, item.id))
-    return QueuePage(
+    return ApprovalPage(
         items=items,
         next_cursor=next_cursor,
         waiting_count=(await context.connection.execute(_COUNT_WAITING, caller)).scalar_one(),

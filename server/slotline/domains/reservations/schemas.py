@@ -89,7 +89,21 @@ class ReservationPage(Page[Reservation]):
     pass
 
 
-class ApprovalQuery(PageQuery):
+class ChangeQuery(ApiModel):
+    """Lets a client follow a `reservations_changed` event with one request."""
+
+    changed_id: list[Id] = Field(default_factory=list, max_length=MAX_PAGE_SIZE)
+
+
+class ChangeResult(ApiModel):
+    changed_reservations: list[Reservation] | None = Field(
+        default=None,
+        exclude_if=lambda reservations: reservations is None,
+        description="Only with `changedId`: those of its reservations that the caller may see.",
+    )
+
+
+class ApprovalQuery(ChangeQuery, PageQuery):
     id: list[Id] = Field(default_factory=list, max_length=MAX_PAGE_SIZE)
 
 
@@ -185,5 +199,5 @@ class Approval(AssessedReservation):
     )
 
 
-class ApprovalPage(Page[Approval]):
+class ApprovalPage(ChangeResult, Page[Approval]):
     waiting_count: int
