@@ -13,8 +13,11 @@ import { profileQuery, updateCachedUser } from '../../queries/profile';
  */
 function getLinkState({ user, updatedAt }, attempt) {
   if (!user.calendarFeedActive) return user.calendarFeedRevokedAt ? 'revoked' : 'off';
-  if (attempt?.feedUrl) return 'shown';
   if (!attempt) return 'active';
+  if (attempt.feedUrl) {
+    const isReplaced = attempt.createdAt && attempt.createdAt !== user.calendarFeedCreatedAt;
+    return isReplaced ? 'active' : 'shown';
+  }
   if (user.calendarFeedCreatedAt !== attempt.previousCreatedAt) return 'lost';
   return updatedAt >= attempt.failedAt ? 'active' : 'unknown';
 }
@@ -41,6 +44,18 @@ export function useCalendarFeed() {
     reloadUser(account).catch(() => {});
   }, [account]);
 
+  function showLink({ feedPath }) {
+    const feedUrl = session.baseUrl + feedPath;
+    setAttempt({ feedUrl });
+    updateCachedUser(cache, { calendarFeedActive: true, calendarFeedRevokedAt: null });
+    // The response lacks the time of creation, which identifies the link.
+    reloadUser(account).then(
+      ({ calendarFeedCreatedAt: createdAt }) =>
+        setAttempt((current) => (current?.feedUrl === feedUrl ? { feedUrl, createdAt } : current)),
+      () => {},
+    );
+  }
+
   const creation = useMutation(async () => {
     const user = await reloadUser(account);
     if (
@@ -53,11 +68,7 @@ export function useCalendarFeed() {
       return { isChangedElsewhere: true };
     }
     try {
-      const { feedPath } = await createCalendarFeed(http);
-      setAttempt({ feedUrl: session.baseUrl + feedPath });
-      updateCachedUser(cache, { calendarFeedActive: true, calendarFeedRevokedAt: null });
-      // The response lacks `calendarFeedCreatedAt`, which identifies the link.
-      cache.invalidateQuery(profileQuery.key);
+      showLink(await createCalendarFeed(http));
       return {};
     } catch (error) {
       if (!error.isOutcomeUnknown) throw error;
@@ -79,5 +90,10 @@ export function useCalendarFeed() {
   });
 
   const linkState = getLinkState({ user: profile.user, updatedAt }, attempt);
-  return { linkState, feedUrl: attempt?.feedUrl, creation, revocation };
+  return {
+    linkState,
+    feedUrl: linkState === 'shown' ? attempt.feedUrl : undefined,
+    creation,
+    revocation,
+  };
 }

@@ -107,6 +107,18 @@ test('after a lost response, Create link keeps a later link of another phone', a
   expect(await user.api.get(feedPath)).toContain('BEGIN:VCALENDAR');
 });
 
+test('a link that another phone has replaced is no longer offered for copying', async () => {
+  const app = await openSetting('Calendar subscription');
+  await press('Create link');
+  await screen.findByText('Copy link');
+  await app.advanceTime(2000);
+  await user.api.post('/me/calendar-feed');
+
+  await app.resume();
+
+  expect(await screen.findByText('Your link is active')).toBeOnTheScreen();
+});
+
 test('a link can be replaced right after its creation', async () => {
   const app = await openSetting('Calendar subscription');
   await press('Create link');
