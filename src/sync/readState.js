@@ -39,17 +39,25 @@ async function markRead(context, selector) {
   return unreadCount;
 }
 
+/** Whether the cached count is known to include `notificationId`, which was unread until now. */
+function isCountedAsUnread(cache, notificationId) {
+  // A count that has already dropped leaves the inbox stale.
+  const { data, isStale } = cache.getEntry(getQueryId(notificationsQuery.key));
+  if (!data || isStale) return false;
+  const items = mergePages(data);
+  const isOnLaterPage = notificationId < items.at(-1)?.id;
+  return isOnLaterPage || items.some(({ id, readAt }) => id === notificationId && !readAt);
+}
+
 /** Applies a read by the server. It costs a poll only when the cached inbox cannot give the count. */
 export function applyServerRead(context, notificationId) {
   const { cache, deliveryStore } = context.account;
-  const { data, isStale } = cache.getEntry(getQueryId(notificationsQuery.key));
   const unreadCount = cache.getData(unreadCountQuery.key)?.unreadCount;
-  const isCountedAsUnread =
-    data && !isStale && mergePages(data).some(({ id, readAt }) => id === notificationId && !readAt);
-
-  if (isCountedAsUnread && unreadCount > 0)
+  if (unreadCount > 0 && isCountedAsUnread(cache, notificationId)) {
     applyRead(context, { ids: [notificationId] }, unreadCount - 1);
-  else requestPoll(deliveryStore);
+  } else {
+    requestPoll(deliveryStore);
+  }
 }
 
 /** Marks every notification, also those above `newestLoadedId`, which the inbox has yet to load. */

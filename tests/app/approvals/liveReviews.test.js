@@ -107,6 +107,25 @@ test('an edit of a request that no list has loaded clears the warning at its pre
   await waitFor(() => expect(screen.queryByText(OVERLAP)).not.toBeOnTheScreen());
 });
 
+test("a colleague's review lowers the badge without a poll when the inbox has not loaded it", async () => {
+  const request = await team.createReservation();
+  await server.query(
+    `INSERT INTO notifications (user_id, type, ref_id, resource_id, title, params, read_at)
+     SELECT user_id, type, ref_id, resource_id, title, params, created_at
+     FROM notifications, generate_series(1, 50) WHERE user_id = $1`,
+    [team.mihai.id],
+  );
+  const app = await launchApp({ server, user: team.mihai });
+  await findInboxTab(1);
+
+  const routes = await listRoutesDuring(app, async () => {
+    await approveRequest(request);
+    await findInboxTab(0);
+  });
+
+  expect(routes).toEqual(['GET /approvals']);
+});
+
 test("without a socket, the user's own approval flags the competitor", async () => {
   await team.createReservation();
   await team.createReservation({ user: team.radu });
