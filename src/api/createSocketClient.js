@@ -17,8 +17,8 @@ function getRetryDelay(retryCount) {
 
 /**
  * A receive-only socket that reconnects from `connect()` until `disconnect()`. Events may have been
- * missed before each `onOpen({isReconnection})`; `isReconnection` is false for the first attempt after `connect()`.
- * `onSessionRefused` reports a close code that concerns the session.
+ * missed before each `onOpen({isReconnection})`; `isReconnection` is false for the first attempt
+ * after `connect()`. `onSessionRefused` reports a close code that concerns the session.
  */
 export function createSocketClient({
   transport,

@@ -5,8 +5,7 @@ import { useStore } from 'zustand';
 
 import { selectIsOffline } from '../stores/createConnectionStore';
 import { isCoveredBySocket } from '../stores/createDeliveryStore';
-import { getQueryId } from '../stores/createQueryCache';
-import { EMPTY_ENTRY } from '../stores/createQueryEntries';
+import { EMPTY_ENTRY, getQueryId } from '../stores/createQueryEntries';
 import { POLL_INTERVAL_MS } from '../sync/createPollingSource';
 import { useLatestCallback } from '../utils/useLatestCallback';
 import { useAccount } from './account/useAccount';

@@ -7,7 +7,7 @@ import { useActiveQuery } from '../hooks/useCachedQuery';
 import { approvalsQuery } from '../queries/approvals';
 import { notificationsQuery } from '../queries/notifications';
 import { createUpcomingQuery } from '../queries/reservations';
-import { getQueryId } from '../stores/createQueryCache';
+import { getQueryId } from '../stores/createQueryEntries';
 
 /** Loads a query until one response since mounting is cached. */
 function usePrefetch(query, { isEnabled = true } = {}) {

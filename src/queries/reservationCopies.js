@@ -1,5 +1,5 @@
 // A reservation has copies in several cached results. These functions keep them equal.
-import { mergePages } from '../stores/queryPages';
+import { listPageItems, mergePages } from '../stores/queryPages';
 import { compareByStart } from '../utils/reservations/reservationFilters';
 import { isActive, isPending } from '../utils/reservations/statuses';
 import { queryGroups } from './queryGroups';
@@ -13,8 +13,8 @@ import { invalidateSearches } from './reservationSearches';
 const ROW_READERS = {
   [queryGroups.reservation]: (reservation) => [reservation],
   [queryGroups.series]: (series) => series.items,
-  [queryGroups.approvals]: ({ pages }) => pages.flatMap((page) => page.items),
-  [queryGroups.reservations]: ({ pages }) => pages.flatMap((page) => page.items),
+  [queryGroups.approvals]: listPageItems,
+  [queryGroups.reservations]: listPageItems,
 };
 
 /** The cached copy of a reservation with the highest version. `entries` is the cache's state. */

@@ -1,5 +1,5 @@
 import { createTestCache } from '../../tests/support/createTestCache';
-import { getQueryId } from '../stores/createQueryCache';
+import { getQueryId } from '../stores/createQueryEntries';
 import { applyReservation, applyReservations, findCachedReservation } from './reservationCopies';
 
 function buildRow(id, day, values) {

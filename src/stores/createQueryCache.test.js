@@ -2,8 +2,7 @@ import { createMemoryStorage } from '../../tests/support/createMemoryStorage';
 import { createTestCache } from '../../tests/support/createTestCache';
 import { ApiError } from '../api/convertApiError';
 import { MAX_RECORD_COUNT, MAX_SAVED_PAGE_COUNT } from './createCachePersistence';
-import { getQueryId } from './createQueryCache';
-import { MAX_UNUSED_ENTRY_COUNT } from './createQueryEntries';
+import { getQueryId, MAX_UNUSED_ENTRY_COUNT } from './createQueryEntries';
 
 const KEY = ['resources'];
 

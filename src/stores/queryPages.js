@@ -4,10 +4,14 @@ export function hasNextPage({ pages }) {
   return Boolean(pages?.at(-1).nextCursor);
 }
 
+export function listPageItems({ pages }) {
+  return pages.flatMap((page) => page.items);
+}
+
 /** A row that was edited between two page requests can be on both pages; the later one is kept. */
-export function mergePages({ pages }) {
+export function mergePages(data) {
   const itemsById = new Map();
-  for (const item of pages.flatMap((page) => page.items)) {
+  for (const item of listPageItems(data)) {
     itemsById.delete(item.id);
     itemsById.set(item.id, item);
   }

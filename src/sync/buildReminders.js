@@ -25,8 +25,9 @@ function buildStartReminder(reservation, { reminderMinutes, formatters, earliest
   function buildText(shownAt) {
     const duration = t('time.minutes', { count: Math.ceil((startTime - shownAt) / MINUTE_MS) });
     const lines = [formatInterval(start, end)];
-    if (checkInDeadline)
+    if (checkInDeadline) {
       lines.push(t('reminders.checkInBy', { time: formatTime(checkInDeadline) }));
+    }
     return { title: t('reminders.startTitle', { resourceName, duration }), body: lines.join('\n') };
   }
   const date = startTime - reminderMinutes * MINUTE_MS;
@@ -51,11 +52,11 @@ function buildCheckInReminder(reservation, { formatters: { t, formatTime }, earl
  */
 export function buildReminders(reservations, options) {
   if (options.reminderMinutes === null) return [];
-  const usable = reservations.filter((row) => isApproved(row) && !row.closure);
+  const approvedRows = reservations.filter((row) => isApproved(row) && !row.closure);
   const isExtension = ({ resourceId, start }) =>
-    usable.some((row) => row.resourceId === resourceId && row.end === start);
+    approvedRows.some((row) => row.resourceId === resourceId && row.end === start);
 
-  return usable
+  return approvedRows
     .filter((row) => !row.checkedInAt)
     .flatMap((row) => [
       isExtension(row) ? null : buildStartReminder(row, options),

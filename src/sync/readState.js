@@ -2,15 +2,16 @@ import { fetchNotifications, markNotificationsRead } from '../api/notifications'
 import { notificationsQuery, unreadCountQuery } from '../queries/notifications';
 import { queryGroups } from '../queries/queryGroups';
 import { requestPoll } from '../stores/createDeliveryStore';
-import { getQueryId } from '../stores/createQueryCache';
+import { getQueryId } from '../stores/createQueryEntries';
 import { mergePages } from '../stores/queryPages';
 import { dismissNotifications, toLocalData } from './localNotifications';
 
 /** Whether `selector` covers the notification that `toLocalData` describes. */
 function isSelected(selector, { notificationId, threadId, messageId }) {
   if (selector.ids) return selector.ids.includes(notificationId);
-  if (selector.threadId)
+  if (selector.threadId) {
     return threadId === selector.threadId && messageId <= selector.maxMessageId;
+  }
   return notificationId <= selector.maxId;
 }
 

@@ -43,9 +43,9 @@ export function reconcileReminders({ runtime, account, reservations, isForced })
     }
 
     const isObsolete = (id) => id.startsWith(REMINDER_ID_PREFIX) && !(id in dates);
-    for (const { id } of scheduled) if (isObsolete(id)) await notifications.cancelScheduled(id);
-    for (const id of Object.keys(previousDates))
-      if (isObsolete(id)) await notifications.dismiss(id);
+    const scheduledIds = scheduled.map(({ id }) => id);
+    for (const id of scheduledIds.filter(isObsolete)) await notifications.cancelScheduled(id);
+    for (const id of Object.keys(previousDates).filter(isObsolete)) await notifications.dismiss(id);
     await account.storage.setItem(DATES_NAME, JSON.stringify(dates));
   });
 }

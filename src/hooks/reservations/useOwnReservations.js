@@ -1,6 +1,6 @@
+import { createOwnReservationsQuery } from '../../queries/ownReservations';
 import { useAccount } from '../account/useAccount';
 import { usePagedQuery } from '../usePagedQuery';
-import { createOwnReservationsQuery } from '../../queries/ownReservations';
 
 /**
  * The user's upcoming reservations in every status, by start. `SyncHost` loads them and keeps them

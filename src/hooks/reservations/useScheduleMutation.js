@@ -12,7 +12,7 @@ const REFUSAL_STATUSES = [403, 404, 409, 422];
 export function useScheduleMutation(send, { findResult } = {}) {
   const { http, cache } = useAccount();
 
-  async function perform(...args) {
+  async function performWrite(...args) {
     try {
       return await send({ http, cache }, ...args);
     } catch (error) {
@@ -22,5 +22,7 @@ export function useScheduleMutation(send, { findResult } = {}) {
     }
   }
 
-  return useMutation(perform, { findResult: (...args) => findResult?.({ http, cache }, ...args) });
+  return useMutation(performWrite, {
+    findResult: (...args) => findResult?.({ http, cache }, ...args),
+  });
 }

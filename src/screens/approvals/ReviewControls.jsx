@@ -19,7 +19,7 @@ export function ReviewControls({ reservations, subject, isCompact = false, isPri
   // A blocked request can still be sent: the conflict may be gone, and the server decides.
   const isBlocked = reservations.every(({ conflict }) => conflict);
 
-  async function approve() {
+  async function approveReservations() {
     const { data, error } = await approval.run(reservations);
     // A toast, because a refusal can remove this control when the list reloads.
     if (error) toast.showError(formatError(error));
@@ -46,7 +46,7 @@ export function ReviewControls({ reservations, subject, isCompact = false, isPri
         icon={reservations.length === 1 ? 'check' : undefined}
         isBusy={approval.isPending}
         isDisabled={isOffline}
-        onPress={approve}
+        onPress={approveReservations}
       />
     </ButtonRow>
   );

@@ -62,7 +62,7 @@ export function ReviewProvider({ reservations, noticeKey = '', children }) {
     return t(key, { count: results.length });
   }
 
-  async function reject(shownRows, reason) {
+  async function rejectReservations(shownRows, reason) {
     const { data } = await rejection.run(shownRows, reason || undefined);
     if (!data) return;
     setRejectForm(null);
@@ -105,7 +105,7 @@ export function ReviewProvider({ reservations, noticeKey = '', children }) {
           defaultReason={reasonDrafts.get(draftKey) ?? defaultReason}
           mutation={rejection}
           onChangeReason={(reason) => reasonDrafts.set(draftKey, reason)}
-          onSubmit={reject}
+          onSubmit={rejectReservations}
           onClose={closeRejectForm}
         />
       </Sheet>
