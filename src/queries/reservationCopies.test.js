@@ -73,6 +73,34 @@ test("the user's list does not gain another user's row", () => {
   expect(listPageIds(cache, key)).toEqual([[]]);
 });
 
+test("the past list gains the user's started reservation, newest first", () => {
+  const buildPastRow = (id, year) =>
+    buildRow(id, 12, {
+      userId: 9,
+      start: `${year}-01-12T10:00:00Z`,
+      end: `${year}-01-12T11:00:00Z`,
+    });
+  const key = ['reservations', 'past'];
+  const cache = createCache(PROFILE, [
+    key,
+    createPages(buildPastRow(1, 2022), buildPastRow(2, 2020)),
+  ]);
+  applyReservations(cache, [buildPastRow(3, 2021), buildRow(4, 12, { userId: 9 })]);
+  expect(listPageIds(cache, key)).toEqual([[1, 3, 2]]);
+});
+
+test.each([
+  ['is reloaded for a review at its time', APPROVED, true],
+  ['is not reloaded for a new request on another day', buildRow(2, 20), false],
+  ['is reloaded for an edit that leaves its time', buildRow(1, 20, { version: 2 }), true],
+  ['is reloaded for an edit from an unknown time', buildRow(2, 20, { version: 2 }), true],
+])('a search for free resources %s', (_, changedRow, expectedIsStale) => {
+  const key = ['freeResources', { start: PENDING.start, end: PENDING.end }];
+  const cache = createCache([key, { items: [] }], [LIST_KEY, createPages(PENDING)]);
+  applyReservation(cache, changedRow);
+  expect(isStale(cache, key)).toBe(expectedIsStale);
+});
+
 describe('the approval queue', () => {
   const KEY = ['approvals'];
 
@@ -89,6 +117,16 @@ describe('the approval queue', () => {
     const cache = createCache(PROFILE, [KEY, createPages(PENDING, otherRequest)]);
     applyReservation(cache, changedRow);
     expect(isStale(cache, KEY)).toBe(expectedIsStale);
+  });
+
+  test('counts an assessed new request, but leaves it to its page', () => {
+    const pages = [{ items: [PENDING], nextCursor: 'a', waitingCount: 5 }];
+    const cache = createCache(PROFILE, [KEY, { pages }]);
+    const request = buildRow(9, 25);
+    applyReservations(cache, [request], [], {
+      approvalPage: { items: [request], waitingCount: 6 },
+    });
+    expect(cache.getData(KEY).pages).toEqual([{ ...pages[0], waitingCount: 6 }]);
   });
 
   test('has only the requests next to a review marked as outdated', () => {
