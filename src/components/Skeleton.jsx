@@ -50,20 +50,20 @@ export function CardListSkeleton() {
   );
 }
 
-/** The skeleton of a list of rows under day headers. */
-export function GroupedListSkeleton() {
+/** The skeleton of a list of rows under day headers. `row` is that of one row. */
+export function GroupedListSkeleton({ row = <SkeletonRow /> }) {
   return (
     <Skeleton>
       <SkeletonBlock width={96} height={18} style={useStyles().firstHeader} />
       <Card>
-        <SkeletonRow />
-        <SkeletonRow />
-        <SkeletonRow />
+        {row}
+        {row}
+        {row}
       </Card>
       <SkeletonBlock width={128} height={18} />
       <Card>
-        <SkeletonRow />
-        <SkeletonRow />
+        {row}
+        {row}
       </Card>
     </Skeleton>
   );

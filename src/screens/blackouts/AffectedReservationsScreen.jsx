@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { QueryBanner } from '../../components/QueryBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ReservationRow } from '../../components/reservations/ReservationRow';
+import { ReservationRowSkeleton } from '../../components/reservations/ReservationRowSkeleton';
 import { Screen } from '../../components/Screen';
 import { GroupedListSkeleton } from '../../components/Skeleton';
 import { useResource } from '../../hooks/resources/useResources';
@@ -82,7 +83,10 @@ export function AffectedReservationsScreen({ navigation, route }) {
               message={t('blackouts.noneAffectedHint')}
             />
           ) : (
-            <QueryPlaceholder query={query} skeleton={<GroupedListSkeleton />} />
+            <QueryPlaceholder
+              query={query}
+              skeleton={<GroupedListSkeleton row={<ReservationRowSkeleton />} />}
+            />
           )
         }
       />

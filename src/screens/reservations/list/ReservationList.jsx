@@ -7,6 +7,7 @@ import { GroupedList } from '../../../components/GroupedList';
 import { Notice } from '../../../components/Notice';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { ReservationRow } from '../../../components/reservations/ReservationRow';
+import { ReservationRowSkeleton } from '../../../components/reservations/ReservationRowSkeleton';
 import { GroupedListSkeleton } from '../../../components/Skeleton';
 import { useOpenReservation } from '../../../hooks/reservations/useOpenReservation';
 import { spacing } from '../../../theme';
@@ -69,7 +70,10 @@ export function ReservationList({
         query.data ? (
           emptyState
         ) : (
-          <QueryPlaceholder query={query} skeleton={<GroupedListSkeleton />} />
+          <QueryPlaceholder
+            query={query}
+            skeleton={<GroupedListSkeleton row={<ReservationRowSkeleton />} />}
+          />
         )
       }
     />

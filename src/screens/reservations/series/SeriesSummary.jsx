@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
-import { Skeleton, SkeletonBlock, SkeletonRow } from '../../../components/Skeleton';
+import { ReservationRowSkeleton } from '../../../components/reservations/ReservationRowSkeleton';
+import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { formatDateSpan, formatRecurrence } from '../../../i18n/formatRecurrence';
@@ -15,9 +16,9 @@ export function SeriesSkeleton() {
     <Skeleton>
       <SkeletonBlock height={168} borderRadius={radii.xl} />
       <Card>
-        <SkeletonRow />
-        <SkeletonRow />
-        <SkeletonRow />
+        <ReservationRowSkeleton hasTimes={false} />
+        <ReservationRowSkeleton hasTimes={false} />
+        <ReservationRowSkeleton hasTimes={false} />
       </Card>
     </Skeleton>
   );
