@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Hatching } from '../../../components/Hatching';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 import { getInitials } from '../../../utils/text';
@@ -12,13 +13,15 @@ import { formatClosedPeriod, formatGap } from '../formatDayPeriods';
 
 // The widths, in percent of the lane, from which a segment shows its owner and its description.
 const MIN_LABELLED_WIDTH = 6;
+const MIN_LABELLED_WIDTH_WHEN_NARROW = 8;
 const MIN_DESCRIBED_WIDTH = 30;
 const WIDTH_PER_CHARACTER = 2.8;
 const MAX_LABEL_SCALE = 1.3;
 
 function SegmentLabel({ segment, text, color }) {
   const styles = useStyles();
-  if (!text || segment.width < MIN_LABELLED_WIDTH) return null;
+  const minWidth = useIsNarrow() ? MIN_LABELLED_WIDTH_WHEN_NARROW : MIN_LABELLED_WIDTH;
+  if (!text || segment.width < minWidth) return null;
   return (
     <Text
       variant="microStrong"
