@@ -22,6 +22,7 @@ import { useExtension, useExtensions } from './useReservationActions';
 const skeleton = (
   <Skeleton>
     <SkeletonBlock height={38} borderRadius={radii.pill} />
+    <SkeletonBlock height={38} borderRadius={radii.pill} />
     <SkeletonBlock height={sizes.control} borderRadius={radii.lg} />
   </Skeleton>
 );
