@@ -167,6 +167,10 @@ const administratorScenes = {
       .evaluate((title) => title.scrollIntoView({ block: 'center' }));
   },
   'blackout-affected': openAffected,
+  async 'blackout-affected-unlisted'(app) {
+    await app.changeResponse(/\/blackouts\/\d+$/, (body) => ({ ...body, affectedCount: 41 }));
+    await openAffected(app);
+  },
   async 'blackout-release'(app) {
     await openAffected(app);
     await app.openItem(/^Sorin/);
