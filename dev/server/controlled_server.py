@@ -14,6 +14,7 @@ import sys
 from datetime import datetime, timedelta
 
 import uvicorn
+import uvloop
 from passlib.hash import bcrypt_sha256
 from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
@@ -112,7 +113,7 @@ def main() -> None:
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     settings = Settings()
     upgrade_database(settings.database_url)
-    asyncio.run(run_server(settings, options.tls_cert, options.tls_key))
+    uvloop.run(run_server(settings, options.tls_cert, options.tls_key))
 
 
 if __name__ == "__main__":
