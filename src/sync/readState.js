@@ -58,6 +58,10 @@ export function applyServerRead(context, notificationId) {
     applyRead(context, { ids: [notificationId] }, unreadCount - 1);
   } else {
     requestPoll(deliveryStore);
+    dismissNotifications(context.runtime.services.notifications, {
+      isDismissed: (data) => data.notificationId === notificationId,
+      includesSummary: false,
+    });
   }
 }
 
