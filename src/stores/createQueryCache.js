@@ -2,8 +2,6 @@ import { ApiError, isAccessLost } from '../api/convertApiError';
 import { createQueryEntries, getQueryId } from './createQueryEntries';
 import { appendPage, hasNextPage, reloadPages, updatePages } from './queryPages';
 
-export { isAccessLost };
-
 const FRESH_DURATION_MS = 10_000;
 
 /**

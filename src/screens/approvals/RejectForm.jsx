@@ -118,6 +118,7 @@ export function RejectForm({
         <Button
           variant="secondary"
           label={t('approvals.rejectSheet.leavePending')}
+          isDisabled={mutation.isPending}
           onPress={onClose}
           {...guardProps}
         />

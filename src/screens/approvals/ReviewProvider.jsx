@@ -71,7 +71,6 @@ export function ReviewProvider({ reservations, noticeKey = '', children }) {
   }
 
   function closeRejectForm() {
-    if (rejection.isPending) return;
     setRejectForm(null);
     rejection.clearError();
   }
@@ -98,7 +97,7 @@ export function ReviewProvider({ reservations, noticeKey = '', children }) {
     const defaultReason = cause ? t(`approvals.${cause}.defaultReason`) : '';
     const title = t(`approvals.${cause ?? 'rejectSheet'}.title`, { count: rows.length });
     return (
-      <Sheet title={title} onClose={closeRejectForm}>
+      <Sheet title={title} isBusy={rejection.isPending} onClose={closeRejectForm}>
         <RejectForm
           reservations={rows}
           cause={cause}
