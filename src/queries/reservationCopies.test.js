@@ -129,6 +129,15 @@ describe('the approval queue', () => {
     expect(cache.getData(KEY).pages).toEqual([{ ...pages[0], waitingCount: 6 }]);
   });
 
+  test("lists new requests in the server's order, not by their start", () => {
+    const cache = createCache(PROFILE, [KEY, createPages(PENDING)]);
+    const [olderRequest, newerRequest] = [buildRow(2, 25), buildRow(3, 20)];
+    applyReservations(cache, [newerRequest, olderRequest], [], {
+      approvalPage: { items: [olderRequest, newerRequest], waitingCount: 3 },
+    });
+    expect(listPageIds(cache, KEY)).toEqual([[1, 2, 3]]);
+  });
+
   test('has only the requests next to a review marked as outdated', () => {
     const cache = createCache(PROFILE, [
       KEY,

@@ -8,6 +8,8 @@ import { getCachedUser } from './profile';
 import { queryGroups } from './queryGroups';
 import { patchRows } from './reservationLists';
 
+const isSameVersion = (a, b) => a.id === b.id && a.version === b.version;
+
 /** A series counts as one request. */
 function countRequests(data) {
   return new Set(mergePages(data).map(({ id, seriesId }) => (seriesId ? `s${seriesId}` : id))).size;
@@ -29,15 +31,17 @@ export function patchQueue(cache, change) {
  * `rows`. A new request is the last of the queue, so it is added only when the last page is loaded.
  */
 export function patchAssessments(cache, { rows }, { items: requests, waitingCount }) {
-  const findRequest = (copy) =>
-    requests.find(({ id, version }) => id === copy.id && version === copy.version);
+  const findRequest = (copy) => requests.find((request) => isSameVersion(request, copy));
   function patchWarnings(copy) {
     const request = findRequest(copy);
     if (!request) return copy;
     const { conflict, overlappingPendingCount } = request;
     return { ...copy, conflict, overlappingPendingCount };
   }
-  const changedRequests = rows.map(findRequest).filter(Boolean);
+  // `rows` are sorted by start, and `requests` as the queue is.
+  const changedRequests = requests.filter((request) =>
+    rows.some((row) => isSameVersion(row, request)),
+  );
 
   cache.updateGroup(queryGroups.approvals, (data) => {
     const loadedIds = new Set(mergePages(data).map(({ id }) => id));
