@@ -38,6 +38,7 @@ export function useCalendarFeed() {
   const { http, cache, session } = account;
   const { data: profile, updatedAt } = useActiveQuery({ ...profileQuery, isEnabled: false });
   const [attempt, setAttempt] = useState(null);
+  const linkState = getLinkState({ user: profile.user, updatedAt }, attempt);
 
   // No event reports a link of another phone. After a failure, `creation` repeats the check.
   useEffect(() => {
@@ -47,8 +48,12 @@ export function useCalendarFeed() {
   function showLink({ feedPath }) {
     const feedUrl = session.baseUrl + feedPath;
     setAttempt({ feedUrl });
-    updateCachedUser(cache, { calendarFeedActive: true, calendarFeedRevokedAt: null });
     // The response lacks the time of creation, which identifies the link.
+    updateCachedUser(cache, {
+      calendarFeedActive: true,
+      calendarFeedCreatedAt: null,
+      calendarFeedRevokedAt: null,
+    });
     reloadUser(account).then(
       ({ calendarFeedCreatedAt: createdAt }) =>
         setAttempt((current) => (current?.feedUrl === feedUrl ? { feedUrl, createdAt } : current)),
@@ -56,12 +61,16 @@ export function useCalendarFeed() {
     );
   }
 
+  /** Until the shown link's time of creation has loaded, the link of `user` is taken to be it. */
+  function hasOtherLink(user) {
+    const knownCreatedAt = profile.user.calendarFeedCreatedAt;
+    if (linkState === 'shown' && !knownCreatedAt) return false;
+    return user.calendarFeedActive && user.calendarFeedCreatedAt !== knownCreatedAt;
+  }
+
   const creation = useMutation(async () => {
     const user = await reloadUser(account);
-    if (
-      user.calendarFeedActive &&
-      user.calendarFeedCreatedAt !== profile.user.calendarFeedCreatedAt
-    ) {
+    if (hasOtherLink(user)) {
       // After an attempt whose outcome is still unknown, the link is taken to be its result.
       if (updatedAt < attempt?.failedAt) return {};
       setAttempt(null);
@@ -89,7 +98,6 @@ export function useCalendarFeed() {
     }
   });
 
-  const linkState = getLinkState({ user: profile.user, updatedAt }, attempt);
   return {
     linkState,
     feedUrl: linkState === 'shown' ? attempt.feedUrl : undefined,

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, launchApp, launchOnTab, openTab, press, setUpServer } from '../../support';
+import {
+  createErrorResponse,
+  fillField,
+  launchApp,
+  launchOnTab,
+  openTab,
+  press,
+  setUpServer,
+} from '../../support';
 
 const NEW_PASSWORD = 'a longer passphrase';
 
@@ -129,6 +137,24 @@ test('a link can be replaced right after its creation', async () => {
 
   await app.waitForRequests();
   expect(app.listRequests('POST /me/calendar-feed')).toHaveLength(2);
+});
+
+test('a link can be replaced when the profile failed to reload after its creation', async () => {
+  const app = await openSetting('Calendar subscription');
+  const failure = createErrorResponse({ status: 500, code: 'internal_error' });
+  const countCreations = () => app.listRequests('POST /me/calendar-feed').length;
+  app.interceptResponses(({ method }) =>
+    method === 'GET' && countCreations() === 1 ? failure : undefined,
+  );
+  await press('Create link');
+  await press('Replace link');
+  await app.waitForRequests();
+  app.interceptResponses(null);
+
+  await press('Replace it');
+
+  await app.waitForRequests();
+  expect(countCreations()).toBe(2);
 });
 
 test('a directory account has no Change password', async () => {
