@@ -62,6 +62,31 @@ test('a tap on a reservation opens it', async () => {
   expect(await screen.findByText('View resource')).toBeOnTheScreen();
 });
 
+describe('with more overlapping requests than a lane has rows', () => {
+  beforeEach(async () => {
+    const values = { start: '2027-01-11T14:00', end: '2027-01-11T15:00' };
+    for (let count = 0; count < 5; count += 1) {
+      await team.createReservation({ ...values, user: team.radu });
+    }
+    await team.createReservation(values);
+    await openSchedule();
+  });
+
+  test('the lane draws three of them', async () => {
+    expect(within(await findLane()).getAllByRole('button', { name: /Pending$/ })).toHaveLength(3);
+  });
+
+  test("the user's own request is among those drawn", () => {
+    expect(screen.getByRole('button', { name: /You, Pending$/ })).toBeOnTheScreen();
+  });
+
+  test('the others are drawn on demand', async () => {
+    await press('Show 3 more requests');
+
+    expect(within(await findLane()).getAllByRole('button', { name: /Pending$/ })).toHaveLength(6);
+  });
+});
+
 test('any date can be chosen', async () => {
   await team.createReservation({ date: '2027-04-20' });
   await openSchedule();

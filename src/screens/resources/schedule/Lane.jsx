@@ -1,6 +1,7 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -18,6 +19,8 @@ import { getSlotAt, listLaneSegments } from './scheduleLayout';
 // Segments are in time order, for screen readers, so their stacking order is set by type.
 const Z_INDICES = { gap: 0, closed: 1, pending: 2, approved: 3 };
 const ROW_HEIGHT = sizes.touchTarget;
+// Any number of requests can overlap, and one lane must not push the others off the screen.
+const COLLAPSED_ROW_COUNT = 3;
 
 /** A reservation takes the row `rowIndex`; a gap or a closure takes the lane's whole height. */
 function getSegmentPosition({ type, left, width, rowIndex }) {
@@ -54,7 +57,14 @@ export const Lane = memo(function Lane({
   const styles = useStyles();
   const formatters = useFormatters();
   const limits = getSlotLimits(resource, minMinutes);
-  const segments = listLaneSegments({ date, axis, availability, limits, now });
+  const [expandedDate, setExpandedDate] = useState(null);
+  const isExpanded = expandedDate === date;
+  const allSegments = listLaneSegments({ date, axis, availability, limits, now, userId });
+  const collapsedSegments = allSegments.filter(
+    ({ rowIndex = 0 }) => rowIndex < COLLAPSED_ROW_COUNT,
+  );
+  const overflowCount = allSegments.length - collapsedSegments.length;
+  const segments = isExpanded ? allSegments : collapsedSegments;
   const rowCount = 1 + Math.max(0, ...segments.map(({ rowIndex = 0 }) => rowIndex));
   const nowPercent = getNowPercent({ date, now, ...axis });
   const note = formatNote({ resource, availability, date, minMinutes }, formatters);
@@ -115,6 +125,16 @@ export const Lane = memo(function Lane({
           <View aria-hidden style={[styles.nowMark, { left: `${nowPercent}%` }]} />
         )}
       </View>
+      {overflowCount > 0 && (
+        <Button
+          isCompact
+          variant="text"
+          label={formatters.t(isExpanded ? 'schedule.showFewer' : 'schedule.showMore', {
+            count: overflowCount,
+          })}
+          onPress={() => setExpandedDate(isExpanded ? null : date)}
+        />
+      )}
     </View>
   );
 });

@@ -50,24 +50,23 @@ function listClosures({ closed }) {
 
 /** Gives each of `bookings`, in order, the lowest `rowIndex` at which it overlaps no other. */
 function assignRows(bookings) {
-  const segments = [];
+  const rows = [];
   for (const booking of bookings) {
-    const occupiedRows = segments
-      .filter(({ start, end }) => start < booking.end && end > booking.start)
-      .map(({ rowIndex }) => rowIndex);
-    let rowIndex = 0;
-    while (occupiedRows.includes(rowIndex)) rowIndex += 1;
-    segments.push({ ...booking, rowIndex });
+    const overlapsBooking = ({ start, end }) => start < booking.end && end > booking.start;
+    const freeRow = rows.find((row) => !row.some(overlapsBooking));
+    if (freeRow) freeRow.push(booking);
+    else rows.push([booking]);
   }
-  return segments;
+  return rows.flatMap((row, rowIndex) => row.map((booking) => ({ ...booking, rowIndex })));
 }
 
 /**
  * What one lane shows, in time order: `{type, start, end, left, width}` with the position in
  * percent of `axis`. `type` is "closed", "gap", "pending" or "approved"; the last two have a
- * `rowIndex`. The other properties are those of the gap or of the API's interval.
+ * `rowIndex`, for which the requests of `userId` precede the others. The other properties are those
+ * of the gap or of the API's interval.
  */
-export function listLaneSegments({ date, axis, availability, limits, now }) {
+export function listLaneSegments({ date, axis, availability, limits, now, userId }) {
   const createSegments = (type, ranges) =>
     ranges.flatMap((range) => {
       const span = clipToDate(range, date);
@@ -78,11 +77,13 @@ export function listLaneSegments({ date, axis, availability, limits, now }) {
   const parseTimes = (interval) => ({ ...interval, resourceId, ...toTimeRange(interval) });
   const pending = createSegments('pending', availability.pending.map(parseTimes));
   const approved = createSegments('approved', availability.approved.map(parseTimes));
+  const ownRequests = pending.filter((request) => request.userId === userId);
+  const otherRequests = pending.filter((request) => request.userId !== userId);
 
   return [
     ...createSegments('closed', listClosures(availability)),
     ...createSegments('gap', findFreeGaps({ date, availability, limits, now })),
-    ...assignRows([...approved, ...pending]),
+    ...assignRows([...approved, ...ownRequests, ...otherRequests]),
   ].sort((a, b) => a.start - b.start);
 }
 
