@@ -52,6 +52,7 @@ export function Sheet({ title, isBusy = false, onClose, footer, children }) {
               variant="plain"
               icon="close"
               label={t('common.close')}
+              isDisabled={isBusy}
               onPress={closeIfIdle}
             />
           </View>

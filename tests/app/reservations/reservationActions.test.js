@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createTeam,
@@ -194,6 +194,16 @@ describe('extension', () => {
     expect(await screen.findByText('It can’t be extended')).toBeOnTheScreen();
   });
 
+  test('Close is disabled during the request', async () => {
+    const { app } = await launchInstantBooking();
+    await press('Extend');
+    app.holdWrites();
+
+    await press('Extend until 11:15');
+
+    expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
+  });
+
   test('a refusal is shown although Close was pressed during the request', async () => {
     const { app, radu, createReservation } = await launchInstantBooking();
     await press('Extend');
@@ -201,7 +211,7 @@ describe('extension', () => {
     await press('Extend until 11:15');
     await createReservation({ user: radu, start: '2027-01-12T11:10', end: '2027-01-12T12:00' });
 
-    await press('Close');
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
     await releaseWrites();
 
     expect(await screen.findByText('It can’t be extended')).toBeOnTheScreen();
