@@ -22,17 +22,18 @@ export function getSlotLimits({ maxBookingMinutes, rules }, minMinutes) {
   };
 }
 
-/** `availability` as it would be without the user's pending request `reservationId`. */
-export function omitPendingRequest(availability, reservationId) {
-  const { pending, quotaWeeks = [] } = availability;
-  const request = pending.find((interval) => interval.reservationId === reservationId);
-  if (!request) return availability;
+/** `availability` as it would be without the user's reservation `reservationId`. */
+export function omitReservation(availability, reservationId) {
+  const { approved, pending, quotaWeeks = [] } = availability;
+  const omitted = [...approved, ...pending].find((item) => item.reservationId === reservationId);
+  if (!omitted) return availability;
 
   const countReturnedMinutes = (week) =>
-    Math.max(0, countMinutes(intersectRanges(toTimeRange(week), toTimeRange(request))));
+    Math.max(0, countMinutes(intersectRanges(toTimeRange(week), toTimeRange(omitted))));
   return {
     ...availability,
-    pending: pending.filter((interval) => interval !== request),
+    approved: approved.filter((interval) => interval !== omitted),
+    pending: pending.filter((interval) => interval !== omitted),
     quotaWeeks: quotaWeeks.map((week) => ({
       ...week,
       remainingMinutes: week.remainingMinutes + countReturnedMinutes(week),

@@ -65,6 +65,17 @@ test('an untouched form becomes the read-only view when its review arrives', asy
   expect(await screen.findByText('Request approved')).toBeOnTheScreen();
 });
 
+test('a changed form reports no conflict with its own reservation once that is approved', async () => {
+  const { app, approveReservation } = await launchEditForm();
+  await setPickerValue('End', '11:45');
+
+  await approveReservation();
+  await screen.findByText('This reservation was already reviewed');
+  await app.waitForRequests();
+
+  expect(screen.queryByText('You already have a reservation at this time')).not.toBeOnTheScreen();
+});
+
 describe('after an edit on another device', () => {
   async function launchConflictingEdit() {
     const context = await launchEditForm();

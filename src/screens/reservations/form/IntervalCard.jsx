@@ -5,7 +5,7 @@ import { IntervalFields } from '../../../components/IntervalFields';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { validateReservationInterval } from '../../../utils/reservations/reservationInput';
-import { getRemainingQuota, omitPendingRequest } from '../../../utils/resources/availability';
+import { getRemainingQuota, omitReservation } from '../../../utils/resources/availability';
 import {
   resolveIntervalInput,
   setDuration,
@@ -45,8 +45,7 @@ export function IntervalCard({
   const selection = minutes > 0 ? { start: start.valueOf(), end: end.valueOf() } : null;
 
   const nearby = useNearbyAvailability(resourceId, interval.startDate);
-  const availability =
-    nearby.availability && omitPendingRequest(nearby.availability, reservationId);
+  const availability = nearby.availability && omitReservation(nearby.availability, reservationId);
   // The server reports the quota of the caller only.
   const remainingQuota =
     availability && !owner
