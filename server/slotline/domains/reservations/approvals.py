@@ -10,10 +10,7 @@ from slotline.domains.availability.timeline import build_timeline
 from slotline.domains.context import RequestContext
 from slotline.domains.reservations.assessments import assess_requests, get_day_bar_window
 from slotline.domains.reservations.changes import load_changed_reservations
-from slotline.domains.reservations.queries import (
-    CURSOR_KEY,
-    build_cursor_parameters,
-)
+from slotline.domains.reservations.queries import CURSOR_KEY, build_cursor_parameters
 from slotline.domains.reservations.schemas import (
     Approval,
     ApprovalPage,
